@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/**
+ * One phone's mobile signal: a relay on the loopback address between it and a test's own server.
+ * `cut()` refuses and drops connections; `fade()` swallows them, so that neither side is told.
+ */
+export async function startSignal(serverUrl) {
+  let serverPort = new URL(serverUrl).port;
+  let state = 'up';
+  const links = new Set();
+
+  const relay = net.createServer({ noDelay: true }, (phone) => {
+    if (state === 'cut') return phone.destroy();
+    const server = net.connect({ host: '127.0.0.1', port: serverPort, noDelay: true });
+    const link = { ends: [phone, server], dead: state === 'faded' };
+    links.add(link);
+    for (const [from, to] of [link.ends, [server, phone]]) {
+      from.on('data', (bytes) => link.dead || to.write(bytes));
+      from.on('close', () => link.dead || to.end());
+      from.on('error', () => {});
+    }
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+
+  function dropLinks() {
+    for (const link of links) link.ends.forEach((end) => end.destroy());
+    links.clear();
+  }
+
+  return {
+    url: `http://127.0.0.1:${relay.address().port}`,
+    cut() {
+      state = 'cut';
+      dropLinks();
+    },
+    fade() {
+      state = 'faded';
+      for (const link of links) link.dead = true;
+    },
+    restore() {
+      state = 'up';
+    },
+    /** Closes the connections that `fade` left hanging, as their timeout would. */
+    dropDeadLinks() {
+      for (const link of links) if (link.dead) link.ends.forEach((end) => end.destroy());
+    },
+    pointAt(url) {
+      serverPort = new URL(url).port;
+    },
+    close() {
+      relay.close();
+      dropLinks();
+    },
+  };
+}
