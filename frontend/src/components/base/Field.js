@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { themedStyles, usePalette } from '../../theme/ThemeContext';
+import { CONTROL_HEIGHT, space } from '../../theme/tokens';
+import Icon from './Icon';
+import { inputBox, inputText } from './input-box';
+import Labelled from './Labelled';
+import RoundButton from './RoundButton';
+import Txt from './Txt';
+
+export default function Field({ label, error, hint, icon, unit, secret, onChange, style, ...input }) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <Labelled label={label} error={error} hint={hint} style={style}>
+      <View style={[styles.box, focused && styles.focused, error && styles.wrong]}>
+        {icon && <Icon name={icon} size={16} tone="inkSoft" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={palette.inkSoft}
+          secureTextEntry={secret && !revealed}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={styles.input}
+          {...input}
+        />
+        {unit && <Txt tone="inkSoft">{unit}</Txt>}
+        {secret && (
+          <RoundButton
+            icon={revealed ? 'eye-slash' : 'eye'}
+            label={revealed ? 'Hide what I type' : 'Show what I type'}
+            onPress={() => setRevealed(!revealed)}
+            style={styles.reveal}
+          />
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: inputBox(palette),
+  focused: { borderColor: palette.action, boxShadow: `0 0 0 1px ${palette.action}` },
+  wrong: { borderColor: palette.danger },
+  input: {
+    ...inputText(palette),
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 2,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  reveal: { marginRight: -space.md },
+}));

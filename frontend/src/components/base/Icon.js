@@ -1,0 +1,8 @@
+import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
+
+import { usePalette } from '../../theme/ThemeContext';
+
+export default function Icon({ name, size = 18, tone = 'ink', style }) {
+  const palette = usePalette();
+  return <FontAwesome6 aria-hidden solid name={name} size={size} color={palette[tone]} style={style} />;
+}

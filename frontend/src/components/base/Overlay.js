@@ -1,0 +1,57 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '../../theme/ThemeContext';
+import { CONTENT_WIDTH, corner, lift, space } from '../../theme/tokens';
+
+export const ANY_ORIENTATION = ['portrait', 'landscape'];
+
+/** A scrolling panel over a dimmed screen, in the middle or, with `docked`, at the bottom. */
+export default function Overlay({ visible = true, label, docked, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType="fade"
+      supportedOrientations={ANY_ORIENTATION}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, docked && styles.docked]}>
+        <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[styles.panel, { marginTop: insets.top + space.md, marginBottom: insets.bottom + space.md }]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    backgroundColor: palette.scrim,
+  },
+  docked: { justifyContent: 'flex-end' },
+  panel: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: corner.lg,
+    backgroundColor: palette.card,
+    ...lift.floating,
+  },
+  content: { gap: space.lg, padding: space.xl },
+}));

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../../theme/ThemeContext';
+import { corner, space } from '../../theme/tokens';
+import Icon from './Icon';
+import { TINTS } from './tints';
+import Txt from './Txt';
+
+export default function Pill({ label, icon, status = 'neutral', style }) {
+  const { ground, tone } = TINTS[status];
+  return (
+    <View style={[styles.pill, { backgroundColor: usePalette()[ground] }, style]}>
+      {icon && <Icon name={icon} size={11} tone={tone} />}
+      <Txt variant="tag" tone={tone} numberOfLines={1}>
+        {label}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.hair + 1,
+    borderRadius: corner.round,
+  },
+});

@@ -1,0 +1,44 @@
+export const TOUCH_TARGET = 48;
+export const CONTROL_HEIGHT = 54;
+export const CONTENT_WIDTH = 560;
+export const TAB_BAR_HEIGHT = 68;
+
+export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28, huge: 44 };
+
+export const corner = { sm: 14, md: 20, lg: 28, xl: 36, round: 999 };
+
+export const face = {
+  serif: 'CormorantGaramond-Bold',
+  medium: 'Montserrat-Medium',
+  semibold: 'Montserrat-SemiBold',
+  bold: 'Montserrat-Bold',
+};
+
+const serif = (fontSize, lineHeight) => ({
+  fontFamily: face.serif,
+  fontSize,
+  lineHeight,
+  fontVariant: ['lining-nums'],
+});
+const sans = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+const tabular = { fontVariant: ['tabular-nums'] };
+
+export const type = {
+  hero: serif(38, 44),
+  title: serif(32, 38),
+  heading: serif(25, 30),
+  figure: { ...sans(face.bold, 30, 36), ...tabular },
+  value: { ...sans(face.bold, 20, 26), ...tabular },
+  strong: sans(face.bold, 16, 22),
+  body: sans(face.medium, 16, 23),
+  meta: sans(face.medium, 14, 20),
+  tag: sans(face.bold, 12, 16),
+  label: { ...sans(face.bold, 12, 16), letterSpacing: 0.9, textTransform: 'uppercase' },
+};
+
+export const lift = {
+  card: { boxShadow: '0 6px 16px rgba(16, 41, 85, 0.10)' },
+  floating: { boxShadow: '0 8px 18px rgba(16, 41, 85, 0.20)' },
+};
+
+export const touch = { pressed: { opacity: 0.7 }, disabled: { opacity: 0.5 } };
