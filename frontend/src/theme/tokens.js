@@ -33,6 +33,7 @@ export const type = {
   body: sans(face.medium, 16, 23),
   meta: sans(face.medium, 14, 20),
   tag: sans(face.bold, 12, 16),
+  credit: sans(face.medium, 9, 13),
   label: { ...sans(face.bold, 12, 16), letterSpacing: 0.9, textTransform: 'uppercase' },
 };
 

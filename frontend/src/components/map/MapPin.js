@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { themedStyles } from '../../theme/ThemeContext';
+import { corner, space } from '../../theme/tokens';
+import Txt from '../base/Txt';
+import MapAnchor from './MapAnchor';
+
+const DOT = 18;
+const BOX = { x: -90, y: -48, width: 180, height: 48 + DOT / 2 };
+
+/** A dot on a place, with its label above. */
+export default function MapPin({ lat, lon, label }) {
+  const styles = useStyles();
+  return (
+    <MapAnchor point={{ lat, lon }} box={BOX} level={1}>
+      <View testID="map-pin" style={styles.pin}>
+        {Boolean(label) && (
+          <View style={styles.label}>
+            <Txt variant="tag" tone="onAction" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {label}
+            </Txt>
+          </View>
+        )}
+        <View style={styles.dot} />
+      </View>
+    </MapAnchor>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  pin: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+  label: {
+    maxWidth: BOX.width,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corner.round,
+    backgroundColor: palette.action,
+  },
+  dot: {
+    width: DOT,
+    height: DOT,
+    borderRadius: corner.round,
+    borderWidth: 4,
+    borderColor: palette.header,
+    backgroundColor: palette.accent,
+  },
+}));

@@ -1,0 +1,63 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import useMapInfo from '../../hooks/live/useMapInfo';
+import useSize from '../../hooks/live/useSize';
+import { useMapColors } from '../../theme/map-colors';
+import { space } from '../../theme/tokens';
+import MapCredit from './MapCredit';
+import MapLine from './MapLine';
+import MapPin from './MapPin';
+import MapSurface from './MapSurface';
+import { shotFitting, shrink } from './viewport';
+
+const CLOSEST_ZOOM = 15;
+const TOWN_ZOOM = 13;
+const EDGE_PX = 52;
+const WORLD = { lat: 30, lon: 0, zoom: 1, bearingDeg: 0 };
+
+function chooseView({ size, fit, center, info }) {
+  const inner = shrink({ x: 0, y: 0, ...size }, EDGE_PX);
+  if (fit?.length) return shotFitting(fit, inner, fit.length > 1 ? CLOSEST_ZOOM : TOWN_ZOOM);
+  if (center) return shotFitting([center], inner, TOWN_ZOOM);
+  if (!info) return WORLD;
+  const { south, west, north, east } = info.bounds;
+  const corners = [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+  return shotFitting(corners, size, TOWN_ZOOM);
+}
+
+/** A map with a line and pins. It shows `fit`, or else `center`, or else the whole of the server's map. */
+export default function PlainMap({ line, pins = [], fit, center, onLongPress, style }) {
+  const colors = useMapColors();
+  const info = useMapInfo();
+  const [size, onLayout] = useSize();
+  const surface = useRef(null);
+  const view = size ? chooseView({ size, fit, center, info }) : WORLD;
+  const { lat, lon, zoom } = view;
+
+  useEffect(() => {
+    surface.current?.show({ lat, lon, zoom, bearingDeg: 0 });
+  }, [lat, lon, zoom]);
+
+  return (
+    <View testID="map" onLayout={onLayout} style={[styles.frame, { backgroundColor: colors.ground }, style]}>
+      {size && (
+        <MapSurface ref={surface} size={size} initialView={view} onLongPress={onLongPress}>
+          {line?.length > 1 && <MapLine points={line} color={colors.route} width={5} level={1} />}
+          {pins.map(({ id, ...pin }) => (
+            <MapPin key={id} {...pin} />
+          ))}
+        </MapSurface>
+      )}
+      <MapCredit style={styles.credit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  credit: { position: 'absolute', right: space.lg, bottom: space.xs },
+});

@@ -1,0 +1,105 @@
+const CLEARANCE_PX = 2;
+const ROWS_EACH_WAY = 12;
+const SIDE_SHIFTS_PX = [0, 36, 80, 130];
+const DIAGONAL = 0.75;
+/** A label moves closer to its car only for a gain this large, so that it does not flit about. */
+const WORTH_MOVING_PX = 14;
+
+export const overlaps = (a, b, margin = 0) =>
+  a.x < b.x + b.width + margin &&
+  b.x < a.x + a.width + margin &&
+  a.y < b.y + b.height + margin &&
+  b.y < a.y + a.height + margin;
+
+export const contains = (outer, inner) =>
+  inner.x >= outer.x &&
+  inner.y >= outer.y &&
+  inner.x + inner.width <= outer.x + outer.width &&
+  inner.y + inner.height <= outer.y + outer.height;
+
+const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
+
+/** The point of a label, given as an offset and a size, that is nearest to its car at (0, 0). */
+export function nearestEdge({ x, y }, { width, height }) {
+  const end = height / 2;
+  return { x: clamp(0, x + end, x + width - end), y: y + end };
+}
+
+function reach(offset, mark) {
+  const { x, y } = nearestEdge(offset, mark);
+  return Math.hypot(x, y) - mark.height / 2 - mark.radius;
+}
+
+function* offsetsBeside({ radius, width, height }) {
+  const gap = radius + 2 * CLEARANCE_PX;
+  yield { x: gap, y: -height / 2 };
+  yield { x: -gap - width, y: -height / 2 };
+  for (const y of [-gap - height, gap]) {
+    yield { x: -width / 2, y };
+    yield { x: -gap * DIAGONAL, y };
+    yield { x: gap * DIAGONAL - width, y };
+  }
+}
+
+function offsetsFurtherOut(mark, area) {
+  const { radius, width, height } = mark;
+  const gap = radius + 2 * CLEARANCE_PX;
+  const [left, right] = [area.x - mark.x + 1, area.x + area.width - width - mark.x - 1];
+  const columns = [
+    left,
+    right,
+    -width / 2,
+    ...SIDE_SHIFTS_PX.flatMap((shift) => [gap + shift, -gap - shift - width]),
+  ];
+  // Rows are shared by all labels, so that a crowd packs without wasted slivers.
+  const pitch = height + CLEARANCE_PX + 1;
+  const ownRow = Math.round((mark.y - area.y) / pitch);
+  const offsets = [];
+  for (let row = Math.max(0, ownRow - ROWS_EACH_WAY); row <= ownRow + ROWS_EACH_WAY; row += 1) {
+    for (const x of columns) offsets.push({ x: clamp(x, left, right), y: area.y + 1 + row * pitch - mark.y });
+  }
+  return offsets;
+}
+
+function chooseOffset(mark, previous, area, isFree) {
+  const kept = previous && isFree(previous) ? previous : null;
+  if (kept && reach(kept, mark) < WORTH_MOVING_PX) return kept;
+  for (const offset of offsetsBeside(mark)) if (isFree(offset)) return offset;
+
+  let best = kept;
+  let bestReach = kept ? reach(kept, mark) - 2 * WORTH_MOVING_PX : Infinity;
+  for (const offset of offsetsFurtherOut(mark, area)) {
+    const distance = reach(offset, mark);
+    if (distance < bestReach && isFree(offset)) [best, bestReach] = [offset, distance];
+  }
+  return best;
+}
+
+/**
+ * Finds each mark's label a place inside `area` that covers no mark, label or obstacle.
+ * A mark is `{id, x, y, radius, width, height}`: a dot on screen and its label's size. Earlier marks choose first.
+ * Gives `{id: {x, y}}`, each label's corner measured from its dot, and leaves out a label that has no room.
+ */
+export function placeLabels({ marks, area, obstacles, previous }) {
+  const dotOf = ({ x, y, radius }) => ({
+    x: x - radius,
+    y: y - radius,
+    width: 2 * radius,
+    height: 2 * radius,
+  });
+  const taken = [...obstacles, ...marks.map(dotOf)];
+  const offsets = {};
+  for (const mark of marks) {
+    if (!overlaps(dotOf(mark), area)) continue;
+    const boxAt = ({ x, y }) => ({ x: mark.x + x, y: mark.y + y, width: mark.width, height: mark.height });
+    const isFree = (offset) => {
+      const box = boxAt(offset);
+      return contains(area, box) && !taken.some((other) => overlaps(box, other, CLEARANCE_PX));
+    };
+    const offset = chooseOffset(mark, previous[mark.id], area, isFree);
+    if (!offset) continue;
+    offsets[mark.id] = offset;
+    taken.push(boxAt(offset));
+  }
+  return offsets;
+}
