@@ -1,0 +1,24 @@
+const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
+
+// expo-sqlite keeps its files in Documents/SQLite, which iOS copies to iCloud. Drives are backed up to the
+// user's own server and nowhere else. AsyncStorage excludes itself, and Android has allowBackup.
+
+const EXCLUDE_FROM_BACKUP = `    var drivesFolder = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("SQLite", isDirectory: true)
+    var noBackup = URLResourceValues()
+    noBackup.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: drivesFolder, withIntermediateDirectories: true)
+    try? drivesFolder.setResourceValues(noBackup)`;
+
+module.exports = (config) =>
+  withAppDelegate(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'convoy-no-drive-backup',
+      src: mod.modResults.contents,
+      newSrc: EXCLUDE_FROM_BACKUP,
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      comment: '    //',
+    }).contents;
+    return mod;
+  });

@@ -1,0 +1,26 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { appState } from './appState';
+import { createTurns } from './turns';
+
+const TAG = 'drive';
+
+const inTurn = createTurns();
+let held = false;
+
+// It is refused with no window in front, or on low battery. A drive goes on without it.
+const apply = () =>
+  inTurn(() => (held ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG))).catch(() => {});
+
+// A browser drops the lock with a hidden tab, and Android with a closed activity.
+appState.onChange((active) => active && held && apply());
+
+export const keepAwake = {
+  hold() {
+    held = true;
+    return apply();
+  },
+  release() {
+    held = false;
+    return apply();
+  },
+};

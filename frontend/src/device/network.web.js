@@ -1,0 +1,12 @@
+import { createListeners } from './listeners';
+
+const listeners = createListeners();
+window.addEventListener('online', () => listeners.tell(true));
+window.addEventListener('offline', () => listeners.tell(false));
+
+export const network = {
+  isOnline: () => navigator.onLine,
+  onChange: listeners.add,
+  // A browser probes no address.
+  setServerUrl() {},
+};
