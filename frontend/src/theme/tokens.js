@@ -34,6 +34,9 @@ export const type = {
   meta: sans(face.medium, 14, 20),
   tag: sans(face.bold, 12, 16),
   credit: sans(face.medium, 9, 13),
+  mark: { ...sans(face.bold, 13, 18), ...tabular },
+  smallMark: { ...sans(face.bold, 11, 14), ...tabular },
+  place: serif(50, 50),
   label: { ...sans(face.bold, 12, 16), letterSpacing: 0.9, textTransform: 'uppercase' },
 };
 

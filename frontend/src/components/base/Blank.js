@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { themedStyles } from '../../theme/ThemeContext';
+import { corner, space } from '../../theme/tokens';
+import Icon from './Icon';
+import Txt from './Txt';
+
+const BADGE_SIZE = 64;
+
+/** What stands in place of an empty list: what is missing, and what to do next. */
+export default function Blank({ icon, title, text }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.blank}>
+      <View style={styles.badge}>
+        <Icon name={icon} size={26} tone="onAccent" />
+      </View>
+      <Txt variant="heading" centered>
+        {title}
+      </Txt>
+      <Txt variant="meta" tone="inkSoft" centered>
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  blank: { alignItems: 'center', gap: space.sm, padding: space.xl },
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round,
+    backgroundColor: palette.accent,
+  },
+}));

@@ -1,0 +1,44 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform, View } from 'react-native';
+
+import { formatDateAndClock } from '../../services/dates';
+import { themedStyles, usePalette } from '../../theme/ThemeContext';
+import { inputBox } from './input-box';
+import Labelled from './Labelled';
+import Tap from './Tap';
+import Txt from './Txt';
+
+// Android has no picker for both at once, so the time follows the date.
+function askOnAndroid(value, onChange) {
+  const askTime = (_, day) =>
+    DateTimePickerAndroid.open({ mode: 'time', value: day, onValueChange: (__, at) => onChange(at) });
+  DateTimePickerAndroid.open({ mode: 'date', value, maximumDate: new Date(), onValueChange: askTime });
+}
+
+export default function DateField({ label, value, error, onChange }) {
+  const styles = useStyles();
+  const { isNight } = usePalette();
+  const shown = formatDateAndClock(value);
+  return (
+    <Labelled label={label} error={error}>
+      {Platform.OS === 'android' ? (
+        <Tap label={`${label}, ${shown}`} onPress={() => askOnAndroid(value, onChange)} style={styles.box}>
+          <Txt>{shown}</Txt>
+        </Tap>
+      ) : (
+        <View style={styles.box}>
+          <DateTimePicker
+            accessibilityLabel={label}
+            mode="datetime"
+            display="compact"
+            themeVariant={isNight ? 'dark' : 'light'}
+            value={value}
+            onValueChange={(_, at) => onChange(at)}
+          />
+        </View>
+      )}
+    </Labelled>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({ box: inputBox(palette) }));

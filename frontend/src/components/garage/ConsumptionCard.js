@@ -1,0 +1,27 @@
+import { formatConsumption } from '@convoy/core/units/format';
+
+import useUnits from '../../hooks/useUnits';
+import Card from '../base/Card';
+import Txt from '../base/Txt';
+
+function basisOf({ sampleCount }) {
+  if (sampleCount === 0) return 'Log two full refuels, and Convoy learns the real figure.';
+  return sampleCount === 1 ? 'From 1 sample' : `From ${sampleCount} samples`;
+}
+
+export default function ConsumptionCard({ vehicle }) {
+  const units = useUnits();
+  return (
+    <Card>
+      <Txt variant="label" tone="inkSoft">
+        {vehicle.sampleCount > 0 ? 'Learned consumption' : 'Assumed consumption'}
+      </Txt>
+      <Txt testID="consumption" variant="figure">
+        {formatConsumption(vehicle.consumption, vehicle.fuelType, units)}
+      </Txt>
+      <Txt variant="meta" tone="inkSoft">
+        {basisOf(vehicle)}
+      </Txt>
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { formatConsumption, formatFuel, formatRange } from '@convoy/core/units/format';
+import { View } from 'react-native';
+
+import useUnits from '../../hooks/useUnits';
+import { formatDateAndClock } from '../../services/dates';
+import Card from '../base/Card';
+import Notice from '../base/Notice';
+import RoundButton from '../base/RoundButton';
+import Row, { GROW } from '../base/Row';
+import Txt from '../base/Txt';
+
+export default function RefuelCard({ refuel, fuelType, onEdit, onDelete }) {
+  const units = useUnits();
+  const { at, amount, full, odometerKm, price, sample } = refuel;
+  const facts = [
+    formatDateAndClock(at),
+    odometerKm != null && `odometer ${formatRange(odometerKm, units)}`,
+    price != null && `paid ${price.toFixed(2)}`,
+    sample && !sample.rejected && formatConsumption(sample.value, fuelType, units),
+  ];
+  return (
+    <Card>
+      <Row style={{ gap: 0 }}>
+        <View style={GROW}>
+          <Txt variant="strong">
+            {formatFuel(amount, fuelType)} · {full ? 'Full' : 'Partial'}
+          </Txt>
+          <Txt variant="meta" tone="inkSoft">
+            {facts.filter(Boolean).join(' · ')}
+          </Txt>
+        </View>
+        <RoundButton icon="pen" label="Edit refuel" onPress={onEdit} />
+        <RoundButton icon="trash" label="Delete refuel" onPress={onDelete} />
+      </Row>
+      {sample?.rejected && <Notice status="warning" text={sample.rejected} />}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { formatConsumption, formatFuel } from '@convoy/core/units/format';
+import { View } from 'react-native';
+
+import useUnits from '../../hooks/useUnits';
+import Card from '../base/Card';
+import Icon from '../base/Icon';
+import Row, { GROW } from '../base/Row';
+import Txt from '../base/Txt';
+import { FUEL_TYPES } from './fuel-types';
+import FuelLevel from './FuelLevel';
+
+export default function VehicleCard({ vehicle, onPress }) {
+  const units = useUnits();
+  const { name, fuelType, capacity, consumption } = vehicle;
+  const facts = [
+    FUEL_TYPES[fuelType].label,
+    formatFuel(capacity, fuelType),
+    formatConsumption(consumption, fuelType, units),
+  ];
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <View style={GROW}>
+          <Txt variant="heading">{name}</Txt>
+          <Txt variant="meta" tone="inkSoft">
+            {facts.join(' · ')}
+          </Txt>
+        </View>
+        <Icon name="chevron-right" size={16} tone="inkSoft" />
+      </Row>
+      <FuelLevel vehicle={vehicle} />
+    </Card>
+  );
+}

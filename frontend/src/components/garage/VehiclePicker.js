@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { convoy } from '../../services/convoy';
+import Choice from '../base/Choice';
+import Labelled from '../base/Labelled';
+import ListCard from '../base/ListCard';
+import ListRow from '../base/ListRow';
+import { FUEL_TYPES } from './fuel-types';
+import VehicleDialog from './VehicleDialog';
+
+export default function VehiclePicker({ label = 'Vehicle', value, error, onChange }) {
+  const vehicles = useStore(convoy.garage.store, (garage) => garage.vehicles);
+  const [adding, setAdding] = useState(false);
+  return (
+    <Labelled label={label} error={value ? undefined : error}>
+      <ListCard>
+        {vehicles.map(({ id, name, fuelType }) => (
+          <Choice
+            key={id}
+            role="radio"
+            icon={FUEL_TYPES[fuelType].icon}
+            label={name}
+            value={id === value}
+            onChange={() => onChange(id)}
+          />
+        ))}
+        <ListRow icon="plus" label="Add a vehicle" onPress={() => setAdding(true)} />
+      </ListCard>
+      {adding && <VehicleDialog onAdded={({ id }) => onChange(id)} onClose={() => setAdding(false)} />}
+    </Labelled>
+  );
+}

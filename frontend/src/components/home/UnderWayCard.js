@@ -1,0 +1,18 @@
+import Button from '../base/Button';
+import Card from '../base/Card';
+import Pill from '../base/Pill';
+import Row from '../base/Row';
+import Txt from '../base/Txt';
+
+/** A trip or drive that is planned or going on, with the one thing to do about it. */
+export default function UnderWayCard({ pill, title, action }) {
+  return (
+    <Card>
+      <Row>
+        <Pill {...pill} />
+      </Row>
+      <Txt variant="heading">{title}</Txt>
+      <Button kind="accent" {...action} />
+    </Card>
+  );
+}

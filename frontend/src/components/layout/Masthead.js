@@ -1,0 +1,57 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePalette } from '../../theme/ThemeContext';
+import { CONTENT_WIDTH, corner, space, TOUCH_TARGET } from '../../theme/tokens';
+import RoundButton from '../base/RoundButton';
+import Row, { GROW } from '../base/Row';
+import Txt from '../base/Txt';
+
+/** The navy header. `action` holds the props of a RoundButton at its right. */
+export default function Masthead({ title, subtitle, onBack, action, tall }) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={[palette.header, palette.headerDeep]}
+      style={[
+        styles.masthead,
+        tall && styles.tall,
+        {
+          paddingTop: insets.top + (tall ? space.huge : space.lg),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <StatusBar style="light" />
+      <Row style={styles.row}>
+        {onBack && <RoundButton kind="header" icon="arrow-left" label="Back" onPress={onBack} />}
+        <View style={GROW}>
+          <Txt variant={tall ? 'hero' : 'title'} tone="onHeader" numberOfLines={2}>
+            {title}
+          </Txt>
+          {Boolean(subtitle) && (
+            <Txt variant="meta" tone="onHeaderSoft" numberOfLines={2}>
+              {subtitle}
+            </Txt>
+          )}
+        </View>
+        {action && <RoundButton kind="header" {...action} />}
+      </Row>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  masthead: {
+    alignItems: 'center',
+    paddingBottom: space.lg,
+    borderBottomLeftRadius: corner.xl,
+    borderBottomRightRadius: corner.xl,
+  },
+  tall: { paddingBottom: space.huge + space.lg },
+  row: { width: '100%', maxWidth: CONTENT_WIDTH, minHeight: TOUCH_TARGET, paddingHorizontal: space.xl },
+});

@@ -1,0 +1,43 @@
+import { inviteLink } from '@convoy/client/trips/invite-link';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import useShare from '../../hooks/useShare';
+import { convoy } from '../../services/convoy';
+import { space } from '../../theme/tokens';
+import Button from '../base/Button';
+import Card from '../base/Card';
+import Notice from '../base/Notice';
+import Row, { GROW } from '../base/Row';
+import TaskError from '../base/TaskError';
+import Txt from '../base/Txt';
+
+export default function InviteCard({ code }) {
+  const serverUrl = useStore(convoy.settings.store, (settings) => settings.serverUrl);
+  const { copy, share, copied, task } = useShare();
+  const invitation = `Join my convoy with the code ${code}: ${inviteLink(serverUrl, code)}`;
+  return (
+    <Card>
+      <Txt variant="label" tone="inkSoft" centered>
+        Invite code
+      </Txt>
+      <Txt testID="invite-code" variant="figure" centered selectable style={styles.code}>
+        {code}
+      </Txt>
+      <Row>
+        <Button kind="outline" icon="copy" label="Copy" style={GROW} onPress={() => copy(code)} />
+        <Button
+          kind="accent"
+          icon="share-nodes"
+          label="Share"
+          style={GROW}
+          onPress={() => share(invitation)}
+        />
+      </Row>
+      {copied && <Notice status="success" text={copied === code ? 'Code copied.' : 'Invite link copied.'} />}
+      <TaskError task={task} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: space.sm } });

@@ -1,0 +1,80 @@
+import { MAX_MEMBERS } from '@convoy/core/schemas/trip';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import useMyMembership from '../../hooks/useMyMembership';
+import { convoy } from '../../services/convoy';
+import Button from '../base/Button';
+import ConfirmDialog from '../base/ConfirmDialog';
+import Notice from '../base/Notice';
+import Section from '../base/Section';
+import InviteCard from './InviteCard';
+import MemberList from './MemberList';
+import StopRoll from './StopRoll';
+
+const WAYS_OUT = {
+  leave: { label: 'Leave trip', title: 'Leave this trip?', text: 'You can join again with the invite code.' },
+  end: {
+    label: 'End trip',
+    title: 'End this trip?',
+    text: 'It ends for everyone, and its invite code stops working.',
+  },
+};
+
+function startLabel(trip, me) {
+  if (trip.status === 'draft') return 'Start trip';
+  return me.state === 'active' ? 'Resume trip' : 'Start driving';
+}
+
+/** A trip that this phone is not sharing in yet: its code, stops and members, and the way in. */
+export default function TripPlan({ trip }) {
+  const navigation = useNavigation();
+  const me = useMyMembership(trip);
+  const [wayOut, setWayOut] = useState(null);
+  if (!me) return null;
+
+  const leads = me.role === 'leader';
+  const members = trip.members.filter(({ state }) => state !== 'left');
+  return (
+    <>
+      {trip.status === 'draft' && !leads ? (
+        <Notice text="The leader has not started this trip yet. Nothing is shared until you tap Start driving." />
+      ) : (
+        <Button
+          icon="play"
+          label={startLabel(trip, me)}
+          onPress={() => navigation.navigate('LocationGate', { trip })}
+        />
+      )}
+      {trip.inviteCode && <InviteCard code={trip.inviteCode} />}
+      <Section title="Itinerary">
+        <StopRoll trip={trip} />
+        {leads && (
+          <Button
+            kind="outline"
+            icon="pen"
+            label="Edit itinerary"
+            onPress={() => navigation.navigate('Itinerary', { tripId: trip.id })}
+          />
+        )}
+      </Section>
+      <Section title={`Members · ${members.length} of ${MAX_MEMBERS}`}>
+        <MemberList members={members} />
+      </Section>
+      {(members.length > 1 || !leads) && (
+        <Button kind="quietDanger" label="Leave trip" onPress={() => setWayOut('leave')} />
+      )}
+      {leads && <Button kind="quietDanger" label="End trip" onPress={() => setWayOut('end')} />}
+      {wayOut && (
+        <ConfirmDialog
+          {...WAYS_OUT[wayOut]}
+          onConfirm={async () => {
+            await convoy.trips[wayOut](trip.id);
+            if (navigation.isFocused()) navigation.goBack();
+          }}
+          onClose={() => setWayOut(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import useTask from './useTask';
+
+/** Turns `{ field: zodSchema }` into a reader for `useForm`. */
+export const readerFor = (schemas) => (typed) => {
+  const results = Object.entries(schemas).map(([name, schema]) => [name, schema.safeParse(typed[name])]);
+  const failed = results.filter(([, result]) => !result.success);
+  return failed.length
+    ? { errors: Object.fromEntries(failed.map(([name, { error }]) => [name, error.issues[0].message])) }
+    : { values: Object.fromEntries(results.map(([name, { data }]) => [name, data])) };
+};
+
+/**
+ * Holds what is typed. `read(typed, extra)` answers `{ values }` or `{ errors }`, and `save(values, extra)`
+ * runs only on the first. The server's complaints about a field land beside that field too.
+ */
+export default function useForm({ initial, read, save }) {
+  const [start] = useState(initial);
+  const [typed, setTyped] = useState(start);
+  const [errors, setErrors] = useState({});
+  const task = useTask();
+
+  const submit = (extra) =>
+    task.run(async () => {
+      const reading = read(typed, extra);
+      setErrors(reading.errors ?? {});
+      if (reading.errors) return;
+      try {
+        await save(reading.values, extra);
+      } catch (error) {
+        if (!Object.keys(error.fields ?? {}).some((name) => name in typed)) throw error;
+        setErrors(error.fields);
+      }
+    });
+
+  const field = (name) => ({
+    value: typed[name],
+    error: errors[name],
+    onChange(value) {
+      setTyped((current) => ({ ...current, [name]: value }));
+      setErrors((current) => ({ ...current, [name]: undefined }));
+      task.reset();
+    },
+  });
+
+  const dirty = Object.keys(typed).some((name) => typed[name] !== start[name]);
+  return { typed, field, submit, dirty, task };
+}

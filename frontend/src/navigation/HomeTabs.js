@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import TabBar from '../components/layout/TabBar';
+import GarageScreen from '../screens/GarageScreen';
+import HistoryScreen from '../screens/HistoryScreen';
+import HomeScreen from '../screens/HomeScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+export default function HomeTabs() {
+  return (
+    <Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Screen name="Home" component={HomeScreen} options={{ icon: 'house' }} />
+      <Screen name="History" component={HistoryScreen} options={{ icon: 'clock-rotate-left' }} />
+      <Screen name="Garage" component={GarageScreen} options={{ icon: 'car' }} />
+      <Screen name="Settings" component={SettingsScreen} options={{ icon: 'gear' }} />
+    </Navigator>
+  );
+}

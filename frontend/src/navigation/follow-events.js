@@ -1,0 +1,35 @@
+import { convoy } from '../services/convoy';
+import { forgetInvite, openedInvite } from '../services/invite';
+import { overHome } from './stack-state';
+
+/** Where the app opens: back in whatever drive is under way. */
+export function openingState() {
+  const { phase, outcome } = convoy.live.store.getState();
+  if (outcome) return overHome('TripSummary', { outcome });
+  if (phase === 'live') return overHome('LiveTrip');
+  return overHome(convoy.solo.store.getState().active && 'SoloDrive');
+}
+
+/** Moves between screens on what happens without a tap: a trip's end, a pause, an opened invite link. */
+export function followEvents(navigator) {
+  function followTrip({ phase, outcome }, before) {
+    if (outcome && outcome !== before.outcome) navigator.reset(overHome('TripSummary', { outcome }));
+    else if (phase === 'paused' && before.phase !== 'paused' && isShowing('LiveTrip'))
+      navigator.reset(overHome());
+  }
+
+  const isShowing = (screen) => navigator.getRootState().routes.some(({ name }) => name === screen);
+
+  function followInvite() {
+    const { invite } = openedInvite.getState();
+    // A link to another server waits for OtherServerDialog.
+    if (!invite || (invite.serverUrl && invite.serverUrl !== convoy.settings.store.getState().serverUrl))
+      return;
+    forgetInvite();
+    navigator.reset(overHome('JoinTrip', { code: invite.code }));
+  }
+
+  followInvite();
+  const stops = [convoy.live.store.subscribe(followTrip), openedInvite.subscribe(followInvite)];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import Blank from '../components/base/Blank';
+import Button from '../components/base/Button';
+import ConfirmDialog from '../components/base/ConfirmDialog';
+import TaskError from '../components/base/TaskError';
+import Waiting from '../components/base/Waiting';
+import DriveReport from '../components/drive/DriveReport';
+import RenameDialog from '../components/drive/RenameDialog';
+import Page from '../components/layout/Page';
+import useDrive from '../hooks/useDrive';
+import { convoy } from '../services/convoy';
+import { formatDateAndClock } from '../services/dates';
+
+export default function DriveDetailScreen({ navigation, route }) {
+  const loaded = useDrive(route.params.driveId);
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+  const drive = loaded.data;
+
+  if (!drive) {
+    return (
+      <Page back title="Drive">
+        {loaded.pending && <Waiting />}
+        <TaskError task={loaded} />
+        {!loaded.pending && !loaded.error && (
+          <Blank icon="route" title="This drive was deleted" text="Go back to see the others." />
+        )}
+      </Page>
+    );
+  }
+  return (
+    <Page
+      back
+      title={drive.title}
+      subtitle={`${formatDateAndClock(drive.startedAt)} · ${drive.tripId ? 'Group' : 'Solo'}`}
+      action={{ icon: 'pen', label: 'Rename', onPress: () => setDialog('rename') }}
+    >
+      <DriveReport drive={drive} />
+      <Button kind="quietDanger" label="Delete drive" onPress={() => setDialog('delete')} />
+      {dialog === 'rename' && <RenameDialog drive={drive} onClose={close} />}
+      <ConfirmDialog
+        visible={dialog === 'delete'}
+        title="Delete this drive?"
+        text="It is erased from this phone and from your account."
+        label="Delete"
+        onConfirm={() => convoy.drives.remove(drive.id).then(() => navigation.goBack())}
+        onClose={close}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import Blank from '../components/base/Blank';
+import Button from '../components/base/Button';
+import Waiting from '../components/base/Waiting';
+import VehicleCard from '../components/garage/VehicleCard';
+import VehicleDialog from '../components/garage/VehicleDialog';
+import OfflineNotice from '../components/layout/OfflineNotice';
+import Page from '../components/layout/Page';
+import { convoy } from '../services/convoy';
+
+export default function GarageScreen({ navigation }) {
+  const { loaded, vehicles } = useStore(convoy.garage.store);
+  const [adding, setAdding] = useState(false);
+  return (
+    <Page title="Garage">
+      <OfflineNotice text="Changes are kept on this phone and backed up later." />
+      {!loaded && <Waiting />}
+      {loaded && vehicles.length === 0 && (
+        <Blank
+          icon="car"
+          title="No vehicles yet"
+          text="Add yours, and Convoy keeps track of its fuel and range."
+        />
+      )}
+      {vehicles.map((vehicle) => (
+        <VehicleCard
+          key={vehicle.id}
+          vehicle={vehicle}
+          onPress={() => navigation.navigate('RefuelLog', { vehicleId: vehicle.id })}
+        />
+      ))}
+      <Button icon="plus" label="Add a vehicle" onPress={() => setAdding(true)} />
+      {adding && <VehicleDialog onClose={() => setAdding(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+import { parseInviteLink } from '@convoy/client/trips/invite-link';
+import { inviteCode } from '@convoy/core/schemas/trip';
+import { useState } from 'react';
+
+import Field from '../components/base/Field';
+import OfflineNotice from '../components/layout/OfflineNotice';
+import Page from '../components/layout/Page';
+import JoinForm from '../components/trip/JoinForm';
+import { openInvite } from '../services/invite';
+
+const CODE_LENGTH = 6;
+
+export default function JoinTripScreen({ route }) {
+  const [typed, setTyped] = useState(route.params?.code ?? '');
+  const [submitted, setSubmitted] = useState(false);
+  const code = inviteCode.safeParse(typed);
+  const finished = submitted || typed.replace(/[\s-]/g, '').length >= CODE_LENGTH;
+
+  function change(text) {
+    setSubmitted(false);
+    const link = text.split(/\s+/).find((word) => word.includes('://') && parseInviteLink(word));
+    if (link) openInvite(link);
+    else setTyped(text);
+  }
+
+  return (
+    <Page back title="Join a trip">
+      <OfflineNotice text="Joining a trip needs one." />
+      <Field
+        label="Invite code"
+        icon="ticket"
+        hint="Six letters and digits from the leader. A pasted link works too."
+        error={finished ? code.error?.issues[0].message : undefined}
+        autoFocus={!route.params?.code}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        value={typed}
+        onChange={change}
+        onSubmitEditing={() => setSubmitted(true)}
+      />
+      {code.success && <JoinForm key={code.data} code={code.data} />}
+    </Page>
+  );
+}

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import ServerDialog from '../components/account/ServerDialog';
+import ListCard from '../components/base/ListCard';
+import ListRow from '../components/base/ListRow';
+import Section from '../components/base/Section';
+import Segmented from '../components/base/Segmented';
+import TaskError from '../components/base/TaskError';
+import OfflineNotice from '../components/layout/OfflineNotice';
+import Page from '../components/layout/Page';
+import CrashLogDialog from '../components/settings/CrashLogDialog';
+import DeleteAccountDialog from '../components/settings/DeleteAccountDialog';
+import NameDialog from '../components/settings/NameDialog';
+import PasswordDialog from '../components/settings/PasswordDialog';
+import SignOutDialog from '../components/settings/SignOutDialog';
+import { device } from '../device/device';
+import useTask from '../hooks/useTask';
+import { convoy } from '../services/convoy';
+
+const UNITS = [
+  { value: 'km', label: 'Kilometres' },
+  { value: 'mi', label: 'Miles' },
+];
+const NIGHT_MODES = [
+  { value: 'auto', label: 'Auto' },
+  { value: 'day', label: 'Day' },
+  { value: 'night', label: 'Night' },
+];
+
+export default function SettingsScreen() {
+  const user = useStore(convoy.account.store, (account) => account.user);
+  const { nightMode, serverUrl } = useStore(convoy.settings.store);
+  const driving = useStore(convoy.recorder.store, ({ drive }) => Boolean(drive));
+  const task = useTask();
+  const [dialog, setDialog] = useState(null);
+  if (!user) return null;
+
+  const opens = (name) => ({ onPress: () => setDialog(name) });
+  const unlessDriving = driving ? { disabled: true, detail: 'Finish your drive first' } : {};
+  const close = () => setDialog(null);
+  return (
+    <Page title="Settings" subtitle={user.email}>
+      <OfflineNotice text="Changing your account needs one." />
+      <Section title="Units">
+        <Segmented
+          label="Units"
+          options={UNITS}
+          value={user.units}
+          onChange={(units) => task.run(() => convoy.account.updateProfile({ units }))}
+        />
+        <TaskError task={task} />
+      </Section>
+      <Section title="Driving screens">
+        <Segmented
+          label="Driving screens"
+          options={NIGHT_MODES}
+          value={nightMode}
+          onChange={(mode) => convoy.settings.update({ nightMode: mode })}
+        />
+      </Section>
+      <Section title="Account">
+        <ListCard>
+          <ListRow icon="user" label="Profile name" detail={user.displayName} {...opens('name')} />
+          <ListRow
+            icon="lock"
+            label={user.hasPassword ? 'Change password' : 'Set a password'}
+            {...opens('password')}
+          />
+          <ListRow icon="right-from-bracket" label="Sign out" {...opens('signOut')} {...unlessDriving} />
+          <ListRow
+            icon="users-slash"
+            label="Sign out everywhere"
+            {...opens('signOutAll')}
+            {...unlessDriving}
+          />
+          <ListRow danger icon="trash" label="Delete account" {...opens('delete')} />
+        </ListCard>
+      </Section>
+      <Section title="This device">
+        <ListCard>
+          {device.platform !== 'web' && (
+            <ListRow
+              icon="server"
+              label="Server"
+              detail={serverUrl}
+              {...opens('server')}
+              {...unlessDriving}
+            />
+          )}
+          <ListRow
+            icon="bug"
+            label="Crash log"
+            detail="Never sent unless you share it"
+            {...opens('crashes')}
+          />
+        </ListCard>
+      </Section>
+      {dialog === 'name' && <NameDialog onClose={close} />}
+      {dialog === 'password' && <PasswordDialog user={user} onClose={close} />}
+      {dialog === 'signOut' && <SignOutDialog onClose={close} />}
+      {dialog === 'signOutAll' && <SignOutDialog everywhere onClose={close} />}
+      {dialog === 'delete' && <DeleteAccountDialog onClose={close} />}
+      {dialog === 'server' && <ServerDialog onClose={close} />}
+      {dialog === 'crashes' && <CrashLogDialog onClose={close} />}
+    </Page>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import AccountNotice from '../components/account/AccountNotice';
+import CodeEntry from '../components/account/CodeEntry';
+import PasswordSignIn from '../components/account/PasswordSignIn';
+import ServerDialog from '../components/account/ServerDialog';
+import StillRecording from '../components/account/StillRecording';
+import Button from '../components/base/Button';
+import Card from '../components/base/Card';
+import Notice from '../components/base/Notice';
+import Segmented from '../components/base/Segmented';
+import Txt from '../components/base/Txt';
+import OfflineNotice from '../components/layout/OfflineNotice';
+import Page from '../components/layout/Page';
+import { device } from '../device/device';
+import { convoy } from '../services/convoy';
+import { openedInvite } from '../services/invite';
+
+const WAYS = [
+  { value: 'signIn', label: 'Sign in' },
+  { value: 'signUp', label: 'Sign up' },
+];
+
+export default function SignInScreen() {
+  const invited = useStore(openedInvite, ({ invite }) => Boolean(invite));
+  const serverUrl = useStore(convoy.settings.store, (settings) => settings.serverUrl);
+  const [way, setWay] = useState(invited ? 'signUp' : 'signIn');
+  const [code, setCode] = useState({ email: '', awaited: false });
+  const [choosingServer, setChoosingServer] = useState(false);
+
+  return (
+    <Page tall title="Convoy" subtitle="Drive together, and lose nobody.">
+      <Card>
+        <AccountNotice />
+        <StillRecording />
+        <OfflineNotice text="Signing in needs one." />
+        {!serverUrl && <Notice text="First choose your server below, or open an invite link." />}
+        {invited && <Notice icon="car" text="You are invited to a trip. Sign up or sign in to join it." />}
+        {code.awaited ? (
+          <>
+            <Txt variant="heading">Enter your code</Txt>
+            <CodeEntry {...code} />
+            <Button kind="quiet" label="Back" onPress={() => setCode({ ...code, awaited: false })} />
+          </>
+        ) : (
+          <>
+            <Segmented label="Sign in or sign up" options={WAYS} value={way} onChange={setWay} />
+            <PasswordSignIn
+              way={way}
+              initialEmail={code.email}
+              onCodeSent={(sent) => setCode({ ...sent, awaited: true })}
+            />
+            {way === 'signIn' && (
+              <Txt variant="meta" tone="inkSoft" centered>
+                Forgot your password? A code signs you in, and you can then set a new one.
+              </Txt>
+            )}
+          </>
+        )}
+      </Card>
+      {device.platform !== 'web' && (
+        <Button
+          kind="quiet"
+          icon="server"
+          label={serverUrl ?? 'Choose a server'}
+          onPress={() => setChoosingServer(true)}
+        />
+      )}
+      {choosingServer && <ServerDialog onClose={() => setChoosingServer(false)} />}
+    </Page>
+  );
+}

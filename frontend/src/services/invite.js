@@ -1,0 +1,16 @@
+import { parseInviteLink } from '@convoy/client/trips/invite-link';
+import * as Linking from 'expo-linking';
+import { createStore } from 'zustand';
+
+/** The invite link that was opened last, held until someone is signed in to follow it. */
+export const openedInvite = createStore(() => ({ invite: null }));
+
+export const forgetInvite = () => openedInvite.setState({ invite: null });
+
+export function openInvite(url) {
+  const invite = url && parseInviteLink(url);
+  if (invite) openedInvite.setState({ invite });
+}
+
+openInvite(Linking.getLinkingURL());
+Linking.addEventListener('url', ({ url }) => openInvite(url));
