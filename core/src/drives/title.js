@@ -1,0 +1,1 @@
+export const defaultTitle = ({ tripId }) => (tripId ? 'Group drive' : 'Solo drive');
