@@ -1,0 +1,26 @@
+import { legs } from '@convoy/core/schemas/drive';
+import { z } from 'zod';
+import { driveAnswer } from './drives.js';
+import { storedRefuel, storedVehicle } from './vehicles.js';
+
+export const changesQuery = z.object({
+  since: z.coerce.number().int().min(0).default(0).describe('The `revision` of the previous answer.'),
+});
+
+const fuelEntry = storedRefuel.partial().extend({
+  kind: z.enum(['refuel', 'correction', 'distance']),
+  id: z.uuid(),
+  vehicleId: z.uuid(),
+  level: z.number().optional(),
+  legs: legs.optional(),
+  deleted: z.boolean().optional(),
+});
+
+export const changesAnswer = z.object({
+  vehicles: z.array(storedVehicle),
+  fuelEntries: z.array(fuelEntry),
+  drives: z.array(driveAnswer),
+  deletedDriveIds: z.array(z.uuid()),
+  revision: z.int(),
+  more: z.boolean(),
+});

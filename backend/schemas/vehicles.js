@@ -1,0 +1,74 @@
+import { id } from '@convoy/core/schemas/common';
+import { legs } from '@convoy/core/schemas/drive';
+import * as rules from '@convoy/core/schemas/vehicle';
+import { z } from 'zod';
+import { instant, toIso } from './times.js';
+
+export const idParams = z.object({ id });
+export const entryParams = z.object({ id, entryId: id });
+
+const vehicleFields = z.object({
+  name: rules.vehicleName,
+  fuelType: rules.fuelType,
+  capacity: rules.capacity,
+  seedConsumption: rules.seedConsumption.optional(),
+});
+export const newVehicle = vehicleFields.extend({ id: id.optional() });
+export const vehicleChanges = vehicleFields.partial();
+
+const refuelFields = z.object({
+  at: instant,
+  amount: rules.refuelAmount,
+  full: z.boolean('Say whether the tank was filled: true or false.'),
+  odometerKm: rules.odometerKm.optional(),
+  price: rules.price.optional(),
+  missedPrevious: z.boolean().optional(),
+});
+export const newRefuel = refuelFields.extend({ id: id.optional() });
+export const refuelChanges = refuelFields.partial();
+
+export const newCorrection = z.object({ id: id.optional(), at: instant, level: rules.fuelLevel });
+export const newDistance = z.object({ legs });
+
+export const storedVehicle = z.object({
+  id: z.uuid(),
+  ownerId: z.uuid(),
+  name: z.string(),
+  fuelType: rules.fuelType,
+  capacity: z.number(),
+  seedConsumption: z.number().nullable(),
+  createdAt: z.iso.datetime(),
+  deletedAt: z.iso.datetime().nullable(),
+});
+
+export const vehicleAnswer = storedVehicle.extend({
+  learnedConsumption: z.number().nullable(),
+  sampleCount: z.int(),
+  consumption: z.number().describe('The figure in use per 100 km: learned, else the seed, else the default.'),
+  currentLevel: z.number(),
+  rangeKm: z.number(),
+});
+
+export const storedRefuel = z.object({
+  id: z.uuid(),
+  vehicleId: z.uuid(),
+  at: z.iso.datetime(),
+  amount: z.number(),
+  full: z.boolean(),
+  odometerKm: z.number().nullable(),
+  price: z.number().nullable(),
+  missedPrevious: z.boolean(),
+});
+
+export const refuelAnswer = storedRefuel.extend({
+  distanceSincePrevKm: z.number().describe('Recorded driving since the previous full tank.'),
+  sample: z.object({ value: z.number().nullable(), rejected: z.string().nullable() }).nullable(),
+});
+
+export const presentVehicle = (row) => ({
+  ...row,
+  createdAt: toIso(row.createdAt),
+  deletedAt: toIso(row.deletedAt),
+});
+
+export const presentEntry = (entry) => ('at' in entry ? { ...entry, at: toIso(entry.at) } : entry);
