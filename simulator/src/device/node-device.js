@@ -81,7 +81,7 @@ export function createNodeDevice(options = {}) {
     kill() {
       unmount();
       for (const part of [clock, location, network, appState]) part.kill();
-      for (const socket of seen.sockets) socket.off().disconnect();
+      for (const socket of seen.sockets) socket.off().offAny().disconnect();
     },
     /** Kills the app, and gives the device of its next run. `{active: false}` is a headless relaunch. */
     relaunch(changes = {}) {

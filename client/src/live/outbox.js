@@ -1,0 +1,112 @@
+import { createStore } from 'zustand/vanilla';
+import { retryDelayMs } from '../api/backoff.js';
+import { savedValue } from './saved-value.js';
+
+const savedOutbox = (device, owner) => savedValue(device.prefs, `trip-outbox.${owner.key}`);
+
+/** Start, Pause, Leave and End, as opposed to arrivals. */
+export const changesMembership = (entry) => entry.action !== 'arrivals';
+
+export const isExit = (entry) => entry.action === 'leave' || entry.action === 'end';
+
+/**
+ * What the driver has done in a trip and the server has yet to hear, kept on disk and sent in order.
+ * An entry is `{tripId, action, body, at}`, for `POST /trips/{tripId}/{action}`. None holds a position.
+ */
+export function createOutbox({ device, api, account, onError }) {
+  const { clock } = device;
+  const store = createStore(() => ({ entries: [] }));
+  const entries = () => store.getState().entries;
+  let saved = null;
+  let sending = null;
+  let failures = 0;
+  let retry = null;
+
+  function keep(next) {
+    store.setState({ entries: next });
+    return next.length > 0 ? saved.write(next) : saved.erase();
+  }
+
+  function cancelRetry() {
+    if (retry) clock.clearTimeout(retry.timer);
+    retry = null;
+  }
+
+  function withoutSent(sent) {
+    // The server voids an exit that is older than the latest start, and dates a start by its delivery.
+    const redate = (entry) =>
+      sent.action === 'start' && changesMembership(entry) ? { ...entry, at: clock.now() } : entry;
+    return entries().slice(1).map(redate);
+  }
+
+  async function sendAll() {
+    while (entries().length > 0 && account.store.getState().status === 'signedIn') {
+      const [entry] = entries();
+      const { tripId, action, body, at } = entry;
+      const age = action === 'start' ? {} : { ageMs: Math.max(0, clock.now() - at) };
+      try {
+        await api.post(`/trips/${tripId}/${action}`, { ...body, ...age });
+      } catch (failure) {
+        // Any other refusal is final, and must not hold up the entries behind it.
+        if (failure.retryable) throw failure;
+      }
+      failures = 0;
+      if (entries()[0] === entry) keep(withoutSent(entry)).catch(onError);
+    }
+  }
+
+  function retryLater(failure) {
+    const waitMs = retryDelayMs(failures++);
+    if (saved) retry = { dueAt: clock.monotonic() + waitMs, timer: clock.setTimeout(nudge, waitMs) };
+    throw failure;
+  }
+
+  /** Resolves when everything has been sent, and fails as the first undeliverable entry did. */
+  async function flush() {
+    cancelRetry();
+    sending ??= sendAll()
+      .catch(retryLater)
+      .finally(() => (sending = null));
+    await sending;
+    if (entries().length > 0 && account.store.getState().status === 'signedIn') await flush();
+  }
+
+  function nudge() {
+    flush().catch(() => {});
+  }
+
+  function close() {
+    cancelRetry();
+    saved = null;
+    store.setState({ entries: [] });
+  }
+
+  const unsubscribes = [device.network, device.appState].map((part) => part.onChange((up) => up && nudge()));
+
+  return {
+    store,
+    flush,
+    nudge,
+    close,
+    holds: (tripId, test) => entries().some((entry) => entry.tripId === tripId && test(entry)),
+    add(tripId, action, body = {}) {
+      const written = keep([...entries(), { tripId, action, body, at: clock.now() }]);
+      nudge();
+      return written;
+    },
+    /** Stands in for the retry timer on a locked phone. */
+    tick() {
+      if (retry && clock.monotonic() >= retry.dueAt) nudge();
+    },
+    async open(owner) {
+      saved = savedOutbox(device, owner);
+      store.setState({ entries: (await saved.read()) ?? [] });
+      nudge();
+    },
+    erase: (owner) => savedOutbox(device, owner).erase(),
+    dispose() {
+      close();
+      unsubscribes.forEach((off) => off());
+    },
+  };
+}
