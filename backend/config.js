@@ -1,0 +1,99 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { SetupError } from './errors.js';
+
+const BUILT_WEB_APP = path.resolve(import.meta.dirname, '../frontend/dist');
+
+const url = (protocol, example) => z.url({ protocol, error: `must look like ${example}` }).optional();
+const folder = (fallback) =>
+  z
+    .string()
+    .prefault(fallback)
+    .transform((value) => path.resolve(value));
+const wholeNumber = (min, max) => {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+};
+const list = (item) =>
+  z
+    .preprocess(
+      (value) => (typeof value === 'string' ? value.split(/[\s,;]+/).filter(Boolean) : value),
+      z.array(item),
+    )
+    .default([]);
+
+const proxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+  'must list addresses, ranges such as 10.0.0.0/8, "loopback" or "uniquelocal"',
+);
+
+/** Each setting: its environment variable and its rule. */
+const SETTINGS = {
+  port: ['PORT', wholeNumber(0, 65535).default(8000)],
+  host: ['CONVOY_HOST', z.string().default('127.0.0.1')],
+  dataDir: ['DATA_DIR', folder('data')],
+  webDir: ['WEB_DIR', folder(BUILT_WEB_APP)],
+  map: ['MAP', z.string().optional()],
+  country: [
+    'COUNTRY',
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-Z]{2}$/, 'must be a two-letter country code, such as AD')
+      .optional(),
+  ],
+  trafficFile: ['TRAFFIC_FILE', z.string().optional()],
+  databaseUrl: ['DATABASE_URL', url(/^postgres(ql)?$/, 'postgres://user:password@host:5432/convoy')],
+  redisUrl: ['REDIS_URL', url(/^rediss?$/, 'redis://host:6379')],
+  smtpUrl: ['SMTP_URL', url(/^smtps?$/, 'smtp://user:password@host:587')],
+  mailFrom: [
+    'MAIL_FROM',
+    z.string().includes('@', 'must hold an address').default('Convoy <convoy@localhost>'),
+  ],
+  trustProxy: ['TRUST_PROXY', list(proxyAddress)],
+  corsOrigins: [
+    'CORS_ORIGINS',
+    list(
+      z.url({ protocol: /^https?$/, error: 'must list web addresses' }).transform((to) => new URL(to).origin),
+    ),
+  ],
+  maxConnections: ['MAX_CONNECTIONS', wholeNumber(1, 1_000_000).default(20_000)],
+  maxConnectionsPerAddress: ['MAX_CONNECTIONS_PER_ADDRESS', wholeNumber(1, 1_000_000).default(500)],
+  rateLimits: ['RATE_LIMITS', z.union([z.boolean(), z.stringbool()], 'must be on or off').default(true)],
+  logLevel: [
+    'LOG_LEVEL',
+    z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'))
+      .default('warn'),
+  ],
+};
+
+const settings = Object.entries(SETTINGS);
+
+export const VARIABLES = settings.map(([, [variable]]) => variable);
+
+const schema = z
+  .object({
+    ...Object.fromEntries(settings.map(([name, [, rule]]) => [name, rule])),
+    inMemory: z.boolean().default(false),
+  })
+  .refine((config) => !config.redisUrl || config.databaseUrl, {
+    path: ['redisUrl'],
+    error: 'joins several nodes, which must share a PostgreSQL database: set DATABASE_URL too',
+  });
+
+/** The options that an environment sets. A blank variable counts as unset. */
+export const optionsFromEnvironment = (env) =>
+  Object.fromEntries(settings.map(([name, [variable]]) => [name, env[variable]?.trim() || undefined]));
+
+/** Checks the options and fills in defaults. Messages never repeat a value, which may hold a password. */
+export function readConfig(options = {}) {
+  const { data, error } = schema.safeParse(options);
+  if (data) return data;
+  const problems = error.issues.map(
+    ({ path: [name], message }) => `${SETTINGS[name]?.[0] ?? name} ${message}.`,
+  );
+  throw new SetupError([...new Set(problems)].join('\n'));
+}

@@ -1,0 +1,42 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+export const sqliteFile = (dataDir) => path.join(dataDir, 'convoy.sqlite');
+
+// SQLite can roll a schema change back, so a kill during a migration leaves nothing half made.
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+// A deferred transaction fails at once, instead of waiting, if another process wrote since it began.
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+function createPrivateFile(file) {
+  mkdirSync(path.dirname(file), { recursive: true });
+  closeSync(openSync(file, 'a', 0o600));
+  return file;
+}
+
+export function sqliteDialect({ dataDir, inMemory }) {
+  const database = new Database(inMemory ? ':memory:' : createPrivateFile(sqliteFile(dataDir)));
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'foreign_keys = ON',
+    'secure_delete = ON',
+  ]) {
+    database.pragma(pragma);
+  }
+  return Object.assign(new SqliteDialect({ database }), {
+    createAdapter: () => new TransactionalAdapter(),
+    createDriver: () => new ImmediateDriver({ database }),
+  });
+}

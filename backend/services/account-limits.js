@@ -1,0 +1,35 @@
+const MINUTE_MS = 60 * 1000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+const perNetwork = ({ network }) => network;
+const perEmail = ({ email }) => email;
+const perBoth = ({ email, network }) => `${email} ${network}`;
+
+// Narrow rules come first, and an attempt that one refuses is not counted by the rest. So a stranger on one
+// network uses up only a share of an account's allowance, and the owner can still sign in from another.
+const RULES = {
+  signUp: [{ key: perNetwork, max: 300, windowMs: HOUR_MS }],
+  signIn: [
+    { key: perBoth, max: 10, windowMs: 15 * MINUTE_MS },
+    { key: perNetwork, max: 300, windowMs: 15 * MINUTE_MS },
+    { key: perEmail, max: 100, windowMs: HOUR_MS },
+  ],
+  requestCode: [
+    { key: perBoth, max: 5, windowMs: 15 * MINUTE_MS },
+    { key: perBoth, max: 12, windowMs: 24 * HOUR_MS },
+    { key: perNetwork, max: 120, windowMs: HOUR_MS },
+    { key: perEmail, max: 30, windowMs: 24 * HOUR_MS },
+  ],
+  verifyCode: [{ key: perNetwork, max: 300, windowMs: 15 * MINUTE_MS }],
+  setPassword: [{ key: perEmail, max: 10, windowMs: 15 * MINUTE_MS }],
+};
+
+async function forEachRule(action, caller, apply) {
+  for (const [index, rule] of RULES[action].entries())
+    await apply(`${action}.${index}`, rule.key(caller), rule);
+}
+
+/** Counts an attempt at `action` by `{email, network}`, and throws a 429 when it is one too many. */
+export const countAttempt = (limits, action, caller) => forEachRule(action, caller, limits.hit);
+
+export const forgiveAttempt = (limits, action, caller) => forEachRule(action, caller, limits.forgive);

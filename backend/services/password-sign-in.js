@@ -1,0 +1,42 @@
+import { ApiError } from '../errors.js';
+import { findUserByEmail, insertUser, lockUser } from '../models/users.js';
+import { presentUser } from '../schemas/account.js';
+import { countAttempt, forgiveAttempt } from './account-limits.js';
+import { hashSecret, secretMatches } from './secrets.js';
+
+const TAKEN = 'This address already has an account. Sign in, or ask for a code.';
+
+const wrongCredentials = () =>
+  new ApiError(401, 'wrong_credentials', 'The address or password is wrong. Try again, or ask for a code.');
+
+export function createPasswordSignIn({ db, clock, limits, sessions }) {
+  const openSession = async (trx, user) => ({
+    token: await sessions.open(trx, user.id),
+    user: presentUser(user),
+  });
+
+  return {
+    async signUp({ email, password, displayName = null }, network) {
+      await countAttempt(limits, 'signUp', { network });
+      const passwordHash = await hashSecret(password);
+      return db.transaction().execute(async (trx) => {
+        const user = await insertUser(trx, { email, passwordHash, displayName, createdAt: clock.now() });
+        if (!user) throw new ApiError(409, 'email_taken', TAKEN, { fields: { email: TAKEN } });
+        return openSession(trx, user);
+      });
+    },
+
+    async signIn({ email, password }, network) {
+      await countAttempt(limits, 'signIn', { email, network });
+      const passwordHash = (await findUserByEmail(db, email))?.passwordHash;
+      if (!(await secretMatches(passwordHash, password))) throw wrongCredentials();
+      await forgiveAttempt(limits, 'signIn', { email, network });
+      return db.transaction().execute(async (trx) => {
+        // The password may have been changed or dropped while it was being checked.
+        const user = await lockUser(trx, email);
+        if (user?.passwordHash !== passwordHash) throw wrongCredentials();
+        return openSession(trx, user);
+      });
+    },
+  };
+}

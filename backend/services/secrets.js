@@ -1,0 +1,41 @@
+import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { availableParallelism } from 'node:os';
+import { CODE_LENGTH } from '@convoy/core/schemas/account';
+import { hash, verify } from '@node-rs/argon2';
+import { ApiError } from '../errors.js';
+
+const ARGON2ID = { algorithm: 2, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+
+// Hashing shares Node's four worker threads with routing and compression, and the cores with the relay.
+const MAX_RUNNING = availableParallelism() > 2 ? 2 : 1;
+const MAX_WAITING = 500;
+
+const waiting = [];
+let running = 0;
+
+async function inTurn(work) {
+  if (waiting.length >= MAX_WAITING) {
+    throw new ApiError(503, 'busy', 'The server is busy. Try again in a moment.', { retryAfterS: 5 });
+  }
+  if (running < MAX_RUNNING) running += 1;
+  else await new Promise((resolve) => waiting.push(resolve));
+  try {
+    return await work();
+  } finally {
+    if (waiting.length > 0) waiting.shift()();
+    else running -= 1;
+  }
+}
+
+export const hashSecret = (secret) => inTurn(() => hash(secret, ARGON2ID));
+
+/** Takes as long with no stored hash as with one, so the time does not tell who has an account. */
+export const secretMatches = (storedHash, secret) =>
+  storedHash ? inTurn(() => verify(storedHash, secret)) : hashSecret(secret).then(() => false);
+
+/** The prefix lets logs and secret scanners recognise a token. */
+export const newToken = () => `cvy_${randomBytes(32).toString('base64url')}`;
+
+export const newCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+
+export const digest = (value) => createHash('sha256').update(value).digest('base64url');
