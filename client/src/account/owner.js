@@ -1,0 +1,12 @@
+function fingerprint(text) {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return (hash >>> 0).toString(36);
+}
+
+/** Whose data is open. `key` differs per user and server, and is short enough for a database name on the web. */
+export const ownerOf = ({ user, serverUrl }) => ({
+  id: user.id,
+  key: `${user.id.replace(/[^a-z\d]/gi, '').slice(0, 20)}_${fingerprint(serverUrl)}`,
+});
