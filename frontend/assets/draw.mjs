@@ -16,9 +16,9 @@ const ARROW = [
 ];
 const ROUNDING = 0.1;
 const CARS = [
-  { x: 0.3, y: -0.33, size: 0.36, headingDeg: 52, color: BUTTER },
-  { x: -0.23, y: 0.11, size: 0.24, headingDeg: 33, color: IVORY },
-  { x: -0.46, y: 0.58, size: 0.17, headingDeg: 12, color: IVORY },
+  { x: 0.28, y: -0.41, size: 0.36, headingDeg: 52, color: BUTTER },
+  { x: -0.25, y: 0.03, size: 0.24, headingDeg: 33, color: IVORY },
+  { x: -0.48, y: 0.5, size: 0.17, headingDeg: 12, color: IVORY },
 ];
 
 /** Distance from a point to the arrow's outline, negative inside. */

@@ -6,6 +6,8 @@ import { clock } from '../clock';
 import { holdForMicrophone } from './session';
 
 // expo-audio's recorder writes a file. Its stream, the object behind useAudioStream, stays in memory.
+// eslint-disable-next-line import/namespace -- a native object, whose members the linter cannot see
+const { AudioStream } = AudioModule;
 const STREAM = { sampleRate: VOICE_RATE_HZ, channels: 1, encoding: 'float32' };
 
 let refused = false;
@@ -31,7 +33,7 @@ export const microphone = {
   },
 
   async open({ onSamples, onInterrupted }) {
-    const stream = new AudioModule.AudioStream(STREAM);
+    const stream = new AudioStream(STREAM);
     const releaseSession = await holdForMicrophone(onInterrupted);
     const subscriptions = [
       stream.addListener('audioStreamBuffer', (buffer) =>
