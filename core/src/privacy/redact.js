@@ -2,7 +2,7 @@ const MAX_LENGTH = 4000;
 
 const PRIVATE_PARTS = [
   [/\/\/[^\s/@]+@/g, '//[credentials]@'],
-  [/[^\s@<>()"',;:/\\]{1,64}@(?:[^\s@<>()"',;:/\\.]+\.)+[a-z]{2,}(?![\w:/])/gi, '[e-mail]'],
+  [/[^\s@<>()",;:\\]{1,64}@(?:[^\s@<>()"',;:/\\.]+\.)+[a-z]{2,}(?![\w/]|:\d)/gi, '[e-mail]'],
   [/Bearer \S+|\bcvy_[\w-]+/g, '[token]'],
   [/\/join\/[^\s/?"']+/g, '/join/[code]'],
   [/\/tiles\/\d+\/\d+\/\d+/g, '/tiles/[tile]'],
