@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', reducedMotion: 'reduce' };
 const PATIENCE_MS = 45_000;
 const FIX_EVERY_MS = 1000;
@@ -52,6 +55,10 @@ export async function openPhone(browser, { permissions = ['geolocation'], ...opt
       };
       return report();
     },
+    screenshot: (dir, name) =>
+      page.screenshot({
+        path: path.join(dir, `${name.replace(/\W+/g, '-')}-${randomUUID().slice(0, 4)}.png`),
+      }),
     close() {
       clearInterval(ticker);
       return context.close();

@@ -12,10 +12,10 @@ export const readerFor = (schemas) => (typed) => {
 };
 
 /**
- * Holds what is typed. `read(typed, extra)` answers `{ values }` or `{ errors }`, and `save(values, extra)`
- * runs only on the first. The server's complaints about a field land beside that field too.
+ * Holds what is typed. `read(typed)` answers `{ values }` or `{ errors }`, and `save(values, extra)`
+ * runs only on the first. What `save` throws about a field lands beside it too.
  */
-export default function useForm({ initial, read, save }) {
+export default function useForm({ initial, read = (values) => ({ values }), save }) {
   const [start] = useState(initial);
   const [typed, setTyped] = useState(start);
   const [errors, setErrors] = useState({});
@@ -23,7 +23,7 @@ export default function useForm({ initial, read, save }) {
 
   const submit = (extra) =>
     task.run(async () => {
-      const reading = read(typed, extra);
+      const reading = read(typed);
       setErrors(reading.errors ?? {});
       if (reading.errors) return;
       try {

@@ -1,5 +1,6 @@
 import { parseInviteLink } from '@convoy/client/trips/invite-link';
 import { inviteCode } from '@convoy/core/schemas/trip';
+import { INVITE_CODE_LENGTH, normaliseInviteCode } from '@convoy/core/trip/invite-code';
 import { useState } from 'react';
 
 import Field from '../components/base/Field';
@@ -8,18 +9,15 @@ import Page from '../components/layout/Page';
 import JoinForm from '../components/trip/JoinForm';
 import { openInvite } from '../services/invite';
 
-const CODE_LENGTH = 6;
-
 export default function JoinTripScreen({ route }) {
   const [typed, setTyped] = useState(route.params?.code ?? '');
   const [submitted, setSubmitted] = useState(false);
   const code = inviteCode.safeParse(typed);
-  const finished = submitted || typed.replace(/[\s-]/g, '').length >= CODE_LENGTH;
+  const finished = submitted || normaliseInviteCode(typed).length >= INVITE_CODE_LENGTH;
 
   function change(text) {
     setSubmitted(false);
-    const link = text.split(/\s+/).find((word) => word.includes('://') && parseInviteLink(word));
-    if (link) openInvite(link);
+    if (parseInviteLink(text)) openInvite(text);
     else setTyped(text);
   }
 

@@ -1,10 +1,9 @@
+import { CODE_LENGTH } from '@convoy/core/schemas/account';
 import { useRef } from 'react';
 import OTPTextView from 'react-native-otp-textinput';
 
 import { themedStyles, usePalette } from '../../theme/ThemeContext';
 import { CONTROL_HEIGHT, corner, space, type } from '../../theme/tokens';
-
-const DIGITS = 6;
 
 /** Six boxes that take a code typed, pasted or autofilled, and call `onComplete` once for it. */
 export default function CodeBoxes({ onComplete }) {
@@ -15,7 +14,7 @@ export default function CodeBoxes({ onComplete }) {
   // The library keeps one character of a paste or an autofill, so a longer change is spread out here.
   function change(text) {
     const digits = text.replace(/\D/g, '');
-    if (digits.length >= DIGITS) boxes.current.setValue(digits.slice(-DIGITS), true);
+    if (digits.length >= CODE_LENGTH) boxes.current.setValue(digits.slice(-CODE_LENGTH), true);
     else if (digits || !text) boxes.current.onTextChange(digits.slice(-1), boxes.current.state.focusedInput);
   }
 
@@ -24,13 +23,13 @@ export default function CodeBoxes({ onComplete }) {
       ref={boxes}
       autoFocus
       aria-label="Code digit"
-      inputCount={DIGITS}
+      inputCount={CODE_LENGTH}
       keyboardType="number-pad"
       autoComplete="one-time-code"
       textContentType="oneTimeCode"
       maxLength={undefined}
       onChangeText={change}
-      handleTextChange={(code) => code.length === DIGITS && onComplete(code)}
+      handleTextChange={(code) => code.length === CODE_LENGTH && onComplete(code)}
       tintColor={palette.action}
       offTintColor={palette.outline}
       containerStyle={styles.row}

@@ -1,7 +1,4 @@
-import { email, password } from '@convoy/core/schemas/account';
-import { z } from 'zod';
-
-import useForm, { readerFor } from '../../hooks/useForm';
+import useForm from '../../hooks/useForm';
 import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
 import TaskError from '../base/TaskError';
@@ -9,27 +6,18 @@ import EmailField from './EmailField';
 import PasswordField from './PasswordField';
 
 const WAYS = {
-  signIn: {
-    label: 'Sign in',
-    read: readerFor({ email, password: z.string().min(1, 'Enter your password.') }),
-    codeLabel: 'E-mail me a code instead',
-  },
-  signUp: {
-    label: 'Create account',
-    read: readerFor({ email, password }),
-    codeLabel: 'Sign up with a code instead',
-  },
+  signIn: { label: 'Sign in', codeLabel: 'E-mail me a code instead' },
+  signUp: { label: 'Create account', codeLabel: 'Sign up with a code instead' },
 };
-const readAddress = readerFor({ email });
 
 /** `way` is signIn or signUp. Either can mail a one-time code instead, and then calls `onCodeSent`. */
 export default function PasswordSignIn({ way, initialEmail, onCodeSent }) {
-  const { label, read, codeLabel } = WAYS[way];
+  const { label, codeLabel } = WAYS[way];
   const form = useForm({
     initial: { email: initialEmail, password: '' },
-    read: (typed, byCode) => (byCode ? readAddress(typed) : read(typed)),
     async save(values, byCode) {
-      if (byCode) onCodeSent({ email: values.email, ...(await convoy.account.requestCode(values.email)) });
+      if (byCode)
+        onCodeSent({ email: values.email.trim(), ...(await convoy.account.requestCode(values.email)) });
       else await convoy.account[way](values);
     },
   });

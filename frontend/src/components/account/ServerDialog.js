@@ -6,7 +6,6 @@ import FormDialog from '../base/FormDialog';
 export default function ServerDialog({ onClose }) {
   const form = useForm({
     initial: { serverUrl: convoy.settings.store.getState().serverUrl ?? '' },
-    read: (values) => ({ values }),
     async save({ serverUrl }) {
       await convoy.account.changeServer(serverUrl);
       onClose();

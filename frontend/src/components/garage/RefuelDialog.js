@@ -31,7 +31,7 @@ function RefuelForm({ vehicle, refuel, onClose }) {
   const units = useUnits();
   const form = useForm({
     initial: refuel ? refuelToForm(refuel, units) : newRefuel(),
-    read: (typed) => readRefuelForm(typed, { vehicle, units, now: Date.now() }),
+    read: (typed) => readRefuelForm(typed, { vehicle, units }),
     async save(values) {
       await (refuel
         ? convoy.garage.editRefuel(refuel.id, values)

@@ -1,20 +1,15 @@
-import { password } from '@convoy/core/schemas/account';
-
-import useForm, { readerFor } from '../../hooks/useForm';
+import useForm from '../../hooks/useForm';
 import { convoy } from '../../services/convoy';
 import PasswordField from '../account/PasswordField';
 import FormDialog from '../base/FormDialog';
 
-const read = readerFor({ password });
-
 export default function PasswordDialog({ user, onClose }) {
   const form = useForm({
     initial: { currentPassword: '', password: '' },
-    read,
     async save(values) {
       await convoy.account.setPassword({
         ...values,
-        currentPassword: form.typed.currentPassword || undefined,
+        currentPassword: values.currentPassword || undefined,
       });
       onClose();
     },
