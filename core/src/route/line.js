@@ -1,4 +1,11 @@
-import { bearingDeg, distanceM, EARTH_RADIUS_M, movePoint, toSpace } from '../geo/distance.js';
+import {
+  angleBetweenDeg,
+  bearingDeg,
+  distanceM,
+  EARTH_RADIUS_M,
+  movePoint,
+  toSpace,
+} from '../geo/distance.js';
 import { buildSegmentTree, spanM, visitSegments } from './segment-tree.js';
 import { clamp, lastAtOrBelow } from './sorted.js';
 
@@ -64,6 +71,7 @@ function footOn(line, segment, spot) {
   const fromM = line.cumulativeM[segment];
   return {
     segment,
+    share,
     alongM: fromM + share * (line.cumulativeM[segment + 1] - fromM),
     offM: spanM(foot, spot),
   };
@@ -84,14 +92,32 @@ export function nearestOnLine(line, point, fromM = 0) {
   return { alongM: best.alongM, offM: arcM(best.offM) };
 }
 
-/** `{segment, alongM, offM}` for each segment within `reachM` of the point, in the line's order. */
-export function feetNear(line, point, reachM) {
+/** `{alongM, offM}` of each closest approach that the line makes within `reachM` of the point, in order. */
+export function passesNear(line, point, reachM) {
   const spot = toSpace(point);
+  const { cumulativeM, lengthM } = line;
   const feet = [];
   visitSegments(line.tree, spot, reachM, (segment) => {
+    if (lengthM > 0 && cumulativeM[segment] === cumulativeM[segment + 1]) return reachM;
     const foot = footOn(line, segment, spot);
     if (foot.offM <= reachM) feet.push(foot);
     return reachM;
   });
-  return feet.sort((a, b) => a.segment - b.segment);
+  // A foot at a corner is a closest approach only if the segments on both sides lead away from the point.
+  return feet
+    .sort((a, b) => a.segment - b.segment)
+    .filter(({ segment, share, alongM }, i) => {
+      if (share === 0) return alongM === 0;
+      return share < 1 || cumulativeM[segment + 1] === lengthM || feet[i + 1]?.share === 0;
+    });
+}
+
+/** The smallest angle between a heading and the line's direction within `withinM` of `alongM`. */
+export function angleToLineDeg(line, alongM, withinM, headingDeg) {
+  let smallestDeg = 180;
+  const last = segmentAt(line, alongM + withinM);
+  for (let segment = segmentAt(line, alongM - withinM); segment <= last; segment++) {
+    smallestDeg = Math.min(smallestDeg, angleBetweenDeg(line.headingsDeg[segment], headingDeg));
+  }
+  return smallestDeg;
 }

@@ -1,0 +1,183 @@
+// What one phone knows of its convoy, as a reducer. The app and the replay both run exactly this.
+// `now` is the phone's monotonic time in ms: no rule reads a wall clock, its own or another's.
+import { leanTowards, trackProgress } from '../route/progress.js';
+import { decodePositions } from '../wire/position.js';
+import { isSpike, sharedSpeedKmh } from './own-fix.js';
+import { isPublishDue } from './publishing.js';
+import { rankCars } from './ranking.js';
+import { isOnRoute, isStale, latestOf, trackOf, withReport } from './track.js';
+
+/** A report's way up to the server and back down on a mobile network, which no stamp shows. */
+const TRANSIT_MS = 160;
+const LINK_BREAK_MS = 15_000;
+const HEAR_THE_OTHERS_MS = 4000;
+const UNKNOWN_ACCURACY_M = 10;
+
+export const startConvoy = ({ tripId, userId }) => ({
+  tripId,
+  userId,
+  members: [],
+  routeVersion: null,
+  line: null,
+  connected: false,
+  link: null,
+  fix: null,
+  doubtedLastFix: false,
+  progress: null,
+  leanAt: null,
+  status: { fuelPct: null, rangeKm: null, etaS: null },
+  sent: null,
+  tracks: {},
+  order: [],
+});
+
+const placeOf = (progress) => ({
+  alongM: progress?.alongRouteM ?? null,
+  offRoute: progress?.offRoute ?? false,
+});
+
+/** A distance measured on another version of the line is never used: the car is placed afresh on mine. */
+function placeReport(state, report, previous) {
+  if (!state.line) return { ...report, ...placeOf(null), progress: null };
+  if (report.routeVersion === state.routeVersion && report.alongRouteM !== null) {
+    return { ...report, alongM: report.alongRouteM, offRoute: report.saysOffRoute, progress: null };
+  }
+  const progress = trackProgress(state.line, previous?.progress ?? null, report);
+  return { ...report, ...placeOf(progress), progress };
+}
+
+/** Places a whole track again, so that gaps and places hold across a change of route. */
+export function placeTrack(state, track) {
+  const reports = [];
+  for (const report of track.reports) reports.push(placeReport(state, report, reports[reports.length - 1]));
+  return { ...trackOf(reports), restored: track.restored };
+}
+
+const isSharing = (member) => member.state === 'active' && !member.paused;
+
+function onMembers(state, { members: all }) {
+  const members = all
+    .filter((member) => member.state !== 'left')
+    .map((member) => ({
+      userId: member.userId,
+      slot: member.slot,
+      paused: Boolean(member.paused),
+      sharing: isSharing(member),
+    }))
+    .sort((a, b) => a.slot - b.slot);
+  const keeps = ([userId]) =>
+    userId === state.userId || members.some((member) => member.userId === userId && member.sharing);
+  return { ...state, members, tracks: Object.fromEntries(Object.entries(state.tracks).filter(keeps)) };
+}
+
+function onRoute(state, { routeVersion, line }) {
+  // A version whose planning failed at first may get its line later.
+  const gainsLine = routeVersion === state.routeVersion && line && !state.line;
+  if (state.routeVersion !== null && routeVersion <= state.routeVersion && !gainsLine) return state;
+  const next = { ...state, routeVersion, line, leanAt: null, sent: null };
+  const tracks = Object.fromEntries(
+    Object.entries(state.tracks).map(([userId, track]) => [userId, placeTrack(next, track)]),
+  );
+  const mine = tracks[state.userId] && latestOf(tracks[state.userId]).progress;
+  const progress = mine && state.fix ? { ...mine, ts: state.fix.ts, measuredKmh: null } : null;
+  return { ...next, tracks, progress };
+}
+
+function followOwnFix(state, fix, now) {
+  if (!state.line) return { progress: null };
+  const progress = trackProgress(state.line, state.progress, fix);
+  if (!state.progress) return { progress, leanAt: now + HEAR_THE_OTHERS_MS };
+  if (state.leanAt === null || now < state.leanAt) return { progress };
+  const others = Object.entries(state.tracks)
+    .filter(([userId, track]) => userId !== state.userId && isOnRoute(track) && !isStale(track, now))
+    .map(([, track]) => latestOf(track).alongM);
+  return { progress: others.length ? leanTowards(progress, others) : progress, leanAt: null };
+}
+
+function onFix(state, { fix: given }, now) {
+  if (!state.doubtedLastFix && isSpike(state.fix, given)) return { ...state, doubtedLastFix: true };
+  const fix = { ...given, speedKmh: sharedSpeedKmh(state.fix, given), headingDeg: given.headingDeg ?? null };
+  const followed = followOwnFix(state, fix, now);
+  const own = state.tracks[state.userId];
+  // Fixes handed over in one batch may all claim the same age, and the later must still be the latest.
+  const ts = Math.max(now - (given.ageMs ?? 0), own && !own.restored ? latestOf(own).ts + 1 : -Infinity);
+  const { lat, lon, speedKmh, headingDeg, accuracyM } = fix;
+  const report = {
+    ts,
+    offsetMs: 0,
+    lat,
+    lon,
+    speedKmh,
+    headingDeg,
+    accuracyM,
+    ...placeOf(followed.progress),
+  };
+  const tracks = { ...state.tracks, [state.userId]: withReport(own, report, now) };
+  return { ...state, ...followed, fix, doubtedLastFix: false, tracks };
+}
+
+function onBatch(state, { payload }, now) {
+  const { sentAt, positions } = decodePositions(payload);
+  const tracks = { ...state.tracks };
+  for (const { slot, offRoute, accuracyM, ...position } of positions) {
+    const member = state.members.find((candidate) => candidate.slot === slot);
+    if (!member?.sharing || member.userId === state.userId) continue;
+    const track = tracks[member.userId];
+    const report = {
+      ...position,
+      offsetMs: now - sentAt - TRANSIT_MS,
+      accuracyM: accuracyM ?? UNKNOWN_ACCURACY_M,
+      saysOffRoute: offRoute,
+    };
+    tracks[member.userId] = withReport(track, placeReport(state, report, track && latestOf(track)), now);
+  }
+  // My own position comes back in the batches too, so they show that the link works even with nobody else.
+  const unbroken = state.link && now - state.link.heardAt <= LINK_BREAK_MS;
+  return {
+    ...state,
+    tracks,
+    link: { heardAt: now, unbrokenSince: unbroken ? state.link.unbrokenSince : now },
+  };
+}
+
+const HANDLERS = {
+  members: onMembers,
+  route: onRoute,
+  fix: onFix,
+  batch: onBatch,
+  status: (state, { type, ...status }) => ({ ...state, status: { ...state.status, ...status } }),
+  connected: (state) => ({ ...state, connected: true, sent: null }),
+  disconnected: (state) => ({ ...state, connected: false }),
+  tick: (state) => state,
+};
+
+function positionMessage(state, own, now) {
+  const { ts, lat, lon, speedKmh, headingDeg, accuracyM } = state.fix;
+  return {
+    tripId: state.tripId,
+    userId: state.userId,
+    lat,
+    lon,
+    speedKmh,
+    headingDeg,
+    accuracyM,
+    alongRouteM: own.alongM === null ? null : Math.round(own.alongM),
+    routeVersion: state.routeVersion,
+    offRoute: own.offRoute,
+    ...state.status,
+    ts,
+    ageMs: Math.max(0, Math.round(now - own.ts)),
+  };
+}
+
+/** Gives the next state, and the `position` message to send if one is due. */
+export function reduceConvoy(previous, event, now) {
+  const handled = HANDLERS[event.type](previous, event, now);
+  const state = event.type === 'status' ? handled : { ...handled, order: rankCars(handled, now) };
+  const own = state.connected && state.fix && latestOf(state.tracks[state.userId]);
+  // A fix that is about to be followed by a newer one is better not sent on a mere tick of the clock.
+  const waitsForFix = own && state.sent && event.type !== 'fix' && now - own.ts < 1500;
+  if (!own || waitsForFix || !isPublishDue(state.sent, own, now)) return { state, publish: null };
+  const sent = { at: now, fixAt: own.ts, speedKmh: own.speedKmh };
+  return { state: { ...state, sent }, publish: positionMessage(state, own, now) };
+}

@@ -1,0 +1,125 @@
+// A track is one car's recent reports, oldest first. Each report's `ts` is on its sender's side of the
+// link (the server's clock, or my own for my car), and `offsetMs` turns that into this phone's time.
+import { clamp, lastAtOrBelow } from '../route/sorted.js';
+import { isStopped, reportIntervalMs } from './publishing.js';
+
+export const STALE_MS = 30_000;
+
+const HISTORY_MS = 150_000;
+const AVERAGE_MS = 60_000;
+const OFFSET_WINDOW_MS = 30_000;
+const BREAK_MS = 15_000;
+/** How late a report may be before its car counts as silent: a missed turn, the batch and the network. */
+const OVERDUE_MS = 3500;
+const SETTING_OFF_HEARD_MS = 1000;
+const ACCELERATION_HOLDS_S = 2;
+const REVERSING_M = 15;
+
+export const latestOf = (track) => track.reports[track.reports.length - 1];
+export const heardAt = (track) => latestOf(track).ts + track.offsetMs;
+export const isStale = (track, now) => now - heardAt(track) > STALE_MS;
+export const isSilent = (track, now) =>
+  now - heardAt(track) > reportIntervalMs(latestOf(track).speedKmh) + OVERDUE_MS;
+
+function averageKmh(reports) {
+  const latest = reports[reports.length - 1];
+  let sum = 0;
+  let spanMs = 0;
+  for (let i = reports.length - 1; i > 0 && reports[i].ts > latest.ts - AVERAGE_MS; i--) {
+    const { ts, speedKmh } = reports[i - 1];
+    if (speedKmh === null) continue;
+    const heldMs = reports[i].ts - Math.max(ts, latest.ts - AVERAGE_MS);
+    sum += speedKmh * heldMs;
+    spanMs += heldMs;
+  }
+  return spanMs > 0 ? sum / spanMs : latest.speedKmh;
+}
+
+function unbrokenSince(reports) {
+  let i = reports.length - 1;
+  while (i > 0 && reports[i].ts - reports[i - 1].ts <= BREAK_MS) i--;
+  return reports[i].ts;
+}
+
+export function trackOf(all) {
+  const newestTs = all[all.length - 1].ts;
+  const reports = all.filter(({ ts }) => newestTs - ts <= HISTORY_MS);
+  // The quickest recent delivery shows the two clocks' difference best.
+  const offsetMs = reports.reduce(
+    (least, report) => (newestTs - report.ts <= OFFSET_WINDOW_MS ? Math.min(least, report.offsetMs) : least),
+    Infinity,
+  );
+  return {
+    reports,
+    offsetMs,
+    averageKmh: averageKmh(reports),
+    unbrokenSince: unbrokenSince(reports) + offsetMs,
+  };
+}
+
+/** Files a report by its own time, so that neither repeats nor the order of arrival matter. */
+export function withReport(track, report, now) {
+  if (!track || track.restored) return trackOf([report]);
+  if (latestOf(track).ts - report.ts > HISTORY_MS) {
+    // Either an echo from long ago or, if nothing newer comes any more, a server whose clock was set back.
+    return isStale(track, now) ? trackOf([report]) : track;
+  }
+  if (track.reports.some(({ ts }) => ts === report.ts)) return track;
+  return trackOf([...track.reports, report].sort((a, b) => a.ts - b.ts));
+}
+
+const isPlaced = (report) => report !== undefined && report.alongM !== null && !report.offRoute;
+
+/** Dead reckoning from report `i`, forwards or backwards in time. */
+function reckon(reports, i, seconds) {
+  const report = reports[i];
+  if (isStopped(report.speedKmh)) return report.alongM;
+  const before = reports[i - 1];
+  const stepS = isPlaced(before) ? (report.ts - before.ts) / 1000 : Infinity;
+  const gainedM = stepS < Infinity ? report.alongM - before.alongM : 0;
+  const speed = report.speedKmh === null ? Math.abs(gainedM) / stepS : report.speedKmh / 3.6;
+  const comparable = seconds > 0 && stepS >= 0.5 && stepS <= 5 && before.speedKmh !== null;
+  const acceleration = comparable ? clamp((speed - before.speedKmh / 3.6) / stepS, -4, 3) / 2 : 0;
+  const changingS = Math.min(seconds, ACCELERATION_HOLDS_S);
+  const travelM = speed * seconds + acceleration * changingS * (seconds - changingS / 2);
+  return report.alongM + (gainedM < -REVERSING_M ? -1 : 1) * (seconds > 0 ? Math.max(0, travelM) : travelM);
+}
+
+/** Where the car probably is. The estimate stops advancing when the car goes stale. */
+export function estimateM(track, now, lengthM) {
+  const seconds = clamp(now - heardAt(track), 0, STALE_MS) / 1000;
+  return Math.min(lengthM, reckon(track.reports, track.reports.length - 1, seconds));
+}
+
+/** The last moment at which the car's place is known. A stopped car would have said so, had it set off. */
+export function knownUntil(track, now) {
+  const { speedKmh } = latestOf(track);
+  const at = heardAt(track);
+  return isStopped(speedKmh) ? clamp(now - SETTING_OFF_HEARD_MS, at, at + reportIntervalMs(speedKmh)) : at;
+}
+
+// Each second away from a report, beyond those that are normal, leaves room for this much error.
+const doubtAfter = (ms) => 4 * Math.max(0, ms / 1000 - 2.5);
+
+/** `{alongM, doubtM}` at a moment up to `knownUntil`, or null if the track does not tell. */
+export function placeAt(track, at) {
+  const { reports } = track;
+  const ts = at - track.offsetMs;
+  const i = lastAtOrBelow(reports.length, (index) => reports[index].ts, ts);
+  const [from, to] = [reports[i], reports[i + 1]];
+  const sinceMs = ts - from.ts;
+  const reckonFrom = (index) => {
+    const ms = ts - reports[index].ts;
+    if (Math.abs(ms) > BREAK_MS) return null;
+    return { alongM: reckon(reports, index, ms / 1000), doubtM: doubtAfter(Math.abs(ms)) };
+  };
+  if (!isPlaced(from)) return isPlaced(to) ? reckonFrom(i + 1) : null;
+  if (sinceMs >= 0 && sinceMs <= reportIntervalMs(from.speedKmh) + 1 && isStopped(from.speedKmh)) {
+    return { alongM: from.alongM, doubtM: 0 };
+  }
+  if (sinceMs <= 0 || !isPlaced(to)) return reckonFrom(i);
+  const alongM = from.alongM + ((to.alongM - from.alongM) * sinceMs) / (to.ts - from.ts);
+  return { alongM, doubtM: doubtAfter(Math.min(sinceMs, to.ts - ts)) };
+}
+
+export const isOnRoute = (track) => track !== undefined && isPlaced(latestOf(track));
