@@ -36,12 +36,16 @@ export const type = {
   credit: sans(face.medium, 9, 13),
   mark: { ...sans(face.bold, 13, 18), ...tabular },
   smallMark: { ...sans(face.bold, 11, 14), ...tabular },
+  gap: { ...sans(face.bold, 18, 24), ...tabular },
+  banner: sans(face.semibold, 14, 18),
   place: serif(50, 50),
   label: { ...sans(face.bold, 12, 16), letterSpacing: 0.9, textTransform: 'uppercase' },
 };
 
 export const lift = {
   card: { boxShadow: '0 6px 16px rgba(16, 41, 85, 0.10)' },
+  chip: { boxShadow: '0 0 0 1px rgba(16, 41, 85, 0.10) inset' },
+  sheet: { boxShadow: '0 -4px 18px rgba(16, 41, 85, 0.16)' },
   floating: { boxShadow: '0 8px 18px rgba(16, 41, 85, 0.20)' },
 };
 

@@ -3,7 +3,7 @@ import { corner, lift, TOUCH_TARGET } from '../../theme/tokens';
 import Icon from './Icon';
 import Tap from './Tap';
 
-const TONES = { header: 'onHeader', floating: 'ink', plain: 'inkSoft' };
+const TONES = { header: 'onHeader', bare: 'onHeader', floating: 'ink', plain: 'inkSoft' };
 
 export default function RoundButton({ icon, kind = 'plain', style, ...rest }) {
   const styles = useStyles();

@@ -9,24 +9,17 @@ import MapCredit from './MapCredit';
 import MapLine from './MapLine';
 import MapPin from './MapPin';
 import MapSurface from './MapSurface';
-import { shotFitting, shrink } from './viewport';
+import { cornersOf, shotFitting, shrink } from './viewport';
 
 const CLOSEST_ZOOM = 15;
 const TOWN_ZOOM = 13;
 const EDGE_PX = 52;
-const WORLD = { lat: 30, lon: 0, zoom: 1, bearingDeg: 0 };
 
 function chooseView({ size, fit, center, info }) {
   const inner = shrink({ x: 0, y: 0, ...size }, EDGE_PX);
   if (fit?.length) return shotFitting(fit, inner, fit.length > 1 ? CLOSEST_ZOOM : TOWN_ZOOM);
   if (center) return shotFitting([center], inner, TOWN_ZOOM);
-  if (!info) return WORLD;
-  const { south, west, north, east } = info.bounds;
-  const corners = [
-    { lat: south, lon: west },
-    { lat: north, lon: east },
-  ];
-  return shotFitting(corners, size, TOWN_ZOOM);
+  return shotFitting(cornersOf(info?.bounds), size, TOWN_ZOOM);
 }
 
 /** A map with a line and pins. It shows `fit`, or else `center`, or else the whole of the server's map. */
@@ -35,7 +28,7 @@ export default function PlainMap({ line, pins = [], fit, center, onLongPress, st
   const info = useMapInfo();
   const [size, onLayout] = useSize();
   const surface = useRef(null);
-  const view = size ? chooseView({ size, fit, center, info }) : WORLD;
+  const view = size ? chooseView({ size, fit, center, info }) : {};
   const { lat, lon, zoom } = view;
 
   useEffect(() => {

@@ -78,7 +78,7 @@ function chooseOffset(mark, previous, area, isFree) {
 /**
  * Finds each mark's label a place inside `area` that covers no mark, label or obstacle.
  * A mark is `{id, x, y, radius, width, height}`: a dot on screen and its label's size. Earlier marks choose first.
- * Gives `{id: {x, y}}`, each label's corner measured from its dot, and leaves out a label that has no room.
+ * Gives each label's box by id, measured from its dot, and leaves out a label that has no room.
  */
 export function placeLabels({ marks, area, obstacles, previous }) {
   const dotOf = ({ x, y, radius }) => ({
@@ -98,7 +98,7 @@ export function placeLabels({ marks, area, obstacles, previous }) {
     };
     const offset = chooseOffset(mark, previous[mark.id], area, isFree);
     if (!offset) continue;
-    offsets[mark.id] = offset;
+    offsets[mark.id] = { x: offset.x, y: offset.y, width: mark.width, height: mark.height };
     taken.push(boxAt(offset));
   }
   return offsets;

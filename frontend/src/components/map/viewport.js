@@ -67,3 +67,12 @@ export function shotFitting(points, { width, height }, maxZoom) {
 export function shrink(box, byX, byY = byX) {
   return { x: box.x + byX, y: box.y + byY, width: box.width - 2 * byX, height: box.height - 2 * byY };
 }
+
+const INHABITED_WORLD = { south: -50, west: -80, north: 70, east: 80 };
+
+export function cornersOf({ south, west, north, east } = INHABITED_WORLD) {
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+}

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../../theme/ThemeContext';
+import { corner, lift, space, TOUCH_TARGET } from '../../theme/tokens';
+import Icon from '../base/Icon';
+import Tap from '../base/Tap';
+import { TINTS } from '../base/tints';
+import Txt from '../base/Txt';
+import { EDGE } from './driving-frame';
+
+const LOOKS = {
+  danger: { ground: 'dangerSolid', tone: 'onSolid' },
+  warning: TINTS.warning,
+  news: { ground: 'accent', tone: 'onAccent' },
+  plain: { ground: 'card', tone: 'ink' },
+};
+const ACTION_WIDTH = 116;
+
+/** A message over the map, with one `action` of `{label, onPress}`, a way to dismiss it, or both. */
+export default function Banner({ id, look, icon, text, action, onDismiss }) {
+  const palette = usePalette();
+  const { ground, tone } = LOOKS[look];
+  const words = { tone, maxFontSizeMultiplier: 1.3 };
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  return (
+    <View role="alert" testID={`banner-${id}`} style={[styles.banner, { backgroundColor: palette[ground] }]}>
+      <Icon name={icon} size={16} tone={tone} />
+      <Txt variant="banner" numberOfLines={3} {...words} style={styles.text}>
+        {text}
+      </Txt>
+      {action && (
+        <Tap {...action} style={[styles.button, styles.action, { backgroundColor: palette[tone] }]}>
+          <Txt variant="mark" centered {...words} tone={ground}>
+            {action.label}
+          </Txt>
+        </Tap>
+      )}
+      {onDismiss && (
+        <Tap label="Dismiss" onPress={onDismiss} style={styles.button}>
+          <Icon name="xmark" size={16} tone={tone} />
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: EDGE,
+    paddingLeft: space.lg,
+    borderRadius: corner.md,
+    ...lift.floating,
+  },
+  text: { flex: 1, paddingVertical: space.xs + space.hair, paddingLeft: space.md, paddingRight: space.xs },
+  button: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  action: {
+    maxWidth: ACTION_WIDTH,
+    margin: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: corner.md - space.xs,
+  },
+});

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useMyId } from '../../hooks/live/useMember';
+import useShown from '../../hooks/live/useShown';
+import { convoy } from '../../services/convoy';
+import { space } from '../../theme/tokens';
+import Txt from '../base/Txt';
+import Neighbour from './Neighbour';
+
+const HEIGHT = 80;
+
+function whyNoPlace(trip, { count, status }) {
+  if (count <= 1) return { title: 'Just you so far', text: `Others join with the code ${trip.inviteCode}` };
+  if (!trip.route) return { title: 'No running order', text: 'Cars, fuel and talk still work.' };
+  if (status === 'offRoute')
+    return { title: 'You are off the route', text: 'Your place returns when you rejoin it.' };
+  if (status !== 'onRoute') return { title: 'Waiting for GPS', text: 'Your place shows with your position.' };
+  return null;
+}
+
+/** One look gives my place, the gap ahead and the gap behind, or says why it cannot. */
+export default function Glance({ trip }) {
+  const myId = useMyId();
+  const mine = useShown(
+    convoy.live.cars,
+    useShallow(({ glance: { place, count }, rows }) => ({ place, count, status: rows[myId]?.status })),
+  );
+  const excuse = whyNoPlace(trip, mine);
+  if (excuse) {
+    return (
+      <View testID="glance" style={styles.excuse}>
+        <Txt variant="heading" centered maxFontSizeMultiplier={1.15}>
+          {excuse.title}
+        </Txt>
+        <Txt variant="meta" tone="inkSoft" centered maxFontSizeMultiplier={1.15}>
+          {excuse.text}
+        </Txt>
+      </View>
+    );
+  }
+  return (
+    <View testID="glance" style={styles.glance}>
+      <Neighbour side="ahead" />
+      <View
+        accessible
+        role="img"
+        aria-label={`You are car ${mine.place} of ${mine.count}`}
+        style={styles.place}
+      >
+        <Txt variant="place" allowFontScaling={false}>
+          {mine.place}
+        </Txt>
+        <Txt variant="label" tone="inkSoft" allowFontScaling={false}>
+          of {mine.count}
+        </Txt>
+      </View>
+      <Neighbour side="behind" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  glance: { minHeight: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  excuse: { minHeight: HEIGHT, justifyContent: 'center' },
+  place: { alignItems: 'center' },
+});

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import useShown from '../../hooks/live/useShown';
+import useUnits from '../../hooks/useUnits';
+import { convoy } from '../../services/convoy';
+import { themedStyles } from '../../theme/ThemeContext';
+import { corner, lift, space } from '../../theme/tokens';
+import RoundButton from '../base/RoundButton';
+import Txt from '../base/Txt';
+import Figure from './Figure';
+import { guidanceWords } from './guidance-words';
+import ManeuverIcon from './ManeuverIcon';
+
+function useGuidanceWords() {
+  const units = useUnits();
+  const lost = useShown(convoy.guide.store, ({ mode }) => mode === 'backToLine');
+  const me = useShown(
+    convoy.recorder.store,
+    useShallow(({ fix }) => ({ hasFix: Boolean(fix), headingDeg: lost ? fix?.headingDeg : null })),
+  );
+  return useShown(
+    convoy.guide.store,
+    useShallow((guide) => guidanceWords(guide, me, units)),
+  );
+}
+
+/** The next maneuver, or `instead` when there is nowhere to guide to. */
+export default function GuidanceBanner({ instead, menuLabel, onMenu }) {
+  const styles = useStyles();
+  const muted = useShown(convoy.settings.store, (settings) => settings.muted);
+  const words = useGuidanceWords();
+  const { distance, title, text, ...icon } = instead ?? words;
+  return (
+    <View testID="guidance" style={styles.banner}>
+      <ManeuverIcon {...icon} />
+      <View style={styles.words}>
+        <View style={styles.firstLine}>
+          {distance ? (
+            <Figure text={distance} tone="onHeader" style={styles.headline} />
+          ) : (
+            <Txt variant="value" tone="onHeader" maxFontSizeMultiplier={1.15} style={styles.headline}>
+              {title}
+            </Txt>
+          )}
+          {!instead && (
+            <RoundButton
+              kind="bare"
+              icon={muted ? 'volume-xmark' : 'volume-high'}
+              label={muted ? 'Unmute guidance' : 'Mute guidance'}
+              onPress={() => convoy.settings.update({ muted: !muted })}
+            />
+          )}
+          <RoundButton kind="bare" icon="ellipsis" label={menuLabel} onPress={onMenu} />
+        </View>
+        <Txt tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.text}>
+          {text}
+        </Txt>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    borderRadius: corner.lg,
+    backgroundColor: palette.header,
+    ...lift.floating,
+  },
+  words: { flex: 1 },
+  firstLine: { flexDirection: 'row', alignItems: 'center' },
+  headline: { flex: 1 },
+  text: { marginTop: -space.xs, lineHeight: 20, pointerEvents: 'none' },
+}));

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useCarName } from '../../hooks/live/useMember';
+import useShown from '../../hooks/live/useShown';
+import useUnits from '../../hooks/useUnits';
+import { convoy } from '../../services/convoy';
+import { space } from '../../theme/tokens';
+import Txt from '../base/Txt';
+import { neighbourWords } from './car-words';
+import Figure from './Figure';
+
+const SIDES = {
+  ahead: { label: 'Ahead', nobody: { gap: 'Front', name: 'Nobody ahead' }, align: 'flex-start' },
+  behind: { label: 'Behind', nobody: { gap: 'Last', name: 'Nobody behind' }, align: 'flex-end' },
+};
+
+/** The gap to the car on one `side` of me: 'ahead' or 'behind'. */
+export default function Neighbour({ side }) {
+  const units = useUnits();
+  const car = useShown(convoy.live.cars, ({ glance }) => glance[side]);
+  const carName = useCarName(car?.userId);
+  const { label, nobody, align } = SIDES[side];
+  const { gap, time, name } = car ? { ...neighbourWords(car, units), name: carName } : nobody;
+  const small = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+  return (
+    <View
+      testID={`glance-${side}`}
+      accessible
+      aria-label={car ? [`${label}: ${name}`, gap, time].filter(Boolean).join(', ') : name}
+      style={[styles.side, { alignItems: align }]}
+    >
+      <Txt variant="label" tone="inkSoft" {...small}>
+        {label}
+      </Txt>
+      <Figure text={gap} tone={car ? 'ink' : 'inkSoft'} />
+      <View style={styles.who}>
+        {time && <Txt variant="meta" {...small} style={styles.time}>{`${time} ·`}</Txt>}
+        <Txt variant="meta" tone={car ? 'ink' : 'inkSoft'} {...small} style={styles.name}>
+          {name}
+        </Txt>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { flex: 1 },
+  who: { maxWidth: '100%', flexDirection: 'row', gap: space.xs },
+  time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  name: { flexShrink: 1 },
+});

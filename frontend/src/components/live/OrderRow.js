@@ -1,0 +1,45 @@
+import { memo } from 'react';
+
+import useArrivalClock from '../../hooks/live/useArrivalClock';
+import { useCarName, useCarRow } from '../../hooks/live/useMember';
+import useShown from '../../hooks/live/useShown';
+import useUnits from '../../hooks/useUnits';
+import { convoy } from '../../services/convoy';
+import Txt from '../base/Txt';
+import { badgeOf, rowWords } from './car-words';
+import CarRow from './CarRow';
+
+const LEADER = { label: 'Leader', status: 'success' };
+
+function OrderRow({ userId, found, onFind }) {
+  const units = useUnits();
+  const row = useCarRow(userId);
+  const name = useCarName(userId);
+  const leads = useShown(convoy.live.store, ({ trip }) => trip?.leaderId === userId);
+  const eta = useArrivalClock(convoy.live.cars, ({ rows }) =>
+    rows[userId]?.status === 'offRoute' ? rows[userId].etaS : null,
+  );
+  if (!row) return null;
+  const { place, heard, gap, gapTime } = rowWords(row, units);
+  return (
+    <CarRow
+      testID="order-row"
+      lead={
+        <Txt variant="heading" allowFontScaling={false}>
+          {place}
+        </Txt>
+      }
+      spokenLead={place}
+      name={name}
+      badge={badgeOf(row) ?? (leads ? LEADER : undefined)}
+      detail={heard}
+      figure={gap}
+      note={eta ? `At stop ${eta}` : gapTime}
+      mine={row.isMe}
+      found={found}
+      onPress={() => row.lat != null && onFind(userId)}
+    />
+  );
+}
+
+export default memo(OrderRow);

@@ -1,0 +1,6 @@
+import useDriveBanners from '../../hooks/live/useDriveBanners';
+import BannerStack from './BannerStack';
+
+export default function SoloBanners({ task, most }) {
+  return <BannerStack banners={useDriveBanners(task)} most={most} />;
+}

@@ -1,0 +1,33 @@
+import useArrivalClock from '../../hooks/live/useArrivalClock';
+import { convoy } from '../../services/convoy';
+import Chip from './Chip';
+
+const STANDING = {
+  next: { kind: 'next', spoken: 'Next stop' },
+  later: { spoken: 'Stop' },
+  reached: { icon: 'check', spoken: 'Reached stop' },
+  skipped: { icon: 'forward', spoken: 'Skipped stop' },
+};
+
+/** A stop on the way. `standing` is what it is to me, and `names` are those who have reached it. */
+export default function StopChip({ stop, standing, names, ...chip }) {
+  const { spoken, ...look } = STANDING[standing];
+  const ahead = standing === 'next' || standing === 'later';
+  const clock = useArrivalClock(convoy.guide.store, ({ stopEtasS }) => (ahead ? stopEtasS[stop.id] : null));
+  const label = [
+    `${spoken} ${stop.label}`,
+    clock && `arriving ${clock}`,
+    names.length > 0 && `reached by ${names.join(', ')}`,
+  ];
+  return (
+    <Chip
+      testID="stop-chip"
+      label={label.filter(Boolean).join(', ')}
+      note={clock && stop.label}
+      title={clock ?? stop.label}
+      names={names}
+      {...look}
+      {...chip}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import useShown from '../../hooks/live/useShown';
+import useStopStandings from '../../hooks/live/useStopStandings';
+import { convoy } from '../../services/convoy';
+import { corner, space } from '../../theme/tokens';
+import Chip from './Chip';
+import DestinationChip from './DestinationChip';
+import { EDGE } from './driving-frame';
+import StopChip from './StopChip';
+
+/** The stops, scrolled to the next one, beside the destination, which always stays in view. */
+export default function StopChips({ trip, onPress }) {
+  const standings = useStopStandings(trip);
+  const skippableId = useShown(convoy.guide.store, (guide) => guide.skippableStopId);
+  const scroller = useRef(null);
+  const [widths, setWidths] = useState({});
+  const measure = (key) => (event) => {
+    const { width } = event.nativeEvent.layout;
+    setWidths((known) => ({ ...known, [key]: width }));
+  };
+
+  const onTheWay = standings.slice(0, -1);
+  const destination = standings.at(-1);
+  const nextIndex = onTheWay.findIndex(({ standing }) => standing === 'next');
+  const upToNext = nextIndex < 0 ? onTheWay : onTheWay.slice(0, nextIndex + 1);
+  const scrollX =
+    upToNext.reduce((x, { stop }) => x + widths[stop.id] + space.sm, -space.sm) - widths.scroller;
+  useEffect(() => {
+    if (!Number.isNaN(scrollX)) scroller.current?.scrollTo({ x: Math.max(0, scrollX) });
+  }, [scrollX]);
+
+  if (!destination) return null;
+  return (
+    <View style={styles.row}>
+      {onTheWay.length > 0 && (
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          onLayout={measure('scroller')}
+          style={styles.scroller}
+          contentContainerStyle={styles.chips}
+        >
+          {onTheWay.map((entry) => (
+            <View key={entry.stop.id} onLayout={measure(entry.stop.id)} style={styles.chips}>
+              <StopChip {...entry} onPress={onPress} />
+              {entry.stop.id === skippableId && (
+                <Chip
+                  kind="action"
+                  icon="forward"
+                  title="Skip"
+                  label={`Skip ${entry.stop.label}`}
+                  onPress={() => convoy.live.skipStop(skippableId)}
+                />
+              )}
+            </View>
+          ))}
+        </ScrollView>
+      )}
+      <DestinationChip
+        name={destination.stop.label}
+        names={destination.names}
+        alone={onTheWay.length === 0}
+        style={onTheWay.length === 0 && styles.shrinking}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm, marginHorizontal: EDGE, pointerEvents: 'box-none' },
+  scroller: { flexGrow: 0, borderRadius: corner.round },
+  chips: { flexDirection: 'row', gap: space.sm },
+  shrinking: { flexShrink: 1 },
+});

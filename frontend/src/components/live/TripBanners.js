@@ -1,0 +1,74 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import useDriveBanners from '../../hooks/live/useDriveBanners';
+import { useMyId } from '../../hooks/live/useMember';
+import useShown from '../../hooks/live/useShown';
+import { convoy } from '../../services/convoy';
+import { formatClock } from '../../services/dates';
+import BannerStack from './BannerStack';
+
+const { live } = convoy;
+
+const NEWS = {
+  destination: { look: 'news', icon: 'flag-checkered' },
+  alert: { look: 'warning', icon: 'triangle-exclamation' },
+  member: { look: 'plain', icon: 'user-group' },
+  leader: { look: 'plain', icon: 'crown' },
+  info: { look: 'plain', icon: 'circle-info' },
+};
+
+export default function TripBanners({ trip, task, most }) {
+  const leads = useMyId() === trip.leaderId;
+  const driveBanners = useDriveBanners(task);
+  const { banner, connection, canRerouteAll, pauseAt } = useShown(
+    live.store,
+    useShallow(({ banner, connection, canRerouteAll, pauseAt }) => ({
+      banner,
+      connection,
+      canRerouteAll,
+      pauseAt,
+    })),
+  );
+  const action = (label, job) => ({ label, onPress: () => task.run(job) });
+  const banners = [
+    ...driveBanners,
+    connection === 'replaced' && {
+      id: 'replaced',
+      look: 'danger',
+      icon: 'mobile-screen',
+      text: 'This trip is open on another phone.',
+      action: action('Use this one', live.takeOver),
+    },
+    banner && { id: banner.kind, ...NEWS[banner.kind], text: banner.text, onDismiss: live.dismissBanner },
+    pauseAt && {
+      id: 'pause',
+      look: 'plain',
+      icon: 'circle-pause',
+      text: `Sharing pauses at ${formatClock(pauseAt)}.`,
+      action: action('Keep sharing', live.keepSharing),
+    },
+    connection === 'offline' && {
+      id: 'offline',
+      look: 'warning',
+      icon: 'tower-broadcast',
+      text: 'Offline. Cars are where last seen.',
+    },
+    leads &&
+      trip.routeProblem && {
+        id: 'no-route',
+        look: 'warning',
+        icon: 'route',
+        text: 'This trip has no route.',
+        action: action('Try again', live.rerouteAll),
+      },
+    canRerouteAll &&
+      trip.route && {
+        id: 'reroute',
+        look: 'plain',
+        icon: 'route',
+        text: 'You are off the route.',
+        action: action('Route everyone from here', live.rerouteAll),
+      },
+  ];
+  return <BannerStack banners={banners} most={most} />;
+}

@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useCarName } from '../../hooks/live/useMember';
+import useShown from '../../hooks/live/useShown';
+import useUnits from '../../hooks/useUnits';
+import { convoy } from '../../services/convoy';
+import CarLabel from '../map/CarLabel';
+import CarMarker from '../map/CarMarker';
+import { isSilent, markDetail } from './car-words';
+
+/** One member's marker and label. It reads only what they show of that member's row. */
+function TripCar({ scene, userId, found }) {
+  const units = useUnits();
+  const name = useCarName(userId);
+  const { place, detail, faded, isMe } = useShown(
+    convoy.live.cars,
+    useShallow(({ rows: { [userId]: row } }) =>
+      row
+        ? {
+            place: row.status === 'noRoute' ? null : row.place,
+            detail: markDetail(row, units),
+            faded: isSilent(row),
+            isMe: row.isMe,
+          }
+        : {},
+    ),
+  );
+  const car = { scene, userId, name, isMe, found };
+  return (
+    <>
+      <CarMarker {...car} faded={faded} />
+      <CarLabel {...car} place={place} detail={detail} />
+    </>
+  );
+}
+
+export default memo(TripCar);

@@ -1,0 +1,58 @@
+import {
+  formatAge,
+  formatGap,
+  formatGapTime,
+  formatShortDistance,
+  formatShortTime,
+  formatSpeed,
+  speedNumber,
+} from '@convoy/core/units/format';
+
+const NONE = '—';
+const BADGES = {
+  stale: { label: 'Stale', status: 'warning' },
+  offRoute: { label: 'Off route', status: 'danger' },
+  paused: { label: 'Paused', status: 'neutral' },
+};
+
+const roughly = (approximate, text) => (approximate ? `~${text}` : text);
+
+export const isSilent = ({ stale, status }) => stale || status === 'paused';
+
+/** What follows the name on a car's map label. */
+export function markDetail(row, units) {
+  if (row.status === 'paused') return 'paused';
+  return row.stale ? 'stale' : String(speedNumber(row.speedKmh, units));
+}
+
+/** The badge that matters most about a car, as Pill props, or undefined. */
+export const badgeOf = ({ status, stale }) => (stale && status !== 'paused' ? BADGES.stale : BADGES[status]);
+
+function lastHeard(row, units) {
+  if (row.status === 'waiting') return 'Waiting for GPS';
+  if (row.status === 'paused') return 'Not sharing';
+  const age = formatAge(row.ageS);
+  if (row.stale) return row.status === 'offRoute' ? `Off route · ${age}` : age;
+  return `${formatSpeed(row.speedKmh, units)} · ${age}`;
+}
+
+/** The texts of a row in the Convoy tab. */
+export function rowWords(row, units) {
+  const words = {
+    place: row.status === 'noRoute' ? NONE : String(row.place ?? NONE),
+    heard: lastHeard(row, units),
+  };
+  if (row.status !== 'onRoute') return { ...words, gap: NONE, gapTime: null };
+  if (row.gapM === null) return { ...words, gap: 'Front', gapTime: null };
+  return {
+    ...words,
+    gap: roughly(row.gapApproximate, formatGap(row.gapM, units)),
+    gapTime: formatGapTime(row.gapS),
+  };
+}
+
+/** The closed sheet's texts for the car ahead or behind. */
+export const neighbourWords = ({ gapM, gapS, approximate }, units) => ({
+  gap: roughly(approximate, formatShortDistance(gapM, units)),
+  time: gapS === null ? null : formatShortTime(gapS),
+});

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { themedStyles } from '../../theme/ThemeContext';
+import { space } from '../../theme/tokens';
+import Icon from '../base/Icon';
+import MapAnchor from './MapAnchor';
+
+const SIZE = 28;
+const BOX = { x: -SIZE / 2, y: -SIZE / 2, width: SIZE, height: SIZE };
+
+/** Square, so that a stop is never taken for a car. */
+export default function StopMarker({ stop, isDestination, reached }) {
+  const styles = useStyles();
+  const icon = reached ? 'check' : isDestination ? 'flag-checkered' : 'location-dot';
+  return (
+    <MapAnchor point={stop} box={BOX} level={1}>
+      <View testID="stop-marker" role="img" aria-label={stop.label} style={styles.marker}>
+        <Icon name={icon} size={13} tone={reached ? 'success' : 'ink'} />
+      </View>
+    </MapAnchor>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  marker: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: space.sm,
+    borderWidth: 2,
+    borderColor: palette.ink,
+    backgroundColor: palette.card,
+  },
+}));

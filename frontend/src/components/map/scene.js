@@ -1,0 +1,156 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { aimAhead, aimAtAll, differs, easeView, viewOfAim } from './camera';
+import { glideTo, spotAt } from './glide';
+import { placeLabels } from './label-layout';
+import { isCrowded, markSizes } from './mark-sizes';
+import { metresPerPixel, shortestTurnDeg, toScreen } from './viewport';
+
+const FRAME_MS = 30;
+const LONGEST_STEP_MS = 250;
+const TURN_STEP_DEG = 3;
+/** The paler part of the route ends under my marker, so it may lag by less than the marker's radius. */
+const DRIVEN_STEP_PX = 8;
+
+const keepSame = (next, last) =>
+  Object.fromEntries(
+    Object.entries(next).map(([id, value]) => [id, shallow(value, last[id]) ? last[id] : value]),
+  );
+
+/**
+ * Works out each frame of a driving map: where the markers have glided to, the camera, and the labels' places.
+ * It asks for frames only while something moves and `active` is set. Each marker reads its own part of `store`.
+ * `focus` is `{kind: 'convoy' | 'me' | 'free'}` or `{kind: 'car', userId}`.
+ */
+export function createScene() {
+  const store = createStore(() => ({
+    firstView: null,
+    spots: {},
+    turns: {},
+    labels: {},
+    crowded: false,
+    drivenM: 0,
+  }));
+  const cars = new Map();
+  const labelWidths = {};
+  let setting = { active: false };
+  let aim = null;
+  let view = null;
+  let shownView = null;
+  let lastFrameMs = -Infinity;
+  let request = null;
+
+  function chooseAim(spots) {
+    const { focus, frame, fallback } = setting;
+    const me = [...cars.values()].find(({ row }) => row.isMe)?.row;
+    if (focus.kind === 'free') return null;
+    if (focus.kind === 'me' && me) return aimAhead(spots[me.userId], me.speedKmh, frame, aim);
+    const points = spots[focus.userId] ? [spots[focus.userId]] : Object.values(spots);
+    return aimAtAll(points.length > 0 ? points : fallback, frame, aim);
+  }
+
+  /** Gives whether the camera has further to go. */
+  function moveCamera(spots, elapsedMs) {
+    const { frame, still, showView } = setting;
+    aim = chooseAim(spots);
+    if (!aim) return false;
+    const goal = viewOfAim(aim, frame.size);
+    view = view && !still ? easeView(view, aim, frame.size, elapsedMs) : goal;
+    if (!shownView || differs(view, shownView, frame.size)) showView((shownView = view));
+    return differs(view, goal, frame.size);
+  }
+
+  function layOutLabels(spots, crowded) {
+    const { frame, focus } = setting;
+    const rank = ({ userId, isMe }) => (userId === focus.userId ? 0 : isMe ? 1 : 2);
+    const marks = [...cars.values()]
+      .map(({ row }) => row)
+      .sort((a, b) => rank(a) - rank(b))
+      .map(({ userId: id }) => {
+        const { dot, label } = markSizes(crowded);
+        return {
+          id,
+          ...toScreen(view, frame.size, spots[id]),
+          radius: dot / 2,
+          height: label.height,
+          width: Math.min(label.width, labelWidths[id] ?? Infinity),
+        };
+      });
+    const obstacles = [...frame.buttons, frame.credit];
+    return placeLabels({ marks, area: frame.area, obstacles, previous: store.getState().labels });
+  }
+
+  function drivenMetres(spots, lastM) {
+    const me = [...cars.values()].find(({ row }) => row.isMe)?.row;
+    const alongM = me && (spots[me.userId].alongM ?? me.alongRouteM);
+    if (alongM == null) return lastM;
+    return Math.abs(alongM - lastM) > DRIVEN_STEP_PX * metresPerPixel(view) ? alongM : lastM;
+  }
+
+  function draw() {
+    request = null;
+    const nowMs = performance.now();
+    if (nowMs - lastFrameMs < FRAME_MS) return wake();
+    const elapsedMs = Math.min(LONGEST_STEP_MS, nowMs - lastFrameMs);
+    lastFrameMs = nowMs;
+
+    const last = store.getState();
+    const spots = Object.fromEntries([...cars].map(([id, { glide }]) => [id, spotAt(glide, nowMs)]));
+    const cameraMoves = moveCamera(spots, elapsedMs);
+    const crowded = isCrowded(cars.size, setting.frame.area);
+    const turnOf = ({ headingDeg }) =>
+      headingDeg === null
+        ? null
+        : Math.round(shortestTurnDeg(headingDeg - view.bearingDeg) / TURN_STEP_DEG) * TURN_STEP_DEG;
+    store.setState({
+      firstView: last.firstView ?? view,
+      spots: keepSame(spots, last.spots),
+      turns: Object.fromEntries(Object.entries(spots).map(([id, spot]) => [id, turnOf(spot)])),
+      labels: keepSame(layOutLabels(spots, crowded), last.labels),
+      crowded,
+      drivenM: drivenMetres(spots, last.drivenM),
+    });
+    if (cameraMoves || [...cars.values()].some(({ glide }) => glide.endMs > nowMs)) wake();
+  }
+
+  function wake() {
+    if (setting.active && request === null) request = requestAnimationFrame(draw);
+  }
+
+  return {
+    store,
+
+    /** Takes `{active, still, frame, focus, fallback, showView}`. `fallback` is shown while no car has a position. */
+    direct(next) {
+      if (next.focus !== setting.focus) aim = null;
+      setting = next;
+      cancelAnimationFrame(request);
+      request = null;
+      wake();
+    },
+
+    setCars(rows, line) {
+      const placed = rows.filter(({ lat }) => lat != null);
+      const ids = new Set(placed.map(({ userId }) => userId));
+      for (const id of cars.keys()) if (!ids.has(id)) cars.delete(id);
+      for (const row of placed) {
+        const known = cars.get(row.userId);
+        if (known?.row === row && known.glide.measuredOn === line) continue;
+        const glide = glideTo(known?.glide, row, { line, nowMs: performance.now(), still: setting.still });
+        cars.set(row.userId, { row, glide });
+      }
+      wake();
+    },
+
+    setUserView(next) {
+      [view, shownView] = [next, next];
+      wake();
+    },
+
+    setLabelWidth(id, width) {
+      labelWidths[id] = width;
+      wake();
+    },
+  };
+}

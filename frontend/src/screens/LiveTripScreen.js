@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import Waiting from '../components/base/Waiting';
+import CameraButton from '../components/live/CameraButton';
+import DrivingLayout from '../components/live/DrivingLayout';
+import Glance from '../components/live/Glance';
+import GuidanceBanner from '../components/live/GuidanceBanner';
+import { rowHeight } from '../components/live/SlidingRows';
+import StopChips from '../components/live/StopChips';
+import TalkButton from '../components/live/TalkButton';
+import TripBanners from '../components/live/TripBanners';
+import TripDialogs from '../components/live/TripDialogs';
+import TripList from '../components/live/TripList';
+import TripMap from '../components/live/TripMap';
+import TripTabs from '../components/live/TripTabs';
+import useFocus from '../hooks/live/useFocus';
+import useShown from '../hooks/live/useShown';
+import useTask from '../hooks/useTask';
+import { convoy } from '../services/convoy';
+import { space } from '../theme/tokens';
+
+export default function LiveTripScreen() {
+  const trip = useShown(convoy.live.store, (live) => live.trip);
+  return trip ? <LiveTrip trip={trip} /> : <Waiting />;
+}
+
+function LiveTrip({ trip }) {
+  const [tab, setTab] = useState('convoy');
+  const [open, setOpen] = useState(false);
+  const [dialog, showDialog] = useState(null);
+  const camera = useFocus('convoy');
+  const task = useTask();
+  const carCount = useShown(convoy.live.cars, ({ order }) => order.length);
+
+  // The tabs are the sheet's large handle: one opens it, and the open one closes it again.
+  function chooseTab(chosen) {
+    setOpen(!open || chosen !== tab);
+    setTab(chosen);
+  }
+
+  const spareRows = trip.route ? 1 : 2;
+  const sheet = {
+    open,
+    onOpenChange: setOpen,
+    listHeight: (carCount + spareRows) * rowHeight() + space.sm,
+    head: (
+      <>
+        <Glance trip={trip} />
+        <TripTabs value={tab} onChange={chooseTab} />
+      </>
+    ),
+    list: (
+      <TripList
+        trip={trip}
+        tab={tab}
+        foundId={camera.focus.userId}
+        onFind={camera.find}
+        onRefuel={() => showDialog('refuel')}
+      />
+    ),
+  };
+  return (
+    <>
+      <DrivingLayout
+        renderMap={(frame) => <TripMap trip={trip} frame={frame} camera={camera} />}
+        guidance={<GuidanceBanner menuLabel="Trip menu" onMenu={() => showDialog('menu')} />}
+        chips={<StopChips trip={trip} onPress={() => showDialog('stops')} />}
+        renderBanners={(most) => <TripBanners trip={trip} task={task} most={most} />}
+        cameraButton={<CameraButton camera={camera} />}
+        talkButton={<TalkButton />}
+        sheet={sheet}
+      />
+      <TripDialogs trip={trip} shown={dialog} show={showDialog} task={task} />
+    </>
+  );
+}
