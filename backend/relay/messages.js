@@ -1,0 +1,99 @@
+import { MAX_ACCURACY_M } from '@convoy/core/drives/fix-filter';
+import { joinMessage, positionMessage } from '@convoy/core/schemas/messages';
+import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
+import { cutOff } from './audience.js';
+import { RATES } from './limits.js';
+import { leaveRoom } from './rooms.js';
+import { createTokenBucket } from './token-bucket.js';
+
+const UNKNOWN_EVENT = { code: 'unknown_event', message: 'The server knows no such event.' };
+const RATE_LIMITED = { code: 'rate_limited', message: 'Too many messages. Slow down.' };
+const NOT_IN_ROOM = { code: 'not_in_room', message: 'Join a trip first.' };
+const UNAVAILABLE = { code: 'unavailable', message: 'The server is not ready. Try again in a moment.' };
+const BAD_CHUNK = {
+  code: 'invalid_message',
+  message: `Send audio as one binary chunk of 1 to ${MAX_CHUNK_BYTES} bytes.`,
+};
+
+function invalid(event, { issues: [{ path, message }] }) {
+  return { code: 'invalid_message', message: `${[event, ...path].join('.')}: ${message}` };
+}
+
+/** What a phone had already sent when its room closed is dropped in silence, so nothing follows `ended`. */
+const outsideRoom = (socket) => (socket.data.hasJoined ? undefined : NOT_IN_ROOM);
+
+/** Each handler returns the problem with the message, if there is one. */
+function createHandlers({ rooms, log }) {
+  function join(socket, payload, answer = () => {}) {
+    const { data, error } = joinMessage.safeParse(payload);
+    if (error) return invalid('join', error);
+    rooms.join(socket, data.tripId, answer).catch((err) => {
+      log.warn({ err }, 'Could not read a trip for a socket');
+      answer({ error: UNAVAILABLE });
+    });
+  }
+
+  function leave(socket) {
+    socket.data.wantsTripId = null;
+    leaveRoom(socket);
+  }
+
+  function position(socket, payload) {
+    const { seat } = socket.data;
+    if (!seat) return outsideRoom(socket);
+    const { data, error } = positionMessage.safeParse(payload);
+    if (error) return invalid('position', error);
+    if (!(data.accuracyM > MAX_ACCURACY_M)) seat.room.positions.add(seat, data);
+  }
+
+  function audio(socket, chunk) {
+    const { seat } = socket.data;
+    if (!seat) return outsideRoom(socket);
+    if (!Buffer.isBuffer(chunk) || chunk.length === 0 || chunk.length > MAX_CHUNK_BYTES) return BAD_CHUNK;
+    seat.room.floor.speak(seat.userId, chunk);
+  }
+
+  const onFloor = (action) => (socket) => {
+    const { seat } = socket.data;
+    if (!seat) return outsideRoom(socket);
+    seat.room.floor[action](seat.userId);
+  };
+
+  return new Map([
+    ['join', { rate: 'joins', handle: join }],
+    ['leave', { rate: 'others', handle: leave }],
+    ['position', { rate: 'others', handle: position }],
+    ['talk:start', { rate: 'others', handle: onFloor('request') }],
+    ['talk:audio', { rate: 'audio', handle: audio }],
+    ['talk:stop', { rate: 'others', handle: onFloor('release') }],
+  ]);
+}
+
+export const CLIENT_EVENTS = [...createHandlers({}).keys()];
+
+/** Returns the function that starts handling one socket's messages. */
+export function createMessageListener({ rooms, clock, log }) {
+  const handlers = createHandlers({ rooms, log });
+
+  return (socket) => {
+    const fits = Object.fromEntries(
+      Object.entries(RATES).map(([name, rate]) => [name, createTokenBucket(rate)]),
+    );
+
+    function problemWith(event, payload, answer) {
+      const handler = handlers.get(event);
+      if (!handler) return UNKNOWN_EVENT;
+      return fits[handler.rate](clock.now()) ? handler.handle(socket, payload, answer) : RATE_LIMITED;
+    }
+
+    socket.onAny((event, ...values) => {
+      if (!socket.connected) return;
+      const answer = typeof values.at(-1) === 'function' ? values.pop() : undefined;
+      const problem = problemWith(event, values[0], answer);
+      if (!problem) return;
+      if (!fits.refusals(clock.now())) cutOff(socket.conn);
+      else if (answer) answer({ error: problem });
+      else socket.emit('problem', problem);
+    });
+  };
+}

@@ -1,0 +1,59 @@
+import { addToBatch, dropFromBatch, stampPosition } from '@convoy/core/wire/batcher';
+import { encodePositions } from '@convoy/core/wire/position';
+
+/** One trip's positions on this node: the batch being gathered, and each connected car's last report. */
+export function createPositionFeed({ audience, clock, tellOthers }) {
+  const latest = new Map();
+  let batch = null;
+  let timer = null;
+
+  function broadcast(positions) {
+    if (positions.length === 0) return;
+    const onlySender = positions.length === 1 ? positions[0].userId : undefined;
+    audience.stream('position', encodePositions(positions, clock.now()), onlySender);
+  }
+
+  function flush() {
+    const { positions } = batch;
+    batch = null;
+    broadcast(positions);
+    if (positions.length > 0) tellOthers({ type: 'positions', positions });
+  }
+
+  function sendTo(userId, positions) {
+    if (positions.length > 0) audience.tell(userId, 'position', encodePositions(positions, clock.now()));
+  }
+
+  return {
+    broadcast,
+    sendTo,
+
+    add({ userId, slot }, message) {
+      const now = clock.now();
+      const position = stampPosition(message, slot, now);
+      position.userId = userId;
+      if (latest.get(userId)?.ts > position.ts) return;
+      latest.set(userId, position);
+      const wasEmpty = batch === null;
+      batch = addToBatch(batch, position, now);
+      if (wasEmpty) timer = clock.setTimeout(flush, batch.dueAt - now);
+    },
+
+    /** What a newcomer has missed, without which a parked car would stay unseen for 10 s. */
+    missedBy: (userId) =>
+      [...latest.values()].filter(
+        (position) => position.userId !== userId && !batch?.positions.includes(position),
+      ),
+
+    forget({ userId, slot }) {
+      latest.delete(userId);
+      batch = dropFromBatch(batch, slot);
+    },
+
+    close() {
+      clock.clearTimeout(timer);
+      batch = null;
+      latest.clear();
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import { memberEvent, tripEvents } from '@convoy/core/trip/events';
+import { findMember, whyNotSharing } from '@convoy/core/trip/members';
+import { endView, tripView } from '@convoy/core/trip/view';
+import { tripTopic } from '../services/trip-store.js';
+import { createAudience } from './audience.js';
+import { createFloor } from './floor.js';
+import { MAX_HOP_MS } from './limits.js';
+import { createPositionFeed } from './position-feed.js';
+
+/**
+ * One trip on one node. It holds the trip's latest state, and lets through only what that state allows,
+ * whether a message comes from a phone or from another node.
+ */
+export function createRoom(tripId, { io, cluster, clock, onVacated }) {
+  const topic = tripTopic(tripId);
+  const tellOthers = (message) => cluster.tellOthers(topic, { ...message, sentAt: clock.now() });
+  const audience = createAudience(io, `trip:${tripId}`);
+  const positions = createPositionFeed({ audience, clock, tellOthers });
+  const floor = createFloor({ leaseKey: `floor:${tripId}`, audience, cluster, clock, tellOthers });
+  const subscription = cluster.subscribe(topic, hear);
+  let trip = null;
+
+  const mayShare = (userId) => whyNotSharing(trip, userId) === null;
+  const isCurrent = ({ userId, slot }) => mayShare(userId) && findMember(trip, userId).slot === slot;
+
+  function hear(message) {
+    if (message.type === 'state') return update(message.trip);
+    if (clock.now() - message.sentAt > MAX_HOP_MS) return;
+    switch (message.type) {
+      case 'positions':
+        return positions.broadcast(message.positions.filter(isCurrent));
+      case 'newcomer':
+        floor.repeatToOthers();
+        return tellOthers({
+          type: 'missed',
+          userId: message.userId,
+          positions: positions.missedBy(message.userId),
+        });
+      case 'missed':
+        return positions.sendTo(message.userId, message.positions.filter(isCurrent));
+      case 'talk:start':
+        return mayShare(message.userId) && floor.hearOtherNode(message);
+      default:
+        return floor.hearOtherNode(message);
+    }
+  }
+
+  function unseat(socket, reason) {
+    const { seat } = socket.data;
+    socket.data.seat = null;
+    audience.remove(seat.userId);
+    positions.forget(seat);
+    floor.takeFrom(seat.userId, reason);
+  }
+
+  function end() {
+    positions.close();
+    floor.close('ended');
+    audience.announce('ended', endView(trip));
+    for (const socket of audience.sockets.values()) unseat(socket);
+  }
+
+  /** Those who may no longer share hear only why, and in particular not the new invite code. */
+  function showOut(before, isOut) {
+    for (const [userId, socket] of audience.sockets) {
+      if (!isOut(socket.data.seat)) continue;
+      unseat(socket, 'left');
+      socket.emit('member', { ...memberEvent(before, trip, userId), inviteCode: null });
+    }
+  }
+
+  function update(next) {
+    if (trip && next.revision < trip.revision) return;
+    const before = trip;
+    trip = next;
+    if (before?.status !== 'active') return;
+
+    if (trip.status === 'ended') {
+      showOut(before, ({ userId }) => whyNotSharing(trip, userId) === 'not_found');
+      end();
+    } else {
+      showOut(before, (seat) => !isCurrent(seat));
+      const speakerId = floor.speakerId();
+      if (speakerId && !mayShare(speakerId)) floor.takeFrom(speakerId, 'left');
+      for (const [event, payload] of tripEvents(before, trip)) audience.announce(event, payload);
+    }
+    onVacated();
+  }
+
+  const room = {
+    tripId,
+    ready: subscription.ready,
+    positions,
+    floor,
+    update,
+    trip: () => trip,
+    isEmpty: () => audience.sockets.size === 0,
+
+    /** `answer` gets the state before any event that follows from it. */
+    seat(socket, answer) {
+      const { userId } = socket.data;
+      if (!socket.data.seat) {
+        socket.data.seat = { room, userId, slot: findMember(trip, userId).slot };
+        socket.data.hasJoined = true;
+        audience.add(userId, socket);
+      }
+      answer({ state: { ...tripView(trip, userId), serverTime: clock.now(), speakerId: floor.speakerId() } });
+      positions.sendTo(userId, positions.missedBy(userId));
+      tellOthers({ type: 'newcomer', userId });
+    },
+
+    unseat(socket) {
+      unseat(socket, 'disconnected');
+      onVacated();
+    },
+
+    close() {
+      subscription.cancel();
+      positions.close();
+      floor.close('disconnected');
+    },
+  };
+  return room;
+}

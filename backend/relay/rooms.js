@@ -1,0 +1,87 @@
+import { findMember, whyNotSharing } from '@convoy/core/trip/members';
+import { TripRefusal } from '@convoy/core/trip/refusal';
+import { endView } from '@convoy/core/trip/view';
+import { createRoom } from './room.js';
+
+const SUPERSEDED = { code: 'superseded', message: 'A later join or leave took the place of this join.' };
+
+export const leaveRoom = (socket) => socket.data.seat?.room.unseat(socket);
+
+function refusal(code, trip) {
+  const error = { code, message: new TripRefusal(code).message };
+  return { error: code === 'trip_ended' ? { ...error, ...endView(trip) } : error };
+}
+
+/** The rooms that have a socket on this node. A room, and all it holds, goes with its last socket. */
+export function createRooms({ io, cluster, clock, store }) {
+  const entries = new Map();
+  const visited = new Set();
+
+  function closeIfUnused(tripId) {
+    const entry = entries.get(tripId);
+    if (!entry || entry.joining > 0 || !entry.room.isEmpty()) return;
+    entries.delete(tripId);
+    entry.room.close();
+  }
+
+  function open(tripId) {
+    if (!entries.has(tripId)) {
+      const room = createRoom(tripId, { io, cluster, clock, onVacated: () => closeIfUnused(tripId) });
+      entries.set(tripId, { room, joining: 0 });
+    }
+    return entries.get(tripId);
+  }
+
+  async function reload(room) {
+    const trip = await store.read(room.tripId);
+    if (trip) room.update(trip);
+    else if (room.trip()) room.update({ ...room.trip(), members: [] });
+  }
+
+  const loaded = () => [...entries.values()].map(({ room }) => room).filter((room) => room.trip());
+
+  return {
+    async join(socket, tripId, answer) {
+      const entry = open(tripId);
+      const { room } = entry;
+      entry.joining += 1;
+      socket.data.wantsTripId = tripId;
+      try {
+        // Listening starts before reading, so no change falls between the two.
+        await room.ready;
+        await reload(room);
+        if (!socket.connected) return;
+        const code = whyNotSharing(room.trip(), socket.data.userId);
+        if (code) return answer(refusal(code, room.trip()));
+        if (socket.data.wantsTripId !== tripId) return answer({ error: SUPERSEDED });
+        if (socket.data.seat?.room !== room) leaveRoom(socket);
+        room.seat(socket, answer);
+        visited.add(tripId);
+      } finally {
+        entry.joining -= 1;
+        closeIfUnused(tripId);
+      }
+    },
+
+    /** Applies the changes whose message this node missed. */
+    async catchUp() {
+      const rooms = loaded();
+      const revisions = await store.revisionsOf(rooms.map((room) => room.tripId));
+      for (const room of rooms) if (!(revisions.get(room.tripId) <= room.trip().revision)) await reload(room);
+    },
+
+    async reloadThoseWith(userId) {
+      for (const room of loaded()) if (findMember(room.trip(), userId)) await reload(room);
+    },
+
+    /** The trips in which someone has been connected since the last call. */
+    takeVisited() {
+      const tripIds = [...visited];
+      visited.clear();
+      for (const [tripId, { room }] of entries) if (!room.isEmpty()) visited.add(tripId);
+      return tripIds;
+    },
+
+    count: () => entries.size,
+  };
+}

@@ -1,0 +1,86 @@
+import { id } from '@convoy/core/schemas/common';
+import * as forms from '@convoy/core/schemas/trip';
+import { TripRefusal } from '@convoy/core/trip/refusal';
+import { z } from 'zod';
+import { ApiError } from '../errors.js';
+import { noContent } from '../schemas/common.js';
+import { arrivalAnswer, previewAnswer, tripAnswer, tripsAnswer } from '../schemas/trip.js';
+
+const STATUS_OF_REFUSAL = {
+  position_needed: 400,
+  not_leader: 403,
+  not_found: 404,
+  invalid_code: 404,
+  member_not_found: 404,
+  stop_not_found: 404,
+};
+const CONFLICT = 409;
+
+const params = z.object({ id });
+
+export default async function tripRoutes(app) {
+  const { trips } = app;
+
+  // What is thrown here goes on to the app's own error handler.
+  app.setErrorHandler((error) => {
+    if (!(error instanceof TripRefusal)) throw error;
+    throw new ApiError(STATUS_OF_REFUSAL[error.code] ?? CONFLICT, error.code, error.message);
+  });
+
+  const options = (summary, answer, schema) => ({
+    schema: { tags: ['Trips'], summary, response: answer ? { 200: answer } : noContent, ...schema },
+  });
+  const callerOf = (request) => ({ userId: request.user.id, network: request.network });
+
+  app.get('/trips', options('List my trips that have not ended', tripsAnswer), async (request) => ({
+    trips: await trips.list(request.user.id),
+  }));
+
+  app.post(
+    '/trips',
+    options('Create a trip, as a draft', tripAnswer, { body: forms.newTripForm }),
+    (request) => trips.create(request.user.id, request.body),
+  );
+
+  app.post(
+    '/trips/preview',
+    options('See which trip an invite code is for', previewAnswer, { body: forms.previewForm }),
+    (request) => trips.preview(callerOf(request), request.body),
+  );
+
+  app.post('/trips/join', options('Join by invite code', tripAnswer, { body: forms.joinForm }), (request) =>
+    trips.join(callerOf(request), request.body),
+  );
+
+  app.get('/trips/:id', options('Read a trip that I am in', tripAnswer, { params }), (request) =>
+    trips.get(request.params.id, request.user.id),
+  );
+
+  function onTrip(method, action, summary, body, answer, act) {
+    app[method](
+      `/trips/:id/${action}`,
+      options(summary, answer, { params, body }),
+      async (request, reply) => {
+        const result = await act(request.params.id, request.user.id, request.body ?? {});
+        return reply.code(answer ? 200 : 204).send(result);
+      },
+    );
+  }
+
+  const late = forms.lateCallForm.nullish();
+  onTrip('post', 'start', 'Start or resume sharing', forms.startForm.nullish(), tripAnswer, trips.start);
+  onTrip('put', 'itinerary', 'Replace the stops', forms.itineraryForm, tripAnswer, trips.saveItinerary);
+  onTrip('post', 'arrivals', 'Record that I reached a stop', forms.arrivalForm, arrivalAnswer, trips.arrive);
+  onTrip('post', 'leader', 'Hand over the lead', forms.memberForm, tripAnswer, trips.transferLead);
+  onTrip(
+    'post',
+    'remove',
+    'Remove a member and replace the code',
+    forms.memberForm,
+    tripAnswer,
+    trips.removeMember,
+  );
+  onTrip('post', 'pause', 'Stop sharing but stay in the trip', late, null, trips.pause);
+  onTrip('post', 'leave', 'Leave the trip', late, null, trips.leave);
+  onTrip('post', 'end', 'End the trip for everyone', late, null, trips.end);
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+const id = z.string().meta({ format: 'uuid' });
+const time = z.string().meta({ format: 'date-time' });
+
+const member = z.object({
+  tripId: id,
+  userId: id,
+  displayName: z.string().nullable(),
+  vehicleId: id.nullable(),
+  vehicleName: z.string().nullable(),
+  fuelType: z.string().nullable(),
+  role: z.enum(['leader', 'member']),
+  state: z.enum(['joined', 'active', 'left']),
+  paused: z.boolean(),
+  slot: z.int().describe('Names this car in position batches. Unique among those who have not left'),
+  joinedAt: time,
+  leftAt: time.nullable(),
+});
+
+const stop = z.object({
+  id,
+  tripId: id,
+  order: z.int(),
+  label: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  arriveRadiusM: z.int(),
+});
+
+const route = z
+  .looseObject({
+    version: z.int(),
+    distanceM: z.number(),
+    durationS: z.number(),
+    stopsM: z.record(z.string(), z.number()).describe('Where the line passes each stop, by stop id'),
+  })
+  .describe('The answer of POST /routes, with its version and stops. For active members only');
+
+export const arrivalAnswer = z.object({ stopId: id, userId: id, arrivedAt: time });
+
+export const tripAnswer = z.object({
+  id,
+  name: z.string(),
+  leaderId: id.nullable(),
+  inviteCode: z.string(),
+  status: z.enum(['draft', 'active', 'ended']),
+  destinationStopId: id,
+  routeVersion: z.int(),
+  createdAt: time,
+  startedAt: time.nullable(),
+  endedAt: time.nullable(),
+  endReason: z.enum(['leader', 'empty', 'abandoned', 'expired']).nullable(),
+  members: z.array(member),
+  stops: z.array(stop),
+  arrivals: z.array(arrivalAnswer),
+  route: route.nullable(),
+  routeProblem: z
+    .object({ code: z.string(), message: z.string() })
+    .nullable()
+    .describe('Why there is no route'),
+});
+
+export const tripsAnswer = z.object({ trips: z.array(tripAnswer) });
+
+export const previewAnswer = z.object({ name: z.string(), leaderName: z.string().nullable() });

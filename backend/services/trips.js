@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+import { decodePolyline } from '@convoy/core/geo/polyline';
+import { pointAlong, prepareLine } from '@convoy/core/route/line';
+import * as itinerary from '@convoy/core/trip/itinerary';
+import * as life from '@convoy/core/trip/life';
+import { findMember, isPresent, presentMembers, requirePresent } from '@convoy/core/trip/members';
+import { TripRefusal } from '@convoy/core/trip/refusal';
+import { arrivalView, previewView, tripView } from '@convoy/core/trip/view';
+import { ApiError } from '../errors.js';
+import { allTripIdsOf, openTripIdsOf, ownedVehicle, tripUnderWay } from '../models/trip-lookups.js';
+import { deleteTrip } from '../models/trips.js';
+import { createInvites } from './trip-invites.js';
+import { planRoute } from './trip-planner.js';
+
+export const MAX_OPEN_TRIPS = 50;
+const REPLANS_PER_ACCOUNT = { max: 120, windowMs: 60_000 };
+const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
+
+const positionIn = ({ lat, lon, headingDeg }) =>
+  lat == null || lon == null ? null : { lat, lon, headingDeg: headingDeg ?? undefined };
+
+/** Stands in for a leader whose phone has no position to send. */
+const pointOnRoute = (route, alongM) =>
+  route && pointAlong(prepareLine(decodePolyline(route.line)), alongM ?? 0);
+
+/** What members do with trips. The rules are core's; this finds what they need and stores what they decide. */
+export function createTrips(app, store) {
+  const { db, clock, limits } = app;
+  const invites = createInvites(app);
+
+  async function readAsMember(tripId, userId) {
+    const trip = await store.read(tripId);
+    if (!trip) throw new TripRefusal('not_found');
+    requirePresent(trip, userId);
+    return trip;
+  }
+
+  async function requireRoomForTrip(userId, vehicleId, tripId) {
+    if (!(await ownedVehicle(db, userId, vehicleId))) {
+      throw new ApiError(404, 'vehicle_not_found', 'That vehicle is not in your garage.');
+    }
+    if ((await openTripIdsOf(db, userId)).filter((id) => id !== tripId).length >= MAX_OPEN_TRIPS) {
+      throw new ApiError(
+        409,
+        'too_many_trips',
+        `You are in ${MAX_OPEN_TRIPS} trips. End or leave one first.`,
+      );
+    }
+  }
+
+  /** The database allows a user one trip under way, which also settles two starts at once. */
+  async function explainSecondTrip(error, userId) {
+    if (!UNIQUE_VIOLATIONS.includes(error.code)) throw error;
+    const other = await tripUnderWay(db, userId);
+    const name = other ? `“${other.name}”` : 'another trip';
+    throw new ApiError(409, 'already_active', `You are still in ${name}. Leave or end it first.`);
+  }
+
+  async function start(tripId, userId, body) {
+    const seen = await readAsMember(tripId, userId);
+    let plan;
+    if (life.wouldActivate(seen, userId)) {
+      const from = positionIn(body);
+      if (!from && !body.noFix) throw new TripRefusal('position_needed');
+      plan = await planRoute(app, { from, stops: seen.stops, version: seen.routeVersion });
+    }
+    // Planning happens outside the lock, so the draft may have changed meanwhile.
+    const isPlanOutdated = (trip) =>
+      life.wouldActivate(trip, userId) && (!plan || trip.routeVersion !== seen.routeVersion);
+    const trip = await store
+      .change(tripId, (trip, now) => (isPlanOutdated(trip) ? trip : life.start(trip, { userId, plan, now })))
+      .catch((error) => explainSecondTrip(error, userId));
+    return isPlanOutdated(trip) ? start(tripId, userId, body) : tripView(trip, userId);
+  }
+
+  async function saveItinerary(tripId, userId, body) {
+    const { baseVersion, reason, alongRouteM: rearM, leaderAlongRouteM: leaderM } = body;
+    const seen = await readAsMember(tripId, userId);
+    itinerary.requireEditable(seen, { userId, baseVersion });
+    await limits.hit('itinerary', userId, REPLANS_PER_ACCOUNT);
+    const stops = itinerary.numberStops(body.stops, seen.stops, randomUUID);
+    const plan =
+      seen.status === 'draft'
+        ? {}
+        : await planRoute(app, {
+            from: positionIn(body) ?? pointOnRoute(seen.route, leaderM ?? rearM),
+            stops: itinerary.markReached(seen, stops, body.skippedStopIds),
+            previous: seen.route ? { route: seen.route, rearM, leaderM } : undefined,
+            version: baseVersion + 1,
+          });
+    const trip = await store.change(tripId, (trip) =>
+      trip.status === seen.status
+        ? itinerary.changeItinerary(trip, { userId, baseVersion, stops, reason, plan })
+        : trip,
+    );
+    return trip.status === seen.status ? tripView(trip, userId) : saveItinerary(tripId, userId, body);
+  }
+
+  /** Leave, End and Pause. The tap's age counts from when the call came in, not from when it got the lock. */
+  const lateCall = (rule) => async (tripId, userId, body) => {
+    const joinedAt = body.joinedAt ? Date.parse(body.joinedAt) : null;
+    const tappedAt = body.ageMs == null ? null : clock.now() - body.ageMs;
+    await store.change(tripId, (trip, now) => rule(trip, { userId, joinedAt, tappedAt, now }));
+  };
+
+  return {
+    start,
+    saveItinerary,
+    pause: lateCall(life.pause),
+    leave: lateCall(life.leave),
+    end: lateCall(life.end),
+
+    get: async (tripId, userId) => tripView(await readAsMember(tripId, userId), userId),
+
+    async list(userId) {
+      const trips = [];
+      for (const tripId of await openTripIdsOf(db, userId)) trips.push(await store.read(tripId));
+      return trips
+        .filter((trip) => trip && trip.status !== 'ended' && isPresent(findMember(trip, userId)))
+        .map((trip) => tripView(trip, userId));
+    },
+
+    async create(userId, { name, vehicleId, stops }) {
+      await requireRoomForTrip(userId, vehicleId);
+      const draft = life.draftTrip({
+        id: randomUUID(),
+        name,
+        inviteCode: await invites.newCode(),
+        stops: itinerary.numberStops(stops, [], randomUUID),
+        userId,
+        vehicleId,
+        now: clock.now(),
+      });
+      return tripView(await store.create(draft), userId);
+    },
+
+    async preview(caller, { code }) {
+      const trip = await store.read(await invites.tripIdFor(code, caller));
+      if (!trip || trip.status === 'ended') throw new TripRefusal('invalid_code');
+      return previewView(trip);
+    },
+
+    async join(caller, { code, vehicleId }) {
+      const { userId } = caller;
+      const tripId = await invites.tripIdFor(code, caller);
+      await requireRoomForTrip(userId, vehicleId, tripId);
+      const trip = await store.change(tripId, (trip, now) =>
+        life.join(trip, { code, userId, vehicleId, now }),
+      );
+      return tripView(trip, userId);
+    },
+
+    async arrive(tripId, userId, { stopId, ageMs }) {
+      const trip = await store.change(tripId, (trip, now) =>
+        itinerary.arrive(trip, { userId, stopId, ageMs, now }),
+      );
+      return arrivalView(itinerary.findArrival(trip, stopId, userId));
+    },
+
+    async transferLead(tripId, userId, { userId: targetId }) {
+      return tripView(
+        await store.change(tripId, (trip) => life.transferLead(trip, { userId, targetId })),
+        userId,
+      );
+    },
+
+    async removeMember(tripId, userId, { userId: targetId }) {
+      const inviteCode = await invites.newCode();
+      const remove = (trip, now) => life.removeMember(trip, { userId, targetId, inviteCode, now });
+      return tripView(await store.change(tripId, remove), userId);
+    },
+
+    /** Takes a user out of every trip before their account goes. A trip that nobody else can see goes too. */
+    async releaseUser(userId) {
+      for (const tripId of await allTripIdsOf(db, userId)) {
+        const trip = await store.changeIfThere(tripId, (trip, now) =>
+          life.forgetMember(trip, { userId, now }),
+        );
+        if (trip && presentMembers(trip).length === 0) await deleteTrip(db, tripId, trip.revision);
+      }
+    },
+  };
+}

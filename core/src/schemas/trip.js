@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { INVITE_CODE_LENGTH, normaliseInviteCode } from '../trip/invite-code.js';
+import { MAX_MEMBERS, MAX_STOPS } from '../trip/limits.js';
+import { id, latitude, longitude, text } from './common.js';
+
+export { MAX_MEMBERS, MAX_STOPS };
+
+const CODE_MESSAGE = `An invite code is ${INVITE_CODE_LENGTH} letters and digits.`;
+
+export const tripName = text(1, 80);
+export const stopLabel = text(1, 120);
+
+export const inviteCode = z
+  .string(CODE_MESSAGE)
+  .overwrite(normaliseInviteCode)
+  .refine((code) => code.length === INVITE_CODE_LENGTH && /^[A-Z\d]+$/.test(code), CODE_MESSAGE);
+
+const stops = z
+  .array(
+    z.object({
+      id: z.string().max(64).toLowerCase().nullish().describe('Keeps an existing stop and its arrivals'),
+      label: stopLabel,
+      lat: latitude,
+      lon: longitude,
+      arriveRadiusM: z.int().min(20).max(5000).nullish(),
+    }),
+    'Choose a destination.',
+  )
+  .min(1, 'Choose a destination.')
+  .max(MAX_STOPS, `A trip has at most ${MAX_STOPS} stops.`);
+
+const ageMs = z.number().min(0).max(Number.MAX_SAFE_INTEGER);
+
+const callerPosition = {
+  lat: latitude.nullish(),
+  lon: longitude.nullish(),
+  headingDeg: z.number().min(0).max(360).nullish(),
+};
+
+export const newTripForm = z.object({ name: tripName, vehicleId: id, stops });
+export const previewForm = z.object({ code: inviteCode });
+export const joinForm = z.object({ code: inviteCode, vehicleId: id });
+export const memberForm = z.object({ userId: id });
+export const arrivalForm = z.object({
+  stopId: id,
+  ageMs: ageMs.default(0).describe('How long ago the car arrived'),
+});
+
+export const startForm = z.object({
+  ...callerPosition,
+  noFix: z.boolean().nullish().describe('Lets a leader with no position start the trip, without a route'),
+});
+
+export const itineraryForm = z.object({
+  stops,
+  baseVersion: z.int().describe('The routeVersion that this change was made on'),
+  reason: z.enum(['edit', 'reroute']).default('edit'),
+  ...callerPosition,
+  alongRouteM: z.number().nullish().describe('Where the rearmost car is on the present line'),
+  leaderAlongRouteM: z.number().nullish().describe('Where the leader is, or last was, on the present line'),
+  skippedStopIds: z.array(id).max(MAX_STOPS).optional(),
+});
+
+export const lateCallForm = z.object({
+  joinedAt: z.iso
+    .datetime({ offset: true })
+    .nullish()
+    .describe("The caller's joinedAt when they tapped. After a rejoin, the call does nothing"),
+  ageMs: ageMs
+    .nullish()
+    .describe('How long ago they tapped. After a later join or start, the call does nothing'),
+});

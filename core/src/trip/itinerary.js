@@ -1,0 +1,59 @@
+import { DEFAULT_ARRIVE_RADIUS_M } from './limits.js';
+import { requireKnown, requireLeader } from './members.js';
+import { TripRefusal } from './refusal.js';
+
+export const findArrival = (trip, stopId, userId) =>
+  trip.arrivals.find((arrival) => arrival.stopId === stopId && arrival.userId === userId);
+
+/** A stop keeps its id only if the trip has it. Any other, and a second use of one, is a new stop. */
+export function numberStops(wanted, currentStops, newId) {
+  const unclaimed = new Map(currentStops.map((stop) => [stop.id, stop]));
+  return wanted.map(({ id, label, lat, lon, arriveRadiusM }, order) => {
+    const kept = unclaimed.get(id);
+    unclaimed.delete(id);
+    return {
+      id: kept ? id : newId(),
+      order,
+      label,
+      lat,
+      lon,
+      arriveRadiusM: arriveRadiusM ?? kept?.arriveRadiusM ?? DEFAULT_ARRIVE_RADIUS_M,
+    };
+  });
+}
+
+export function requireEditable(trip, { userId, baseVersion }) {
+  requireLeader(trip, userId);
+  if (baseVersion !== trip.routeVersion) throw new TripRefusal('stale_version');
+}
+
+/** Marks the stops that a new line need not lead to: those the leader has reached or skipped. */
+export const markReached = (trip, stops, skippedStopIds = []) =>
+  stops.map((stop) => ({
+    ...stop,
+    reached: skippedStopIds.includes(stop.id) || Boolean(findArrival(trip, stop.id, trip.leaderId)),
+  }));
+
+export function changeItinerary(trip, { userId, baseVersion, stops, reason, plan }) {
+  requireEditable(trip, { userId, baseVersion });
+  return {
+    ...trip,
+    ...plan,
+    stops,
+    arrivals: trip.arrivals.filter(({ stopId }) => stops.some(({ id }) => id === stopId)),
+    routeVersion: trip.routeVersion + 1,
+    routeReason: reason,
+  };
+}
+
+/** Arrivals count once, and may come in after the member has left or the trip has ended. */
+export function arrive(trip, { userId, stopId, ageMs, now }) {
+  const member = requireKnown(trip, userId);
+  if (trip.startedAt === null || !member.hasDriven) throw new TripRefusal('not_active');
+  if (!trip.stops.some(({ id }) => id === stopId)) throw new TripRefusal('stop_not_found');
+  if (findArrival(trip, stopId, userId)) return trip;
+
+  const latest = Math.min(member.leftAt ?? now, trip.endedAt ?? now);
+  const arrivedAt = Math.max(trip.startedAt, Math.min(now - Math.round(ageMs), latest));
+  return { ...trip, arrivals: [...trip.arrivals, { stopId, userId, arrivedAt }] };
+}
