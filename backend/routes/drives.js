@@ -1,3 +1,4 @@
+import { driveChanges } from '@convoy/core/schemas/drive';
 import { z } from 'zod';
 import { noContent } from '../schemas/common.js';
 import * as schemas from '../schemas/drives.js';
@@ -55,7 +56,7 @@ export default async function driveRoutes(app) {
 
   app.patch(
     '/drives/:id',
-    documented('Rename a drive', driveAnswer, { params: idParams, body: schemas.driveChanges }),
+    documented('Rename a drive', driveAnswer, { params: idParams, body: driveChanges }),
     ({ user, params, body }) => drives.rename(user.id, params.id, body.title),
   );
 

@@ -56,8 +56,6 @@ export const newDrive = z
     }
   });
 
-export const driveChanges = z.object({ title: driveTitle });
-
 export const newPiece = z
   .object({ packed: z.string().min(1).max(MAX_PACKED_LENGTH).optional(), points: plainPoints.optional() })
   .refine(({ packed, points }) => !packed !== !points, 'Send either packed or points.');

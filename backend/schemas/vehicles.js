@@ -7,23 +7,10 @@ import { instant, toIso } from './times.js';
 export const idParams = z.object({ id });
 export const entryParams = z.object({ id, entryId: id });
 
-const vehicleFields = z.object({
-  name: rules.vehicleName,
-  fuelType: rules.fuelType,
-  capacity: rules.capacity,
-  seedConsumption: rules.seedConsumption.optional(),
-});
-export const newVehicle = vehicleFields.extend({ id: id.optional() });
-export const vehicleChanges = vehicleFields.partial();
+export const newVehicle = rules.vehicleFields.extend({ id: id.optional() });
+export const vehicleChanges = rules.vehicleFields.partial();
 
-const refuelFields = z.object({
-  at: instant,
-  amount: rules.refuelAmount,
-  full: z.boolean('Say whether the tank was filled: true or false.'),
-  odometerKm: rules.odometerKm.optional(),
-  price: rules.price.optional(),
-  missedPrevious: z.boolean().optional(),
-});
+const refuelFields = rules.refuelFields.extend({ at: instant });
 export const newRefuel = refuelFields.extend({ id: id.optional() });
 export const refuelChanges = refuelFields.partial();
 

@@ -1,15 +1,33 @@
+import { MAX_LEGS } from '../schemas/drive.js';
+import { roundTo } from '../units/convert.js';
+
+// A leg is `[fromMs, toMs, metres]`: when a drive's distance was covered, with no word of where.
 const MAX_LEG_MS = 10 * 60_000;
 const STANDSTILL_MS = 90_000;
 
 /**
- * Adds `metres` driven by the time `at` to the open leg `[fromMs, toMs, metres]`, and gives
- * `{leg, closed}`. A standstill closes a leg, so a refuel dated within one splits the drive exactly.
+ * Adds the step between two fixes to the open leg, and gives `{leg, closed}`. A standstill closes a leg,
+ * so a refuel dated within one splits the drive exactly. A withdrawn point makes a negative step.
  */
-export function extendLeg(leg, at, metres) {
-  if (metres === 0) return { leg, closed: null };
-  if (!leg) return { leg: metres > 0 ? [at, at, metres] : null, closed: null };
-  const [from, to, legM] = leg;
-  if (metres > 0 && (at - to > STANDSTILL_MS || at - from > MAX_LEG_MS))
-    return { leg: [at, at, metres], closed: leg };
-  return { leg: [from, Math.max(to, at), Math.max(0, legM + metres)], closed: null };
+export function extendLeg(leg, step) {
+  const [stepFrom, stepTo, stepM] = step;
+  if (stepM === 0 || (!leg && stepM < 0)) return { leg, closed: null };
+  if (!leg) return { leg: step, closed: null };
+  const [from, to, metres] = leg;
+  if (stepM > 0 && (stepFrom - to > STANDSTILL_MS || stepTo - from > MAX_LEG_MS))
+    return { leg: step, closed: leg };
+  return { leg: [from, Math.max(to, stepTo), Math.max(0, metres + stepM)], closed: null };
+}
+
+/** A finished drive's legs as the fuel log keeps them. Those past the limit become one. */
+export function settleLegs(legs) {
+  const excess = legs.slice(MAX_LEGS - 1);
+  const merged = excess.length
+    ? [excess.reduce(([from, , sum], [, to, metres]) => [from, Math.max(from, to), sum + metres])]
+    : [];
+  return [...legs.slice(0, MAX_LEGS - 1), ...merged].map(([from, to, metres]) => [
+    from,
+    to,
+    roundTo(metres, 1),
+  ]);
 }

@@ -1,5 +1,5 @@
 import { inTimeOrder } from './fix-filter.js';
-import { extendLeg } from './legs.js';
+import { extendLeg, settleLegs } from './legs.js';
 import { advanceTrack, startTrack } from './track.js';
 
 /** Measures a whole recording exactly as the phone does point by point. */
@@ -11,7 +11,9 @@ export function measureDrive(fixes) {
   for (const raw of inTimeOrder(fixes)) {
     const step = advanceTrack(track, raw);
     if (step.fix) {
-      const grown = extendLeg(leg, step.point.ts, step.track.metrics.distanceM - track.metrics.distanceM);
+      const { ts } = step.point;
+      const metres = step.track.metrics.distanceM - track.metrics.distanceM;
+      const grown = extendLeg(leg, [Math.min(ts, track.metrics.last?.ts ?? ts), ts, metres]);
       if (grown.closed) legs.push(grown.closed);
       leg = grown.leg;
       points.delete(step.withdrawnTs);
@@ -19,5 +21,9 @@ export function measureDrive(fixes) {
     }
     track = step.track;
   }
-  return { metrics: track.metrics, points: [...points.values()], legs: leg ? [...legs, leg] : legs };
+  return {
+    metrics: track.metrics,
+    points: [...points.values()],
+    legs: settleLegs(leg ? [...legs, leg] : legs),
+  };
 }

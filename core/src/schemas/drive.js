@@ -9,6 +9,7 @@ export const MAX_DRIVE_KM = 50_000;
 export const LATEST_TIME = Date.UTC(2200, 0);
 
 export const driveTitle = text(1, 80);
+export const driveChanges = z.object({ title: driveTitle });
 
 export const epochMs = z.number().int().min(0).max(LATEST_TIME);
 

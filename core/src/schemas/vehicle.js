@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { text } from './common.js';
+import { epochMs } from './drive.js';
 
 export const FUEL_TYPES = ['petrol', 'diesel', 'electric'];
 export const CAPACITY = { min: 1, max: 300 };
@@ -37,3 +38,19 @@ export const odometerKm = between(
 export const price = between(0, MAX_PRICE, 'Enter the price paid, or leave it empty.').nullable();
 export const fuelLevel = between(0, CAPACITY.max, `Enter a level from 0 to ${CAPACITY.max}.`);
 export const levelPercent = between(0, 100, 'Enter a level from 0 to 100%.');
+
+export const vehicleFields = z.object({
+  name: vehicleName,
+  fuelType,
+  capacity,
+  seedConsumption: seedConsumption.optional(),
+});
+
+export const refuelFields = z.object({
+  at: epochMs,
+  amount: refuelAmount,
+  full: z.boolean('Say whether the tank was filled: true or false.'),
+  odometerKm: odometerKm.optional(),
+  price: price.optional(),
+  missedPrevious: z.boolean().optional(),
+});

@@ -1,0 +1,67 @@
+import { unpackPoints } from '@convoy/core/drives/packing';
+import { thinTrace } from '@convoy/core/drives/thin';
+import { driveChanges } from '@convoy/core/schemas/drive';
+import { checkForm } from '../api/failure.js';
+import { queueCall } from '../sync/outbox-rows.js';
+import * as rows from './drive-rows.js';
+
+const DRAWN_POINTS = 2000;
+
+const driveCall = (id, method, body) => ({ kind: 'drive', id, method, path: `/drives/${id}`, body });
+
+/** Finished drives. Everything works offline, bar drawing a trace that only the server has. */
+export function createDrives({ api, database, driveList, sync }) {
+  const get = (id) => database.read((sql) => rows.findDrive(sql, id));
+
+  async function change(id, work) {
+    await database.write(async (sql) => {
+      const drive = await rows.findDrive(sql, id);
+      if (drive) await work(sql, drive);
+    });
+    await driveList.refresh();
+    sync.soon();
+  }
+
+  async function fetchPiece(id, number) {
+    const { packed } = await api.get(`/drives/${id}/pieces/${number}?format=packed`);
+    await database.write(
+      async (sql) => (await rows.findDrive(sql, id)) && rows.putPiece(sql, id, number, packed),
+    );
+    return packed;
+  }
+
+  const remove = (id) =>
+    change(id, async (sql, { unreviewed }) => {
+      await rows.deleteDrive(sql, id);
+      if (!unreviewed) await queueCall(sql, driveCall(id, 'delete'));
+    });
+
+  return {
+    store: driveList.store,
+    get,
+    page: (query = {}) => database.read((sql) => rows.pageOfDrives(sql, query)),
+    ofTrip: (tripId) => database.read((sql) => rows.drivesOfTrip(sql, tripId)),
+
+    async trace(id) {
+      const drive = await get(id);
+      const places = [];
+      for (let number = 0; number < (drive?.pieceCount ?? 0); number += 1) {
+        const stored = await database.read((sql) => rows.findPiece(sql, id, number));
+        const points = unpackPoints(stored ?? (await fetchPiece(id, number)));
+        places.push(...thinTrace(points, { lengthM: drive.distanceKm * 1000, count: DRAWN_POINTS }));
+      }
+      return places;
+    },
+
+    save: (id) => change(id, (sql, drive) => drive.unreviewed && rows.queueDrive(sql, drive)),
+    discard: remove,
+    remove,
+
+    rename: (id, title) =>
+      change(id, async (sql, { unreviewed }) => {
+        const changes = checkForm(driveChanges, { title });
+        await rows.setDriveTitle(sql, id, changes.title);
+        if (!unreviewed) await queueCall(sql, driveCall(id, 'patch', changes));
+      }),
+  };
+}

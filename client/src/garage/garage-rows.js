@@ -1,0 +1,44 @@
+import { readRecord, readRecords } from '../storage/rows.js';
+import { dropFuelLogCalls, queueCall } from '../sync/outbox-rows.js';
+
+export const allVehicles = (sql) => readRecords(sql, 'SELECT record FROM vehicles');
+
+export const findVehicle = (sql, id) => readRecord(sql, 'SELECT record FROM vehicles WHERE id = ?', [id]);
+
+export const putVehicle = (sql, vehicle) =>
+  sql.runAsync('INSERT OR REPLACE INTO vehicles VALUES (?, ?)', [vehicle.id, JSON.stringify(vehicle)]);
+
+export async function deleteVehicle(sql, id) {
+  await sql.runAsync('DELETE FROM vehicles WHERE id = ?', [id]);
+  await sql.runAsync('DELETE FROM fuel_entries WHERE vehicle_id = ?', [id]);
+  await dropFuelLogCalls(sql, id);
+}
+
+export const entriesOf = (sql, vehicleId) =>
+  readRecords(sql, 'SELECT record FROM fuel_entries WHERE vehicle_id = ?', [vehicleId]);
+
+export const findEntry = (sql, kind, id) =>
+  readRecord(sql, 'SELECT record FROM fuel_entries WHERE kind = ? AND id = ?', [kind, id]);
+
+export const putEntry = (sql, entry) =>
+  sql.runAsync('INSERT OR REPLACE INTO fuel_entries VALUES (?, ?, ?, ?)', [
+    entry.kind,
+    entry.id,
+    entry.vehicleId,
+    JSON.stringify(entry),
+  ]);
+
+export const deleteEntry = (sql, kind, id) =>
+  sql.runAsync('DELETE FROM fuel_entries WHERE kind = ? AND id = ?', [kind, id]);
+
+/** Enters a new refuel, correction or distance in a vehicle's log, and queues it for the server. */
+export async function addEntry(sql, entry) {
+  const { kind, id, vehicleId, ...fields } = entry;
+  const path = `/vehicles/${vehicleId}/${kind}s`;
+  const call =
+    kind === 'distance'
+      ? { method: 'put', path: `${path}/${id}`, body: fields }
+      : { method: 'post', path, body: { id, ...fields } };
+  await putEntry(sql, entry);
+  await queueCall(sql, { kind, id, vehicleId, ...call });
+}

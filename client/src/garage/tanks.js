@@ -1,0 +1,72 @@
+import { readFuelLog } from '@convoy/core/fuel/log';
+import { gaugeOf, levelAfter } from '@convoy/core/fuel/range';
+import { createStore } from 'zustand/vanilla';
+import { readLegs, readRecording } from '../recorder/recording-rows.js';
+import { readMark } from '../storage/rows.js';
+import { allVehicles, entriesOf } from './garage-rows.js';
+
+const EMPTY = { loaded: false, vehicles: [], lastUsedId: null };
+const SHOW_EVERY_M = 1000;
+
+/** A vehicle's log, with what the open drive has covered so far. */
+export async function readTank(sql, vehicle) {
+  const entries = await entriesOf(sql, vehicle.id);
+  const recording = await readRecording(sql);
+  if (recording?.drive.vehicleId === vehicle.id)
+    entries.push({ kind: 'distance', legs: await readLegs(sql, recording) });
+  return readFuelLog(vehicle, entries);
+}
+
+async function readGarage(sql) {
+  const vehicles = [];
+  for (const vehicle of await allVehicles(sql)) {
+    const { refuels, ...fuel } = await readTank(sql, vehicle);
+    vehicles.push({ ...vehicle, ...fuel });
+  }
+  vehicles.sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+  return { vehicles, lastUsedId: await readMark(sql, 'lastUsedId'), recording: await readRecording(sql) };
+}
+
+/** The garage's store. Logs are read when they change; in between, a level falls by plain subtraction. */
+export function createTanks({ database }) {
+  const store = createStore(() => ({ ...EMPTY, revision: 0 }));
+  let read = { vehicles: [], recording: null };
+  let shownM = 0;
+
+  function vehicleAfter({ drive, track }) {
+    const vehicle = read.vehicles.find(({ id }) => id === drive.vehicleId);
+    if (!vehicle) return null;
+    const readM = read.recording?.drive.id === drive.id ? read.recording.track.metrics.distanceM : 0;
+    const sinceM = Math.max(0, track.metrics.distanceM - readM);
+    const currentLevel = levelAfter(vehicle.currentLevel, sinceM, vehicle.consumption);
+    return { ...vehicle, currentLevel, ...gaugeOf(currentLevel, vehicle) };
+  }
+
+  const show = (state) => store.setState(({ revision }) => ({ ...state, revision: revision + 1 }));
+
+  return {
+    store,
+    vehicleAfter,
+
+    async refresh() {
+      read = await database.read(readGarage);
+      show({ loaded: true, vehicles: read.vehicles, lastUsedId: read.lastUsedId });
+    },
+
+    /** Lets the garage's list follow the open drive, without redrawing it for every fix. */
+    follow(recording) {
+      const { distanceM } = recording.track.metrics;
+      if (Math.abs(distanceM - shownM) < SHOW_EVERY_M) return;
+      shownM = distanceM;
+      const driven = vehicleAfter(recording);
+      store.setState({
+        vehicles: read.vehicles.map((vehicle) => (vehicle.id === driven?.id ? driven : vehicle)),
+      });
+    },
+
+    clear() {
+      read = { vehicles: [], recording: null };
+      show(EMPTY);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { createStore } from 'zustand/vanilla';
+import { createTurns } from '../storage/turns.js';
+
+/** Whether location may be used. The system never says that this changed, so it has to be asked. */
+export function createLocation({ device, onError }) {
+  const store = createStore(() => ({ access: 'undetermined' }));
+  const inTurn = createTurns();
+
+  const check = () =>
+    inTurn(async () => {
+      const access = await device.location.access();
+      if (access !== store.getState().access) store.setState({ access });
+      return access;
+    });
+
+  return {
+    store,
+    check,
+    async request() {
+      const access = await device.location.request();
+      store.setState({ access });
+      return access;
+    },
+    dispose: device.appState.onChange((active) => active && check().catch(onError)),
+  };
+}

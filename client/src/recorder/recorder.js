@@ -1,0 +1,198 @@
+import { isAbandoned, recordFixes, splitRecording, startRecording } from '@convoy/core/drives/recording';
+import { defaultTitle } from '@convoy/core/drives/title';
+import { driveTitle } from '@convoy/core/schemas/drive';
+import { createStore } from 'zustand/vanilla';
+import { ApiFailure } from '../api/failure.js';
+import { writeMark } from '../storage/rows.js';
+import { createTurns } from '../storage/turns.js';
+import { createListeners } from './listeners.js';
+import { eraseRecording, readRecording, writeRecording } from './recording-rows.js';
+import { watchSilence } from './silence-watch.js';
+import { createTape } from './tape.js';
+
+const IDLE = { drive: null, fix: null, fuel: null, pausedBy: null, saveError: null };
+
+const noLocation = () =>
+  new ApiFailure({
+    code: 'no_location',
+    message: 'Location is not available. Check its setting and try again.',
+  });
+
+function progressOf({ drive, track }, vehicle) {
+  const { distanceM, movingTimeS, topSpeedKmh } = track.metrics;
+  const { currentLevel: level, pct, rangeKm, fuelType } = vehicle ?? {};
+  return {
+    drive: { ...drive, distanceM, movingTimeS, topSpeedKmh },
+    fuel: vehicle && { level, pct, rangeKm, fuelType },
+  };
+}
+
+/** Records one drive at a time, and runs the location task exactly while it does. */
+export function createRecorder({
+  device,
+  account,
+  database,
+  location,
+  tanks,
+  driveList,
+  onFinished,
+  onError,
+}) {
+  const { clock } = device;
+  const store = createStore(() => IDLE);
+  const [fixListeners, pulseListeners] = [createListeners(onError), createListeners(onError)];
+  const inTurn = createTurns();
+  let tape = null;
+  let silence = null;
+  let fileLast = async () => ({ drive: null, message: null });
+
+  const tryTo = async (step) => Promise.resolve().then(step).catch(onError);
+  const recheckAccess = () => tryTo(location.check);
+  const show = (changes) =>
+    store.setState({ ...progressOf(tape.recording(), tanks.vehicleAfter(tape.recording())), ...changes });
+
+  function load(recording, access) {
+    tape = createTape(database, recording);
+    silence = watchSilence(clock, recheckAccess);
+    tryTo(() => device.keepAwake.hold());
+    show({ pausedBy: access === 'granted' ? null : access });
+  }
+
+  function unload() {
+    tape = null;
+    silence?.stop();
+    store.setState(IDLE);
+  }
+
+  const stopDevice = () =>
+    Promise.all([tryTo(() => device.location.stop()), tryTo(() => device.keepAwake.release())]);
+
+  async function flush(flushed) {
+    const failure = await flushed.flush().then(
+      () => null,
+      (error) => error,
+    );
+    if (flushed !== tape || Boolean(failure) === Boolean(store.getState().saveError)) return;
+    if (failure) onError(failure.cause ?? failure);
+    store.setState({ saveError: failure?.message ?? null });
+  }
+
+  async function takeFixes(rawFixes) {
+    const current = tape;
+    if (!current) return inTurn(() => tape || stopDevice());
+    const step = recordFixes(current.recording(), store.getState().pausedBy ? [] : rawFixes, clock.now());
+    current.advance(step);
+    if (step.fixes.length) {
+      silence.heard();
+      show({ fix: step.fixes[step.fixes.length - 1] });
+      tanks.follow(step.recording);
+    }
+    // A listener may end the drive, and the fixes up to then must be on their way to the disk before that.
+    const saving = step.writes.length ? flush(current) : null;
+    for (const fix of step.fixes) if (tape === current) fixListeners.tell(fix);
+    pulseListeners.tell();
+    await Promise.all([saving, rawFixes.length ? silence.poke() : recheckAccess()]);
+  }
+
+  /** Files the drive once. If the disk refuses, the next `finish` or `start` tries again. */
+  function fileOnce(finished, { save, endedAt }) {
+    const { owner } = account.store.getState();
+    const ending = { save, endedAt, ownerId: owner.id, vehicle: tanks.vehicleAfter(finished.recording()) };
+    let outcome = null;
+    return async () => {
+      if (outcome) return outcome;
+      outcome = await finished.finish(ending);
+      await onFinished();
+      return outcome;
+    };
+  }
+
+  async function begin({ vehicleId = null, tripId = null, title }) {
+    if (tape?.recording().drive.tripId === tripId) return;
+    if (tape) throw new ApiFailure({ code: 'already_driving', message: 'Finish your current drive first.' });
+    if ((await location.check()) !== 'granted') throw noLocation();
+    await fileLast();
+    await driveList.saveUnreviewed();
+    const drive = {
+      id: device.randomId(),
+      tripId,
+      vehicleId,
+      title: driveTitle.safeParse(title).data ?? defaultTitle({ tripId }),
+    };
+    const recording = startRecording(drive, Math.round(clock.now()));
+    await database.write(async (sql) => {
+      await writeRecording(sql, recording);
+      if (vehicleId) await writeMark(sql, 'lastUsedId', vehicleId);
+    });
+    // Fixes wait their turn behind this, so none is lost and none sees a drive that may not start.
+    try {
+      await device.location.start();
+    } catch (error) {
+      onError(error);
+      await Promise.all([stopDevice(), database.write(eraseRecording)]);
+      throw noLocation();
+    }
+    await tanks.refresh();
+    load(recording, location.store.getState().access);
+  }
+
+  function finish({ save = true } = {}) {
+    const finished = tape;
+    if (!finished) return inTurn(() => null).then(() => (tape ? finish({ save }) : inTurn(() => fileLast())));
+    const stopped = stopDevice();
+    fileLast = fileOnce(finished, { save, endedAt: clock.now() });
+    unload();
+    return inTurn(() => Promise.all([fileLast(), stopped]).then(([outcome]) => outcome));
+  }
+
+  async function resume() {
+    const recording = await database.read(readRecording);
+    if (recording && isAbandoned(recording, clock.now())) {
+      await fileOnce(createTape(database, recording), { save: true, endedAt: recording.lastFixAt })();
+    } else if (recording) {
+      const access = await location.check().catch(() => 'granted');
+      load(recording, access);
+      if (access === 'granted') await tryTo(() => device.location.start());
+    }
+    if (!tape) await stopDevice();
+  }
+
+  const subscriptions = [
+    tanks.store.subscribe(() => tape && show()),
+    location.store.subscribe(({ access }) => {
+      if (!tape) return;
+      const wasPaused = store.getState().pausedBy !== null;
+      store.setState({ pausedBy: access === 'granted' ? null : access });
+      if (wasPaused && access === 'granted') inTurn(() => tape && device.location.start()).catch(onError);
+    }),
+  ];
+
+  return {
+    store,
+    onFix: fixListeners.add,
+    onPulse: pulseListeners.add,
+    start: (drive = {}) => inTurn(() => begin(drive)),
+    finish,
+
+    takeFixes: (rawFixes) =>
+      tape ? takeFixes(rawFixes) : inTurn(() => null).then(() => takeFixes(rawFixes)),
+    resume: () => inTurn(resume),
+
+    async splitLeg() {
+      if (!tape) return;
+      tape.advance(splitRecording(tape.recording(), Math.round(clock.now())));
+      await flush(tape);
+    },
+
+    /** The account is closing: an open drive is saved for it. */
+    async close() {
+      await tryTo(finish);
+      fileLast = async () => ({ drive: null, message: null });
+    },
+
+    dispose() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      silence?.stop();
+    },
+  };
+}

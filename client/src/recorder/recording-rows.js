@@ -1,0 +1,57 @@
+import { packPoints } from '@convoy/core/drives/packing';
+import { MAX_PIECES } from '@convoy/core/schemas/drive';
+import { countPieces, putPiece } from '../drives/drive-rows.js';
+import { readMark, readRecords, writeMark } from '../storage/rows.js';
+
+// The open drive's newest points are rows, so each is safe as soon as it comes. Older ones are packed
+// into pieces as the drive goes on, which keeps the table small and makes finishing quick.
+export const PIECE_POINTS = 1800;
+const POINTS_LEFT_OPEN = 10;
+
+export const readRecording = (sql) => readMark(sql, 'recording');
+
+export const writeRecording = (sql, recording) => writeMark(sql, 'recording', recording);
+
+export async function readLegs(sql, { leg }) {
+  const closed = await readRecords(sql, 'SELECT record FROM open_legs ORDER BY seq');
+  return leg ? [...closed, leg] : closed;
+}
+
+export function applyWrite(sql, { point, withdrawnTs, leg }) {
+  if (leg) return sql.runAsync('INSERT INTO open_legs (record) VALUES (?)', [JSON.stringify(leg)]);
+  if (!point) return sql.runAsync('DELETE FROM open_points WHERE ts = ?', [withdrawnTs]);
+  const { ts, lat, lon, speedKmh, accuracyM } = point;
+  return sql.runAsync('INSERT OR REPLACE INTO open_points VALUES (?, ?, ?, ?, ?)', [
+    ts,
+    lat,
+    lon,
+    speedKmh,
+    accuracyM,
+  ]);
+}
+
+const countOpenPoints = async (sql) =>
+  (await sql.getFirstAsync('SELECT count(*) AS count FROM open_points')).count;
+
+// Past the limit the last piece is written over, so that the trace still ends where the drive does.
+async function packOldest(sql, driveId) {
+  const points = await sql.getAllAsync(
+    'SELECT ts, lat, lon, speed_kmh AS speedKmh, accuracy_m AS accuracyM FROM open_points ORDER BY ts LIMIT ?',
+    [PIECE_POINTS],
+  );
+  await putPiece(sql, driveId, Math.min(MAX_PIECES - 1, await countPieces(sql, driveId)), packPoints(points));
+  await sql.runAsync('DELETE FROM open_points WHERE ts <= ?', [points[points.length - 1].ts]);
+}
+
+/** Leaves the newest points open, since a later fix may still withdraw one or fall between two. */
+export async function packFullPieces(sql, driveId) {
+  while ((await countOpenPoints(sql)) >= PIECE_POINTS + POINTS_LEFT_OPEN) await packOldest(sql, driveId);
+}
+
+export async function packAllPoints(sql, driveId) {
+  while ((await countOpenPoints(sql)) > 0) await packOldest(sql, driveId);
+  return countPieces(sql, driveId);
+}
+
+export const eraseRecording = (sql) =>
+  sql.execAsync("DELETE FROM marks WHERE name = 'recording'; DELETE FROM open_points; DELETE FROM open_legs");

@@ -1,0 +1,63 @@
+import { createDriveList } from '../drives/drive-list.js';
+import { createDrives } from '../drives/drives.js';
+import { createGarage } from '../garage/garage.js';
+import { createTanks } from '../garage/tanks.js';
+import { createLocation } from '../location/location.js';
+import { createRecorder } from '../recorder/recorder.js';
+import { createSync } from '../sync/sync.js';
+import { createDatabase } from './database.js';
+
+const whenRestored = ({ store }) =>
+  new Promise((resolve) => {
+    if (store.getState().status !== 'loading') resolve();
+    store.subscribe(({ status }) => status !== 'loading' && resolve());
+  });
+
+/** The parts that keep an account's drives and vehicles, over that account's own database. */
+export function createRecords({ device, api, account, onError }) {
+  const database = createDatabase(device);
+  const location = createLocation({ device, onError });
+  const tanks = createTanks({ database });
+  const driveList = createDriveList({ database });
+  const shared = { device, api, account, database, location, tanks, driveList, onError };
+  const refresh = () => Promise.all([tanks.refresh(), driveList.refresh()]);
+
+  const sync = createSync(shared);
+  const recorder = createRecorder({ ...shared, onFinished: () => refresh().then(sync.soon) });
+  const garage = createGarage({ ...shared, recorder, sync });
+  const drives = createDrives({ ...shared, sync });
+
+  // After a headless relaunch the first fixes come before the open drive is back from the disk.
+  const restored = whenRestored(account);
+  const stopListening = device.location.onFixes(async (fixes) => {
+    if (account.store.getState().status === 'loading') await restored;
+    await recorder.takeFixes(fixes);
+  });
+  recorder.onPulse(sync.retryIfDue);
+
+  account.on('opened', async (owner) => {
+    await database.open(owner);
+    await refresh();
+    await recorder.resume();
+    await driveList.saveUnreviewed();
+    sync.open();
+  });
+  account.on('signedIn', sync.soon);
+  account.on('closing', async () => {
+    await sync.close();
+    await recorder.close();
+    await database.close();
+    tanks.clear();
+    driveList.clear();
+  });
+  account.on('deleted', database.remove);
+
+  async function dispose() {
+    stopListening();
+    recorder.dispose();
+    await sync.dispose();
+    await database.close();
+  }
+
+  return { location, recorder: { ...recorder, dispose }, drives, garage, sync };
+}
