@@ -22,11 +22,11 @@ export function createConvoy({ device }) {
   const api = createApi({ device, settings });
   const account = createAccount({ device, api, settings });
   const records = createRecords({ device, api, account, onError });
-  const { recorder, garage } = records;
+  const { recorder, drives, garage } = records;
   const talk = createTalk({ device });
   const guide = createGuide({ device, api, settings, account, talk });
   const outbox = createOutbox({ device, api, account, onError });
-  const live = createLive({ device, api, settings, account, recorder, talk, guide, outbox, onError });
+  const live = createLive({ device, api, settings, account, recorder, drives, talk, guide, outbox, onError });
   const trips = createTrips({ device, api, account, garage, live, outbox, onError });
   const solo = createSolo({ device, account, recorder, guide, onError });
   const places = createPlaces({ api });

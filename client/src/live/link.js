@@ -4,8 +4,8 @@ import { retryDelayMs } from '../api/backoff.js';
 const ATTEMPT_LIMIT_MS = 10_000;
 const LONGEST_WAIT_MS = 10_000;
 // In a dead zone a socket looks open for a long time, while what is sent on it piles up to arrive late.
-const ASK_AFTER_SILENCE_MS = 5000;
-const ANSWER_WITHIN_MS = 8000;
+// The server sends each position back to its sender too, so silence after one gives a dead link away.
+const ECHO_WITHIN_MS = 8000;
 const FINAL_REFUSALS = new Set(['trip_ended', 'not_active', 'not_found', 'paused']);
 
 /**
@@ -19,8 +19,7 @@ export function createLink({ device, tripId, credentials, events, on }) {
   let joined = false;
   let closed = false;
   let failures = 0;
-  let heardAt = 0;
-  // When to dial, or to give up on the attempt or the question under way.
+  // When to dial, or to give up on the attempt or the echo that is awaited.
   let dueAt = clock.monotonic();
 
   function hangUp() {
@@ -47,7 +46,6 @@ export function createLink({ device, tripId, credentials, events, on }) {
   }
 
   function hear() {
-    heardAt = clock.monotonic();
     dueAt = Infinity;
   }
 
@@ -73,14 +71,14 @@ export function createLink({ device, tripId, credentials, events, on }) {
     });
     socket = attempt;
     dueAt = clock.monotonic() + ATTEMPT_LIMIT_MS;
-    const doubtToken = () => {
+    const refuseToken = () => {
       lose();
-      on.tokenRefused();
+      on.tokenRefused(token);
     };
     attempt.on('connect', () => enterRoom(attempt));
-    attempt.on('connect_error', (error) => (error.data?.code === 'unauthorized' ? doubtToken() : lose()));
+    attempt.on('connect_error', (error) => (error.data?.code === 'unauthorized' ? refuseToken() : lose()));
     attempt.on('disconnect', lose);
-    attempt.on('revoked', doubtToken);
+    attempt.on('revoked', refuseToken);
     attempt.on('replaced', () => closeAnd(on.replaced));
   }
 
@@ -98,12 +96,8 @@ export function createLink({ device, tripId, credentials, events, on }) {
     /** Sends now or never. */
     publish(position) {
       if (!joined) return;
-      const now = clock.monotonic();
-      if (dueAt < Infinity || now - heardAt < ASK_AFTER_SILENCE_MS)
-        return void socket.emit('position', position);
-      const asked = socket;
-      dueAt = now + ANSWER_WITHIN_MS;
-      socket.emit('position', position, () => asked === socket && hear());
+      dueAt = Math.min(dueAt, clock.monotonic() + ECHO_WITHIN_MS);
+      socket.emit('position', position);
     },
     /** Gives up on a connection that is known to be dead. */
     drop() {

@@ -4,10 +4,7 @@ import { savedValue } from './saved-value.js';
 
 const savedOutbox = (device, owner) => savedValue(device.prefs, `trip-outbox.${owner.key}`);
 
-/** Start, Pause, Leave and End, as opposed to arrivals. */
-export const changesMembership = (entry) => entry.action !== 'arrivals';
-
-export const isExit = (entry) => entry.action === 'leave' || entry.action === 'end';
+const isMove = (entry) => entry.action !== 'arrivals';
 
 /**
  * What the driver has done in a trip and the server has yet to hear, kept on disk and sent in order.
@@ -22,6 +19,11 @@ export function createOutbox({ device, api, account, onError }) {
   let failures = 0;
   let retry = null;
 
+  const lastMove = (tripId) =>
+    entries()
+      .filter((entry) => entry.tripId === tripId && isMove(entry))
+      .pop()?.action;
+
   function keep(next) {
     store.setState({ entries: next });
     return next.length > 0 ? saved.write(next) : saved.erase();
@@ -35,7 +37,7 @@ export function createOutbox({ device, api, account, onError }) {
   function withoutSent(sent) {
     // The server voids an exit that is older than the latest start, and dates a start by its delivery.
     const redate = (entry) =>
-      sent.action === 'start' && changesMembership(entry) ? { ...entry, at: clock.now() } : entry;
+      sent.action === 'start' && isMove(entry) ? { ...entry, at: clock.now() } : entry;
     return entries().slice(1).map(redate);
   }
 
@@ -88,7 +90,9 @@ export function createOutbox({ device, api, account, onError }) {
     flush,
     nudge,
     close,
-    holds: (tripId, test) => entries().some((entry) => entry.tripId === tripId && test(entry)),
+    /** The latest of start, pause, leave and end that waits for this trip, if any. */
+    lastMove,
+    holdsExit: (tripId) => ['leave', 'end'].includes(lastMove(tripId)),
     add(tripId, action, body = {}) {
       const written = keep([...entries(), { tripId, action, body, at: clock.now() }]);
       nudge();

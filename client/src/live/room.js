@@ -1,5 +1,4 @@
 import { createLink } from './link.js';
-import { changesMembership } from './outbox.js';
 import { withArrival, withItinerary, withLeaderId, withMemberChange, withServerState } from './trip-copy.js';
 
 const EXIT_BY_CHANGE = { left: 'left', removed: 'removed', deleted: 'paused', paused: 'paused' };
@@ -13,7 +12,7 @@ export function enterRoom({ device, api, settings, account, store, talk, held, o
   function credentials() {
     const signedIn = account.store.getState().status === 'signedIn' && api.token();
     // A resume made offline has to arrive first, or the room would refuse us as paused.
-    if (!signedIn || !device.network.isOnline() || outbox.holds(tripId, changesMembership)) return null;
+    if (!signedIn || !device.network.isOnline() || outbox.lastMove(tripId)) return null;
     return { serverUrl: settings.store.getState().serverUrl, token: api.token() };
   }
 
@@ -53,10 +52,13 @@ export function enterRoom({ device, api, settings, account, store, talk, held, o
         outbox.nudge();
       },
       lost: () => setDown('offline'),
-      replaced: () => setDown('replaced'),
+      replaced() {
+        setDown('replaced');
+        if (!device.appState.isActive())
+          held.notify('Another device is now sharing your location in this trip.');
+      },
       refused: ({ code, endedAt }) => exit({ reason: EXIT_BY_REFUSAL[code], at: endedAt }),
-      // The API has the one rule for signing out, so it is asked the same question.
-      tokenRefused: () => api.get('/me').catch(() => {}),
+      tokenRefused: api.reportRefused,
     },
   });
 

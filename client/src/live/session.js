@@ -1,7 +1,6 @@
 import { findMember, updateMember } from '@convoy/core/trip/members';
 import { ApiFailure } from '../api/failure.js';
 import { openCache } from './cache.js';
-import { isExit } from './outbox.js';
 import { startRide } from './ride.js';
 import { tearDown, tearDownSharing } from './teardown.js';
 import { forSummary, withServerState } from './trip-copy.js';
@@ -27,7 +26,7 @@ const FAREWELLS = {
 
 /** One account's part in a trip, from phase to phase: idle, starting, live, paused and over. */
 export function openSession(given, owner) {
-  const { device, api, store, recorder, talk, outbox, banners, held, onError } = given;
+  const { device, api, store, recorder, drives, talk, outbox, banners, held, onError } = given;
   const cache = openCache({ device, owner });
   const parts = { ...given, cache, exit, recheck };
   let ride = null;
@@ -37,7 +36,13 @@ export function openSession(given, owner) {
   const me = (trip) => findMember(trip, owner.id);
   const withPaused = (trip, paused) => updateMember(trip, owner.id, { paused });
 
+  async function lastDriveOf(trip) {
+    const saved = await drives.ofTrip(trip.id);
+    return saved.sort((a, b) => b.startedAt - a.startedAt)[0];
+  }
+
   async function leave({ reason, tell, at }, trip, ended) {
+    const earlier = leaving;
     const pausing = reason === 'paused';
     const summary = forSummary(trip, { userId: owner.id, reason, at });
     const stopped = { connection: 'offline', canRerouteAll: false, pauseAt: null };
@@ -53,8 +58,11 @@ export function openSession(given, owner) {
         server: () => tell && outbox.add(trip.id, tell, { joinedAt: me(trip).joinedAt }),
       },
     );
-    if (pausing || store.getState().trip !== summary) return;
-    const drive = { driveId: finished?.drive?.id ?? null, driveMessage: finished?.message ?? null };
+    if (pausing) return;
+    await earlier;
+    // After a pause, the drive to show was saved earlier.
+    const driveId = (finished?.drive ?? (await lastDriveOf(trip).catch(onError)))?.id ?? null;
+    const drive = { driveId, driveMessage: driveId ? null : (finished?.message ?? null) };
     store.setState({ outcome: { tripId: trip.id, trip: summary, reason, ...drive } });
     if (!tell && !device.appState.isActive()) held.notify(FAREWELLS[reason](trip));
   }
@@ -113,19 +121,21 @@ export function openSession(given, owner) {
   async function restore() {
     const [saved, savedCars] = await Promise.all([cache.session.read(), cache.cars.read()]);
     const { trip, replaced, ...rest } = saved ?? {};
-    // The app may have been killed halfway through a teardown.
-    const wasLeft = trip && outbox.holds(trip.id, isExit);
-    const isOver = wasLeft || rest.phase === 'over';
+    // The app may have been killed halfway through a teardown, which is then finished here.
+    const isOver = trip && (rest.phase === 'over' || outbox.holdsExit(trip.id));
     if (trip && (!isOver || rest.outcome)) held.hold(trip, rest);
     else await cache.erase();
     stopMirroring = cache.mirror(store, onError);
 
-    const { phase } = store.getState();
+    if (store.getState().phase === 'live' && outbox.lastMove(trip.id) !== 'pause') {
+      return record(trip).then(
+        () => beginRide(trip, savedCars, { replaced }),
+        () => exit({ reason: 'paused', tell: 'pause' }),
+      );
+    }
+    await exit({ reason: 'paused' });
     const openTripId = recorder.store.getState().drive?.tripId;
-    if (phase === 'live' && openTripId === trip.id) return beginRide(trip, savedCars, { replaced });
     if (openTripId) await tearDown({ ...parts, ride: null, tripId: openTripId });
-    // Location is never switched back on unasked.
-    if (phase === 'live') await exit({ reason: 'paused', tell: 'pause' });
   }
 
   function refuseIfBusy(trip) {

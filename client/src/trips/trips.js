@@ -1,20 +1,12 @@
-import { inviteCode } from '@convoy/core/schemas/trip';
+import { joinForm, newTripForm, previewForm } from '@convoy/core/schemas/trip';
 import { findMember } from '@convoy/core/trip/members';
 import { createStore } from 'zustand/vanilla';
-import { ApiFailure } from '../api/failure.js';
-import { isExit } from '../live/outbox.js';
+import { checkForm } from '../api/failure.js';
 import { savedValue } from '../live/saved-value.js';
 
 const EMPTY = { loaded: false, list: [], error: null };
 
 const savedList = (device, owner) => savedValue(device.prefs, `trips.${owner.key}`);
-
-function readCode(typed) {
-  const { data, error } = inviteCode.safeParse(typed);
-  if (!error) return data;
-  const { message } = error.issues[0];
-  throw new ApiFailure({ code: 'invalid_code', message, fields: { code: message } });
-}
 
 /** My drafts and running trips, and the calls about them that need no drive under way. */
 export function createTrips({ device, api, account, garage, live, outbox, onError }) {
@@ -23,10 +15,9 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
   let revision = 0;
 
   const listed = (id) => store.getState().list.find((trip) => trip.id === id);
-  const isOpen = (trip) => trip.status !== 'ended' && !outbox.holds(trip.id, isExit);
+  const isOpen = (trip) => trip.status !== 'ended' && !outbox.holdsExit(trip.id);
 
   function setList(trips, more) {
-    revision++;
     // Routes are large, and only Live Trip's own cache needs one.
     const list = trips.filter(isOpen).map((trip) => ({ ...trip, route: null }));
     store.setState({ list, ...more });
@@ -35,11 +26,15 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
 
   function remember(trip) {
     const { list } = store.getState();
+    if (!driven(trip.id)) revision++;
     setList(listed(trip.id) ? list.map((other) => (other.id === trip.id ? trip : other)) : [trip, ...list]);
     return trip;
   }
 
-  const forget = (id) => setList(store.getState().list.filter((trip) => trip.id !== id));
+  function forget(id) {
+    revision++;
+    setList(store.getState().list.filter((trip) => trip.id !== id));
+  }
 
   /** The trip that this phone is driving or has paused, which it knows better than any answer does. */
   function driven(id) {
@@ -47,16 +42,22 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
     return (phase === 'live' || phase === 'paused') && trip.id === id ? trip : null;
   }
 
+  /** An answer that set off before a change made here would undo it, so it is asked for again. */
+  async function fetchList() {
+    const asOf = revision;
+    const { trips } = await api.get('/trips');
+    return asOf === revision ? trips : fetchList();
+  }
+
   async function refresh() {
-    const [list, asOf] = [saved, revision];
+    const list = saved;
     try {
       await outbox.flush();
-      const [{ trips }] = await Promise.all([api.get('/trips'), live.recheck()]);
+      await live.recheck();
+      const trips = await fetchList();
       if (list !== saved) return;
-      // An answer that set off before a change made here would undo it.
-      const current = asOf === revision ? trips : store.getState().list;
       setList(
-        current.map((trip) => driven(trip.id) ?? trip),
+        trips.map((trip) => driven(trip.id) ?? trip),
         { loaded: true, error: null },
       );
     } catch (failure) {
@@ -96,11 +97,10 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
   return {
     store,
     refresh,
-    create: ({ name, vehicleId, stops }) =>
-      enter('/trips', { name, vehicleId, stops: stops.map(({ label, lat, lon }) => ({ label, lat, lon })) }),
-    preview: async (code) => api.post('/trips/preview', { code: readCode(code) }),
-    join: async ({ code, vehicleId }) => enter('/trips/join', { code: readCode(code), vehicleId }),
-    get: (id) => api.get(`/trips/${id}`),
+    create: async (values) => enter('/trips', checkForm(newTripForm, values)),
+    preview: async (code) => api.post('/trips/preview', checkForm(previewForm, { code })),
+    join: async (values) => enter('/trips/join', checkForm(joinForm, values)),
+    get: (id) => outbox.flush().then(() => api.get(`/trips/${id}`)),
     saveItinerary: async (trip, stops) => remember(await live.saveItinerary(trip, stops)),
     leave: (id) => exit(id, 'leave'),
     end: (id) => exit(id, 'end'),
