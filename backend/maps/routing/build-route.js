@@ -1,0 +1,79 @@
+import { angleBetweenDeg, bearingDeg, distanceM } from '@convoy/core/geo/distance';
+import { encodePolyline } from '@convoy/core/geo/polyline';
+import { stepAt } from './instructions.js';
+
+const U_TURN_DEG = 160;
+// Neighbouring stretches whose paces differ by less than this share one entry of `times`.
+const SAME_PACE_SHARE = 0.1;
+
+export const toTenth = (value) => Math.round(value * 10) / 10;
+
+/** Whether a car that arrives along `before` must turn round to leave along `after`. */
+export function turnsBack(before, after) {
+  const joint = after[0];
+  const behind = before.findLast((point) => distanceM(point, joint) > 1);
+  const ahead = after.find((point) => distanceM(point, joint) > 1);
+  if (!behind || !ahead) return false;
+  return angleBetweenDeg(bearingDeg(behind, joint), bearingDeg(joint, ahead)) > U_TURN_DEG;
+}
+
+function addTime(times, atM, atS) {
+  const [lastM, lastS] = times.at(-1);
+  if (times.length > 1) {
+    const [earlierM, earlierS] = times.at(-2);
+    const pace = (lastS - earlierS) / (lastM - earlierM);
+    const expectedS = (atM - lastM) * pace;
+    if (atM === lastM || Math.abs(atS - lastS - expectedS) <= expectedS * SAME_PACE_SHARE) times.pop();
+  } else if (atM === lastM) {
+    return;
+  }
+  times.push([atM, atS]);
+}
+
+/**
+ * Joins legs into the API's Route. A leg is `{points, stretches: [{endIndex, seconds}], maneuvers}`, where a
+ * maneuver has the `index` of its point. Distances are measured on the points, as a phone measures them.
+ */
+export function buildRoute(legs, { drivingSide, traffic }) {
+  const points = [legs[0].points[0]];
+  const waypointsM = [0];
+  const times = [[0, 0]];
+  const steps = [];
+  let totalM = 0;
+  let totalS = 0;
+
+  legs.forEach((leg, legIndex) => {
+    const isUTurn = turnsBack(points, leg.points);
+    const pointsM = leg.points.map((point) => {
+      const stepM = distanceM(points.at(-1), point);
+      if (stepM > 0) points.push(point);
+      totalM += stepM;
+      return toTenth(totalM);
+    });
+    for (const { endIndex, seconds } of leg.stretches) {
+      totalS += seconds;
+      addTime(times, pointsM[endIndex], toTenth(totalS));
+    }
+    for (const maneuver of leg.maneuvers) {
+      const atM = pointsM[maneuver.index];
+      if (maneuver.turn !== 'depart' || legIndex === 0) steps.push(stepAt(atM, maneuver));
+      else if (isUTurn) steps.push(stepAt(atM, { turn: 'uturn', street: maneuver.street }));
+    }
+    steps.push(stepAt(pointsM.at(-1), { turn: 'arrive', isLast: legIndex === legs.length - 1 }));
+    waypointsM.push(pointsM.at(-1));
+  });
+
+  if (points.length === 1) points.push(points[0]);
+  if (times.length === 1) times.push([0, 0]);
+  const [lengthM, durationS] = times.at(-1);
+  return {
+    distanceM: lengthM,
+    durationS,
+    line: encodePolyline(points),
+    waypointsM,
+    drivingSide,
+    traffic,
+    times,
+    steps,
+  };
+}
