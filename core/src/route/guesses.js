@@ -48,6 +48,7 @@ const guessAt = (pass, fix, cost) => ({
   varianceM2: fix.accuracyM ** 2,
   offM: pass.offM,
   backwards: pass.backwards,
+  aligned: pass.headingCost === 0,
   unmatchedM: 0,
   cost,
 });

@@ -62,10 +62,12 @@ function guessesFor(line, previous, fix, step, near) {
   return nextGuesses(previous.guesses, judge(fix.headingCounts ? fix.headingDeg : null), fix, step);
 }
 
-function countStrays(previous, fix, offM) {
+function countStrays(previous, fix, best) {
   const soFar = previous?.strayFixes ?? 0;
-  const limitM = Math.max(soFar < STRAY_FIXES ? OFF_LINE_M : BACK_ON_LINE_M, 1.5 * fix.accuracyM);
-  return offM > limitM ? Math.min(STRAY_FIXES, soFar + 1) : 0;
+  const isWithin = (limitM) => (best?.offM ?? Infinity) <= Math.max(limitM, 1.5 * fix.accuracyM);
+  // Crossing the line is not coming back to it.
+  if (soFar === STRAY_FIXES) return isWithin(BACK_ON_LINE_M) && best.aligned ? 0 : soFar;
+  return isWithin(OFF_LINE_M) ? 0 : soFar + 1;
 }
 
 function countWrongWay(previous, step, best) {
@@ -90,7 +92,7 @@ export function trackProgress(line, previous, rawFix) {
   const guesses = shortlist(guessesFor(line, previous, fix, step, near));
   const [best] = guesses;
   const offRoute = nearest.offM > (previous?.offRoute ? BACK_ON_ROUTE_M : OFF_ROUTE_M);
-  const strayFixes = offRoute ? STRAY_FIXES : countStrays(previous, fix, best?.offM ?? Infinity);
+  const strayFixes = offRoute ? STRAY_FIXES : countStrays(previous, fix, best);
   const wrongWaySteps = countWrongWay(previous, step, best);
   return {
     alongRouteM: clamp((best ?? nearest).alongM, -OFF_ROUTE_M, line.lengthM),

@@ -1,0 +1,77 @@
+import { retryDelayMs } from '../api/backoff.js';
+
+const TIMEOUT_MS = 8000;
+const BETWEEN_ROUTES_MS = 4000;
+/** A lost driver cannot wait the minutes that an upload can. */
+const LONGEST_WAIT_MS = 30_000;
+const HEADING_FROM_KMH = 5;
+
+function pointsOf({ from, stops }) {
+  const facing = from.headingDeg !== null &&
+    from.speedKmh >= HEADING_FROM_KMH && { headingDeg: from.headingDeg };
+  return [{ lat: from.lat, lon: from.lon, ...facing }, ...stops.map(({ lat, lon }) => ({ lat, lon }))];
+}
+
+const targetOf = (request) =>
+  request && JSON.stringify(request.stops.map(({ id, lat, lon }) => [id, lat, lon]));
+
+/** Asks the server for a car's own route: one call at a time, backing off. Fixes drive it, not timers. */
+export function createRouteAsker({ device, api }, onRoute) {
+  const { clock } = device;
+  let call = null;
+  let target = null;
+  let failures = 0;
+  let nextAt = -Infinity;
+
+  function cancel() {
+    call?.controller.abort();
+    call = null;
+  }
+
+  function backOff(retryAfterMs = 0) {
+    nextAt = clock.monotonic() + Math.max(retryAfterMs, Math.min(LONGEST_WAIT_MS, retryDelayMs(++failures)));
+  }
+
+  async function ask(request) {
+    const mine = { controller: new AbortController(), startedAt: clock.monotonic() };
+    call = mine;
+    try {
+      const options = { timeoutMs: TIMEOUT_MS, signal: mine.controller.signal };
+      const route = await api.post('/routes', { points: pointsOf(request) }, options);
+      if (call !== mine) return;
+      call = null;
+      nextAt = clock.monotonic() + BETWEEN_ROUTES_MS;
+      onRoute(route, request);
+      failures = 0;
+    } catch (failure) {
+      if (mine.controller.signal.aborted) return;
+      call = null;
+      backOff(failure.retryAfterMs ?? 0);
+    }
+  }
+
+  const unsubscribe = device.network.onChange(() => {
+    if (device.network.isOnline()) nextAt = -Infinity;
+  });
+
+  return {
+    /** Called with what the car needs now, or null. */
+    want(request) {
+      if (!request) return cancel();
+      if (targetOf(request) !== target) {
+        cancel();
+        [target, failures, nextAt] = [targetOf(request), 0, -Infinity];
+      }
+      // The call's own timeout is a timer, which a locked Android phone does not run.
+      if (call && clock.monotonic() - call.startedAt > TIMEOUT_MS) {
+        cancel();
+        backOff();
+      }
+      if (!call && clock.monotonic() >= nextAt) ask(request);
+    },
+    dispose() {
+      cancel();
+      unsubscribe();
+    },
+  };
+}

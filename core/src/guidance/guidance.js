@@ -1,0 +1,152 @@
+// Turn-by-turn as `(state, fix) → state`. The network, the voice and the clock stay outside.
+// A `plan` is `{route, line, stops, doneStopIds}`, with `route` and `line` null where there is no shared line.
+import { trackProgress } from '../route/progress.js';
+import { etasTo } from './eta.js';
+import { nextManeuver, nextPrompt, NOTHING_TOLD, stepsToTell } from './maneuvers.js';
+import { isFollowing, isWorthReplacing, ownRouteOf, serves, stopsToRoute, wayBack } from './own-route.js';
+import { approachTo, hasDrivenPast, stayedAt, stopReached, stopsToDo } from './stops.js';
+
+export const NO_GUIDANCE = {
+  mode: 'idle',
+  maneuver: null,
+  back: null,
+  drivingSide: 'right',
+  ownLine: null,
+  nextStopId: null,
+  nextEtaS: null,
+  destinationEtaS: null,
+  etaKind: 'typical',
+  stopEtasS: {},
+  skippableStopId: null,
+};
+
+export const startGuidance = () => ({
+  plan: null,
+  fix: null,
+  progress: null,
+  startedAt: undefined,
+  reachedIds: [],
+  approach: null,
+  own: null,
+  spoken: { line: null, steps: [], stopIds: '', told: NOTHING_TOLD },
+});
+
+export function withPlan(state, { route, line, stops, doneStopIds }) {
+  const shared = route && line ? { ...route, stopsM: route.stopsM ?? {} } : null;
+  const sameLine = shared?.line === state.plan?.route?.line;
+  const plan = { route: shared, line: shared && (sameLine ? state.plan.line : line), stops, doneStopIds };
+  if (sameLine) return { ...state, plan };
+  // The new ETA shows at once, without waiting for the next fix.
+  return { ...state, plan, progress: shared && state.fix && trackProgress(line, null, state.fix) };
+}
+
+const placeOf = ({ plan, progress }) => ({
+  stopsM: plan.route?.stopsM ?? {},
+  alongM: progress && !progress.offRoute ? progress.alongRouteM : null,
+});
+
+const doneIdsOf = (state) => [...state.plan.doneStopIds, ...state.reachedIds];
+
+/** Gives `{state, arrivedAt}`, where `arrivedAt` is the stop that this fix reaches, once, or null. */
+export function withFix(previous, fix, progress) {
+  const { plan, own } = previous;
+  const state = {
+    ...previous,
+    fix,
+    progress: plan?.line ? (progress ?? trackProgress(plan.line, previous.progress, fix)) : null,
+    startedAt: stayedAt(previous.startedAt, fix),
+    own: own && { ...own, progress: trackProgress(own.line, own.progress, fix) },
+  };
+  const visit = plan && { stops: plan.stops, doneStopIds: doneIdsOf(state), fix, startedAt: state.startedAt };
+  const arrivedAt = visit && stopReached(visit, placeOf(state));
+  return {
+    state: arrivedAt ? { ...state, reachedIds: [...state.reachedIds, arrivedAt.id] } : state,
+    arrivedAt,
+  };
+}
+
+/** Takes the server's answer to a `request` that `advise` made. */
+export const withOwnRoute = (state, route, request) => ({
+  ...state,
+  own: ownRouteOf(route, request, state.fix),
+});
+
+/** Which route to guide along, if any, and whether one of its own has to be asked for. */
+function chooseCourse({ plan, progress, own: held, fix }, toDo) {
+  const shared = plan.route && { route: plan.route, line: plan.line, progress };
+  const onLine = shared && isFollowing(progress);
+  if (onLine && plan.route.stopsM[toDo[0].id] !== undefined)
+    return { mode: 'onLine', course: shared, own: null };
+
+  const stops = stopsToRoute(toDo, plan.route);
+  const own = held && serves(held, stops) ? held : null;
+  const request = !own || isWorthReplacing(own, fix) ? { from: fix, stops } : null;
+  if (own && isFollowing(own.progress)) return { mode: 'ownRoute', course: own, own };
+  if (onLine) return { mode: 'onLine', course: shared, own, request };
+  const lines = [shared, own].filter(Boolean);
+  return lines.length
+    ? { mode: 'backToLine', back: wayBack(lines, fix), own, request }
+    : { mode: 'noRoute', own, request };
+}
+
+/** The steps of the course, kept until the course or its stops change, and what has been said of them. */
+function scriptFor(spoken, { route, line }, toDo) {
+  const stopIds = toDo.map((stop) => stop.id).join();
+  if (spoken.line === line && spoken.stopIds === stopIds) return spoken;
+  const steps = stepsToTell(
+    route,
+    toDo.map((stop) => route.stopsM[stop.id]),
+  );
+  return { line, stopIds, steps, told: spoken.line === line ? spoken.told : NOTHING_TOLD };
+}
+
+/**
+ * What to show, say and ask for: `{state, view, prompt, request}`. `request` is `{from, stops}` for as long as
+ * the car needs a route of its own.
+ */
+export function advise(state, { traffic, units, mayChat }, now) {
+  const { plan, fix } = state;
+  const idle = { state, view: NO_GUIDANCE, prompt: null, request: null };
+  if (!plan?.stops.length) return idle;
+  const place = placeOf(state);
+  const toDo = stopsToDo(plan.stops, doneIdsOf(state), place);
+  if (toDo.length === 0) return { ...idle, view: { ...NO_GUIDANCE, mode: 'arrived' } };
+  const [next] = toDo;
+  if (!fix) return { ...idle, view: { ...NO_GUIDANCE, nextStopId: next.id } };
+
+  const { mode, course, own, back = null, request = null } = chooseCourse(state, toDo);
+  const approach = approachTo(state.approach, next, fix);
+  const destination = plan.stops[plan.stops.length - 1];
+  const skippable = next !== destination && hasDrivenPast(next, approach, place, mode === 'onLine');
+  const view = {
+    ...NO_GUIDANCE,
+    mode,
+    back,
+    drivingSide: (own?.route ?? plan.route ?? NO_GUIDANCE).drivingSide,
+    ownLine: own?.line.points ?? null,
+    nextStopId: next.id,
+    skippableStopId: skippable ? next.id : null,
+  };
+  if (!course) return { state: { ...state, own, approach }, view, prompt: null, request };
+
+  const { alongRouteM: alongM, strayFixes, wrongWaySteps } = course.progress;
+  const etas = etasTo(toDo, { course: course.route, alongM, shared: plan.route, traffic }, now);
+  const script = scriptFor(state.spoken, course, toDo);
+  // A car that may just have left the line is not told that line's next turn.
+  const inDoubt = strayFixes > 0 || wrongWaySteps > 1;
+  const { told, prompt } = inDoubt
+    ? { told: script.told, prompt: null }
+    : nextPrompt(script.told, script.steps, { alongM, speedKmh: fix.speedKmh, units, mayChat });
+  return {
+    state: { ...state, own, approach, spoken: { ...script, told } },
+    view: {
+      ...view,
+      ...etas,
+      maneuver: nextManeuver(script.steps, alongM),
+      nextEtaS: etas.stopEtasS[next.id] ?? null,
+      destinationEtaS: etas.stopEtasS[toDo[toDo.length - 1].id] ?? null,
+    },
+    prompt,
+    request,
+  };
+}
