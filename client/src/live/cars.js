@@ -13,7 +13,7 @@ export function startCars({ device, store, carsStore, held, cache, myId, onError
   const trip = () => store.getState().trip;
   let state = startConvoy({ tripId: trip().id, userId: myId() });
   let alerts = null;
-  let savedAt = clock.monotonic();
+  let savedAt;
 
   const rows = () => runningOrder(state, clock.monotonic());
 
@@ -49,6 +49,7 @@ export function startCars({ device, store, carsStore, held, cache, myId, onError
   followTrip();
   if (saved) state = restoreConvoy(state, saved, clock.monotonic(), clock.now());
   show();
+  save().catch(onError);
 
   return {
     apply,

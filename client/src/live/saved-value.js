@@ -1,17 +1,12 @@
+import { createTurns } from '../storage/turns.js';
+
 /** One JSON value in the phone's preferences. Writes land in the order they were made. */
 export function savedValue(prefs, key) {
-  let lastWrite = Promise.resolve();
-
-  function inTurn(write) {
-    const done = lastWrite.then(write);
-    lastWrite = done.catch(() => {});
-    return done;
-  }
+  const inTurn = createTurns();
 
   return {
     async read() {
-      await lastWrite;
-      const text = await prefs.get(key);
+      const text = await inTurn(() => prefs.get(key));
       try {
         return JSON.parse(text);
       } catch {

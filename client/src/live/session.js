@@ -18,6 +18,8 @@ export const IDLE = {
   outcome: null,
 };
 
+const MOMENTS_AGO_MS = 60_000;
+
 const FAREWELLS = {
   ended: (trip) => `${trip.name} has ended. Your location is no longer shared.`,
   left: (trip) => `You have left ${trip.name}.`,
@@ -127,15 +129,16 @@ export function openSession(given, owner) {
     else await cache.erase();
     stopMirroring = cache.mirror(store, onError);
 
-    if (store.getState().phase === 'live' && outbox.lastMove(trip.id) !== 'pause') {
-      return record(trip).then(
-        () => beginRide(trip, savedCars, { replaced }),
-        () => exit({ reason: 'paused', tell: 'pause' }),
-      );
-    }
-    await exit({ reason: 'paused' });
     const openTripId = recorder.store.getState().drive?.tripId;
-    if (openTripId) await tearDown({ ...parts, ride: null, tripId: openTripId });
+    if (store.getState().phase !== 'live') {
+      if (openTripId) await tearDown({ ...parts, ride: null, tripId: openTripId });
+      return;
+    }
+    // The recorder closes a drive that was cut off long ago, and sharing must not then start again unasked.
+    const isUnderWay = openTripId || device.clock.now() - savedCars?.savedAt < MOMENTS_AGO_MS;
+    const pause = () => exit({ reason: 'paused', tell: 'pause' });
+    if (!isUnderWay || outbox.lastMove(trip.id) === 'pause') return pause();
+    await record(trip).then(() => beginRide(trip, savedCars, { replaced }), pause);
   }
 
   function refuseIfBusy(trip) {

@@ -10,6 +10,7 @@ export function createManualClock(startMs = Date.UTC(2026, 5, 1, 9)) {
     clearTimeout: fake.clearTimeout,
     setInterval: fake.setInterval,
     clearInterval: fake.clearInterval,
+    jump: (ms) => void fake.jump(ms),
     advance: (ms) => fake.tickAsync(ms),
   };
 }

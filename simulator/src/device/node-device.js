@@ -36,6 +36,7 @@ export function createNodeDevice(options = {}) {
   } = options;
   const clock = createPhoneClock(baseClock);
   const { unmount, ...storage } = mountDisk(disk);
+  storage.secrets.setLocked(options.keychainLocked);
   const location = createFedLocation(gps, clock);
   const network = createSwitch(online);
   const appState = createSwitch(active);
@@ -63,6 +64,7 @@ export function createNodeDevice(options = {}) {
     openSocket(url, socketOptions) {
       const socket = io(url, socketOptions);
       seen.sockets.push(socket);
+      options.onSocket?.(socket);
       return socket;
     },
 
@@ -86,7 +88,15 @@ export function createNodeDevice(options = {}) {
     /** Kills the app, and gives the device of its next run. `{active: false}` is a headless relaunch. */
     relaunch(changes = {}) {
       device.kill();
-      return createNodeDevice({ ...options, disk, gps, online: network.get(), active: true, ...changes });
+      return createNodeDevice({
+        ...options,
+        disk,
+        gps,
+        online: network.get(),
+        active: true,
+        keychainLocked: false,
+        ...changes,
+      });
     },
   };
   return device;

@@ -30,6 +30,7 @@ export async function startSignal(serverUrl) {
 
   return {
     url: `http://127.0.0.1:${relay.address().port}`,
+    isUp: () => state === 'up',
     cut() {
       state = 'cut';
       dropLinks();
