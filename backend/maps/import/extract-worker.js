@@ -1,0 +1,4 @@
+import { answerCalls } from '../worker-calls.js';
+import { extractMap } from './extract.js';
+
+answerCalls({ extractMap });

@@ -1,0 +1,32 @@
+import { buildRoute } from './build-route.js';
+import { readManeuvers } from './maneuvers.js';
+
+// Live speeds count only for a departure "now".
+const DEPART_NOW = { date_time: { type: 0 } };
+
+const toLocation = ({ lat, lon, headingDeg }) => ({
+  lat,
+  lon,
+  ...(headingDeg != null && { heading: Math.round(headingDeg) % 360 }),
+});
+
+/** Valhalla fades live speeds out over an hour's drive, but roadworks are still there when the car arrives. */
+async function stretchesInTraffic(engine, leg, speeds) {
+  const edges = await engine.edgesUnder(leg);
+  if (edges.at(-1)?.endIndex !== leg.points.length - 1) return leg.maneuvers;
+  return edges.map(({ id, endIndex, seconds, lengthKm }) => ({
+    endIndex,
+    seconds: speeds.get(id) ? Math.max(seconds, (lengthKm / speeds.get(id)) * 3600) : seconds,
+  }));
+}
+
+/** Plans a Route through `points`. `speeds` holds the operator's slow and closed edges. */
+export async function planRoute({ engine, speeds, drivingSide }, points) {
+  const isLive = speeds?.size > 0;
+  const legs = [];
+  for (const leg of await engine.route({ locations: points.map(toLocation), ...(isLive && DEPART_NOW) })) {
+    const stretches = isLive ? await stretchesInTraffic(engine, leg, speeds) : leg.maneuvers;
+    legs.push({ points: leg.points, stretches, maneuvers: readManeuvers(leg.maneuvers) });
+  }
+  return buildRoute(legs, { drivingSide, traffic: isLive ? 'live' : 'typical' });
+}

@@ -1,0 +1,78 @@
+import { distanceM } from '@convoy/core/geo/distance';
+import { MAX_PLACES } from '@convoy/core/schemas/places';
+import { placeCoster } from './ranking.js';
+import { likelyReadings, looseReadings } from './readings.js';
+import { vocabulary } from './vocabulary.js';
+import { cellsAround, wordsOf } from './words.js';
+
+const MAX_WORDS = 10;
+const CANDIDATES_PER_AREA = 120;
+const SAME_PLACE_M = 150;
+const POOR_MATCH_COST = 1.2;
+
+// Words hold letters and digits only, so quoting them is all that FTS5 needs.
+const anyOf = (options) =>
+  `(${options.map(({ text, isPrefix }) => `"${text}"${isPrefix ? '*' : ''}`).join(' OR ')})`;
+
+function withoutRepeats(places) {
+  const kept = [];
+  for (const place of places) {
+    const repeats = (other) =>
+      other.label === place.label && other.kind === place.kind && distanceM(other, place) < SAME_PLACE_M;
+    if (!kept.some(repeats) && kept.push(place) === MAX_PLACES) break;
+  }
+  return kept;
+}
+
+/** Gives a function from `{text, near}` to the best places, best first. */
+export function placeSearch(db) {
+  const known = vocabulary(db);
+  const matching = db.prepare(
+    `SELECT * FROM places WHERE id IN
+       (SELECT rowid FROM place_words WHERE place_words MATCH ? LIMIT ${CANDIDATES_PER_AREA})`,
+  );
+
+  /** The likeliest matches anywhere and, while there are more than that, in ever smaller areas around `near`. */
+  function candidates({ terms }, near) {
+    const query = terms.map(anyOf).join(' AND ');
+    const found = matching.all(query);
+    let lastCount = found.length;
+    for (const cells of near ? cellsAround(near).reverse() : []) {
+      if (lastCount < CANDIDATES_PER_AREA) break;
+      const nearer = matching.all(`${query} AND ${anyOf(cells.map((text) => ({ text })))}`);
+      found.push(...nearer);
+      lastCount = nearer.length;
+    }
+    return found;
+  }
+
+  function ranked(readings, near, earlierBest = []) {
+    const best = new Map(earlierBest.map((entry) => [entry.place.id, entry]));
+    for (const reading of readings) {
+      const costOf = placeCoster(reading, near);
+      for (const place of candidates(reading, near)) {
+        const earlier = best.get(place.id);
+        if (earlier?.reading === reading) continue;
+        const cost = costOf(place);
+        if (!earlier || cost < earlier.cost) best.set(place.id, { place, cost, reading });
+      }
+    }
+    return [...best.values()].sort((a, b) => a.cost - b.cost);
+  }
+
+  return ({ text, near }) => {
+    const words = wordsOf(text).slice(0, MAX_WORDS);
+    if (words.length === 0) return [];
+    const likely = ranked(likelyReadings(words, known), near);
+    const all =
+      likely[0]?.cost < POOR_MATCH_COST ? likely : ranked(looseReadings(words, known), near, likely);
+    const places = all.map(({ place }) => place);
+    return withoutRepeats(places).map(({ label, detail, kind, lat, lon }) => ({
+      label,
+      detail,
+      kind,
+      lat,
+      lon,
+    }));
+  };
+}

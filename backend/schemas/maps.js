@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { MAX_ZOOM } from '../maps/tiles/features.js';
+
+const coordinates = { lat: z.number(), lon: z.number() };
+const drivingSide = z.enum(['left', 'right']);
+
+const step = z.object({
+  atM: z.number().describe('Where on the line the maneuver happens'),
+  turn: z.string(),
+  street: z.string().nullable(),
+  exit: z.int().optional().describe('Which exit of a roundabout to take'),
+  instruction: z.string(),
+});
+
+export const routeAnswer = z.object({
+  distanceM: z.number(),
+  durationS: z.number(),
+  line: z.string().describe('An encoded polyline with six decimals'),
+  waypointsM: z.array(z.number()).describe('Where the line passes each requested point'),
+  drivingSide,
+  traffic: z.enum(['typical', 'live']),
+  times: z.array(z.array(z.number())).describe('[metres, seconds] from the start, in order'),
+  steps: z.array(step),
+});
+
+const place = z.object({ label: z.string(), detail: z.string().nullish(), kind: z.string(), ...coordinates });
+
+export const placesAnswer = z.object({ places: z.array(place) });
+export const placeAnswer = z.object({ place });
+
+export const mapAnswer = z.object({
+  name: z.string(),
+  bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
+  center: z.object(coordinates),
+  drivingSide,
+  sample: z.boolean().describe('Whether this is the invented sample region'),
+  credit: z.string().describe('To be shown wherever the map’s data is'),
+});
+
+const upTo = (max) => z.coerce.number().int().min(0).max(max);
+
+export const tileAddress = z
+  .object({ z: upTo(MAX_ZOOM), x: upTo(2 ** MAX_ZOOM), y: upTo(2 ** MAX_ZOOM) })
+  .refine(({ z: zoom, x, y }) => Math.max(x, y) < 2 ** zoom, 'There is no such tile at this zoom.');
