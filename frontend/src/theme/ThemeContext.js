@@ -1,15 +1,19 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
-import { useStore } from 'zustand';
+import { Appearance, StyleSheet } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { convoy } from '../services/convoy';
 import { day, night } from './palettes';
 
 const ChosenPalette = createContext(null);
 
+// On the web, useColorScheme misses a change that arrives while it resubscribes, which it does on every render.
+const appearance = createStore(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => appearance.setState(colorScheme, true));
+
 /** The palette that a surrounding DrivingTheme chose, or else the one for the phone's appearance. */
 export function usePalette() {
-  const scheme = useColorScheme();
+  const scheme = useStore(appearance);
   return useContext(ChosenPalette) ?? (scheme === 'dark' ? night : day);
 }
 

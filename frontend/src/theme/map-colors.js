@@ -3,7 +3,7 @@ import { usePalette } from './ThemeContext';
 const day = {
   ground: '#efe9d8',
   town: '#e9e1cd',
-  green: '#e5e6cf',
+  green: '#e8e7d1',
   water: '#c3d9ea',
   road: '#ffffff',
   lane: '#faf8f1',

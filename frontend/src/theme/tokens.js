@@ -38,7 +38,8 @@ export const type = {
   smallMark: { ...sans(face.bold, 11, 14), ...tabular },
   gap: { ...sans(face.bold, 18, 24), ...tabular },
   banner: sans(face.semibold, 14, 18),
-  place: serif(50, 50),
+  place: serif(50, 46),
+  rank: serif(30, 34),
   label: { ...sans(face.bold, 12, 16), letterSpacing: 0.9, textTransform: 'uppercase' },
 };
 

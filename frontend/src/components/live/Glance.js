@@ -8,7 +8,7 @@ import { space } from '../../theme/tokens';
 import Txt from '../base/Txt';
 import Neighbour from './Neighbour';
 
-const HEIGHT = 80;
+const HEIGHT = 84;
 
 function whyNoPlace(trip, { count, status }) {
   if (count <= 1) return { title: 'Just you so far', text: `Others join with the code ${trip.inviteCode}` };
@@ -61,7 +61,7 @@ export default function Glance({ trip }) {
 }
 
 const styles = StyleSheet.create({
-  glance: { minHeight: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  glance: { minHeight: HEIGHT, flexDirection: 'row', gap: space.sm },
   excuse: { minHeight: HEIGHT, justifyContent: 'center' },
-  place: { alignItems: 'center' },
+  place: { alignItems: 'center', justifyContent: 'center', paddingBottom: space.md },
 });

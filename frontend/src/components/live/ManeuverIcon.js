@@ -10,6 +10,7 @@ import { GRID, strokesOf } from './maneuver-shapes';
 const PEN = 5.5;
 const GLYPHS = {
   arrive: 'flag-checkered',
+  stop: 'location-dot',
   ferry: 'ferry',
   waiting: 'satellite-dish',
   noRoute: 'compass',

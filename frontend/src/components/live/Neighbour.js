@@ -44,8 +44,8 @@ export default function Neighbour({ side }) {
 }
 
 const styles = StyleSheet.create({
-  side: { flex: 1 },
-  who: { maxWidth: '100%', flexDirection: 'row', gap: space.xs },
+  side: { flex: 1, paddingTop: space.hair },
+  who: { maxWidth: '97%', flexDirection: 'row', gap: space.xs },
   time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   name: { flexShrink: 1 },
 });

@@ -25,7 +25,7 @@ function OrderRow({ userId, found, onFind }) {
     <CarRow
       testID="order-row"
       lead={
-        <Txt variant="heading" allowFontScaling={false}>
+        <Txt variant="rank" allowFontScaling={false}>
           {place}
         </Txt>
       }

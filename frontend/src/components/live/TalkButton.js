@@ -32,36 +32,24 @@ export default function TalkButton() {
   useEffect(() => () => void talk.release(), []);
   if (status === 'closed') return null;
 
-  const { ground, ring, tone, icon, caption, label, disabled } = talkLook({
+  const { ground, ring, tone, icon, caption, label, disabled, link, aside } = talkLook({
     status,
     microphone,
     speakerName,
     secondsLeft,
+    notice,
   });
   const held = status === 'talking' || status === 'requesting';
   const words = { variant: 'mark', centered: true, maxFontSizeMultiplier: 1.1 };
   return (
     <View style={styles.corner}>
-      {microphone === 'denied' ? (
-        <Tap
-          role="link"
-          label="Allow the microphone in Settings"
-          onPress={() => device.openSettings()}
-          style={styles.bubble}
-        >
-          <Txt {...words} tone="onAction" style={styles.link}>
-            Allow it in Settings
+      {/* A thumb hides the button's own caption, so what matters while it is held shows beside it. */}
+      {Boolean(aside) && (
+        <View role={held ? 'timer' : 'alert'} style={styles.bubble}>
+          <Txt {...words} tone="onAction">
+            {aside}
           </Txt>
-        </Tap>
-      ) : (
-        // A thumb hides the button's own caption, so what matters while it is held shows beside it.
-        (status === 'talking' || (notice && notice !== caption)) && (
-          <View role={held ? 'timer' : 'alert'} style={styles.bubble}>
-            <Txt {...words} tone="onAction">
-              {status === 'talking' ? caption : notice}
-            </Txt>
-          </View>
-        )
+        </View>
       )}
       <View
         testID="talk-button"
@@ -75,7 +63,7 @@ export default function TalkButton() {
         {...HOLD}
         style={[styles.button, { backgroundColor: palette[ground], borderColor: palette[ring] }]}
       >
-        <View style={styles.face}>
+        <View style={[styles.face, link && styles.aboveLink]}>
           <Icon name={icon} size={disabled ? 24 : 32} tone={tone} />
           <Txt
             {...words}
@@ -84,10 +72,22 @@ export default function TalkButton() {
             numberOfLines={disabled ? 2 : 1}
             style={styles.caption}
           >
-            {status === 'talking' ? 'Talking' : caption}
+            {caption}
           </Txt>
         </View>
       </View>
+      {link && (
+        <Tap
+          role="link"
+          label="Allow the microphone in Settings"
+          onPress={() => device.openSettings()}
+          style={styles.overButton}
+        >
+          <Txt {...words} variant="tag" tone={tone} style={styles.link}>
+            {link}
+          </Txt>
+        </Tap>
+      )}
     </View>
   );
 }
@@ -114,6 +114,15 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.md,
     backgroundColor: palette.action,
     ...lift.floating,
+  },
+  aboveLink: { paddingBottom: space.lg },
+  overButton: {
+    position: 'absolute',
+    right: 0,
+    width: TALK_SIZE,
+    height: TALK_SIZE,
+    justifyContent: 'flex-end',
+    paddingBottom: space.lg,
   },
   link: { textDecorationLine: 'underline' },
 }));

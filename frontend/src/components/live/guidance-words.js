@@ -5,7 +5,8 @@ const COMPASS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-we
 const compassPoint = (bearingDeg) => COMPASS[Math.round(((bearingDeg + 360) % 360) / 45) % COMPASS.length];
 
 /** What the guidance banner shows: an icon's `turn`, then a `distance` or a `title`, and a `text` below. */
-export function guidanceWords({ mode, maneuver, back, drivingSide }, { hasFix, headingDeg }, units) {
+export function guidanceWords(guide, { hasFix, headingDeg }, units) {
+  const { mode, maneuver, back, drivingSide, nextEtaS, destinationEtaS } = guide;
   if (mode === 'arrived') return { turn: 'arrive', title: 'Arrived', text: 'You are at the destination' };
   if (mode === 'backToLine' && back) {
     return {
@@ -16,7 +17,8 @@ export function guidanceWords({ mode, maneuver, back, drivingSide }, { hasFix, h
     };
   }
   if (maneuver) {
-    const { turn, exit, instruction, distanceM } = maneuver;
+    const { exit, instruction, distanceM } = maneuver;
+    const turn = maneuver.turn === 'arrive' && nextEtaS < destinationEtaS ? 'stop' : maneuver.turn;
     return { turn, exit, drivingSide, distance: formatShortDistance(distanceM, units), text: instruction };
   }
   if (!hasFix) return { turn: 'waiting', title: 'No GPS yet', text: 'Guidance starts with your position' };

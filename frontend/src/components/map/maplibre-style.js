@@ -79,7 +79,14 @@ export function baseLayers(colors, font) {
     { id: 'ground', type: 'background', paint: { 'background-color': colors.ground } },
     layer('land', 'fill', 'land', {
       paint: {
-        'fill-color': ['case', ofClass('built', 'urban', 'residential'), colors.town, colors.green],
+        'fill-color': [
+          'case',
+          ofClass('built'),
+          colors.town,
+          ofClass('wood', 'park'),
+          colors.green,
+          colors.ground,
+        ],
         'fill-antialias': false,
       },
     }),
@@ -102,10 +109,12 @@ export function mapStyle({ serverUrl, colors, font }) {
     type: 'background',
     layout: { visibility: 'none' },
   }));
+  const layers = baseLayers(colors, font);
+  const firstPlaceName = layers.findIndex((drawn) => drawn['source-layer'] === 'places');
   return {
     version: 8,
     sources: { base: { type: 'vector', tiles: [`${serverUrl}/api/v1/tiles/{z}/{x}/{y}`], maxzoom: 14 } },
-    layers: [...baseLayers(colors, font), ...ceilings],
+    layers: [...layers.slice(0, firstPlaceName), ...ceilings, ...layers.slice(firstPlaceName)],
     transition: { duration: 0 },
   };
 }

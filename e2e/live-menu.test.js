@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { addCar, CANILLO, chooseInMenu, ORDINO, showing } from './support/live-trip.js';
+import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
+
+describeInBrowser('The Live Trip menu', { map: ANDORRA }, (world) => {
+  async function lead(t, others = []) {
+    const phone = await world.driver(t, 'Red van', { at: ORDINO });
+    const trip = await driveTogether([phone], [CANILLO]);
+    for (const [i, name] of others.entries()) await addCar(t, world, trip, { name, atM: 400 * (i + 1) });
+    await phone.testId('car-marker').nth(others.length).waitFor();
+    return { phone, trip, onServer: async () => (await phone.call('GET', `/trips/${trip.id}`)).body };
+  }
+
+  test('the leader removes a member, hands over after a failed call, and leaves', async (t) => {
+    const { phone, trip, onServer } = await lead(t, ['Camper', 'Roadster']);
+
+    await chooseInMenu(phone, 'Remove member');
+    await phone.tap(/^Roadster/);
+    await phone.tap('Remove member');
+    await showing(phone, 'car-label', 'Roadster').waitFor({ state: 'hidden' });
+    await chooseInMenu(phone, /^Invite/);
+    const { inviteCode } = await onServer();
+    assert.notEqual(inviteCode, trip.inviteCode);
+    await showing(phone, 'invite-code', inviteCode).waitFor();
+    await phone.tap('Close');
+
+    await phone.page.route('**/leader', (route) => route.abort(), { times: 1 });
+    await chooseInMenu(phone, 'Transfer leader');
+    await phone.tap(/^Camper/);
+    await phone.tap('Transfer leader');
+    await phone.tap('Retry');
+    await phone.sees('Camper now leads the trip');
+
+    await phone.tap('Trip menu');
+    await phone.button('Leave trip').waitFor();
+    assert.equal(await phone.button(/End trip|Change destination|Edit itinerary|Remove member/).count(), 0);
+    await phone.tap('Leave trip');
+    await phone.sees('Leave this trip?');
+    await phone.tap('Leave trip');
+    await phone.testId('talk-button').waitFor({ state: 'hidden' });
+  });
+
+  test('End asks first, and Cancel keeps the trip going', async (t) => {
+    const { phone, onServer } = await lead(t);
+    await chooseInMenu(phone, 'End trip');
+    await phone.tap('Cancel');
+    assert.equal((await onServer()).status, 'active');
+
+    await chooseInMenu(phone, 'End trip');
+    await phone.sees('End the trip for everyone?');
+    const ended = phone.page.waitForResponse('**/end');
+    await phone.tap('End trip');
+    await ended;
+    assert.equal((await onServer()).status, 'ended');
+    await phone.testId('talk-button').waitFor({ state: 'hidden' });
+  });
+
+  test('a failed change of destination shows on the map, with Retry', async (t) => {
+    const { phone } = await lead(t);
+    await phone.page.route('**/itinerary', (route) => route.abort(), { times: 1 });
+    await chooseInMenu(phone, 'Change destination');
+    await phone.fill('Search', 'Soldeu');
+    await phone
+      .button(/^Soldeu/)
+      .first()
+      .click();
+    await phone.testId('banner-failure').getByRole('button', { name: 'Retry' }).click();
+    await showing(phone, 'destination-chip', 'Soldeu').waitFor();
+  });
+
+  test('mute and night colours last through a visit to Home, and Pause stops sharing', async (t) => {
+    const { phone, onServer } = await lead(t);
+    const ink = () => phone.text('Just you so far').evaluate((text) => getComputedStyle(text).color);
+    const byDay = await ink();
+    await phone.tap('Mute guidance');
+    await phone.tap('Trip menu');
+    await phone.tab('Night').click();
+    await phone.tap(/^Back to Home/);
+    await phone.tap('Return to trip');
+    await phone.button('Unmute guidance').waitFor();
+    assert.notEqual(await ink(), byDay);
+
+    await chooseInMenu(phone, 'Pause');
+    await phone.sees('Pause for now?');
+    const paused = phone.page.waitForResponse('**/pause');
+    await phone.tap('Pause');
+    await paused;
+    assert.equal((await onServer()).members[0].paused, true);
+    await phone.testId('talk-button').waitFor({ state: 'hidden' });
+  });
+});

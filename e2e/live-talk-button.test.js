@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { CANILLO, ORDINO, showing } from './support/live-trip.js';
+import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
+
+const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream'];
+const ALLOWED = { at: ORDINO, permissions: ['geolocation', 'microphone'] };
+
+describeInBrowser('The talk button', { map: ANDORRA, flags: FAKE_MICROPHONE }, (world) => {
+  test('stays held while the finger slides off it, shows who talks, and refuses a second speaker', async (t) => {
+    const speaker = await world.driver(t, 'Red van', { ...ALLOWED, hasTouch: true });
+    const listener = await world.driver(t, 'Camper', ALLOWED);
+    await driveTogether([speaker, listener], [CANILLO]);
+    const { x, y } = await speaker.button('Hold to talk').boundingBox();
+    const devtools = await speaker.context.newCDPSession(speaker.page);
+    const touch = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+    await touch('touchStart', { x: x + 50, y: y + 50 });
+    await listener.button('Red van is talking').waitFor();
+    for (const slid of [40, 120, 220]) await touch('touchMove', { x: x + 50 - slid, y: y + 50 - slid });
+    const secondsLeft = Number.parseInt(await speaker.page.getByRole('timer').textContent());
+    await speaker.sees(new RegExp(`^(${secondsLeft - 2}|${secondsLeft - 3}) s left$`));
+
+    await listener.testId('talk-button').click();
+    await listener.sees('Someone is talking');
+
+    await touch('touchEnd');
+    await listener.button('Hold to talk').waitFor({ timeout: 5000 });
+  });
+
+  test('is disabled, with a link to Settings, when the microphone is denied', async (t) => {
+    const phone = await world.driver(t, 'Red van', { at: ORDINO });
+    await driveTogether([phone], [CANILLO]);
+    await showing(phone, 'talk-button', 'Mic is off').waitFor();
+    assert.equal(await phone.testId('talk-button').isDisabled(), true);
+
+    const advice = phone.page
+      .waitForEvent('dialog')
+      .then((dialog) => dialog.dismiss().then(() => dialog.message()));
+    await phone.page.getByRole('link', { name: 'Allow the microphone in Settings' }).click();
+    assert.match(await advice, /Microphone/);
+  });
+});

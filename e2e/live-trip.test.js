@@ -1,0 +1,162 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { addCar, CANILLO, chooseInMenu, onRoute, ORDINO, showing, SUMMIT } from './support/live-trip.js';
+import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
+
+const NEWS_WITHIN_MS = 5000;
+
+describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
+  test('check 4: the car at 5 km is first, and the car at 2 km shows a gap of 3.0 km', async (t) => {
+    const camper = await world.driver(t, 'Camper', { at: ORDINO });
+    const trip = await driveTogether([camper], [SUMMIT, CANILLO]);
+    await addCar(t, world, trip, { name: 'Red van', atM: 5000 });
+    await camper.moveTo(onRoute(trip, 2000));
+
+    await showing(camper, 'glance-ahead', /3\.0 km.*Red van/).waitFor();
+    await camper.page.getByLabel('You are car 2 of 2').waitFor();
+    await camper.tab('Convoy').click();
+    await showing(camper, 'order-row', '3.0 km').waitFor();
+    const [first, second] = await camper.testId('order-row').allTextContents();
+    assert.match(first, /^1Red vanFront0 km\/h/);
+    assert.match(second, /^2YouLeader3\.0 km0 km\/h/);
+    await showing(camper, 'car-label', /^1.*Red van· 0$/).waitFor();
+    await showing(camper, 'car-label', /^2.*You· 0$/).waitFor();
+  });
+
+  test('check 5: a change of destination shows its banner and the new ETA on all three phones', async (t) => {
+    const phones = [];
+    for (const name of ['Red van', 'Camper', 'Roadster'])
+      phones.push(await world.driver(t, name, { at: ORDINO }));
+    const [leader] = phones;
+    await driveTogether(phones, [SUMMIT]);
+    const etaOf = async (phone, place) =>
+      (
+        await showing(phone, 'destination-chip', place)
+          .filter({ hasText: /\d:\d\d · / })
+          .textContent()
+      ).match(/\d+:\d\d/)[0];
+    const before = await Promise.all(phones.map((phone) => etaOf(phone, 'Summit')));
+
+    await chooseInMenu(leader, 'Change destination');
+    await leader.fill('Search', 'Pas de la Casa');
+    await leader
+      .button(/Pas de la Casa/)
+      .first()
+      .click();
+
+    const seen = phones.map(async (phone, i) => {
+      phone.page.setDefaultTimeout(NEWS_WITHIN_MS);
+      await showing(phone, 'banner-destination', /Destination changed to .*Pas de la Casa/).waitFor();
+      assert.notEqual(await etaOf(phone, 'Pas de la Casa'), before[i]);
+    });
+    await Promise.all(seen);
+  });
+
+  test("check 6: B's arrival shows on the first stop for everyone, and B is guided to the second", async (t) => {
+    const leader = await world.driver(t, 'Red van', { at: ORDINO });
+    const b = await world.driver(t, 'Blue estate', { at: ORDINO });
+    const { line } = await world.roads.route([ORDINO, SUMMIT]);
+    const fuelStop = { label: 'Fuel stop', ...onRoute({ route: { line } }, 1500) };
+    const trip = await driveTogether(
+      [leader, b],
+      [{ label: fuelStop.label, lat: fuelStop.lat, lon: fuelStop.lon }, SUMMIT, CANILLO],
+    );
+    await b.button(/^Next stop Fuel stop/).waitFor();
+
+    await b.moveTo(onRoute(trip, 1420));
+
+    await leader.button(/^Next stop Fuel stop.*reached by Blue estate$/).waitFor();
+    await b.button('Reached stop Fuel stop, reached by Blue estate').waitFor();
+    await b.button(/^Next stop Summit, arriving/).waitFor();
+  });
+
+  test('a stop that was driven past can be skipped with one tap, and is not marked reached', async (t) => {
+    const phone = await world.driver(t, 'Red van', { at: ORDINO });
+    const trip = await driveTogether([phone], [SUMMIT, CANILLO]);
+    await phone.button(/^Next stop Summit/).waitFor();
+
+    await phone.moveTo(onRoute(trip, trip.route.stopsM[trip.stops[0].id] + 600, 50));
+    await phone.tap('Skip Summit');
+
+    await phone.button('Skipped stop Summit').waitFor();
+    assert.deepEqual((await phone.call('GET', `/trips/${trip.id}`)).body.arrivals, []);
+  });
+
+  test('check 8: a range of 60 km is highlighted on every phone', async (t) => {
+    const leader = await world.driver(t, 'Red van', { at: ORDINO });
+    const vehicle = { name: 'Small tank', capacity: 6, seedConsumption: 10 };
+    const low = await world.driver(t, 'Roadster', { at: ORDINO, vehicle });
+    await driveTogether([leader, low], [CANILLO]);
+
+    for (const [phone, name] of [
+      [leader, 'Roadster'],
+      [low, 'You'],
+    ]) {
+      await phone.tab('Fuel · 1 low').click();
+      await phone.button(`${name}, Low, 60 km, 100%, Petrol · Small tank`).waitFor();
+      const grounds = await phone
+        .testId('fuel-row')
+        .evaluateAll((rows) => rows.map((row) => getComputedStyle(row).backgroundColor));
+      assert.equal(new Set(grounds).size, 2);
+      assert.equal(await showing(phone, 'fuel-row', 'Low').count(), 1);
+    }
+  });
+
+  test('a refuel is logged from the Fuel tab', async (t) => {
+    const phone = await world.driver(t, 'Red van', { at: ORDINO });
+    await driveTogether([phone], [CANILLO]);
+    await phone.tab('Fuel').click();
+    await phone.tap('Log a refuel');
+    await phone.fill('Amount', '35,5');
+    const uploaded = phone.page.waitForResponse(
+      (response) => response.url().includes('/refuels') && response.request().method() !== 'GET',
+    );
+    await phone.tap('Save refuel');
+    assert.equal((await (await uploaded).json()).amount, 35.5);
+  });
+
+  test('offline, the cars stay as stale, guidance goes on and talk says No connection', async (t) => {
+    const phone = await world.driver(t, 'Camper', { at: ORDINO });
+    const trip = await driveTogether([phone], [SUMMIT, CANILLO]);
+    await addCar(t, world, trip, { name: 'Red van', atM: 900 });
+    await showing(phone, 'car-label', 'Red van· 0').waitFor();
+    await phone.testId('banner-member').waitFor({ state: 'hidden' });
+
+    await phone.context.setOffline(true);
+    await phone.testId('banner-offline').waitFor();
+    await showing(phone, 'car-label', 'Red van· stale').waitFor();
+    await showing(phone, 'talk-button', 'No connection').waitFor();
+    assert.equal(await phone.testId('talk-button').isDisabled(), true);
+
+    const { atM, instruction } = trip.route.steps.findLast((step) => step.turn !== 'arrive');
+    await phone.moveTo(onRoute(trip, atM - 10, 20));
+    await showing(phone, 'guidance', instruction).waitFor();
+
+    await phone.context.setOffline(false);
+    await showing(phone, 'car-label', 'Red van· 0').waitFor();
+    await phone.button('Hold to talk').waitFor();
+  });
+
+  test('with a destination off the map, the cars still show and the sheet says why there is no order', async (t) => {
+    const phone = await world.driver(t, 'Camper', { at: ORDINO });
+    const trip = await driveTogether([phone], [{ label: 'Paris', lat: 48.8566, lon: 2.3522 }]);
+    const van = await addCar(t, world, trip, { name: 'Red van' });
+    van.park(SUMMIT);
+
+    await showing(phone, 'car-label', 'Red van').waitFor();
+    await phone.testId('banner-no-route').waitFor();
+    await phone.tab('Convoy').click();
+    await phone.sees(`There is no order without a route. ${trip.routeProblem.message}`);
+  });
+
+  test('location that is denied mid-drive shows a red banner with Open Settings', async (t) => {
+    const phone = await world.driver(t, 'Camper', { at: ORDINO });
+    await driveTogether([phone], [CANILLO]);
+    await phone.testId('car-marker').waitFor();
+    await phone.setLocationPermission('denied');
+    await showing(phone, 'banner-location', 'Recording is paused')
+      .getByRole('button', { name: 'Open Settings' })
+      .waitFor();
+  });
+});

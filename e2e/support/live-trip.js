@@ -1,0 +1,27 @@
+import { decodePolyline } from '@convoy/core/geo/polyline';
+import { pointAlong, prepareLine } from '@convoy/core/route/line';
+import { addCarToTrip } from '@convoy/simulator/car';
+
+export const ORDINO = { lat: 42.5562, lon: 1.5332 };
+export const SUMMIT = { label: 'Summit', lat: 42.5558, lon: 1.5726 };
+export const CANILLO = { label: 'Canillo', lat: 42.5669, lon: 1.5996 };
+
+/** A fix `atM` along a trip's route. */
+export const onRoute = (trip, atM, speedKmh = 0) => ({
+  ...pointAlong(prepareLine(decodePolyline(trip.route.line)), atM),
+  speedKmh,
+});
+
+/** Adds a simulated car to `trip` until test `t` ends. It stands still unless given a `pace`. */
+export async function addCar(t, world, trip, options) {
+  const car = await addCarToTrip({ serverUrl: world.server.url, code: trip.inviteCode, pace: 0, ...options });
+  t.after(() => car.dispose());
+  return car;
+}
+
+export const showing = (phone, testId, text) => phone.testId(testId).filter({ hasText: text });
+
+export async function chooseInMenu(phone, item) {
+  await phone.tap('Trip menu');
+  await phone.tap(item);
+}
