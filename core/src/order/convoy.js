@@ -5,7 +5,7 @@ import { decodePositions } from '../wire/position.js';
 import { isSpike, sharedSpeedKmh } from './own-fix.js';
 import { isPublishDue } from './publishing.js';
 import { rankCars } from './ranking.js';
-import { isOnRoute, isStale, latestOf, trackOf, withReport } from './track.js';
+import { isOnRoute, isOverdue, isStale, latestOf, trackOf, withReport } from './track.js';
 
 /** A report's way up to the server and back down on a mobile network, which no stamp shows. */
 const TRANSIT_MS = 160;
@@ -128,6 +128,7 @@ function onBatch(state, { payload }, now) {
       offsetMs: now - sentAt - TRANSIT_MS,
       accuracyM: accuracyM ?? UNKNOWN_ACCURACY_M,
       saysOffRoute: offRoute,
+      sentLate: isOverdue(sentAt - position.ts, position.speedKmh),
     };
     tracks[member.userId] = withReport(track, placeReport(state, report, track && latestOf(track)), now);
   }

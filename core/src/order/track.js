@@ -17,9 +17,15 @@ const REVERSING_M = 15;
 
 export const latestOf = (track) => track.reports[track.reports.length - 1];
 export const heardAt = (track) => latestOf(track).ts + track.offsetMs;
-export const isStale = (track, now) => now - heardAt(track) > STALE_MS;
-export const isSilent = (track, now) =>
-  now - heardAt(track) > reportIntervalMs(latestOf(track).speedKmh) + OVERDUE_MS;
+export const isOverdue = (ageMs, speedKmh) => ageMs > reportIntervalMs(speedKmh) + OVERDUE_MS;
+export const isSilent = (track, now) => isOverdue(now - heardAt(track), latestOf(track).speedKmh);
+
+/** One report that was old when sent, as on reconnecting in a tunnel, does not make the badge blink off. */
+export function isStale({ reports, offsetMs }, now) {
+  const [before, latest] = [reports[reports.length - 2], reports[reports.length - 1]];
+  const counted = latest.sentLate && before && !before.sentLate ? before : latest;
+  return now - counted.ts - offsetMs > STALE_MS;
+}
 
 function averageKmh(reports) {
   const latest = reports[reports.length - 1];

@@ -29,7 +29,7 @@ export function judgePass(line, pass, fix, headingDeg) {
     offCost: Math.min(MISFIT, offCost),
     headingCost,
     backwards: angleDeg > BACKWARDS_DEG,
-    following: offCost < 1 && angleDeg <= ALIGNED_DEG && pass.alongM > 0,
+    following: offCost < 1 && angleDeg <= BACKWARDS_DEG && pass.alongM > 0,
   };
 }
 
@@ -50,6 +50,7 @@ const guessAt = (pass, fix, cost) => ({
   backwards: pass.backwards,
   aligned: pass.headingCost === 0,
   unmatchedM: 0,
+  pending: 0,
   cost,
 });
 
@@ -75,7 +76,8 @@ function misfitOf(guess, pass) {
 /** What it costs a guess to have come to `pass`: nothing as expected, and more the further it has to leap. */
 function leapCost(guess, pass, fix, step, surpriseM) {
   const spreadM = Math.sqrt(guess.varianceM2 + fix.accuracyM ** 2) + step.doubtM + guess.unmatchedM;
-  const unexplained = Math.max(0, Math.abs(surpriseM) / spreadM - 2) ** 2;
+  const spreads = Math.abs(surpriseM) / spreadM;
+  const unexplained = spreads ** 2 / 4 + Math.max(0, spreads - 2) ** 2;
   const leap = Math.min(unexplained, 6 + 4 * Math.log(1 + Math.abs(surpriseM) / 20));
   // After a long silence anything is in reach, but cars still go forwards, and seldom far.
   const lostGround = !pass.backwards && pass.alongM < guess.alongM - 100 - 2 * step.chordM ? 2 : 0;
@@ -94,14 +96,18 @@ function blend(guess, pass, fix, step, expectedM) {
 /** Every way to carry one guess on to this fix, the first being that the car has left its pass. */
 function carry(guess, passes, fix, step) {
   const unmatchedM = guess.unmatchedM + step.weight * step.chordM;
-  const options = [{ ...guess, offM: null, unmatchedM, cost: guess.cost + UNMATCHED }];
+  const options = [{ ...guess, offM: null, unmatchedM, pending: 0, cost: guess.cost + UNMATCHED }];
   for (const pass of passes) {
     const expectedM = guess.alongM + (pass.backwards ? -step.travelM : step.travelM);
     const surpriseM = pass.alongM - expectedM;
-    const cost =
-      guess.cost + step.weight * misfitOf(guess, pass) + leapCost(guess, pass, fix, step, surpriseM);
+    const misfit = misfitOf(guess, pass);
+    const cost = guess.cost + step.weight * misfit + leapCost(guess, pass, fix, step, surpriseM);
     const steady = step.driftM2 !== null && pass.following && Math.abs(surpriseM) < 4 * fix.accuracyM;
-    options.push({ ...guessAt(pass, fix, cost), ...(steady && blend(guess, pass, fix, step, expectedM)) });
+    options.push({
+      ...guessAt(pass, fix, cost),
+      ...(steady && blend(guess, pass, fix, step, expectedM)),
+      pending: ((1 - step.weight) * misfit) / 2,
+    });
   }
   return options;
 }
@@ -109,10 +115,10 @@ function carry(guess, passes, fix, step) {
 export const nextGuesses = (guesses, passes, fix, step) =>
   guesses.flatMap((guess) => carry(guess, passes, fix, step));
 
-/** The few cheapest distinct guesses, cheapest first, with costs counted from it. */
+/** The few cheapest distinct guesses, cheapest first. A `pending` misfit counts now, but does not add up. */
 export function shortlist(guesses) {
   const kept = [];
-  for (const guess of [...guesses].sort((a, b) => a.cost - b.cost)) {
+  for (const guess of [...guesses].sort((a, b) => a.cost + a.pending - b.cost - b.pending)) {
     if (kept.length === MAX_GUESSES) break;
     if (kept.every((other) => Math.abs(other.alongM - guess.alongM) > SAME_GUESS_M)) kept.push(guess);
   }
