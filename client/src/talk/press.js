@@ -1,4 +1,4 @@
-import { ENCODER_START, encodeVoice, isPressFull, MAX_PRESS_MS } from '@convoy/core/audio/voice-encoder';
+import { ENCODER_START, encodeVoice, isPressFull } from '@convoy/core/audio/voice-encoder';
 
 const FLOOR_WAIT_MS = 2000;
 
@@ -67,7 +67,7 @@ export function startPress({ device, send, prepare, onEnd }) {
     isGranted: () => granted,
     isReleased: () => released,
 
-    grant(maxMs = MAX_PRESS_MS) {
+    grant(maxMs) {
       granted = true;
       clock.clearTimeout(timer);
       timer = clock.setTimeout(() => end('timeUp'), maxMs);

@@ -1,5 +1,5 @@
 import { measureStall } from '@convoy/core/audio/stall';
-import { MAX_PRESS_MS } from '@convoy/core/audio/voice-encoder';
+import { MAX_PRESS_MS } from '@convoy/core/trip/talk-limits';
 import { createStore } from 'zustand/vanilla';
 import { createListener } from './listener.js';
 import { startPress } from './press.js';

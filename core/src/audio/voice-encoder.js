@@ -1,9 +1,8 @@
+import { MAX_PRESS_MS } from '../trip/talk-limits.js';
 import { ADPCM_START } from './adpcm.js';
 import { encodeChunk, msToSamples, VOICE_RATE_HZ } from './chunk.js';
 import { levelVoice } from './level.js';
 import { resample, startResampler } from './resample.js';
-
-export const MAX_PRESS_MS = 30_000;
 
 const MAX_PRESS_SAMPLES = msToSamples(MAX_PRESS_MS);
 // Twice the usual capture buffer, so that one a few samples over 100 ms still travels as one chunk.

@@ -7,6 +7,7 @@ import { decodeChunk, encodeChunk } from '../../src/audio/chunk.js';
 import { levelVoice } from '../../src/audio/level.js';
 import { resample, startResampler } from '../../src/audio/resample.js';
 import { ENCODER_START, encodeVoice, isPressFull } from '../../src/audio/voice-encoder.js';
+import { MAX_CHUNK_BYTES } from '../../src/trip/talk-limits.js';
 
 const SEED = { seed: 4 };
 const anySound = fc.float32Array({ min: -1, max: 1, noNaN: true, minLength: 1, maxLength: 400 });
@@ -113,5 +114,5 @@ test('a press is cut at 30 s, in chunks that the server accepts', () => {
   const last = decodeChunk(chunks.at(-1));
   assert.ok(isPressFull(encoder));
   assert.equal(last.offset + last.samples.length, 30 * 16_000);
-  assert.ok(chunks.every((chunk) => chunk.length <= 4096));
+  assert.ok(chunks.every((chunk) => chunk.length <= MAX_CHUNK_BYTES));
 });

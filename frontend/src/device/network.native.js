@@ -19,6 +19,7 @@ function onState({ isConnected, isInternetReachable }) {
 // Left to itself, NetInfo polls a Google address.
 function setServerUrl(url) {
   unsubscribe?.();
+  serverLost = false;
   NetInfo.configure({
     reachabilityUrl: url ? `${url}/health` : '',
     reachabilityShouldRun: () => Boolean(url),
