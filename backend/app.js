@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { systemClock } from './clock.js';
 import { createCluster } from './cluster/cluster.js';
 import { openDatabase } from './db/database.js';
+import { createScrubber } from './db/scrubber.js';
 import { createMailer } from './mail/mailer.js';
 import api from './plugins/api.js';
 import apiDocs from './plugins/api-docs.js';
@@ -24,6 +25,8 @@ const REQUEST_TIMEOUT_MS = 120_000;
 async function connectStores(app) {
   app.decorate('db', await openDatabase(app.config, app.log));
   app.addHook('onClose', () => app.db.destroy());
+  app.decorate('scrubber', createScrubber(app));
+  app.addHook('onClose', () => app.scrubber.close());
   app.decorate('cluster', createCluster({ redisUrl: app.config.redisUrl, log: app.log, clock: app.clock }));
   app.addHook('onClose', () => app.cluster.close());
   app.decorate('limits', createLimits(app));

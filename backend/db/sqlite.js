@@ -25,8 +25,8 @@ function createPrivateFile(file) {
   return file;
 }
 
-export function sqliteDialect({ dataDir, inMemory }) {
-  const database = new Database(inMemory ? ':memory:' : createPrivateFile(sqliteFile(dataDir)));
+export function openSqlite(file) {
+  const database = new Database(file);
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',
@@ -35,6 +35,11 @@ export function sqliteDialect({ dataDir, inMemory }) {
   ]) {
     database.pragma(pragma);
   }
+  return database;
+}
+
+export function sqliteDialect({ dataDir, inMemory }) {
+  const database = openSqlite(inMemory ? ':memory:' : createPrivateFile(sqliteFile(dataDir)));
   return Object.assign(new SqliteDialect({ database }), {
     createAdapter: () => new TransactionalAdapter(),
     createDriver: () => new ImmediateDriver({ database }),

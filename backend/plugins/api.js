@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { readdir } from 'node:fs/promises';
 import authentication from './authentication.js';
 
@@ -12,6 +13,10 @@ export default async function api(app) {
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
+  // The permission tests go by the OpenAPI document, so no route may stay out of it.
+  app.addHook('onRoute', ({ url, schema }) =>
+    assert(!schema?.hide, `${url} is hidden from the API document`),
+  );
   await app.register(authentication);
   const files = (await readdir(ROUTES_DIR)).filter((file) => file.endsWith('.js')).sort();
   for (const file of files) await app.register(import(new URL(file, ROUTES_DIR)));

@@ -11,6 +11,7 @@ export default fp(async (app) => {
     await deleteExpiredCodes(app.db, app.clock.now());
     await app.sessions.announceRevoked(await deleteExpiredSessions(app.db, app.clock.now()));
     await eraseDeleted(app);
+    await app.scrubber.scrub();
   }
 
   let timer;

@@ -22,7 +22,7 @@ function stillThere(row) {
 }
 
 export function createProfile(app) {
-  const { db, clock, cluster, limits, sessions } = app;
+  const { db, clock, cluster, limits, scrubber, sessions } = app;
   const load = async (userId) => stillThere(await findUserById(db, userId));
 
   async function mayReplacePassword(user, sessionId, currentPassword) {
@@ -71,10 +71,12 @@ export function createProfile(app) {
         await lockUser(trx, email);
         const sessionIds = await deleteSessionsOf(trx, userId);
         await deleteUser(trx, userId);
+        await scrubber.markNeeded(trx);
         return sessionIds;
       });
       await sessions.announceRevoked(revokedIds);
       await eraseDeleted(app);
+      await scrubber.scrub();
     },
   };
 }

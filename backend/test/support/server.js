@@ -13,7 +13,7 @@ let accountCount = 0;
 export const callerOf =
   (url) =>
   async (method, path, { token, body, headers } = {}) => {
-    const response = await fetch(`${url}${path.startsWith('/api/') ? '' : '/api/v1'}${path}`, {
+    const response = await fetch(`${url}${/^\/(api\/|health)/.test(path) ? '' : '/api/v1'}${path}`, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),

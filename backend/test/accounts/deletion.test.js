@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { deleteUser } from '../../models/users.js';
+import { DAY_MS, startAccountServer, times } from '../support/accounts.js';
+import { addDriver, addDrivers, bodyOf, HOME, startTrip } from '../support/drivers.js';
+import { joinedPhone } from '../support/phone.js';
+import { scratchDir } from '../support/process.js';
+import { addRecords, readAllTables, withQuickSignUp } from '../support/scene.js';
+import { startTestServer } from '../support/server.js';
+
+const filesIn = (dir) => Buffer.concat(readdirSync(dir).map((file) => readFileSync(path.join(dir, file))));
+
+const foundIn = (haystack, traces) => traces.filter((trace) => haystack.includes(trace));
+
+/** A leader with every kind of record, in a trip with two others. `traces` are texts that only that account has. */
+async function leaderWithEverything(server) {
+  const leader = await addDriver(server, 'Former name');
+  const others = await addDrivers(server, 2);
+  const { email } = bodyOf(await leader.call('PATCH', '/me', { displayName: 'Teal estate' }));
+  bodyOf(await leader.call('PATCH', `/vehicles/${leader.vehicleId}`, { name: 'Old wagon' }));
+  const draft = await leader.plan([{ label: 'Private cabin', ...HOME }]);
+  const trip = await startTrip([leader, ...others]);
+  bodyOf(await leader.on(trip, 'arrivals', { stopId: trip.stops[0].id }));
+  const records = await addRecords(leader, { title: 'Early commute', tripId: trip.id });
+  await server.call('POST', '/auth/code', { body: { email } });
+
+  const { drive_pieces: pieces, users } = await readAllTables(server.app.db);
+  const names = ['Teal estate', 'Old wagon', 'Private cabin', 'Early commute'];
+  const { passwordHash } = users.find(({ id }) => id === leader.id);
+  const traces = [leader.id, email, passwordHash, draft.id, ...names, ...Object.values(records)];
+  return { leader, others, trip, traces, points: pieces[0].packed };
+}
+
+test('deleting an account leaves nothing of it in any table, and its trip goes on under a new leader', async (t) => {
+  const server = await startTestServer(t);
+  const { leader, others, trip, traces } = await leaderWithEverything(server);
+  const [heir, third] = others;
+  const { driveId } = await addRecords(heir, { tripId: trip.id });
+  const heirsRecords = await heir.call('GET', '/changes');
+  const [heirsPhone, thirdPhone] = await Promise.all(others.map((driver) => joinedPhone(t, driver, trip)));
+  const everything = async () => JSON.stringify(await readAllTables(server.app.db));
+  assert.deepEqual(foundIn(await everything(), traces), traces);
+
+  assert.equal((await leader.call('DELETE', '/me')).status, 204);
+
+  assert.deepEqual(foundIn(await everything(), traces), []);
+  assert.equal((await leader.call('GET', '/me')).status, 401);
+  assert.equal((await thirdPhone.hears('leader')).userId, heir.id);
+  const after = await third.read(trip);
+  assert.deepEqual([after.status, after.leaderId, after.members.length], ['active', heir.id, 2]);
+  thirdPhone.report();
+  await heirsPhone.hears('position');
+
+  assert.deepEqual(await heir.call('GET', '/changes'), heirsRecords);
+  assert.equal(bodyOf(await heir.call('GET', `/drives/${driveId}/pieces/0`)).points.length, 12);
+  bodyOf(await heir.on(trip, 'end'));
+});
+
+test("deleting an account leaves nothing of it in SQLite's files", async (t) => {
+  const dataDir = scratchDir();
+  const server = await startTestServer(t, { dataDir });
+  const { leader, traces, points } = await leaderWithEverything(server);
+  traces.push(points, 'Former name');
+  assert.deepEqual(foundIn(filesIn(dataDir), traces), traces);
+
+  await leader.call('DELETE', '/me');
+
+  assert.deepEqual(foundIn(filesIn(dataDir), traces), []);
+});
+
+/** Accounts whose rows are mixed over many pages, so that SQLite moves rows about as it deletes others. */
+async function crowdedDatabase(server) {
+  const accounts = await times(150, () => withQuickSignUp(server).signUp('Driver'));
+  await server.app.db.transaction().execute(async (trx) => {
+    for (let batch = 0; batch < 12; batch += 1) {
+      const rows = Array.from({ length: 500 }, (_, index) => ({
+        id: randomUUID(),
+        ownerId: accounts[(index * 37 + batch) % accounts.length].user.id,
+        name: 'x'.repeat((index * 131) % 300),
+        fuelType: 'petrol',
+        capacity: 50,
+        revision: 1,
+        createdAt: 0,
+      }));
+      await trx.insertInto('vehicles').values(rows).execute();
+    }
+  });
+  return accounts;
+}
+
+test('nor do copies stay in the free space of pages, in a crowded database', async (t) => {
+  const dataDir = scratchDir();
+  const server = await startTestServer(t, { dataDir });
+  const [last, ...leavers] = (await crowdedDatabase(server)).slice(0, 120);
+  for (const { user } of leavers) await deleteUser(server.app.db, user.id);
+
+  await server.call('DELETE', '/me', { token: last.token });
+
+  const ids = [last, ...leavers].map(({ user }) => user.id);
+  assert.deepEqual(foundIn(filesIn(dataDir), ids), []);
+});
+
+test('a rewrite of the file that a kill prevented happens at the next start', async (t) => {
+  const dataDir = scratchDir();
+  const first = await startTestServer(t, { dataDir });
+  const { user } = await first.signUp();
+  await sql`pragma secure_delete = off`.execute(first.app.db);
+  await deleteUser(first.app.db, user.id);
+  await first.app.scrubber.markNeeded(first.app.db);
+  await first.close();
+  assert.ok(filesIn(dataDir).includes(user.email));
+
+  await startTestServer(t, { dataDir });
+  assert.ok(!filesIn(dataDir).includes(user.email));
+});
+
+test('the address of a deleted account starts afresh', async (t) => {
+  const server = await startAccountServer(t);
+  const driver = await addDriver(server, 'Red van');
+  const { email } = bodyOf(await driver.call('GET', '/me'));
+  await server.requestCode(email);
+  await driver.call('DELETE', '/me');
+
+  assert.equal((await server.verifyCode(email, server.lastCode(email))).status, 401);
+  const { token, user } = (await server.signInByCode(email)).body;
+  assert.notEqual(user.id, driver.id);
+  assert.deepEqual((await server.call('GET', '/vehicles', { token })).body, { vehicles: [] });
+});
+
+test('expired codes and sessions are forgotten', async (t) => {
+  const dataDir = scratchDir();
+  const first = await startAccountServer(t, { dataDir });
+  await first.signUp();
+  await first.requestCode('passer-by@example.test');
+  await first.close();
+  first.clock.skip(91 * DAY_MS);
+
+  const { app } = await startTestServer(t, { dataDir, clock: first.clock });
+  assert.deepEqual(await app.db.selectFrom('sessions').selectAll().execute(), []);
+  assert.ok(!filesIn(dataDir).includes('passer-by'));
+});
