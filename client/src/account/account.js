@@ -8,6 +8,7 @@ import {
 } from '@convoy/core/schemas/account';
 import { ApiFailure, checkForm } from '../api/failure.js';
 import { readServerUrl } from '../settings/server-url.js';
+import { createTurns } from '../storage/turns.js';
 import { createSession } from './session.js';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
@@ -23,13 +24,7 @@ export function createAccount({ device, api, settings }) {
   const session = createSession({ device, api, settings });
   const { store } = session;
   const signOutBlockers = new Set();
-  let lastStep = Promise.resolve();
-
-  function inTurn(step) {
-    const done = lastStep.then(step);
-    lastStep = done.catch(ignore);
-    return done;
-  }
+  const inTurn = createTurns();
 
   const reasonToStay = () => [...signOutBlockers].map((blocker) => blocker()).find(Boolean);
 
@@ -67,8 +62,15 @@ export function createAccount({ device, api, settings }) {
   async function refresh() {
     const before = session.record();
     if (!before?.signedIn) return;
-    const user = await api.get('/me');
-    await inTurn(() => session.record() === before && session.confirm(user));
+    const unlessOvertaken = (step) => inTurn(() => session.record() === before && step());
+    try {
+      const user = await api.get('/me');
+      await unlessOvertaken(() => session.confirm(user));
+    } catch (failure) {
+      // The keychain, locked at the start, has turned out to hold no token.
+      if (failure.code === 'signed_out') await unlessOvertaken(session.refuse);
+      throw failure;
+    }
   }
   const refreshQuietly = () => void refresh().catch(ignore);
 
