@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', reducedMotion: 'reduce' };
-const PATIENCE_MS = 45_000;
+const PATIENCE_MS = Number(process.env.PATIENCE_MS ?? 45_000);
 const FIX_EVERY_MS = 1000;
 
 /** One driver's phone: a browser context of its own, with a GPS that reports every second. */
@@ -19,6 +19,7 @@ export async function openPhone(browser, { permissions = ['geolocation'], ...opt
   page.on('websocket', (socket) => sockets.push(socket) && hosts.add(new URL(socket.url()).host));
   page.on('pageerror', (error) => errors.push(error));
 
+  let browserSession;
   let gps = null;
   // Playwright's own call carries neither speed nor heading.
   const report = () => devtools.send('Emulation.setGeolocationOverride', gps ?? {});
@@ -54,6 +55,18 @@ export async function openPhone(browser, { permissions = ['geolocation'], ...opt
         accuracy: accuracyM,
       };
       return report();
+    },
+    /** `setting` is granted, denied or prompt, as in the browser's site settings. */
+    async setLocationPermission(setting) {
+      const { targetInfo } = await devtools.send('Target.getTargetInfo');
+      const { browserContextId } = targetInfo;
+      // An override lasts as long as the session that made it.
+      browserSession ??= await browser.newBrowserCDPSession();
+      await browserSession.send('Browser.setPermission', {
+        browserContextId,
+        permission: { name: 'geolocation' },
+        setting,
+      });
     },
     screenshot: (dir, name) =>
       page.screenshot({

@@ -7,7 +7,7 @@ import { needsShared } from '../../test-support/needs.js';
 import { launchBrowser, needsBrowser } from './browser.js';
 import { openPhone } from './driver.js';
 
-export const ANDORRA = 'andorra-2025.osm.pbf';
+export const ANDORRA = 'andorra-2025';
 
 /**
  * A suite with Chromium and the real server, on a `map` from ../shared or else the sample region.

@@ -1,10 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { enableScreens } from 'react-native-screens';
 
 import TabBar from '../components/layout/TabBar';
 import GarageScreen from '../screens/GarageScreen';
 import HistoryScreen from '../screens/HistoryScreen';
 import HomeScreen from '../screens/HomeScreen';
 import SettingsScreen from '../screens/SettingsScreen';
+
+// Off by default on the web, where the keyboard could then reach the tabs behind the one shown.
+enableScreens();
 
 const { Navigator, Screen } = createBottomTabNavigator();
 

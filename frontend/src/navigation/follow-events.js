@@ -26,7 +26,9 @@ export function followEvents(navigator) {
     if (!invite || (invite.serverUrl && invite.serverUrl !== convoy.settings.store.getState().serverUrl))
       return;
     forgetInvite();
-    navigator.reset(overHome('JoinTrip', { code: invite.code }));
+    const { phase, trip } = convoy.live.store.getState();
+    const alreadyIn = phase === 'live' && trip.inviteCode === invite.code;
+    navigator.reset(alreadyIn ? overHome('LiveTrip') : overHome('JoinTrip', { code: invite.code }));
   }
 
   followInvite();

@@ -30,7 +30,7 @@ export default function SignInScreen() {
   const [choosingServer, setChoosingServer] = useState(false);
 
   return (
-    <Page tall title="Convoy" subtitle="Drive together, and lose nobody.">
+    <Page tall branded title="Convoy" subtitle="Drive together, and lose nobody.">
       <Card>
         <AccountNotice />
         <StillRecording />

@@ -7,7 +7,7 @@ import { day, night } from './palettes';
 
 const ChosenPalette = createContext(null);
 
-// On the web, useColorScheme misses a change that arrives while it resubscribes, which it does on every render.
+// One listener for the app. With useColorScheme, a web page that was busy redrawing missed the change.
 const appearance = createStore(() => Appearance.getColorScheme());
 Appearance.addChangeListener(({ colorScheme }) => appearance.setState(colorScheme, true));
 

@@ -45,7 +45,6 @@ export const type = {
 
 export const lift = {
   card: { boxShadow: '0 6px 16px rgba(16, 41, 85, 0.10)' },
-  chip: { boxShadow: '0 0 0 1px rgba(16, 41, 85, 0.10) inset' },
   sheet: { boxShadow: '0 -4px 18px rgba(16, 41, 85, 0.16)' },
   floating: { boxShadow: '0 8px 18px rgba(16, 41, 85, 0.20)' },
 };

@@ -45,6 +45,8 @@ const useStyles = themedStyles((palette) => ({
     minWidth: 0,
     height: CONTROL_HEIGHT,
     margin: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     borderWidth: 2,
     borderBottomWidth: 2,
     borderRadius: corner.sm,

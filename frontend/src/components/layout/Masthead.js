@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../../theme/ThemeContext';
@@ -9,8 +9,10 @@ import RoundButton from '../base/RoundButton';
 import Row, { GROW } from '../base/Row';
 import Txt from '../base/Txt';
 
+const MARK_SIZE = 150;
+
 /** The navy header. `action` holds the props of a RoundButton at its right. */
-export default function Masthead({ title, subtitle, onBack, action, tall }) {
+export default function Masthead({ title, subtitle, onBack, action, tall, branded }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
@@ -39,6 +41,7 @@ export default function Masthead({ title, subtitle, onBack, action, tall }) {
             </Txt>
           )}
         </View>
+        {branded && <Image aria-hidden source={require('../../../assets/mark.png')} style={styles.mark} />}
         {action && <RoundButton kind="header" {...action} />}
       </Row>
     </LinearGradient>
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: corner.xl,
     borderBottomRightRadius: corner.xl,
   },
+  mark: { width: MARK_SIZE, height: MARK_SIZE, margin: -space.xxl },
   tall: { paddingBottom: space.huge + space.lg },
   row: { width: '100%', maxWidth: CONTENT_WIDTH, minHeight: TOUCH_TARGET, paddingHorizontal: space.xl },
 });

@@ -14,15 +14,9 @@ import ListRow from '../base/ListRow';
 import TaskError from '../base/TaskError';
 import Txt from '../base/Txt';
 import PlainMap from '../map/PlainMap';
+import { placeIcon } from './place-icons';
 
 const UNNAMED = 'Dropped pin';
-const ICONS = {
-  fuel: 'gas-pump',
-  charging: 'charging-station',
-  street: 'road',
-  address: 'house',
-  town: 'city',
-};
 
 /** Search as you type, over a map where a long-press drops a pin. */
 export default function PlaceFinder({ onPick }) {
@@ -61,7 +55,7 @@ export default function PlaceFinder({ onPick }) {
             {found.data.map(({ label, detail, kind, lat, lon }, index) => (
               <ListRow
                 key={index}
-                icon={ICONS[kind] ?? 'location-dot'}
+                icon={placeIcon(kind)}
                 label={label}
                 detail={detail}
                 onPress={() => onPick({ label, lat, lon })}

@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { until } from '../simulator/test/support/until.js';
+import { addVehicle, longPressMap, signUp } from './support/steps.js';
+import { ANDORRA, describeInBrowser, enterTrip, passGate } from './support/world.js';
+
+const SOLDEU = { lat: 42.5766, lon: 1.6676 };
+const EL_TARTER = { lat: 42.5797, lon: 1.6497 };
+const PAS_DE_LA_CASA = { label: 'Pas de la Casa', lat: 42.5425, lon: 1.7333 };
+
+async function pickBySearch(phone, text, label) {
+  await phone.fill('Search', text);
+  await phone.button(new RegExp(label)).first().click();
+}
+
+describeInBrowser('planning and joining a trip', { map: ANDORRA }, (world) => {
+  const plan = async (leader) =>
+    (
+      await leader.call('POST', '/trips', {
+        name: 'Later',
+        vehicleId: leader.vehicle.id,
+        stops: [PAS_DE_LA_CASA],
+      })
+    ).body;
+
+  test('check 3: a second driver joins by the code, and both see two markers', async (t) => {
+    const leader = await world.phone(t, { at: SOLDEU });
+    await signUp(leader, { email: 'leader@example.test', name: 'Red van' });
+    await leader.tap('Create trip');
+    await leader.fill('Trip name', 'Over the pass');
+    await addVehicle(leader);
+    await leader.tap('Choose a destination');
+    await pickBySearch(leader, 'pas de la kasa', 'Pas de la Casa');
+    await leader.tap('Create and start');
+    const code = await leader.testId('invite-code').last().textContent();
+    assert.match(code, /^[A-HJ-NP-Z2-9]{6}$/);
+    await passGate(leader);
+
+    const member = await world.driver(t, 'Camper', { at: EL_TARTER });
+    await member.tap('Join trip');
+    await member.fill('Invite code', code === 'ZZZZZZ' ? 'YYYYYY' : 'ZZZZZZ');
+    await member.page.getByRole('alert').getByText(/code/).waitFor();
+    await member.fill('Invite code', ` ${code.slice(0, 3)}-${code.slice(3)}`.toLowerCase());
+    await member.sees('Led by Red van');
+    await member.tap('Join');
+    await passGate(member);
+
+    const markersWithin5s = (phone) => phone.testId('car-marker').nth(1).waitFor({ timeout: 5000 });
+    await Promise.all([leader, member].map(markersWithin5s));
+    for (const phone of [leader, member]) assert.equal(await phone.testId('car-marker').count(), 2);
+
+    await leader.context.route('**/api/**', (route) => route.abort());
+    await leader.page.reload();
+    await leader.testId('talk-button').waitFor();
+  });
+
+  test('a long-press picks the destination, and a failed call can be retried', async (t) => {
+    const leader = await world.driver(t, 'Red van', { at: SOLDEU });
+    await leader.tap('Create trip');
+    await leader.tap('Plan for later');
+    await leader.sees('Choose where the trip goes.');
+    await leader.fill('Trip name', 'Pinned');
+    await leader.tap('Choose a destination');
+    await leader.page.waitForResponse(/\/tiles\//);
+    await longPressMap(leader);
+    await leader.button(/^Use (?!Dropped pin)/).click();
+
+    await leader.context.route('**/api/v1/trips', (route) => route.abort());
+    await leader.tap('Plan for later');
+    await leader.button('Retry').waitFor();
+    await leader.context.unrouteAll();
+    await leader.tap('Retry');
+    await leader.sees('Members · 1 of 12');
+
+    const { trips } = (await leader.call('GET', '/trips')).body;
+    assert.deepEqual(
+      trips.map(({ name, status }) => [name, status]),
+      [['Pinned', 'draft']],
+    );
+    assert.deepEqual(leader.sockets, []);
+  });
+
+  test('the leader adds, labels, drags and deletes stops, and a member sees them', async (t) => {
+    const leader = await world.driver(t, 'Red van');
+    const trip = await plan(leader);
+    const member = await world.driver(t, 'Camper');
+    await member.tap('Join trip');
+    await member.fill('Invite code', `Come along: ${world.server.url}/join/${trip.inviteCode}`);
+    await member.tap('Join');
+    await member.sees('The leader has not started this trip yet');
+    assert.equal(await member.button('Edit itinerary').count(), 0);
+
+    await leader.page.reload();
+    await leader.tap('Open trip');
+    await leader.tap('Edit itinerary');
+    for (const town of ['Soldeu', 'Canillo', 'Ordino']) {
+      await leader.tap('Add a stop');
+      await pickBySearch(leader, town, `^${town}`);
+    }
+    await leader.fill('Stop 1 label', 'Coffee');
+    await leader.tap('Delete Ordino');
+
+    const handle = leader.page.getByRole('slider', { name: 'Reorder Canillo' });
+    await handle.hover();
+    const { x, y, width, height } = await handle.boundingBox();
+    await leader.page.mouse.down();
+    await leader.page.mouse.move(x + width / 2, y - height / 2, { steps: 8 });
+    await leader.page.mouse.up();
+    await until(async () => (await leader.page.getByLabel('Stop 1 label').inputValue()) === 'Canillo');
+
+    await leader.tap('Back');
+    await leader.tap('Keep editing');
+    await leader.tap('Save for everyone');
+    await member.sees('Coffee');
+    const { stops } = (await leader.call('GET', `/trips/${trip.id}`)).body;
+    assert.deepEqual(
+      stops.map(({ label }) => label),
+      ['Canillo', 'Coffee', 'Pas de la Casa'],
+    );
+    assert.equal(stops[2].id, trip.stops[0].id);
+  });
+
+  test('a destination off the map gives a warning and a trip with no route', async (t) => {
+    const leader = await world.driver(t, 'Red van', { at: SOLDEU });
+    const stops = [{ label: 'Toulouse', lat: 43.6, lon: 1.44 }];
+    await leader.call('POST', '/trips', { name: 'Far', vehicleId: leader.vehicle.id, stops });
+    await enterTrip(leader);
+    await leader.sees(/map/);
+    await leader.testId('car-marker').waitFor();
+    await leader.testId('talk-button').waitFor();
+  });
+});
