@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { measureDrive } from '@convoy/core/drives/measure';
+import { setImmediate as otherWork } from 'node:timers/promises';
+import { measureInSlices } from '@convoy/core/drives/measure';
 import { reasonNotSaved } from '@convoy/core/drives/metrics';
 import { packPoints, unpackPoints } from '@convoy/core/drives/packing';
 import { defaultTitle } from '@convoy/core/drives/title';
@@ -20,9 +21,17 @@ const ASSUMED_ACCURACY_M = 10;
 const invalid = (field, message) =>
   new ApiError(400, 'invalid_request', `${field}: ${message}`, { fields: { [field]: message } });
 
+// In one go, the longest upload would hold up the voice relay audibly.
+async function measure(fixes) {
+  const slices = measureInSlices(fixes);
+  let slice = slices.next();
+  for (; !slice.done; slice = slices.next()) await otherWork();
+  return slice.value;
+}
+
 /** A drive sent as plain points is measured here, by the rules that the phone uses. */
-function measureUpload({ points: raw, ...sent }) {
-  const { metrics, points, legs } = measureDrive(
+async function measureUpload({ points: raw, ...sent }) {
+  const { metrics, points, legs } = await measure(
     raw.map((point) => ({ ...point, accuracyM: point.accuracyM ?? ASSUMED_ACCURACY_M })),
   );
   const reason = reasonNotSaved(metrics);
@@ -89,8 +98,8 @@ async function addDrive(trx, ownerId, revision, upload) {
 
 export function createDriveUpload({ db }) {
   return {
-    begin(ownerId, { id = randomUUID(), ...sent }) {
-      const upload = (sent.points ? measureUpload : announcedUpload)({ id, ...sent });
+    async begin(ownerId, { id = randomUUID(), ...sent }) {
+      const upload = await (sent.points ? measureUpload : announcedUpload)({ id, ...sent });
       return revise(db, ownerId, async (trx, revision) => {
         const drive =
           (await drives.findDrive(trx, ownerId, id)) ?? (await addDrive(trx, ownerId, revision, upload));

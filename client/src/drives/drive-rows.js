@@ -51,9 +51,9 @@ export const setDriveState = (sql, id, state) =>
 export const setDriveTitle = (sql, id, title) =>
   sql.runAsync("UPDATE drives SET record = json_set(record, '$.title', ?) WHERE id = ?", [title, id]);
 
-export async function queueDrive(sql, { id, vehicleId }) {
+export async function queueDrive(sql, { id, vehicleId, pieceCount }) {
   await setDriveState(sql, id, 'local');
-  await queueCall(sql, { kind: 'drive', id, vehicleId, method: 'post', path: '/drives' });
+  await queueCall(sql, { kind: 'drive', id, vehicleId, pieceCount, method: 'post', path: '/drives' });
 }
 
 export async function deleteDrive(sql, id) {

@@ -18,6 +18,8 @@ const noLocation = () =>
     message: 'Location is not available. Check its setting and try again.',
   });
 
+const nothingToFile = async () => ({ drive: null, message: null });
+
 function progressOf({ drive, track }, vehicle) {
   const { distanceM, movingTimeS, topSpeedKmh } = track.metrics;
   const { currentLevel: level, pct, rangeKm, fuelType } = vehicle ?? {};
@@ -44,9 +46,10 @@ export function createRecorder({
   const inTurn = createTurns();
   let tape = null;
   let silence = null;
-  let fileLast = async () => ({ drive: null, message: null });
+  let fileLast = nothingToFile;
 
   const tryTo = async (step) => Promise.resolve().then(step).catch(onError);
+  const afterStepsUnderWay = () => inTurn(() => {});
   const recheckAccess = () => tryTo(location.check);
   const show = (changes) =>
     store.setState({ ...progressOf(tape.recording(), tanks.vehicleAfter(tape.recording())), ...changes });
@@ -79,7 +82,7 @@ export function createRecorder({
 
   async function takeFixes(rawFixes) {
     const current = tape;
-    if (!current) return inTurn(() => tape || stopDevice());
+    if (!current) return Promise.all([inTurn(() => tape || stopDevice()), recheckAccess()]);
     const step = recordFixes(current.recording(), store.getState().pausedBy ? [] : rawFixes, clock.now());
     current.advance(step);
     if (step.fixes.length) {
@@ -138,7 +141,8 @@ export function createRecorder({
 
   function finish({ save = true } = {}) {
     const finished = tape;
-    if (!finished) return inTurn(() => null).then(() => (tape ? finish({ save }) : inTurn(() => fileLast())));
+    if (!finished)
+      return afterStepsUnderWay().then(() => (tape ? finish({ save }) : inTurn(() => fileLast())));
     const stopped = stopDevice();
     fileLast = fileOnce(finished, { save, endedAt: clock.now() });
     unload();
@@ -175,7 +179,7 @@ export function createRecorder({
     finish,
 
     takeFixes: (rawFixes) =>
-      tape ? takeFixes(rawFixes) : inTurn(() => null).then(() => takeFixes(rawFixes)),
+      tape ? takeFixes(rawFixes) : afterStepsUnderWay().then(() => takeFixes(rawFixes)),
     resume: () => inTurn(resume),
 
     async splitLeg() {
@@ -187,7 +191,7 @@ export function createRecorder({
     /** The account is closing: an open drive is saved for it. */
     async close() {
       await tryTo(finish);
-      fileLast = async () => ({ drive: null, message: null });
+      fileLast = nothingToFile;
     },
 
     dispose() {

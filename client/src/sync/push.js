@@ -39,16 +39,15 @@ export async function sendCall(link, call) {
 }
 
 // Vehicles go first since the rest name them. Then what has failed least, so that nothing waits behind
-// a record that never goes through; and small things before drives.
+// a record that never goes through; and small before large.
 function inSendingOrder(calls, failureCounts) {
   const failures = (call) => failureCounts.get(recordOf(call)) ?? 0;
+  const pieceCounts = new Map(calls.filter(isDriveUpload).map((call) => [recordOf(call), call.pieceCount]));
+  const size = (call) => pieceCounts.get(recordOf(call)) ?? 0;
   const is = (kind, call) => Number(call.kind === kind);
   return [...calls].sort(
     (a, b) =>
-      is('vehicle', b) - is('vehicle', a) ||
-      failures(a) - failures(b) ||
-      is('drive', a) - is('drive', b) ||
-      a.seq - b.seq,
+      is('vehicle', b) - is('vehicle', a) || failures(a) - failures(b) || size(a) - size(b) || a.seq - b.seq,
   );
 }
 

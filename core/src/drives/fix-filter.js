@@ -9,6 +9,7 @@ const LONG_SILENCE_MS = 30 * 60_000;
 const CACHED_AFTER_MS = 15_000;
 const CLOCK_STEP_MS = 60_000;
 const CLOCK_STEP_REACH_M = 200;
+const MAX_HELD_MS = 2 * 60_000;
 const FIXES_TO_OVERRULE = 3;
 
 /** `startedAt`, when known, lets the filter doubt a cached first fix. The state is plain JSON. */
@@ -16,6 +17,7 @@ export const startFixFilter = (startedAt = null) => ({
   startedAt,
   last: null,
   previous: null,
+  heldSince: null,
   trail: [],
   doubted: [],
 });
@@ -38,14 +40,13 @@ const follows = (from, to) => to.ts - from.ts <= LONG_SILENCE_MS && canReach(fro
 
 function accept(state, raw, link) {
   const fix = withMotion(state.last, state.trail, raw);
-  const next = {
-    ...state,
-    last: fix,
-    previous: state.last,
-    trail: extendTrail(state.trail, fix),
-    doubted: [],
+  const { last: previous, trail } = state;
+  const heldSince = previous?.lat === fix.lat && previous.lon === fix.lon ? state.heldSince : fix.ts;
+  return {
+    state: { ...state, last: fix, previous, heldSince, trail: extendTrail(trail, fix), doubted: [] },
+    fix,
+    link,
   };
-  return { state: next, fix, link };
 }
 
 function acceptRun(state, run, link) {
@@ -80,6 +81,13 @@ function isRepeat({ last, previous, doubted }, raw) {
   return distanceM(last, raw) > CLOCK_STEP_REACH_M && extendRun(doubted, raw).length === 1;
 }
 
+function linkAfterOverruling({ last, previous, heldSince }, first) {
+  if (!previous || follows(previous, first)) return 'replaces';
+  // In a tunnel some receivers repeat their last position, and then leap to the exit.
+  const wasHeld = first.ts > last.ts && last.ts - heldSince <= MAX_HELD_MS;
+  return wasHeld && canReach({ ...last, ts: heldSince }, first) ? 'continues' : 'restart';
+}
+
 function weighDoubt(state, raw) {
   const { last, previous } = state;
   const doubted = extendRun(state.doubted, raw);
@@ -89,8 +97,7 @@ function weighDoubt(state, raw) {
   }
   const loneFixIsMisdated = !previous && last.ts - raw.ts > LONG_SILENCE_MS;
   if (loneFixIsMisdated || doubted.length >= FIXES_TO_OVERRULE) {
-    const lastWasWrong = !previous || follows(previous, first);
-    return acceptRun(state, doubted, lastWasWrong ? 'replaces' : 'restart');
+    return acceptRun(state, doubted, linkAfterOverruling(state, first));
   }
   const late = previous && canReach(previous, raw) && canReach(raw, last);
   return { state: { ...state, doubted }, fix: null, ...(late && { late: raw }) };

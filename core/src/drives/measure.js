@@ -2,13 +2,16 @@ import { inTimeOrder } from './fix-filter.js';
 import { extendLeg, settleLegs } from './legs.js';
 import { advanceTrack, startTrack } from './track.js';
 
-/** Measures a whole recording exactly as the phone does point by point. */
-export function measureDrive(fixes) {
+const FIXES_PER_SLICE = 250;
+
+/** `measureDrive` as a generator that pauses between slices, for a caller with other work to do. */
+export function* measureInSlices(fixes) {
   const points = new Map();
   const legs = [];
   let track = startTrack();
   let leg = null;
-  for (const raw of inTimeOrder(fixes)) {
+  for (const [index, raw] of inTimeOrder(fixes).entries()) {
+    if (index % FIXES_PER_SLICE === 0) yield;
     const step = advanceTrack(track, raw);
     if (step.fix) {
       const { ts } = step.point;
@@ -17,7 +20,7 @@ export function measureDrive(fixes) {
       if (grown.closed) legs.push(grown.closed);
       leg = grown.leg;
       points.delete(step.withdrawnTs);
-      points.set(step.point.ts, step.point);
+      points.set(ts, step.point);
     }
     track = step.track;
   }
@@ -26,4 +29,12 @@ export function measureDrive(fixes) {
     points: [...points.values()],
     legs: settleLegs(leg ? [...legs, leg] : legs),
   };
+}
+
+/** Measures a whole recording exactly as the phone does point by point. */
+export function measureDrive(fixes) {
+  const slices = measureInSlices(fixes);
+  let slice = slices.next();
+  while (!slice.done) slice = slices.next();
+  return slice.value;
 }

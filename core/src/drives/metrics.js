@@ -4,7 +4,8 @@ import { MOVING_KMH } from './motion.js';
 
 const DRIFT_M = 30;
 const GAP_MS = 10_000;
-const CREEP_MS = 60_000;
+const STRAY_MS = 3000;
+const CREEP_MS = 20_000;
 const TOP_SPEED_POINTS = 3;
 const MIN_DRIVE_M = 100;
 const MIN_DRIVE_S = 60;
@@ -17,6 +18,7 @@ export const startMetrics = () => ({
   speeds: [],
   parked: true,
   anchor: null,
+  sinceAnchorM: 0,
   creep: null,
 });
 
@@ -38,6 +40,13 @@ function isMoving(from, to) {
   return kmh >= MOVING_KMH;
 }
 
+// One stray fix is not a departure, and a position that wanders off while the car stands has further to go.
+function hasLeft({ anchor, last, creep }, point) {
+  const radii = (to) => distanceM(anchor, to) / driftRadiusM(anchor, to);
+  if (radii(last) > 0.5) return radii(point) > (creep ? 1 : 2);
+  return radii(point) > 2 && point.ts - last.ts >= STRAY_MS;
+}
+
 // Nothing counts until the car is further from where it stood than drift can take it. Then the way there does.
 function whileParked(metrics, point) {
   const { last, anchor } = metrics;
@@ -47,15 +56,13 @@ function whileParked(metrics, point) {
   else if (creep && point.ts - creep.since > CREEP_MS) creep = null;
 
   const awayM = distanceM(anchor, point);
-  if (awayM <= driftRadiusM(anchor, point)) return { creep };
-  // One stray fix is not a departure, nor is a position that wanders off while the car stands.
-  const lastWasAway = distanceM(anchor, last) > driftRadiusM(anchor, last) / 2;
-  if (!(lastWasAway && creep) && awayM <= 2 * driftRadiusM(anchor, point)) return { creep };
+  if (!hasLeft({ anchor, last, creep }, point)) return { creep };
   return {
     distanceM: metrics.distanceM + awayM,
     movingTimeS: metrics.movingTimeS + Math.min(creep?.s ?? 0, secondsAtCrawl(awayM)),
     parked: false,
     anchor: point,
+    sinceAnchorM: 0,
     creep: null,
   };
 }
@@ -66,11 +73,15 @@ function whileMoving(metrics, point) {
   const gotAway = distanceM(anchor, point) > radiusM;
   const goingNowhere = !gotAway && (point.ts - anchor.ts) / 1000 > secondsAtCrawl(radiusM);
   if (goingNowhere || !isMoving(last, point)) {
-    const parked = { parked: true, anchor: last };
+    // The last few metres before a halt may have been drift already, so they count as a straight line.
+    const driftM = Math.max(0, metrics.sinceAnchorM - distanceM(anchor, last));
+    const parked = { parked: true, anchor: last, distanceM: metrics.distanceM - driftM };
     return { ...parked, ...whileParked({ ...metrics, ...parked }, point) };
   }
+  const stepM = distanceM(last, point);
   return {
-    distanceM: metrics.distanceM + distanceM(last, point),
+    distanceM: metrics.distanceM + stepM,
+    sinceAnchorM: gotAway ? 0 : metrics.sinceAnchorM + stepM,
     movingTimeS: metrics.movingTimeS + (point.ts - last.ts) / 1000,
     anchor: gotAway ? point : anchor,
   };

@@ -9,7 +9,7 @@ const MIN_STEP_MS = 900;
 const STRAIGHT_STEPS = 4;
 const STRAIGHTNESS = 0.8;
 const CLEARLY_MOVING_KMH = 8;
-const HARD_BRAKING_KMH_PER_S = 30;
+const MAX_CHANGE_KMH_PER_S = 30;
 const MAX_SPEED_KMH = 400;
 
 const speedBetween = (from, to) => kmhOver(distanceM(from, to), to.ts - from.ts);
@@ -34,9 +34,18 @@ function derivedSpeed(trail, fix) {
   return Math.min(stepKmh, speedBetween(trail[0], fix));
 }
 
+const maxChangeKmh = (last, fix) => (MAX_CHANGE_KMH_PER_S * (fix.ts - last.ts)) / 1000;
+
+// Receivers now and then repeat a position and catch up with the next, which is neither a halt nor a sprint.
+function withinReach(last, fix, kmh) {
+  if (last.speedKmh === null) return kmh;
+  const change = maxChangeKmh(last, fix);
+  return Math.min(last.speedKmh + change, Math.max(last.speedKmh - change, kmh));
+}
+
 // Android reports 0 when it does not know, so a 0 has to agree with the positions.
 function isRealZero(last, trail, fix, derivedKmh) {
-  const couldBrake = last.speedKmh <= (HARD_BRAKING_KMH_PER_S * (fix.ts - last.ts)) / 1000;
+  const couldBrake = last.speedKmh <= maxChangeKmh(last, fix);
   if (last.speedMeasured && last.speedKmh > 0 && couldBrake) return true;
   return derivedKmh < CLEARLY_MOVING_KMH || distanceM(trail[0], fix) <= last.accuracyM + fix.accuracyM;
 }
@@ -47,7 +56,7 @@ function speedOf(last, trail, fix) {
   if (!last) return fix.speedKmh === 0 ? reported : { speedKmh: null, speedMeasured: false };
   const speedKmh = derivedSpeed(trail, fix);
   if (fix.speedKmh === 0 && isRealZero(last, trail, fix, speedKmh)) return reported;
-  return { speedKmh, speedMeasured: false };
+  return { speedKmh: withinReach(last, fix, speedKmh), speedMeasured: false };
 }
 
 function headingOf(last, trail, fix, { speedKmh, speedMeasured }) {
