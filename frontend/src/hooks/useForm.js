@@ -19,24 +19,32 @@ export default function useForm({ initial, read = (values) => ({ values }), save
   const [start] = useState(initial);
   const [typed, setTyped] = useState(start);
   const [errors, setErrors] = useState({});
+  const [attention, setAttention] = useState(null);
   const task = useTask();
+
+  // The first wrong field takes the focus, because on a small screen it may have scrolled away.
+  function showErrors(found) {
+    setErrors(found);
+    setAttention({ name: Object.keys(typed).find((name) => found[name]) });
+  }
 
   const submit = (extra) =>
     task.run(async () => {
       const reading = read(typed);
-      setErrors(reading.errors ?? {});
+      showErrors(reading.errors ?? {});
       if (reading.errors) return;
       try {
         await save(reading.values, extra);
       } catch (error) {
         if (!Object.keys(error.fields ?? {}).some((name) => name in typed)) throw error;
-        setErrors(error.fields);
+        showErrors(error.fields);
       }
     });
 
   const field = (name) => ({
     value: typed[name],
     error: errors[name],
+    attention: attention?.name === name ? attention : null,
     onChange(value) {
       setTyped((current) => ({ ...current, [name]: value }));
       setErrors((current) => ({ ...current, [name]: undefined }));

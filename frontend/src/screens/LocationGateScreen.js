@@ -28,6 +28,7 @@ export default function LocationGateScreen({ navigation, route }) {
   const [soloVehicleId, pickVehicle] = useVehicleChoice();
   const vehicle = useVehicle(trip ? me?.vehicleId : soloVehicleId);
   const task = useTask();
+  const blocked = Boolean(locationAdvice(access, device.platform));
 
   const start = () =>
     task.run(async () => {
@@ -36,23 +37,27 @@ export default function LocationGateScreen({ navigation, route }) {
       navigation.reset(overHome(trip ? 'LiveTrip' : 'SoloDrive'));
     });
 
-  return (
-    <Page back title="Before you set off" subtitle={trip?.name ?? 'Solo drive'}>
-      {trip?.status === 'draft' && <InviteCard code={trip.inviteCode} />}
-      <LocationCard
-        access={access}
-        audience={
-          trip ? 'Only this trip’s members see it, until you leave or it ends.' : 'Nobody else sees it.'
-        }
-      />
+  const footer = (
+    <>
       <TaskError task={checked} />
       <TaskError task={task} />
       <Button
         icon="play"
         label={access === 'undetermined' ? 'Allow location and start' : 'Start'}
         pending={task.pending}
-        disabled={checked.pending || Boolean(locationAdvice(access, device.platform))}
+        disabled={checked.pending || blocked}
         onPress={start}
+      />
+    </>
+  );
+  return (
+    <Page footer={footer} back title="Before you set off" subtitle={trip?.name ?? 'Solo drive'}>
+      {trip?.status === 'draft' && !blocked && <InviteCard code={trip.inviteCode} />}
+      <LocationCard
+        access={access}
+        audience={
+          trip ? 'Only this trip’s members see it, until you leave or it ends.' : 'Nobody else sees it.'
+        }
       />
       {!trip && <VehiclePicker value={soloVehicleId} onChange={pickVehicle} />}
       {vehicle && (

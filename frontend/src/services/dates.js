@@ -1,4 +1,4 @@
-const WEEK_MS = 6 * 24 * 3600 * 1000;
+const SIX_DAYS_MS = 6 * 24 * 3600 * 1000;
 
 const format = (time, options) => new Date(time).toLocaleString(undefined, options);
 
@@ -8,6 +8,8 @@ export const formatDate = (time) => format(time, { day: 'numeric', month: 'short
 
 export const formatDateAndClock = (time) => `${formatDate(time)}, ${formatClock(time)}`;
 
-/** The weekday while that is unambiguous, and the date after that. */
-export const formatDay = (time) =>
-  Date.now() - new Date(time) < WEEK_MS ? format(time, { weekday: 'long' }) : formatDate(time);
+/** Today, or the weekday while that is unambiguous, or else the date. */
+export function formatDay(time) {
+  if (formatDate(time) === formatDate(Date.now())) return 'Today';
+  return Date.now() - new Date(time) < SIX_DAYS_MS ? format(time, { weekday: 'long' }) : formatDate(time);
+}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { themedStyles, usePalette } from '../../theme/ThemeContext';
@@ -9,16 +9,35 @@ import Labelled from './Labelled';
 import RoundButton from './RoundButton';
 import Txt from './Txt';
 
-export default function Field({ label, error, hint, icon, unit, secret, onChange, style, ...input }) {
+/** Takes the focus whenever `attention` becomes a new object. */
+export default function Field({
+  label,
+  error,
+  hint,
+  icon,
+  unit,
+  secret,
+  attention,
+  onChange,
+  style,
+  ...input
+}) {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const box = useRef(null);
+
+  useEffect(() => {
+    if (attention) box.current.focus();
+  }, [attention]);
+
   return (
     <Labelled label={label} error={error} hint={hint} style={style}>
       <View style={[styles.box, focused && styles.focused, error && styles.wrong]}>
         {icon && <Icon name={icon} size={16} tone="inkSoft" />}
         <TextInput
+          ref={box}
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={palette.inkSoft}

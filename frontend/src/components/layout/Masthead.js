@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../../theme/ThemeContext';
@@ -10,11 +10,17 @@ import Row, { GROW } from '../base/Row';
 import Txt from '../base/Txt';
 
 const MARK_SIZE = 150;
+const SMALL_SCREEN = 380;
+const SHORT_SCREEN = 480;
+const LONG_TITLE = 20;
 
 /** The navy header. `action` holds the props of a RoundButton at its right. */
 export default function Masthead({ title, subtitle, onBack, action, tall, branded }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const cramped = width < SMALL_SCREEN || height < SHORT_SCREEN || title.length > LONG_TITLE;
+  const titleSize = cramped ? 'heading' : 'title';
   return (
     <LinearGradient
       colors={[palette.header, palette.headerDeep]}
@@ -32,7 +38,7 @@ export default function Masthead({ title, subtitle, onBack, action, tall, brande
       <Row style={styles.row}>
         {onBack && <RoundButton kind="header" icon="arrow-left" label="Back" onPress={onBack} />}
         <View style={GROW}>
-          <Txt variant={tall ? 'hero' : 'title'} tone="onHeader" numberOfLines={2}>
+          <Txt role="heading" variant={tall ? 'hero' : titleSize} tone="onHeader" numberOfLines={2}>
             {title}
           </Txt>
           {Boolean(subtitle) && (

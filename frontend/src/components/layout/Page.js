@@ -16,9 +16,10 @@ export function usePageEndRoom() {
 
 /**
  * A masthead over a column of content. With `tall`, the masthead scrolls too and the first card
- * overlaps it. With `scrolls={false}`, the content fills the page and scrolls by itself.
+ * overlaps it. With `scrolls={false}`, the content fills the page and scrolls by itself. A `footer`
+ * stays in view at the bottom.
  */
-export default function Page({ back, tall, scrolls = true, children, ...masthead }) {
+export default function Page({ back, tall, scrolls = true, footer, children, ...masthead }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -43,6 +44,11 @@ export default function Page({ back, tall, scrolls = true, children, ...masthead
           <View style={[styles.column, styles.fill]}>{children}</View>
         </View>
       )}
+      {footer && (
+        <View style={[styles.footer, sides, { paddingBottom: insets.bottom }]}>
+          <View style={[styles.column, styles.spaced]}>{footer}</View>
+        </View>
+      )}
       {tall && <View style={[styles.statusBarGround, { height: insets.top }]} />}
     </KeyboardAvoidingView>
   );
@@ -53,6 +59,7 @@ const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   spaced: { gap: space.lg, padding: space.lg },
+  footer: { borderTopWidth: 1, borderColor: palette.line },
   overlapping: { marginTop: -space.huge - space.lg },
   statusBarGround: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: palette.header },
 }));
