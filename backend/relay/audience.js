@@ -1,6 +1,6 @@
 import { CUT_LISTENER_AT, SKIP_LISTENER_AT } from './limits.js';
 
-const backlogOf = (socket) => socket.conn.writeBuffer.length;
+export const backlogOf = (socket) => socket.conn.writeBuffer.length;
 
 /** Drops the connection without a closing handshake, which a stalled peer would never finish. */
 export const cutOff = (connection) => connection.transport.socket.terminate();

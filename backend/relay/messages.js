@@ -1,8 +1,8 @@
 import { MAX_ACCURACY_M } from '@convoy/core/drives/fix-filter';
 import { joinMessage, positionMessage } from '@convoy/core/schemas/messages';
 import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
-import { cutOff } from './audience.js';
-import { RATES } from './limits.js';
+import { backlogOf, cutOff } from './audience.js';
+import { CUT_LISTENER_AT, RATES, REFUSE_JOIN_AT } from './limits.js';
 import { leaveRoom } from './rooms.js';
 import { createTokenBucket } from './token-bucket.js';
 
@@ -27,6 +27,7 @@ function createHandlers({ rooms, log }) {
   function join(socket, payload, answer = () => {}) {
     const { data, error } = joinMessage.safeParse(payload);
     if (error) return invalid('join', error);
+    if (backlogOf(socket) > REFUSE_JOIN_AT) return RATE_LIMITED;
     rooms.join(socket, data.tripId, answer).catch((err) => {
       log.warn({ err }, 'Could not read a trip for a socket');
       answer({ error: UNAVAILABLE });
@@ -88,6 +89,7 @@ export function createMessageListener({ rooms, clock, log }) {
 
     socket.onAny((event, ...values) => {
       if (!socket.connected) return;
+      if (backlogOf(socket) > CUT_LISTENER_AT) return cutOff(socket.conn);
       const answer = typeof values.at(-1) === 'function' ? values.pop() : undefined;
       const problem = problemWith(event, values[0], answer);
       if (!problem) return;

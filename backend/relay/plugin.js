@@ -17,7 +17,7 @@ const SESSIONS_CATCH_UP_MS = { shared: 5000, alone: 60_000 };
 function startUpkeep(app, { store, rooms, connections }) {
   const { isShared } = app.cluster;
   const deadlines = repeat(app, 'end the trips whose time is up', DEADLINES_EVERY_MS, async () => {
-    await store.markConnected(rooms.takeVisited());
+    await store.markConnected(rooms.occupiedTripIds());
     await store.endThoseDue();
   });
   const sessionsEveryMs = SESSIONS_CATCH_UP_MS[isShared ? 'shared' : 'alone'];

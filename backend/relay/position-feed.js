@@ -7,10 +7,9 @@ export function createPositionFeed({ audience, clock, tellOthers }) {
   let batch = null;
   let timer = null;
 
+  /** The senders get the batch too: its echo is how a phone knows that its link works. */
   function broadcast(positions) {
-    if (positions.length === 0) return;
-    const onlySender = positions.length === 1 ? positions[0].userId : undefined;
-    audience.stream('position', encodePositions(positions, clock.now()), onlySender);
+    if (positions.length > 0) audience.stream('position', encodePositions(positions, clock.now()));
   }
 
   function flush() {

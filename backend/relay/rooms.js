@@ -15,7 +15,6 @@ function refusal(code, trip) {
 /** The rooms that have a socket on this node. A room, and all it holds, goes with its last socket. */
 export function createRooms({ io, cluster, clock, store }) {
   const entries = new Map();
-  const visited = new Set();
 
   function closeIfUnused(tripId) {
     const entry = entries.get(tripId);
@@ -56,11 +55,11 @@ export function createRooms({ io, cluster, clock, store }) {
         if (socket.data.wantsTripId !== tripId) return answer({ error: SUPERSEDED });
         if (socket.data.seat?.room !== room) leaveRoom(socket);
         room.seat(socket, answer);
-        visited.add(tripId);
       } finally {
         entry.joining -= 1;
         closeIfUnused(tripId);
       }
+      await store.markConnected([tripId]);
     },
 
     /** Applies the changes whose message this node missed. */
@@ -74,14 +73,7 @@ export function createRooms({ io, cluster, clock, store }) {
       for (const room of loaded()) if (findMember(room.trip(), userId)) await reload(room);
     },
 
-    /** The trips in which someone has been connected since the last call. */
-    takeVisited() {
-      const tripIds = [...visited];
-      visited.clear();
-      for (const [tripId, { room }] of entries) if (!room.isEmpty()) visited.add(tripId);
-      return tripIds;
-    },
-
+    occupiedTripIds: () => [...entries.keys()].filter((tripId) => !entries.get(tripId).room.isEmpty()),
     count: () => entries.size,
   };
 }

@@ -12,11 +12,10 @@ export function bodyOf({ status, body }) {
 /** "409 trip_full", or just the status of an answer that is no refusal. */
 export const outcomeOf = ({ status, body }) => [status, body?.error?.code].filter(Boolean).join(' ');
 
-/** A signed-up user with a vehicle. Calls go to `driver.server`, which a test may swap. */
-export async function addDriver(server, name) {
-  const { token, user } = await server.signUp(name);
+/** Gives a signed-in user a vehicle. Calls go to `driver.server`, which a test may swap. */
+export async function driverOf(server, { token, user }) {
   const driver = {
-    id: user.id,
+    id: user?.id,
     token,
     server,
     call: (method, path, body) => driver.server.call(method, path, { token, body }),
@@ -35,6 +34,8 @@ export async function addDriver(server, name) {
   driver.vehicleId = bodyOf(vehicle).id;
   return driver;
 }
+
+export const addDriver = async (server, name) => driverOf(server, await server.signUp(name));
 
 export const addDrivers = (server, count) =>
   Promise.all(Array.from({ length: count }, (_, index) => addDriver(server, `Car ${index + 1}`)));
