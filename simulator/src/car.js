@@ -90,7 +90,7 @@ export async function createCar({ name, vehicle, sameAs, clock = realClock, ...d
     },
     async dispose() {
       halt();
-      await car.convoy.dispose();
+      if (!car.device.seen.killed) await car.convoy.dispose();
       car.device.kill();
     },
   };

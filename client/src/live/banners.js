@@ -27,8 +27,10 @@ export function createBanners({ device, store }) {
     clear: () => setQueue([]),
     show({ kind, text }) {
       const banner = { id: ++lastId, kind, text };
-      const others = queue.filter((other) => other.kind !== kind);
-      const ahead = isUrgent(banner) ? [] : others.filter(isUrgent);
+      // Every join is announced: in front by a banner each, and in the background by a notification.
+      const waitsItsTurn = kind === 'member' && device.appState.isActive();
+      const others = queue.filter((other) => waitsItsTurn || other.kind !== kind);
+      const ahead = isUrgent(banner) ? [] : others.filter((other) => waitsItsTurn || isUrgent(other));
       setQueue([...ahead, banner, ...others.filter((other) => !ahead.includes(other))]);
     },
     tick() {

@@ -1,11 +1,14 @@
 import { rearmostAlongM } from '@convoy/core/order/rows';
 import { MAX_STOPS } from '@convoy/core/trip/limits';
+import { createTurns } from '../storage/turns.js';
 import { hasSameStops, reachedStopIds, withItinerary } from './trip-copy.js';
 
 const asStop = ({ id, label, lat, lon, arriveRadiusM }) => ({ id, label, lat, lon, arriveRadiusM });
 
 /** What only the leader can do. `cars()` gives the running ride's cars, if there is one. */
 export function createLeading({ api, store, held, outbox, myId, cars, whereAmI }) {
+  // One at a time, or an automatic reroute could make the leader's own change out of date.
+  const inTurn = createTurns();
   const heldTrip = () => store.getState().trip;
 
   function placesOnLine() {
@@ -36,14 +39,14 @@ export function createLeading({ api, store, held, outbox, myId, cars, whereAmI }
   }
 
   return {
-    saveItinerary: (trip, stops) => putItinerary(trip, stops, 'edit'),
-    rerouteAll: () => putItinerary(heldTrip(), heldTrip().stops, 'reroute'),
+    saveItinerary: (trip, stops) => inTurn(() => putItinerary(trip, stops, 'edit')),
+    rerouteAll: () => inTurn(() => putItinerary(heldTrip(), heldTrip().stops, 'reroute')),
     changeDestination({ label, lat, lon }) {
       const trip = heldTrip();
       // A destination that was reached stays as a stop, with its arrivals.
       const stays = reachedStopIds(trip, myId()).includes(trip.destinationStopId);
       const kept = stays ? trip.stops.slice(1 - MAX_STOPS) : trip.stops.slice(0, -1);
-      return putItinerary(trip, [...kept, { label, lat, lon }], 'edit');
+      return inTurn(() => putItinerary(trip, [...kept, { label, lat, lon }], 'edit'));
     },
     transferLeader: (userId) => api.post(`/trips/${heldTrip().id}/leader`, { userId }),
     removeMember: (userId) => api.post(`/trips/${heldTrip().id}/remove`, { userId }),

@@ -85,6 +85,7 @@ export function openSession(given, owner) {
     const { trip } = store.getState();
     const isStillOut = () => store.getState().trip === trip && store.getState().connection !== 'online';
     try {
+      await outbox.flush();
       const fresh = await api.get(`/trips/${trip.id}`);
       if (!isStillOut()) return;
       held.change(trip.id, (current) => withServerState(current, fresh, owner.id));

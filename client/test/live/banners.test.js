@@ -29,6 +29,14 @@ test('a join waits behind a new destination, of which only the latest is shown',
   assert.equal(await shownAfter(5), undefined);
 });
 
+test('joins in quick succession are each shown', async () => {
+  const { banners, shownAfter } = setUp();
+  banners.show({ kind: 'member', text: 'Camper joined' });
+  banners.show({ kind: 'member', text: 'Red van joined' });
+
+  assert.deepEqual([await shownAfter(1), await shownAfter(4)], ['Camper joined', 'Red van joined']);
+});
+
 test('a banner is still there when a locked phone is picked up', async () => {
   const { device, banners, shownAfter } = setUp();
   await device.lock();

@@ -40,7 +40,15 @@ export function createNodeDevice(options = {}) {
   const location = createFedLocation(gps, clock);
   const network = createSwitch(online);
   const appState = createSwitch(active);
-  const seen = { spoken: [], notifications: [], sockets: [], buzzes: 0, settingsOpened: 0, awake: false };
+  const seen = {
+    spoken: [],
+    notifications: [],
+    sockets: [],
+    buzzes: 0,
+    settingsOpened: 0,
+    awake: false,
+    killed: false,
+  };
 
   const device = {
     platform: 'node',
@@ -50,7 +58,7 @@ export function createNodeDevice(options = {}) {
     ...storage,
     location,
     microphone: createFedMicrophone(),
-    player: createObservedPlayer(),
+    player: createObservedPlayer(baseClock),
     speech: { say: async (text) => void seen.spoken.push(text), stop() {} },
     notify: async (userId, message) => void seen.notifications.push({ userId, message }),
     haptics: { buzz: () => void seen.buzzes++ },
@@ -81,6 +89,7 @@ export function createNodeDevice(options = {}) {
     },
     /** Stops the app dead. The disk and a running location task remain. */
     kill() {
+      seen.killed = true;
       unmount();
       for (const part of [clock, location, network, appState]) part.kill();
       for (const socket of seen.sockets) socket.off().offAny().disconnect();

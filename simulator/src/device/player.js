@@ -1,23 +1,35 @@
-/** A loudspeaker that makes no sound and keeps no audio. It counts what it is given to play. */
-export function createObservedPlayer() {
+const SAMPLES_PER_MS = 16;
+
+/** A loudspeaker that makes no sound and keeps no audio. It counts what it is given, and takes its time over it. */
+export function createObservedPlayer(clock) {
   const outputs = new Set();
   const heard = { transmissions: 0, samples: 0, cutOff: 0 };
 
-  return {
-    open() {
-      heard.transmissions++;
-      const output = {
-        play: (samples) => void (heard.samples += samples.length),
-        setVolume() {},
-        async close({ drain } = {}) {
-          if (outputs.delete(output) && !drain) heard.cutOff++;
-        },
-      };
-      outputs.add(output);
-      return output;
-    },
+  function open() {
+    let playsUntil = 0;
+    let finish;
+    const closed = new Promise((resolve) => (finish = resolve)).then(() => void outputs.delete(output));
+    const leftMs = () => Math.max(0, playsUntil - clock.monotonic());
 
-    heard,
-    isOpen: () => outputs.size > 0,
-  };
+    const output = {
+      play(samples, silenceMs) {
+        heard.samples += samples.length;
+        playsUntil = clock.monotonic() + leftMs() + silenceMs + samples.length / SAMPLES_PER_MS;
+      },
+      setVolume() {},
+      close({ drain }) {
+        if (drain && leftMs() > 0) clock.setTimeout(finish, leftMs());
+        else {
+          if (outputs.delete(output) && leftMs() > 0) heard.cutOff++;
+          finish();
+        }
+        return closed;
+      },
+    };
+    heard.transmissions++;
+    outputs.add(output);
+    return output;
+  }
+
+  return { open, heard, isOpen: () => outputs.size > 0 };
 }

@@ -90,13 +90,26 @@ export async function startFleet(t, { onDisk = false, ...options } = {}) {
 
   function isQuiet(car) {
     const socket = socketOf(car);
+    if (car.calls.size > 0) return false;
     if (!socket?.active || socket.isLost) return true;
     const peer = fleet.server.app.relay.io.sockets.sockets.get(socket.id);
     if (!peer || Object.keys(socket.acks).length > 0) return false;
     return peer.traffic.received === socket.traffic.sent && peer.traffic.sent === socket.traffic.received;
   }
 
-  function watchBanners(car) {
+  function watch(car) {
+    const { api } = car.convoy;
+    const calls = (car.calls = new Set());
+    for (const verb of ['get', 'post', 'put']) {
+      const send = api[verb];
+      api[verb] = (...args) => {
+        const call = send(...args);
+        const forget = () => setImmediate(() => calls.delete(call));
+        if (car.signal.isUp()) calls.add(call);
+        call.then(forget, forget);
+        return call;
+      };
+    }
     car.convoy.live.store.subscribe(({ banner }) => {
       if (banner && !car.banners.includes(banner)) car.banners.push(banner);
     });
@@ -108,7 +121,7 @@ export async function startFleet(t, { onDisk = false, ...options } = {}) {
     relayed,
     server: await serve(),
 
-    /** Waits until no socket message is on its way. */
+    /** Waits until no call or socket message is on its way. */
     settle: () => until(() => cars.every(isQuiet), 'the sockets to fall quiet'),
 
     async run(seconds) {
@@ -150,7 +163,7 @@ export async function startFleet(t, { onDisk = false, ...options } = {}) {
         signal,
         sent,
         banners: [],
-        relaunch: (changes) => relaunch(changes).then(() => watchBanners(car)),
+        relaunch: (changes) => relaunch(changes).then(() => watch(car)),
         /** The phone knows that it has no network, as in flight mode. */
         goOffline() {
           signal.cut();
@@ -163,10 +176,11 @@ export async function startFleet(t, { onDisk = false, ...options } = {}) {
         /** A dead zone: nothing gets through, and nothing tells the phone so. */
         fade() {
           signal.fade();
+          car.calls.clear();
           socketOf(car).isLost = true;
         },
       });
-      watchBanners(car);
+      watch(car);
       return car;
     },
 
