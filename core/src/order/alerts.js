@@ -1,6 +1,6 @@
 // Losing a car: told once when it happens and once when the car is back, several cars in one alert.
 // Every phone works this out for itself from the rows that it shows.
-import { withDeadSpot } from './dead-spots.js';
+import { followReception, withDeadSpot } from './dead-spots.js';
 import { isStopped } from './publishing.js';
 import { STALE_MS } from './track.js';
 import { isHaltedAtStop, packsOf, troubleOf } from './troubles.js';
@@ -46,15 +46,14 @@ function noteChange(row, car, scene, now) {
   return { ...car, change: { kind, since: kind === 'stopped' ? car.stoppedSince : now } };
 }
 
-/** Keeps each silent car's last row, which becomes a known dead spot when the car is heard again. */
-function noteSilences(alerts, rows, hearing) {
+function noteReception(alerts, rows, hearing, now) {
   let { spots } = alerts;
   const cars = {};
   for (const row of rows) {
     const car = alerts.cars[row.userId] ?? NEW_CAR;
-    if (car.silence && !row.silent && !car.lost) spots = withDeadSpot(spots, car.silence);
-    const counts = row.silent && (hearing || row.isMe || car.silence);
-    cars[row.userId] = { ...car, silence: counts ? row : null, change: hearing ? car.change : null };
+    const reception = followReception(car, row, hearing, now);
+    if (car.silence && !reception.silence && !car.lost) spots = withDeadSpot(spots, car.silence, now);
+    cars[row.userId] = { ...car, ...reception, change: hearing ? car.change : null };
   }
   return { ...alerts, spots, cars };
 }
@@ -89,11 +88,18 @@ export function watchConvoy(previous, { rows: all, online, stops = [] }, now) {
   const me = all.find((row) => row.isMe);
   const rows = all.filter((row) => row.lat !== null);
   const hearing = Boolean(online && me?.hearing);
-  const noted = noteSilences(previous ?? NO_ALERTS, rows, hearing);
+  const noted = noteReception(previous ?? NO_ALERTS, rows, hearing, now);
   if (!hearing) return { alerts: { ...noted, hearingSince: null, dueSince: null }, alert: null };
 
   const hearingSince = noted.hearingSince ?? now;
-  const scene = { rows, stops, hearingSince, spots: noted.spots, packs: packsOf(rows, noted.cars) };
+  const scene = {
+    rows,
+    stops,
+    hearingSince,
+    cars: noted.cars,
+    spots: noted.spots,
+    packs: packsOf(rows, noted.cars),
+  };
   const cars = Object.fromEntries(
     rows.map((row) => [
       row.userId,

@@ -5,12 +5,14 @@ import { decodePositions } from '../wire/position.js';
 import { isSpike, sharedSpeedKmh } from './own-fix.js';
 import { isPublishDue } from './publishing.js';
 import { rankCars } from './ranking.js';
-import { isOnRoute, isOverdue, isStale, latestOf, trackOf, withReport } from './track.js';
+import { alignClocks, isOnRoute, isOverdue, isStale, latestOf, OVERDUE_MS, withReport } from './track.js';
 
 /** A report's way up to the server and back down on a mobile network, which no stamp shows. */
 const TRANSIT_MS = 160;
 const LINK_BREAK_MS = 15_000;
 const HEAR_THE_OTHERS_MS = 4000;
+const REPORTS_PLACED_AGAIN = 20;
+const UNPLACED = { alongM: null, offRoute: false, progress: null };
 const UNKNOWN_ACCURACY_M = 10;
 
 export const startConvoy = ({ tripId, userId }) => ({
@@ -21,6 +23,7 @@ export const startConvoy = ({ tripId, userId }) => ({
   line: null,
   connected: false,
   link: null,
+  unansweredSince: null,
   fix: null,
   doubtedLastFix: false,
   progress: null,
@@ -38,7 +41,7 @@ const placeOf = (progress) => ({
 
 /** A distance measured on another version of the line is never used: the car is placed afresh on mine. */
 function placeReport(state, report, previous) {
-  if (!state.line) return { ...report, ...placeOf(null), progress: null };
+  if (!state.line) return { ...report, ...UNPLACED };
   if (report.routeVersion === state.routeVersion && report.alongRouteM !== null) {
     return { ...report, alongM: report.alongRouteM, offRoute: report.saysOffRoute, progress: null };
   }
@@ -46,11 +49,13 @@ function placeReport(state, report, previous) {
   return { ...report, ...placeOf(progress), progress };
 }
 
-/** Places a whole track again, so that gaps and places hold across a change of route. */
+/** Places a track's last reports again, so that gaps and places hold across a change of route. */
 export function placeTrack(state, track) {
-  const reports = [];
-  for (const report of track.reports) reports.push(placeReport(state, report, reports[reports.length - 1]));
-  return { ...trackOf(reports), restored: track.restored };
+  const reports = track.reports.slice(0, -REPORTS_PLACED_AGAIN).map((report) => ({ ...report, ...UNPLACED }));
+  for (const report of track.reports.slice(-REPORTS_PLACED_AGAIN)) {
+    reports.push(placeReport(state, report, reports[reports.length - 1]));
+  }
+  return { ...track, reports };
 }
 
 const isSharing = (member) => member.state === 'active' && !member.paused;
@@ -134,12 +139,16 @@ function onBatch(state, { payload }, now) {
   }
   // My own position comes back in the batches too, so they show that the link works even with nobody else.
   const unbroken = state.link && now - state.link.heardAt <= LINK_BREAK_MS;
-  return {
-    ...state,
-    tracks,
-    link: { heardAt: now, unbrokenSince: unbroken ? state.link.unbrokenSince : now },
-  };
+  const link = { heardAt: now, unbrokenSince: unbroken ? state.link.unbrokenSince : now };
+  return { ...state, tracks: alignClocks(tracks, state.userId, now), link, unansweredSince: null };
 }
+
+/** Whether news from the others can be expected to get through, which a socket is slow to tell. */
+export const isHearing = ({ connected, link, unansweredSince }, now) =>
+  connected &&
+  link !== null &&
+  now - link.heardAt <= LINK_BREAK_MS &&
+  now - (unansweredSince ?? now) <= OVERDUE_MS;
 
 const HANDLERS = {
   members: onMembers,
@@ -180,5 +189,8 @@ export function reduceConvoy(previous, event, now) {
   const waitsForFix = own && state.sent && event.type !== 'fix' && now - own.ts < 1500;
   if (!own || waitsForFix || !isPublishDue(state.sent, own, now)) return { state, publish: null };
   const sent = { at: now, fixAt: own.ts, speedKmh: own.speedKmh };
-  return { state: { ...state, sent }, publish: positionMessage(state, own, now) };
+  return {
+    state: { ...state, sent, unansweredSince: state.unansweredSince ?? now },
+    publish: positionMessage(state, own, now),
+  };
 }

@@ -1,6 +1,16 @@
 // Who is ahead of whom. Places change only on evidence: two cars' positions at one and the same instant.
 import { clamp } from '../route/sorted.js';
-import { estimateM, heardAt, isOnRoute, isSilent, knownUntil, latestOf, placeAt, STALE_MS } from './track.js';
+import {
+  estimateM,
+  heardAt,
+  isOnRoute,
+  isSilent,
+  knownUntil,
+  latestOf,
+  placeAt,
+  STALE_MS,
+  unbrokenSince,
+} from './track.js';
 
 /** A lead this long is believed at once. A shorter one has to exceed the GPS error and last. */
 const CLEAR_LEAD_M = 24;
@@ -16,7 +26,7 @@ function leadAt(a, b, at) {
 // phone is the one cut off, it says nothing.
 function hasOutlasted(state, heard, silent) {
   if (state.link === null) return false;
-  const from = Math.max(heardAt(silent), heard.unbrokenSince, state.link.unbrokenSince);
+  const from = Math.max(heardAt(silent), unbrokenSince(heard), state.link.unbrokenSince);
   return Math.min(heardAt(heard), state.link.heardAt) - from > STALE_MS;
 }
 

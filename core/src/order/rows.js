@@ -1,9 +1,9 @@
+import { isHearing } from './convoy.js';
 import { gapBetweenM } from './ranking.js';
 import { estimateM, heardAt, isOnRoute, isSilent, isStale, latestOf } from './track.js';
 
 const GAP_TIME_FROM_KMH = 5;
 const GLANCE_SKIPS_AFTER_S = 120;
-const HEARING_WITHIN_S = 15;
 const LISTED = ['onRoute', 'offRoute', 'noRoute', 'paused', 'waiting'];
 
 function statusOf(state, member, track) {
@@ -41,7 +41,7 @@ function rowOf(state, member, now) {
     etaS: shared?.etaS ?? null,
     fuelPct: shared?.fuelPct ?? null,
     rangeKm: shared?.rangeKm ?? null,
-    hearing: isMe && state.connected && now - (state.link?.heardAt ?? -Infinity) <= HEARING_WITHIN_S * 1000,
+    hearing: isMe && isHearing(state, now),
   };
 }
 

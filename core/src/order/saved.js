@@ -2,7 +2,7 @@
 // with the app, so reports are saved by age, and the wall clock only says how long the app was away.
 import { placeTrack } from './convoy.js';
 import { rankCars } from './ranking.js';
-import { heardAt, latestOf } from './track.js';
+import { heardAt, latestOf, trackOf } from './track.js';
 
 export function saveConvoy(state, now, wallNow) {
   const reports = Object.entries(state.tracks).map(([userId, track]) => {
@@ -26,7 +26,7 @@ export function restoreConvoy(state, saved, now, wallNow) {
   for (const { userId, ageMs, report } of saved.reports) {
     if (!state.members.some((member) => member.userId === userId && member.sharing)) continue;
     const reports = [{ ...report, ts: now - awayMs - ageMs, offsetMs: 0 }];
-    tracks[userId] = placeTrack(state, { reports, restored: true });
+    tracks[userId] = placeTrack(state, { ...trackOf(reports), restored: true });
   }
   const sameLine = state.line !== null && saved.routeVersion === state.routeVersion;
   const next = {

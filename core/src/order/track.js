@@ -5,18 +5,21 @@ import { isStopped, reportIntervalMs } from './publishing.js';
 
 export const STALE_MS = 30_000;
 
-const HISTORY_MS = 150_000;
+const REPORTS_KEPT = 150;
+const LONG_AGO_MS = 150_000;
+const SAME_CLOCK_MS = 3000;
 const AVERAGE_MS = 60_000;
 const OFFSET_WINDOW_MS = 30_000;
 const BREAK_MS = 15_000;
 /** How late a report may be before its car counts as silent: a missed turn, the batch and the network. */
-const OVERDUE_MS = 3500;
+export const OVERDUE_MS = 3500;
 const SETTING_OFF_HEARD_MS = 1000;
 const ACCELERATION_HOLDS_S = 2;
 const REVERSING_M = 15;
 
 export const latestOf = (track) => track.reports[track.reports.length - 1];
 export const heardAt = (track) => latestOf(track).ts + track.offsetMs;
+export const unbrokenSince = (track) => track.unbrokenTs + track.offsetMs;
 export const isOverdue = (ageMs, speedKmh) => ageMs > reportIntervalMs(speedKmh) + OVERDUE_MS;
 export const isSilent = (track, now) => isOverdue(now - heardAt(track), latestOf(track).speedKmh);
 
@@ -41,15 +44,15 @@ function averageKmh(reports) {
   return spanMs > 0 ? sum / spanMs : latest.speedKmh;
 }
 
-function unbrokenSince(reports) {
+function unbrokenTs(reports) {
   let i = reports.length - 1;
   while (i > 0 && reports[i].ts - reports[i - 1].ts <= BREAK_MS) i--;
   return reports[i].ts;
 }
 
 export function trackOf(all) {
-  const newestTs = all[all.length - 1].ts;
-  const reports = all.filter(({ ts }) => newestTs - ts <= HISTORY_MS);
+  const reports = all.slice(-REPORTS_KEPT);
+  const newestTs = reports[reports.length - 1].ts;
   // The quickest recent delivery shows the two clocks' difference best.
   const offsetMs = reports.reduce(
     (least, report) => (newestTs - report.ts <= OFFSET_WINDOW_MS ? Math.min(least, report.offsetMs) : least),
@@ -58,15 +61,29 @@ export function trackOf(all) {
   return {
     reports,
     offsetMs,
+    ownOffsetMs: offsetMs,
     averageKmh: averageKmh(reports),
-    unbrokenSince: unbrokenSince(reports) + offsetMs,
+    unbrokenTs: unbrokenTs(reports),
   };
+}
+
+/** Cars stamped by one server get one offset, so that a slow delivery cannot open a gap between them. */
+export function alignClocks(tracks, myId, now) {
+  const heard = Object.entries(tracks).filter(
+    ([userId, track]) => userId !== myId && !track.restored && !isStale(track, now),
+  );
+  const offsets = heard.map(([, track]) => track.ownOffsetMs);
+  const aligned = heard.map(([userId, track]) => {
+    const offsetMs = Math.min(...offsets.filter((other) => track.ownOffsetMs - other <= SAME_CLOCK_MS));
+    return [userId, { ...track, offsetMs }];
+  });
+  return { ...tracks, ...Object.fromEntries(aligned) };
 }
 
 /** Files a report by its own time, so that neither repeats nor the order of arrival matter. */
 export function withReport(track, report, now) {
   if (!track || track.restored) return trackOf([report]);
-  if (latestOf(track).ts - report.ts > HISTORY_MS) {
+  if (latestOf(track).ts - report.ts > LONG_AGO_MS) {
     // Either an echo from long ago or, if nothing newer comes any more, a server whose clock was set back.
     return isStale(track, now) ? trackOf([report]) : track;
   }

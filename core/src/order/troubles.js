@@ -47,9 +47,10 @@ function hasLeftTheOthers(car, others, now) {
 }
 
 /** 'stale', 'offRoute', 'stopped', 'behind' or null. `car` is what the alerts remember of this row. */
-export function troubleOf(row, car, { rows, packs, spots, stops }, now) {
+export function troubleOf(row, car, scene, now) {
+  const { rows, packs, stops } = scene;
   if (!car.joined || isHaltedAtStop(row, stops)) return null;
-  if (row.stale) return !row.isMe && (car.lost || !isSilenceExplained(row, rows, spots)) ? 'stale' : null;
+  if (row.stale) return !row.isMe && (car.lost || !isSilenceExplained(row, scene, now)) ? 'stale' : null;
 
   const others = rows.filter((other) => other !== row && other.place !== null && !other.stale);
   if (row.status === 'offRoute') return car.lost || hasLeftTheOthers(car, others, now) ? 'offRoute' : null;

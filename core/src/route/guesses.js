@@ -4,7 +4,7 @@ import { distanceM } from '../geo/distance.js';
 import { angleToLineDeg } from './line.js';
 import { clamp } from './sorted.js';
 
-const MAX_GUESSES = 4;
+const MAX_GUESSES = 5;
 const SAME_GUESS_M = 15;
 /** The most that one fix can count against a pass, so that no single fix decides. */
 const MISFIT = 4;
@@ -115,12 +115,15 @@ function carry(guess, passes, fix, step) {
 export const nextGuesses = (guesses, passes, fix, step) =>
   guesses.flatMap((guess) => carry(guess, passes, fix, step));
 
+const isSameGuess = (a, b) =>
+  (a.offM === null && b.offM === null) || Math.abs(a.alongM - b.alongM) <= SAME_GUESS_M;
+
 /** The few cheapest distinct guesses, cheapest first. A `pending` misfit counts now, but does not add up. */
 export function shortlist(guesses) {
   const kept = [];
   for (const guess of [...guesses].sort((a, b) => a.cost + a.pending - b.cost - b.pending)) {
     if (kept.length === MAX_GUESSES) break;
-    if (kept.every((other) => Math.abs(other.alongM - guess.alongM) > SAME_GUESS_M)) kept.push(guess);
+    if (!kept.some((other) => isSameGuess(other, guess))) kept.push(guess);
   }
   return kept.map((guess) => ({ ...guess, cost: guess.cost - kept[0].cost }));
 }

@@ -4,7 +4,8 @@ import { clamp } from '../route/sorted.js';
 
 const STRETCH_M = 200;
 const COUNTS_FOR_MS = 15 * 60_000;
-const LONGEST_STEP_MS = 300_000;
+const LONGEST_STEP_S = 300;
+const SWEEPS_PAST_M_PER_S = 25 / 3.6;
 const FASTEST_M_PER_S = 70;
 const SLOWEST_M_PER_S = 5 / 3.6;
 const GPS_JITTER_M = 40;
@@ -35,28 +36,43 @@ function recordStep(stretches, userId, from, to) {
   }
 }
 
+/** A car's next entry in `seen`. `driven` is false for a leap, a reversal or a long silence. */
+function followCar(last, row, now) {
+  const report = { alongM: row.reportedAlongM, at: now - row.ageS * 1000, speed: 0, driven: false };
+  if (!last) return { ...report, passedAt: -Infinity };
+  const stepS = (report.at - last.at) / 1000;
+  if (stepS < 0.5) return last;
+  const stepM = report.alongM - last.alongM;
+  if (stepS > LONGEST_STEP_S || stepM < -GPS_JITTER_M || stepM > FASTEST_M_PER_S * stepS + GPS_JITTER_M) {
+    return { ...last, ...report };
+  }
+  const gainedM = Math.max(0, stepM);
+  return { ...last, ...report, alongM: last.alongM + gainedM, speed: gainedM / stepS, driven: true };
+}
+
 /** Takes the running order's rows, as often as they come. */
 export function observeTraffic(traffic, rows, now) {
   const isRecent = ([, passages]) =>
     Object.values(passages).some(({ until }) => now - until <= COUNTS_FOR_MS);
   const stretches = Object.fromEntries(Object.entries(traffic.stretches).filter(isRecent));
+  const cars = rows
+    .filter((row) => !row.isMe && row.status === 'onRoute')
+    .map((row) => ({
+      userId: row.userId,
+      last: traffic.seen[row.userId],
+      next: followCar(traffic.seen[row.userId], row, now),
+    }));
+
   const seen = {};
-  for (const row of rows) {
-    if (row.isMe || row.status !== 'onRoute') continue;
-    const last = traffic.seen[row.userId];
-    const report = { alongM: row.reportedAlongM ?? row.alongRouteM, at: now - row.ageS * 1000 };
-    const stepMs = last ? report.at - last.at : Infinity;
-    if (stepMs < 500) {
-      seen[row.userId] = last;
-      continue;
-    }
-    const stepM = last ? report.alongM - last.alongM : 0;
-    const isDriven =
-      stepMs <= LONGEST_STEP_MS &&
-      stepM > -GPS_JITTER_M &&
-      stepM <= (FASTEST_M_PER_S * stepMs) / 1000 + GPS_JITTER_M;
-    seen[row.userId] = isDriven && stepM < 0 ? { ...report, alongM: last.alongM } : report;
-    if (isDriven) recordStep(stretches, row.userId, last, seen[row.userId]);
+  for (const { userId, last, next } of cars) {
+    const sweepsPast = (other) =>
+      other.last?.alongM <= last?.alongM &&
+      other.next.alongM > next.alongM &&
+      other.next.speed > next.speed + SWEEPS_PAST_M_PER_S;
+    seen[userId] = cars.some(sweepsPast) ? { ...next, passedAt: now } : next;
+    // A car that another has swept past is slow for reasons of its own.
+    const speaksForTheRoad = now - seen[userId].passedAt > COUNTS_FOR_MS;
+    if (next !== last && next.driven && speaksForTheRoad) recordStep(stretches, userId, last, next);
   }
   return { seen, stretches };
 }
