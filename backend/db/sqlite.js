@@ -3,6 +3,8 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 
+export const BUSY_TIMEOUT_MS = 5000;
+
 export const sqliteFile = (dataDir) => path.join(dataDir, 'convoy.sqlite');
 
 // SQLite can roll a schema change back, so a kill during a migration leaves nothing half made.
@@ -26,7 +28,7 @@ function createPrivateFile(file) {
 }
 
 export function openSqlite(file) {
-  const database = new Database(file);
+  const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',

@@ -5,10 +5,19 @@ import fp from 'fastify-plugin';
 import { ApiError } from '../errors.js';
 
 const HAS_CONTENT_HASH = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
-const NOT_A_SCREEN = /^\/(api|docs|socket\.io)(\/|$)|\.\w+$/;
+const NOT_A_SCREEN = /^\/(api|docs|socket\.io|\.well-known)(\/|$)|\.\w+$/;
 
 const isScreen = (request) =>
   ['GET', 'HEAD'].includes(request.method) && !NOT_A_SCREEN.test(request.url.split('?')[0]);
+
+function setHeaders(reply, file) {
+  reply.header(
+    'cache-control',
+    HAS_CONTENT_HASH.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
+  );
+  // iOS wants this file, which lets invite links open the app, as JSON although it has no extension.
+  if (file.endsWith('apple-app-site-association')) reply.type('application/json');
+}
 
 export const hasWebApp = ({ webDir }) => existsSync(path.join(webDir, 'index.html'));
 
@@ -19,11 +28,7 @@ export default fp(async (app) => {
     await app.register(fastifyStatic, {
       root: app.config.webDir,
       cacheControl: false,
-      setHeaders: (reply, file) =>
-        reply.header(
-          'cache-control',
-          HAS_CONTENT_HASH.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
-        ),
+      setHeaders,
     });
   }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { inChunks } from '../db/in-chunks.js';
 import {
   deleteSession,
   deleteSessionsOf,
@@ -11,7 +12,6 @@ import { digest, newToken } from './secrets.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;
-const IDS_PER_QUERY = 1000;
 
 export function createSessions({ db, clock, cluster }) {
   /** Tells every node to close these sessions' sockets. Call it once their deletion is committed. */
@@ -42,13 +42,7 @@ export function createSessions({ db, clock, cluster }) {
     },
 
     /** Those of `ids` that have been neither revoked nor left to expire. */
-    async stillValid(ids) {
-      const valid = [];
-      for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
-        valid.push(...(await findLiveSessionIds(db, ids.slice(start, start + IDS_PER_QUERY), clock.now())));
-      }
-      return valid;
-    },
+    stillValid: (ids) => inChunks(ids, (chunk) => findLiveSessionIds(db, chunk, clock.now())),
 
     revoke: async (sessionId) => announceRevoked(await deleteSession(db, sessionId)),
 
