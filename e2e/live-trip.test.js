@@ -117,7 +117,7 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   });
 
   test('offline, the cars stay as stale, guidance goes on and talk says No connection', async (t) => {
-    const phone = await world.driver(t, 'Camper', { at: ORDINO });
+    const phone = await world.driver(t, 'Camper', { at: ORDINO, permissions: ['geolocation', 'microphone'] });
     const trip = await driveTogether([phone], [SUMMIT, CANILLO]);
     await addCar(t, world, trip, { name: 'Red van', atM: 900 });
     await showing(phone, 'car-label', 'Red van· 0').waitFor();

@@ -57,7 +57,7 @@ function installDrawingProbe() {
 export const watchDrawing = ({ context }) => context.addInitScript(installDrawingProbe);
 
 /** Runs in the page. */
-function layoutFaults(carCount) {
+function layoutFaults(fewestLabels) {
   const find = (...ids) => ids.flatMap((id) => [...document.querySelectorAll(`[data-testid="${id}"]`)]);
   const name = (element) => `${element.dataset.testid} "${element.textContent}"`;
   const boxOf = (element) => element.getBoundingClientRect();
@@ -67,7 +67,7 @@ function layoutFaults(carCount) {
   const labels = find('car-label');
   const parts = [...labels, ...find('guidance', 'destination-chip', 'sheet-head', 'talk-button')];
   const markers = find('car-marker');
-  const faults = labels.length === carCount ? [] : [`${labels.length} labels for ${carCount} cars`];
+  const faults = labels.length >= fewestLabels ? [] : [`${labels.length} labels, and ${fewestLabels} wanted`];
   for (const [i, part] of parts.entries()) {
     const box = boxOf(part);
     if (box.left < 0 || box.top < 0 || box.right > innerWidth + 1 || box.bottom > innerHeight + 1) {
@@ -89,7 +89,7 @@ function layoutFaults(carCount) {
 const SETTLES_WITHIN_MS = 20_000;
 
 /** What is wrong with Live Trip's layout, once the sheet and the camera have come to rest. */
-export async function findLayoutFaults({ page }, carCount) {
+export async function findLayoutFaults({ page }, fewestLabels) {
   const deadline = Date.now() + SETTLES_WITHIN_MS;
   const nextFrames = () =>
     page.evaluate(() => new Promise((resolve) => setTimeout(requestAnimationFrame, 150, resolve)));
@@ -97,7 +97,7 @@ export async function findLayoutFaults({ page }, carCount) {
   let faults = [];
   while (cleanLooks < 3 && Date.now() < deadline) {
     await nextFrames();
-    faults = await page.evaluate(layoutFaults, carCount);
+    faults = await page.evaluate(layoutFaults, fewestLabels);
     cleanLooks = faults.length === 0 ? cleanLooks + 1 : 0;
   }
   return faults;

@@ -38,7 +38,8 @@ function LiveTrip({ trip }) {
     setTab(chosen);
   }
 
-  const spareRows = trip.route ? 1 : 2;
+  // Beside the cars, the Fuel tab holds a button, and the Convoy tab may say why there is no order.
+  const spareRows = tab === 'fuel' ? 1 : trip.route ? 0 : 2;
   const sheet = {
     open,
     onOpenChange: setOpen,

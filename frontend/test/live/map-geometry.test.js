@@ -1,6 +1,6 @@
 import { distanceM, movePoint } from '@convoy/core/geo/distance';
 import { nearestOnLine, prepareLine } from '@convoy/core/route/line';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { glideTo, spotAt } from '../../src/components/map/glide';
 import { contains, overlaps, placeLabels } from '../../src/components/map/label-layout';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, lift, space, TOUCH_TARGET } from '../../theme/tokens';
+import { corner, space, TOUCH_TARGET } from '../../theme/tokens';
 import Faces from '../base/Faces';
 import Icon from '../base/Icon';
 import Tap from '../base/Tap';
@@ -39,14 +39,15 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md + space.hair,
+    paddingHorizontal: space.md,
     borderRadius: corner.round,
-    ...lift.chip,
+    borderWidth: 1,
+    borderColor: palette.grip,
   },
   plain: { backgroundColor: palette.card },
-  next: { backgroundColor: palette.accent },
+  next: { backgroundColor: palette.accent, borderColor: palette.accent },
   action: { backgroundColor: palette.action },
-  narrow: { maxWidth: LONGEST_NAME },
+  narrow: { flexShrink: 1, maxWidth: LONGEST_NAME },
   wide: { flexShrink: 1 },
   title: { lineHeight: 19 },
 }));

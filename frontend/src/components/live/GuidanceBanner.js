@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import useShown from '../../hooks/live/useShown';
+import useSize from '../../hooks/live/useSize';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import { themedStyles } from '../../theme/ThemeContext';
@@ -11,6 +12,9 @@ import Txt from '../base/Txt';
 import Figure from './Figure';
 import { guidanceWords } from './guidance-words';
 import ManeuverIcon from './ManeuverIcon';
+
+/** Any narrower, as beside the open sheet of a small phone on its side, and the distance would be cut. */
+const ROOM_FOR_MUTE = 280;
 
 function useGuidanceWords() {
   const units = useUnits();
@@ -30,9 +34,11 @@ export default function GuidanceBanner({ instead, menuLabel, onMenu }) {
   const styles = useStyles();
   const muted = useShown(convoy.settings.store, (settings) => settings.muted);
   const words = useGuidanceWords();
+  const [size, onLayout] = useSize();
+  const mutable = !instead && !(size?.width < ROOM_FOR_MUTE);
   const { distance, title, text, ...icon } = instead ?? words;
   return (
-    <View testID="guidance" style={styles.banner}>
+    <View testID="guidance" onLayout={onLayout} style={styles.banner}>
       <ManeuverIcon {...icon} />
       <View style={styles.words}>
         <View style={styles.firstLine}>
@@ -43,7 +49,7 @@ export default function GuidanceBanner({ instead, menuLabel, onMenu }) {
               {title}
             </Txt>
           )}
-          {!instead && (
+          {mutable && (
             <RoundButton
               kind="bare"
               icon={muted ? 'volume-xmark' : 'volume-high'}

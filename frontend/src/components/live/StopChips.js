@@ -25,27 +25,31 @@ export default function StopChips({ trip, onPress }) {
   const destination = standings.at(-1);
   const nextIndex = onTheWay.findIndex(({ standing }) => standing === 'next');
   const upToNext = nextIndex < 0 ? onTheWay : onTheWay.slice(0, nextIndex + 1);
-  const scrollX =
-    upToNext.reduce((x, { stop }) => x + widths[stop.id] + space.sm, -space.sm) - widths.scroller;
+  const room = widths.row - widths.destination - space.sm;
+  const scrollX = upToNext.reduce((x, { stop }) => x + widths[stop.id] + space.sm, -space.sm) - room;
   useEffect(() => {
     if (!Number.isNaN(scrollX)) scroller.current?.scrollTo({ x: Math.max(0, scrollX) });
   }, [scrollX]);
 
   if (!destination) return null;
   return (
-    <View style={styles.row}>
+    <View onLayout={measure('row')} style={styles.row}>
       {onTheWay.length > 0 && (
         <ScrollView
           ref={scroller}
           horizontal
           showsHorizontalScrollIndicator={false}
-          onLayout={measure('scroller')}
+
           style={styles.scroller}
           contentContainerStyle={styles.chips}
         >
           {onTheWay.map((entry) => (
-            <View key={entry.stop.id} onLayout={measure(entry.stop.id)} style={styles.chips}>
-              <StopChip {...entry} onPress={onPress} />
+            <View
+              key={entry.stop.id}
+              onLayout={measure(entry.stop.id)}
+              style={[styles.chips, room > 0 && { maxWidth: room }]}
+            >
+              <StopChip {...entry} style={styles.shrinking} onPress={onPress} />
               {entry.stop.id === skippableId && (
                 <Chip
                   kind="action"
@@ -63,6 +67,7 @@ export default function StopChips({ trip, onPress }) {
         name={destination.stop.label}
         names={destination.names}
         alone={onTheWay.length === 0}
+        onLayout={measure('destination')}
         style={onTheWay.length === 0 && styles.shrinking}
         onPress={onPress}
       />

@@ -18,7 +18,7 @@ function TripCar({ scene, userId, found }) {
     useShallow(({ rows: { [userId]: row } }) =>
       row
         ? {
-            place: row.status === 'noRoute' ? null : row.place,
+            place: row.place,
             detail: markDetail(row, units),
             faded: isSilent(row),
             isMe: row.isMe,

@@ -1,5 +1,6 @@
 import {
   formatAge,
+  formatDuration,
   formatGap,
   formatGapTime,
   formatShortDistance,
@@ -9,6 +10,7 @@ import {
 } from '@convoy/core/units/format';
 
 const NONE = '—';
+const SECONDS_MATTER_UNDER_S = 300;
 const BADGES = {
   stale: { label: 'Stale', status: 'warning' },
   offRoute: { label: 'Off route', status: 'danger' },
@@ -39,7 +41,7 @@ function lastHeard(row, units) {
 /** The texts of a row in the Convoy tab. */
 export function rowWords(row, units) {
   const words = {
-    place: row.status === 'noRoute' ? NONE : String(row.place ?? NONE),
+    place: String(row.place ?? NONE),
     heard: lastHeard(row, units),
   };
   if (row.status !== 'onRoute') return { ...words, gap: NONE, gapTime: null };
@@ -54,5 +56,5 @@ export function rowWords(row, units) {
 /** The closed sheet's texts for the car ahead or behind. */
 export const neighbourWords = ({ gapM, gapS, approximate }, units) => ({
   gap: roughly(approximate, formatShortDistance(gapM, units)),
-  time: gapS === null ? null : formatShortTime(gapS),
+  time: gapS === null ? null : (gapS < SECONDS_MATTER_UNDER_S ? formatShortTime : formatDuration)(gapS),
 });

@@ -6,7 +6,6 @@ import { themedStyles } from '../../theme/ThemeContext';
 import { corner, space } from '../../theme/tokens';
 import Txt from '../base/Txt';
 import { nearestEdge } from './label-layout';
-import { markSizes } from './mark-sizes';
 import SpotAnchor from './SpotAnchor';
 
 const STEM_WIDTH = 1.5;
@@ -31,13 +30,12 @@ function stemTo(end) {
 function CarLabel({ scene, userId, place, name, detail, isMe, found }) {
   const styles = useStyles();
   const offset = useStore(scene.store, ({ labels }) => labels[userId]);
-  const crowded = useStore(scene.store, (state) => state.crowded);
+  const { label, nameWidth, tight } = useStore(scene.store, ({ sizes }) => sizes);
   if (!offset) return null;
 
-  const { label, nameWidth } = markSizes(crowded);
   const stem = stemTo(nearestEdge(offset, offset));
   const tone = isMe ? 'onAccent' : found ? 'onAction' : 'ink';
-  const text = { variant: crowded ? 'smallMark' : 'mark', tone, numberOfLines: 1, allowFontScaling: false };
+  const text = { variant: tight ? 'smallMark' : 'mark', tone, numberOfLines: 1, allowFontScaling: false };
   const measure = ({ nativeEvent: { layout } }) =>
     layout.width > 0 && scene.setLabelWidth(userId, Math.ceil(layout.width));
   return (
@@ -49,11 +47,11 @@ function CarLabel({ scene, userId, place, name, detail, isMe, found }) {
         <View
           testID="car-label"
           onLayout={measure}
-          style={[styles.label, crowded && styles.tight, found && styles.found, isMe && styles.mine]}
+          style={[styles.label, tight && styles.tight, found && styles.found, isMe && styles.mine]}
         >
           {place != null && (
             <Txt {...text} style={styles.figure}>
-              {crowded ? place : `${place} ·`}
+              {tight ? place : `${place} ·`}
             </Txt>
           )}
           <Txt {...text} style={[styles.name, { maxWidth: nameWidth }]}>
@@ -80,7 +78,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.sm + space.hair,
     borderRadius: corner.round,
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: palette.grip,
     backgroundColor: palette.card,
   },
   tight: { gap: space.hair + 1, paddingHorizontal: space.xs + 1 },

@@ -6,7 +6,7 @@ import { useMapColors } from '../../theme/map-colors';
 import { themedStyles } from '../../theme/ThemeContext';
 import { corner } from '../../theme/tokens';
 import Icon from '../base/Icon';
-import { markSizes } from './mark-sizes';
+import { squareAround } from './label-layout';
 import SpotAnchor from './SpotAnchor';
 
 const LEVELS = { faded: 3, other: 4, me: 5, found: 6 };
@@ -18,13 +18,13 @@ function CarMarker({ scene, userId, name, isMe, faded, found }) {
   const styles = useStyles();
   const colors = useMapColors();
   const turnDeg = useStore(scene.store, ({ turns }) => turns[userId]);
-  const { dot } = markSizes(useStore(scene.store, ({ crowded }) => crowded));
+  const dot = useStore(scene.store, ({ sizes }) => sizes.dot);
   const kind = isMe ? 'me' : faded ? 'faded' : 'other';
   return (
     <SpotAnchor
       scene={scene}
       userId={userId}
-      box={{ x: -dot / 2, y: -dot / 2, width: dot, height: dot }}
+      box={squareAround({ x: 0, y: 0 }, dot / 2)}
       level={LEVELS[found ? 'found' : kind]}
     >
       <View

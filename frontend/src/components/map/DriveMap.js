@@ -22,9 +22,17 @@ export default function DriveMap({ scene, frame, focus, places, onGrab, children
   const fallback = useMemo(() => (places.length > 0 ? places : cornersOf(bounds)), [places, bounds]);
 
   useEffect(() => {
-    scene.direct({ active, still, frame, focus, fallback, showView: (view) => surface.current?.show(view) });
+    scene.direct({
+      active,
+      still,
+      frame,
+      focus,
+      places,
+      fallback,
+      showView: (view) => surface.current?.show(view),
+    });
     return () => scene.direct({ active: false, still, focus });
-  }, [scene, active, still, frame, focus, fallback]);
+  }, [scene, active, still, frame, focus, places, fallback]);
 
   if (!firstView) return null;
   return (

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { themedStyles } from '../../theme/ThemeContext';
 import { space } from '../../theme/tokens';
 import Icon from '../base/Icon';
+import { squareAround } from './label-layout';
 import MapAnchor from './MapAnchor';
+import { STOP_SIZE } from './mark-sizes';
 
-const SIZE = 28;
-const BOX = { x: -SIZE / 2, y: -SIZE / 2, width: SIZE, height: SIZE };
+const BOX = squareAround({ x: 0, y: 0 }, STOP_SIZE / 2);
 
 /** Square, so that a stop is never taken for a car. */
 export default function StopMarker({ stop, isDestination, reached }) {

@@ -1,6 +1,8 @@
+import { clamp } from '@convoy/core/route/sorted';
+
 const CLEARANCE_PX = 2;
 const ROWS_EACH_WAY = 12;
-const SIDE_SHIFTS_PX = [0, 36, 80, 130];
+const EDGE_PX = 4;
 const DIAGONAL = 0.75;
 /** A label moves closer to its car only for a gain this large, so that it does not flit about. */
 const WORTH_MOVING_PX = 14;
@@ -17,7 +19,12 @@ export const contains = (outer, inner) =>
   inner.x + inner.width <= outer.x + outer.width &&
   inner.y + inner.height <= outer.y + outer.height;
 
-const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
+export const squareAround = ({ x, y }, reach) => ({
+  x: x - reach,
+  y: y - reach,
+  width: 2 * reach,
+  height: 2 * reach,
+});
 
 /** The point of a label, given as an offset and a size, that is nearest to its car at (0, 0). */
 export function nearestEdge({ x, y }, { width, height }) {
@@ -41,34 +48,39 @@ function* offsetsBeside({ radius, width, height }) {
   }
 }
 
-function offsetsFurtherOut(mark, area) {
-  const { radius, width, height } = mark;
-  const gap = radius + 2 * CLEARANCE_PX;
-  const [left, right] = [area.x - mark.x + 1, area.x + area.width - width - mark.x - 1];
-  const columns = [
-    left,
-    right,
-    -width / 2,
-    ...SIDE_SHIFTS_PX.flatMap((shift) => [gap + shift, -gap - shift - width]),
-  ];
-  // Rows are shared by all labels, so that a crowd packs without wasted slivers.
-  const pitch = height + CLEARANCE_PX + 1;
-  const ownRow = Math.round((mark.y - area.y) / pitch);
+/** Places in rows that all labels share, each flush with the edge or with something in that row, so a crowd packs tightly. */
+function offsetsFurtherOut(mark, area, taken) {
+  const { width, height } = mark;
+  const [left, right] = [area.x + EDGE_PX, area.x + area.width - width - EDGE_PX];
+  const step = CLEARANCE_PX + 0.5;
+  const ownRow = Math.round((mark.y - area.y) / (height + step));
   const offsets = [];
   for (let row = Math.max(0, ownRow - ROWS_EACH_WAY); row <= ownRow + ROWS_EACH_WAY; row += 1) {
-    for (const x of columns) offsets.push({ x: clamp(x, left, right), y: area.y + 1 + row * pitch - mark.y });
+    const strip = { ...area, y: area.y + EDGE_PX + row * (height + step), height };
+    const flush = taken
+      .filter((box) => overlaps(strip, box, CLEARANCE_PX))
+      .flatMap((box) => [box.x - width - step, box.x + box.width + step]);
+    for (const x of [mark.x + step, mark.x - width - step, ...flush]) {
+      offsets.push({ x: clamp(x, left, right) - mark.x, y: strip.y - mark.y });
+    }
   }
   return offsets;
 }
 
-function chooseOffset(mark, previous, area, isFree) {
+const boxAt = (mark, { x, y }) => ({ x: mark.x + x, y: mark.y + y, width: mark.width, height: mark.height });
+
+function chooseOffset(mark, previous, area, taken) {
+  const isFree = (offset) => {
+    const box = boxAt(mark, offset);
+    return contains(area, box) && !taken.some((other) => overlaps(box, other, CLEARANCE_PX));
+  };
   const kept = previous && isFree(previous) ? previous : null;
   if (kept && reach(kept, mark) < WORTH_MOVING_PX) return kept;
   for (const offset of offsetsBeside(mark)) if (isFree(offset)) return offset;
 
   let best = kept;
   let bestReach = kept ? reach(kept, mark) - 2 * WORTH_MOVING_PX : Infinity;
-  for (const offset of offsetsFurtherOut(mark, area)) {
+  for (const offset of offsetsFurtherOut(mark, area, taken)) {
     const distance = reach(offset, mark);
     if (distance < bestReach && isFree(offset)) [best, bestReach] = [offset, distance];
   }
@@ -81,25 +93,15 @@ function chooseOffset(mark, previous, area, isFree) {
  * Gives each label's box by id, measured from its dot, and leaves out a label that has no room.
  */
 export function placeLabels({ marks, area, obstacles, previous }) {
-  const dotOf = ({ x, y, radius }) => ({
-    x: x - radius,
-    y: y - radius,
-    width: 2 * radius,
-    height: 2 * radius,
-  });
+  const dotOf = (mark) => squareAround(mark, mark.radius);
   const taken = [...obstacles, ...marks.map(dotOf)];
   const offsets = {};
   for (const mark of marks) {
     if (!overlaps(dotOf(mark), area)) continue;
-    const boxAt = ({ x, y }) => ({ x: mark.x + x, y: mark.y + y, width: mark.width, height: mark.height });
-    const isFree = (offset) => {
-      const box = boxAt(offset);
-      return contains(area, box) && !taken.some((other) => overlaps(box, other, CLEARANCE_PX));
-    };
-    const offset = chooseOffset(mark, previous[mark.id], area, isFree);
+    const offset = chooseOffset(mark, previous[mark.id], area, taken);
     if (!offset) continue;
     offsets[mark.id] = { x: offset.x, y: offset.y, width: mark.width, height: mark.height };
-    taken.push(boxAt(offset));
+    taken.push(boxAt(mark, offset));
   }
   return offsets;
 }

@@ -1,9 +1,12 @@
-const ROOMY = { dot: 36, label: { width: 190, height: 28 }, nameWidth: 96 };
-const TIGHT = { dot: 26, label: { width: 120, height: 20 }, nameWidth: 50 };
-const ROOM_FOR_ONE_CAR_PX2 = 16000;
+export const STOP_SIZE = 28;
+
+// The marker's diameter, its label's largest size, and the most of that which the name may take.
+const SIZES = [
+  { roomPx2: 22000, dot: 36, label: { width: 190, height: 28 }, nameWidth: 96, tight: false },
+  { roomPx2: 8000, dot: 26, label: { width: 130, height: 20 }, nameWidth: 62, tight: true },
+  { roomPx2: -Infinity, dot: 22, label: { width: 100, height: 17 }, nameWidth: 34, tight: true },
+];
 
 /** Markers and labels shrink when many cars share little map. */
-export const isCrowded = (carCount, { width, height }) => carCount * ROOM_FOR_ONE_CAR_PX2 > width * height;
-
-/** The marker's diameter, its label's largest size, and the most of that which the name may take. */
-export const markSizes = (crowded) => (crowded ? TIGHT : ROOMY);
+export const markSizes = (carCount, { width, height }) =>
+  SIZES.find(({ roomPx2 }) => (width * height) / Math.max(1, carCount) >= roomPx2);

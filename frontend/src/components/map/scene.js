@@ -3,8 +3,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { aimAhead, aimAtAll, differs, easeView, viewOfAim } from './camera';
 import { glideTo, spotAt } from './glide';
-import { placeLabels } from './label-layout';
-import { isCrowded, markSizes } from './mark-sizes';
+import { placeLabels, squareAround } from './label-layout';
+import { markSizes, STOP_SIZE } from './mark-sizes';
 import { metresPerPixel, shortestTurnDeg, toScreen } from './viewport';
 
 const FRAME_MS = 30;
@@ -29,7 +29,7 @@ export function createScene() {
     spots: {},
     turns: {},
     labels: {},
-    crowded: false,
+    sizes: null,
     drivenM: 0,
   }));
   const cars = new Map();
@@ -41,9 +41,11 @@ export function createScene() {
   let lastFrameMs = -Infinity;
   let request = null;
 
+  const myRow = () => [...cars.values()].find(({ row }) => row.isMe)?.row;
+
   function chooseAim(spots) {
     const { focus, frame, fallback } = setting;
-    const me = [...cars.values()].find(({ row }) => row.isMe)?.row;
+    const me = myRow();
     if (focus.kind === 'free') return null;
     if (focus.kind === 'me' && me) return aimAhead(spots[me.userId], me.speedKmh, frame, aim);
     const points = spots[focus.userId] ? [spots[focus.userId]] : Object.values(spots);
@@ -61,28 +63,30 @@ export function createScene() {
     return differs(view, goal, frame.size);
   }
 
-  function layOutLabels(spots, crowded) {
-    const { frame, focus } = setting;
-    const rank = ({ userId, isMe }) => (userId === focus.userId ? 0 : isMe ? 1 : 2);
+  function layOutLabels(spots, { dot, label, tight }) {
+    const { frame, focus, places } = setting;
+    const onScreen = (point) => toScreen(view, frame.size, point);
+    // When there is not room for all, the cars nearest to me in the order keep their labels.
+    const myPlace = myRow()?.place ?? 0;
+    const rank = ({ userId, isMe, place }) =>
+      userId === focus.userId ? -2 : isMe ? -1 : Math.abs((place ?? cars.size) - myPlace);
     const marks = [...cars.values()]
       .map(({ row }) => row)
       .sort((a, b) => rank(a) - rank(b))
-      .map(({ userId: id }) => {
-        const { dot, label } = markSizes(crowded);
-        return {
-          id,
-          ...toScreen(view, frame.size, spots[id]),
-          radius: dot / 2,
-          height: label.height,
-          width: Math.min(label.width, labelWidths[id] ?? Infinity),
-        };
-      });
-    const obstacles = [...frame.buttons, frame.credit];
+      .map(({ userId: id }) => ({
+        id,
+        ...onScreen(spots[id]),
+        radius: dot / 2,
+        height: label.height,
+        width: Math.min(label.width, labelWidths[id] ?? Infinity),
+      }));
+    const stops = tight ? [] : places.map((place) => squareAround(onScreen(place), STOP_SIZE / 2));
+    const obstacles = [...frame.buttons, frame.credit, ...stops];
     return placeLabels({ marks, area: frame.area, obstacles, previous: store.getState().labels });
   }
 
   function drivenMetres(spots, lastM) {
-    const me = [...cars.values()].find(({ row }) => row.isMe)?.row;
+    const me = myRow();
     const alongM = me && (spots[me.userId].alongM ?? me.alongRouteM);
     if (alongM == null) return lastM;
     return Math.abs(alongM - lastM) > DRIVEN_STEP_PX * metresPerPixel(view) ? alongM : lastM;
@@ -98,7 +102,7 @@ export function createScene() {
     const last = store.getState();
     const spots = Object.fromEntries([...cars].map(([id, { glide }]) => [id, spotAt(glide, nowMs)]));
     const cameraMoves = moveCamera(spots, elapsedMs);
-    const crowded = isCrowded(cars.size, setting.frame.area);
+    const sizes = markSizes(cars.size, setting.frame.area);
     const turnOf = ({ headingDeg }) =>
       headingDeg === null
         ? null
@@ -107,8 +111,8 @@ export function createScene() {
       firstView: last.firstView ?? view,
       spots: keepSame(spots, last.spots),
       turns: Object.fromEntries(Object.entries(spots).map(([id, spot]) => [id, turnOf(spot)])),
-      labels: keepSame(layOutLabels(spots, crowded), last.labels),
-      crowded,
+      labels: keepSame(layOutLabels(spots, sizes), last.labels),
+      sizes,
       drivenM: drivenMetres(spots, last.drivenM),
     });
     if (cameraMoves || [...cars.values()].some(({ glide }) => glide.endMs > nowMs)) wake();
@@ -121,7 +125,7 @@ export function createScene() {
   return {
     store,
 
-    /** Takes `{active, still, frame, focus, fallback, showView}`. `fallback` is shown while no car has a position. */
+    /** Takes `{active, still, frame, focus, places, fallback, showView}`. `fallback` is shown while no car has a position. */
     direct(next) {
       if (next.focus !== setting.focus) aim = null;
       setting = next;
