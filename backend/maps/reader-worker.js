@@ -11,8 +11,11 @@ const ofKinds = db.prepare(
    ORDER BY (lat - @lat) * (lat - @lat) + (lon - @lon) * (lon - @lon) LIMIT @limit`,
 );
 
+// Made on first use, because it loads the map's words and the thread that cuts tiles never searches.
+let search;
+
 answerCalls({
-  search: placeSearch(db),
+  search: (query) => (search ??= placeSearch(db))(query),
   reverse: reverseGeocoder(db),
   tile: tileReader(db),
   placesOfKinds: ({ kinds, near, limit }) =>

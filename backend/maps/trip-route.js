@@ -54,11 +54,15 @@ function withStops(route, ahead, behindM = {}) {
   return { ...route, stopsM: { ...behindM, ...aheadM } };
 }
 
+/** The roundabout that a car may still be in, `alongM` along the old line. */
+const roundaboutBefore = ({ route }, alongM) =>
+  route.steps.findLast(
+    ({ turn, atM }) => turn === 'roundabout' && atM <= alongM && alongM - atM < ROUNDABOUT_M,
+  );
+
 async function fromLeaderOnLine(roads, old, { from, leaderM, ahead }) {
   // A roundabout that the leader has entered keeps its exit, which the followers have been told.
-  const entered = old.route.steps.findLast(
-    ({ turn, atM }) => turn === 'roundabout' && atM <= leaderM && leaderM - atM < ROUNDABOUT_M,
-  );
+  const entered = roundaboutBefore(old, leaderM);
   const seamM = entered ? Math.min(entered.atM + ROUNDABOUT_M, old.line.lengthM) : leaderM;
   const seam = pointAlong(old.line, seamM);
   const followsLine =
@@ -81,19 +85,21 @@ async function findFork(roads, { line, rearM, leaderM }, { from, nearestM }) {
 }
 
 /** Whether the route goes out to its second point and straight back, as to a car park beside the road. */
-function isSpur(route) {
+function isSpur(route, forkM) {
   const [, leaderM, nextM] = route.waypointsM;
-  if (leaderM > BEFORE_FORK_M + OFF_ROUTE_M) return false;
+  if (leaderM > forkM + OFF_ROUTE_M) return false;
   const line = lineOf(route);
-  const back = nearestBetween(line, leaderM, Math.min(nextM, 3 * leaderM), pointAlong(line, BEFORE_FORK_M));
+  const back = nearestBetween(line, leaderM, Math.min(nextM, 3 * leaderM), pointAlong(line, forkM));
   return back.offM <= SAME_ROAD_M;
 }
 
 async function fromLeaderOffLine(roads, old, { from, nearestM, ahead }) {
-  const seamM = Math.max((await findFork(roads, old, { from, nearestM })) - BEFORE_FORK_M, 0);
+  const forkM = await findFork(roads, old, { from, nearestM });
+  // The new line starts before the junction, so that it has its own instruction for it.
+  const seamM = Math.max((roundaboutBefore(old, forkM)?.atM ?? forkM) - BEFORE_FORK_M, 0);
   const seam = pointAlong(old.line, seamM);
   const tail = await roads.route([seam, from, ...ahead]);
-  if (isSpur(tail)) return { seamM, tail: await roads.route([seam, ...ahead]) };
+  if (isSpur(tail, forkM - seamM)) return { seamM, tail: await roads.route([seam, ...ahead]) };
   const atLeader = tail.steps.find((step) => step.turn === 'arrive');
   return { seamM, tail: { ...tail, steps: tail.steps.filter((step) => step !== atLeader) } };
 }

@@ -19,7 +19,7 @@ const MILESTONES = [
   'Building \\d+ tiles',
   'Enhancing local graph',
   'HierarchyBuilder',
-  'Creating shortcuts',
+
   'Validating',
 ].map((text) => new RegExp(text));
 
@@ -38,12 +38,21 @@ async function runBuilder(program, args, onLine = () => {}) {
   if (code !== 0) throw new SetupError(`the road graph’s builder failed: ${lastLine.trim()}`);
 }
 
+// Not the country's name: Valhalla drops a border called France or United Kingdom, and guesses the side of others.
+const areaName = (index) => `Area ${index}`;
+
 function bordersPbf(areas) {
   const nodes = [];
   const ways = [];
-  const relations = areas.map(({ code, name, rings }, index) => ({
+  const relations = areas.map(({ code, rings }, index) => ({
     id: index + 1,
-    tags: { type: 'boundary', boundary: 'administrative', admin_level: '2', name, 'ISO3166-1:alpha2': code },
+    tags: {
+      type: 'boundary',
+      boundary: 'administrative',
+      admin_level: '2',
+      name: areaName(index),
+      'ISO3166-1:alpha2': code,
+    },
     members: rings.map((ring) => {
       const refs = ring.slice(1).map(([lon, lat]) => nodes.push({ id: nodes.length + 1, lat, lon }));
       return {
@@ -56,7 +65,6 @@ function bordersPbf(areas) {
   return encodePbf({ nodes, ways, relations });
 }
 
-// Valhalla guesses the side from a country's name and misses some, such as Cyprus.
 function setDrivingSides(adminFile, areas) {
   const db = new Database(adminFile);
   // Its triggers call SpatiaLite functions, which this SQLite lacks.
@@ -65,8 +73,12 @@ function setDrivingSides(adminFile, areas) {
   );
   for (const name of triggers.pluck().all()) db.exec(`DROP TRIGGER "${name}"`);
   const update = db.prepare('UPDATE admins SET drive_on_right = ? WHERE name = ?');
-  for (const { name, drivingSide } of areas) update.run(drivingSide === 'right' ? 1 : 0, name);
+  const results = areas.map(({ drivingSide }, index) =>
+    update.run(drivingSide === 'right' ? 1 : 0, areaName(index)),
+  );
   db.close();
+  if (results.some(({ changes }) => changes === 0))
+    throw new SetupError('its borders could not be built. Name its country with --country.');
 }
 
 /**

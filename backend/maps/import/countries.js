@@ -1,20 +1,19 @@
-import { driveSide, feature } from '@rapideditor/country-coder';
+import { driveSide, feature, featuresContaining, iso1A2Code } from '@rapideditor/country-coder';
 import { SetupError } from '../../errors.js';
 
 const MARGIN_DEG = 0.5;
-const TERRITORY = { level: 'territory', withProp: 'iso1A2' };
+// Countries that have no one side in the library, because of a territory that drives on the other.
+const MAINLAND_SIDES = { GB: 'left', US: 'right', CN: 'right' };
 
-function describe(region) {
-  const { iso1A2, nameEn, driveSide } = region.properties;
-  return { code: iso1A2, name: nameEn, drivingSide: driveSide ?? 'right' };
-}
+export const drivingSideAt = ({ lat, lon }) => driveSide([lon, lat]);
 
-export function countryNamed(code) {
-  const region = feature(code.trim());
-  if (!region?.properties.iso1A2) {
-    throw new SetupError(`"${code}" is not a country code. Give --country two letters, such as FR or GB.`);
+export function countryNamed(text) {
+  const code = feature(text)?.properties.iso1A2;
+  const drivingSide = code && (driveSide(code) ?? MAINLAND_SIDES[code]);
+  if (!drivingSide) {
+    throw new SetupError(`"${text}" is not a country code. Give --country two letters, such as FR or GB.`);
   }
-  return describe(region);
+  return { code, drivingSide };
 }
 
 function boxRing({ south, west, north, east }) {
@@ -31,20 +30,22 @@ function boxRing({ south, west, north, east }) {
 
 /** The territories under the sampled roads, with their rough outlines, most roads first. */
 function territoriesUnder(samples) {
-  const found = new Map();
+  const counts = new Map();
   for (const { lat, lon } of samples) {
-    const region = feature([lon, lat], TERRITORY);
-    if (!region) continue;
-    const outlined = feature([lon, lat], { level: 'subterritory' });
-    if (!found.has(region)) found.set(region, { ...describe(region), count: 0, outlines: new Set() });
-    found.get(region).count++;
-    if (outlined?.geometry) found.get(region).outlines.add(outlined.geometry.coordinates);
+    const territory = featuresContaining([lon, lat]).find(({ geometry }) => geometry);
+    if (territory) counts.set(territory, (counts.get(territory) ?? 0) + 1);
   }
-  return [...found.values()].sort((a, b) => b.count - a.count);
+  return [...counts.keys()]
+    .sort((a, b) => counts.get(b) - counts.get(a))
+    .map(({ properties, geometry }) => ({
+      code: iso1A2Code(properties.id) ?? 'XX',
+      drivingSide: properties.driveSide,
+      rings: geometry.coordinates.map(([outer]) => outer),
+    }));
 }
 
 /**
- * The areas that tell the router which side to drive on, as `{code, name, drivingSide, rings}`, main one first.
+ * The areas that tell the router which side to drive on, as `{code, drivingSide, rings}`, main one first.
  * One box covers the whole map, unless it spans countries that drive on different sides.
  */
 export function drivingAreas({ bounds, samples }, chosenCountry) {
@@ -52,10 +53,6 @@ export function drivingAreas({ bounds, samples }, chosenCountry) {
   if (found.length === 0) {
     throw new SetupError('its roads lie in no known country. Name one with --country, such as --country FR.');
   }
-  if (found.every(({ drivingSide }) => drivingSide === found[0].drivingSide)) {
-    return [{ ...found[0], rings: [boxRing(bounds)] }];
-  }
-  return found.map((area) => ({ ...area, rings: [...area.outlines].flat().map(([outer]) => outer) }));
+  const hasOneSide = found.every(({ drivingSide }) => drivingSide === found[0].drivingSide);
+  return hasOneSide ? [{ ...found[0], rings: [boxRing(bounds)] }] : found;
 }
-
-export const drivingSideAt = ({ lat, lon }) => driveSide([lon, lat]);

@@ -14,7 +14,7 @@ import { showProgress } from './show-progress.js';
 import { encodePbf } from './write-pbf.js';
 
 // Raise this when an import's output changes, so that older maps are imported again.
-const FORMAT = 1;
+const FORMAT = 2;
 const OSM_CREDIT = '© OpenStreetMap contributors';
 const FILE_PROBLEMS = {
   ENOENT: 'there is no such file.',

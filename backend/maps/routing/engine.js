@@ -57,6 +57,33 @@ export async function openEngine({ mapDir, trafficExtract }) {
   const actor = await createActor(valhallaConfig({ mapDir, trafficExtract }));
   const inTurn = takingTurns();
 
+  /** For a leg within one edge, Valhalla may name the edge that runs the other way, with falling shares. */
+  async function turnedRound(edge, points) {
+    const query = {
+      costing: 'auto',
+      costing_options: { auto: WITHOUT_TRAFFIC },
+      verbose: true,
+      locations: [{ ...points[0], node_snap_tolerance: 0, minimum_reachability: 0 }],
+    };
+    const [{ edges }] = await inTurn(() => actor.locate(query));
+    const opposite = edges?.find(
+      ({ edge_id: id, edge_info: info }) => id.value !== edge.id && info.way_id === edge.wayId,
+    );
+    if (!opposite) return [];
+    const lengthKm = (opposite.edge.geo_attributes.length * (edge.fromShare - edge.toShare)) / 1000;
+    return [
+      {
+        ...edge,
+        id: opposite.edge_id.value,
+        lengthKm,
+        endIndex: points.length - 1,
+        seconds: (lengthKm / edge.typicalKmh) * 3600,
+        fromShare: 1 - edge.fromShare,
+        toShare: 1 - edge.toShare,
+      },
+    ];
+  }
+
   return {
     /** The legs of a route. */
     async route(request) {
@@ -71,7 +98,7 @@ export async function openEngine({ mapDir, trafficExtract }) {
     },
 
     /** The graph edges under a leg, with their typical times. None for a leg that is too short to follow. */
-    async edgesUnder({ shape }) {
+    async edgesUnder({ shape, points }) {
       const query = {
         costing: 'auto',
         costing_options: { auto: WITHOUT_TRAFFIC },
@@ -80,7 +107,9 @@ export async function openEngine({ mapDir, trafficExtract }) {
         filters: EDGE_FILTER,
       };
       try {
-        return (await inTurn(() => actor.traceAttributes(query))).edges.map(readEdge);
+        const edges = (await inTurn(() => actor.traceAttributes(query))).edges.map(readEdge);
+        const isBackwards = edges.length === 1 && edges[0].fromShare > edges[0].toShare;
+        return isBackwards ? await turnedRound(edges[0], points) : edges;
       } catch (error) {
         if (NO_MATCH.test(error.message) || OFF_MAP.test(error.message)) return [];
         throw error;

@@ -1,8 +1,9 @@
 import { buildRoute } from './build-route.js';
 import { readManeuvers } from './maneuvers.js';
 
-// Live speeds count only for a departure "now".
-const DEPART_NOW = { date_time: { type: 0 } };
+// "Invariant" time holds live speeds for the whole route. A departure "now" would fade them out over an hour,
+// but roadworks are still there when the car arrives.
+const IN_TRAFFIC = { date_time: { type: 3, value: 'current' } };
 
 const toLocation = ({ lat, lon, headingDeg }) => ({
   lat,
@@ -10,7 +11,7 @@ const toLocation = ({ lat, lon, headingDeg }) => ({
   ...(headingDeg != null && { heading: Math.round(headingDeg) % 360 }),
 });
 
-/** Valhalla fades live speeds out over an hour's drive, but roadworks are still there when the car arrives. */
+/** Times a leg edge by edge, so that a car's ETA drops as it leaves a slow stretch, not at its next turn. */
 async function stretchesInTraffic(engine, leg, speeds) {
   const edges = await engine.edgesUnder(leg);
   if (edges.at(-1)?.endIndex !== leg.points.length - 1) return leg.maneuvers;
@@ -24,7 +25,7 @@ async function stretchesInTraffic(engine, leg, speeds) {
 export async function planRoute({ engine, speeds, drivingSide }, points) {
   const isLive = speeds?.size > 0;
   const legs = [];
-  for (const leg of await engine.route({ locations: points.map(toLocation), ...(isLive && DEPART_NOW) })) {
+  for (const leg of await engine.route({ locations: points.map(toLocation), ...(isLive && IN_TRAFFIC) })) {
     const stretches = isLive ? await stretchesInTraffic(engine, leg, speeds) : leg.maneuvers;
     legs.push({ points: leg.points, stretches, maneuvers: readManeuvers(leg.maneuvers) });
   }

@@ -60,11 +60,12 @@ export const valhallaConfig = ({ mapDir, admin, trafficExtract, isLogged = false
     include_driving: true,
     include_driveways: true,
     hierarchy: true,
-    shortcuts: true,
+    // A shortcut has its own speed, so it would jump over a closure on the edges that it stands for.
+    shortcuts: false,
     data_processing: { use_admin_db: true, apply_country_overrides: true },
   },
   loki: {
-    actions: ['route', 'trace_attributes'],
+    actions: ['route', 'trace_attributes', 'locate'],
     use_connectivity: true,
     service_defaults: {
       radius: 0,
@@ -99,7 +100,7 @@ export const valhallaConfig = ({ mapDir, admin, trafficExtract, isLogged = false
     },
     max_reachability: 100,
     max_radius: 200,
-    // Past this, Valhalla would switch to a search whose shortcuts jump over closures.
+
     max_timedep_distance: MAX_ROUTE_M,
   },
 });

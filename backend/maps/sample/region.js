@@ -7,7 +7,7 @@ export const SAMPLE = {
   credit: 'Invented sample region',
   // In the open Atlantic, so that nobody takes it for a real place.
   origin: { lat: 45, lon: -20 },
-  country: { code: 'XA', name: 'Alder Valley', drivingSide: 'right' },
+  country: { code: 'XA', drivingSide: 'right' },
 };
 
 const VALLEY_ROAD = { highway: 'primary', ref: 'A1', maxspeed: '80' };

@@ -45,17 +45,19 @@ export function outline([x, y], width, height, { roughness = 0.16, corners = 72 
   return [...ring, ring[0]];
 }
 
+export const pointFrom = (origin, [x, y]) => ({
+  lat: origin.lat + y / METRES_PER_DEGREE,
+  lon: origin.lon + x / (METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180)),
+});
+
 /** Collects OpenStreetMap elements. Paths that share a position share its node, and so form a junction. */
 export function sketch(origin) {
   const nodes = [];
   const ways = [];
   const nodeIds = new Map();
-  const eastScale = METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
 
-  function point([x, y], tags) {
-    const [lat, lon] = [origin.lat + y / METRES_PER_DEGREE, origin.lon + x / eastScale];
-    return nodes.push({ id: nodes.length + 1, lat, lon, tags });
-  }
+  const point = (position, tags) =>
+    nodes.push({ id: nodes.length + 1, ...pointFrom(origin, position), tags });
 
   function nodeAt(position) {
     const key = position.map((metres) => Math.round(metres * 10)).join();

@@ -7,6 +7,7 @@ const UNFINISHED_WORD = 0.15;
 const OUTSIDE_NAME = 0.35;
 const UNTYPED_WORD = 0.15;
 const MAX_UNTYPED = 0.6;
+const UNTYPED_HOUSE_NUMBER = 0.7;
 const ALIAS = 0.1;
 const BY_KIND = 0.05;
 const OTHER_KIND = 0.7;
@@ -24,7 +25,7 @@ function bestMatch(options, words, used) {
   return best;
 }
 
-function nameCost(terms, nameWords, otherWords) {
+function nameCost(terms, nameWords, { otherWords, isAddress }) {
   const used = new Set();
   let total = 0;
   for (const options of terms) {
@@ -33,7 +34,12 @@ function nameCost(terms, nameWords, otherWords) {
     if (inName.index >= 0 && inName.cost <= outsideCost) used.add(inName.index);
     total += Math.min(inName.cost, outsideCost);
   }
-  return total + Math.min((nameWords.length - used.size) * UNTYPED_WORD, MAX_UNTYPED);
+  const lacksNumber = isAddress && !used.has(0);
+  return (
+    total +
+    (lacksNumber ? UNTYPED_HOUSE_NUMBER : 0) +
+    Math.min((nameWords.length - used.size) * UNTYPED_WORD, MAX_UNTYPED)
+  );
 }
 
 const KIND_WORDS = new Map(Object.entries(KINDS).map(([kind, { words = '' }]) => [kind, wordsOf(words)]));
@@ -51,7 +57,10 @@ export function placeCoster({ terms, cost }, near) {
     if (kindCosts.get(kind) === 0) return BY_KIND;
     const names = [label, ...aliases.split(';')].map(wordsOf).filter(({ length }) => length > 0);
     const otherWords = [...wordsOf(detail ?? ''), ...KIND_WORDS.get(kind), ...names.flat()];
-    const costs = names.map((name, index) => nameCost(terms, name, otherWords) + (index > 0 ? ALIAS : 0));
+    const costs = names.map(
+      (name, index) =>
+        nameCost(terms, name, { otherWords, isAddress: kind === 'address' }) + (index > 0 ? ALIAS : 0),
+    );
     const byKind = kindCosts.get(kind) + OUTSIDE_NAME;
     return Math.min(byKind, ...costs) + (asksForKind && !KINDS[kind].reachM ? OTHER_KIND : 0);
   }

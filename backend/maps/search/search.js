@@ -9,10 +9,22 @@ const MAX_WORDS = 10;
 const CANDIDATES_PER_AREA = 120;
 const SAME_PLACE_M = 150;
 const POOR_MATCH_COST = 1.2;
+const REPEATED_STREET_COST = 0.45;
 
 // Words hold letters and digits only, so quoting them is all that FTS5 needs.
 const anyOf = (options) =>
   `(${options.map(({ text, isPrefix }) => `"${text}"${isPrefix ? '*' : ''}`).join(' OR ')})`;
+
+/** A long road is a place in every town on it, and must not fill the list. */
+function withStreetsSpread(entries) {
+  const seen = new Set();
+  const spread = entries.map(({ place, cost }) => {
+    const isRepeat = place.kind === 'street' && seen.has(place.label);
+    if (place.kind === 'street') seen.add(place.label);
+    return { place, cost: cost + (isRepeat ? REPEATED_STREET_COST : 0) };
+  });
+  return spread.sort((a, b) => a.cost - b.cost);
+}
 
 function withoutRepeats(places) {
   const kept = [];
@@ -52,7 +64,7 @@ export function placeSearch(db) {
       const costOf = placeCoster(reading, near);
       for (const place of candidates(reading, near)) {
         const earlier = best.get(place.id);
-        if (earlier?.reading === reading) continue;
+        if (earlier?.reading === reading || (reading.skipsHouses && place.kind === 'address')) continue;
         const cost = costOf(place);
         if (!earlier || cost < earlier.cost) best.set(place.id, { place, cost, reading });
       }
@@ -66,7 +78,7 @@ export function placeSearch(db) {
     const likely = ranked(likelyReadings(words, known), near);
     const all =
       likely[0]?.cost < POOR_MATCH_COST ? likely : ranked(looseReadings(words, known), near, likely);
-    const places = all.map(({ place }) => place);
+    const places = withStreetsSpread(all).map(({ place }) => place);
     return withoutRepeats(places).map(({ label, detail, kind, lat, lon }) => ({
       label,
       detail,

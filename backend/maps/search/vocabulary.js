@@ -1,17 +1,25 @@
-const AFTER_EVERY_LETTER = '\u{10FFFF}';
+import { lastAtOrBelow } from '@convoy/core/route/sorted';
 
-/** The map's words, walked like a trie through their sorted table. */
+const AFTER_EVERY_LETTER = '\uffff';
+
+/** The map's words, walked like a trie through one sorted list. */
 export function vocabulary(db) {
-  const firstFrom = db.prepare('SELECT word FROM words WHERE word >= ? ORDER BY word LIMIT 1').pluck();
-  const has = (word) => firstFrom.get(word) === word;
-  const begins = (prefix) => firstFrom.get(prefix)?.startsWith(prefix) ?? false;
+  const words = ['', ...db.prepare('SELECT word FROM words').pluck().all().sort()];
+  const wordAt = (index) => words[index];
+  const has = (word) => firstFrom(word) === word;
+  const begins = (prefix) => firstFrom(prefix)?.startsWith(prefix) ?? false;
+
+  function firstFrom(text) {
+    const index = lastAtOrBelow(words.length, wordAt, text);
+    return words[words[index] === text ? index : index + 1];
+  }
 
   function* lettersAfter(head) {
-    let word = firstFrom.get(`${head}0`);
+    let word = firstFrom(`${head}0`);
     while (word?.startsWith(head)) {
       const [letter] = word.slice(head.length);
       yield letter;
-      word = firstFrom.get(head + letter + AFTER_EVERY_LETTER);
+      word = firstFrom(head + letter + AFTER_EVERY_LETTER);
     }
   }
 

@@ -9,8 +9,6 @@ export const wordsOf = (text) =>
     .replace(/[ßæœøłđðþıς]/g, (letter) => PLAIN_LETTERS[letter])
     .match(/[\p{L}\p{N}]+/gu) ?? [];
 
-export const isNumber = (word) => /^\d/.test(word);
-
 const ABBREVIATIONS = [
   'st street saint sant',
   'rd road',

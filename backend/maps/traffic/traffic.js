@@ -41,14 +41,16 @@ export async function openTraffic({ file, mapDir, log }) {
   }
 
   const reload = () => (loading = loading.then(load));
-  watchFile(file, { interval: POLL_MS, persistent: false }, reload);
+  // The watcher also reports, once, a file that is missing from the start.
+  const onChange = (now, before) => (now.ino || before.ino) && reload();
+  watchFile(file, { interval: POLL_MS, persistent: false }, onChange);
   await reload();
 
   return {
     engine,
     speeds: () => speeds,
     async close() {
-      unwatchFile(file, reload);
+      unwatchFile(file, onChange);
       await loading;
       table.close();
     },
