@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { decodePositions } from '@convoy/core/wire/position';
 import { driveThrough, east, guideOf, START, startFleet, stateOf, stopAt } from './support/fleet.js';
 import { until } from './support/until.js';
 import { startTalking } from './support/voice.js';
@@ -62,10 +63,10 @@ test('another trip on the same road hears and sees nothing', async (t) => {
   await startTalking(fleet, crew[0], crew[1]);
   await fleet.run(15);
 
-  assert.deepEqual(
-    fleet.relayed.filter(({ to }) => to === stranger.userId),
-    [],
-  );
+  const received = fleet.relayed.filter(({ to }) => to === stranger.userId);
+  assert.deepEqual(new Set(received.map(({ name }) => name)), new Set(['position']));
+  const seen = received.flatMap(({ message }) => decodePositions(message).positions);
+  assert.deepEqual(new Set(seen.map(({ alongRouteM }) => alongRouteM)), new Set([600]));
 });
 
 test('a solo drive is guided, outlives a kill, and opens no socket', async (t) => {

@@ -82,6 +82,16 @@ test('signing out is blocked during a drive, and allowed during a pause', async 
   assert.equal(stateOf(member).phase, 'paused');
 });
 
+test('an account deleted from another device stops the phone that is driving', async (t) => {
+  const { fleet, member } = await pair(t);
+  const spare = await fleet.addPhone(member);
+
+  await spare.convoy.account.deleteAccount();
+
+  await until(() => !driveOf(member));
+  assertAllOff(member);
+});
+
 test('deleting the leader’s account mid-press stops and wipes that phone, and hands on the trip', async (t) => {
   const { fleet, leader, member, trip } = await pair(t);
   await startTalking(fleet, leader, member);

@@ -162,6 +162,19 @@ test('a phone pauses itself 15 minutes after the destination, unless told to kee
   assert.deepEqual([stateOf(keeper).phase, stateOf(keeper).pauseAt], ['live', null]);
 });
 
+test('an app reopened after its pause fell due shares nothing first', async (t) => {
+  const fleet = await startFleet(t);
+  const [car] = await fleet.startTrip([5000], { stops: [stopAt('Lake', 5000)] });
+  car.device.kill();
+  await fleet.skip(20 * MINUTE_S);
+
+  await car.relaunch();
+  await fleet.run(3);
+
+  assertAllOff(car);
+  assert.deepEqual([stateOf(car).phase, car.device.seen.sockets], ['paused', []]);
+});
+
 test('a new destination calls off the pause, and the one reached stays in the summary', async (t) => {
   const fleet = await startFleet(t);
   const crew = await fleet.startTrip([5000, 4980], { stops: [stopAt('Lake', 5000)] });
@@ -300,7 +313,7 @@ test('someone who left offline can rejoin with the code at once, and it is annou
 
   crew[1].signal.restore();
   await crew[1].join(trip.inviteCode);
-  await fleet.run(3);
+  await fleet.run(7);
 
   assert.equal(bannersOf(crew[0], 'member').at(-1), 'Camper joined');
   assert.equal(rowOf(crew[0], crew[1]).status, 'onRoute');

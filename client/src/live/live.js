@@ -55,11 +55,10 @@ export function createLive(deps) {
     await session.restore();
   });
   account.on('refused', () => afterStart(() => session?.stopSharing()));
-  // Should the deletion fail, the trip is still there to resume.
-  account.on('deleting', () => exit({ reason: 'paused' }));
   account.on('deleted', (gone) =>
     Promise.all([openCache({ device, owner: gone }).erase(), outbox.erase(gone)]),
   );
+  // Also on deletion. The server is told nothing, since the token is already gone.
   account.on('closing', async () => {
     outbox.close();
     await exit({ reason: 'paused' });

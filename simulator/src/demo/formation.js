@@ -2,10 +2,10 @@ import { clamp } from '@convoy/core/route/sorted';
 import { trackProgress } from '@convoy/core/route/progress';
 import { createDriver } from '../driver.js';
 
-const SPACING_M = 260;
+const SPACING_M = 200;
 const PARKING_M = 18;
 const SWAY_M = 220;
-const SWAY_PERIOD_S = 210;
+const SWAY_PERIOD_S = 280;
 const CATCH_UP_M = 300;
 const PACE = { slowest: 0.7, usual: 0.95, fastest: 1.2 };
 

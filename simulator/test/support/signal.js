@@ -15,6 +15,7 @@ export async function startSignal(serverUrl) {
     const server = net.connect({ host: '127.0.0.1', port: serverPort, noDelay: true });
     const link = { ends: [phone, server], dead: state === 'faded' };
     links.add(link);
+    phone.once('data', (request) => (link.isSocket = request.includes('/socket.io/')));
     for (const [from, to] of [link.ends, [server, phone]]) {
       from.on('data', (bytes) => link.dead || to.write(bytes));
       from.on('close', () => link.dead || to.end());
@@ -23,10 +24,15 @@ export async function startSignal(serverUrl) {
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
 
-  function dropLinks() {
-    for (const link of links) link.ends.forEach((end) => end.destroy());
-    links.clear();
+  function dropLinks(which = () => true) {
+    for (const link of [...links].filter(which)) {
+      link.ends.forEach((end) => end.destroy());
+      links.delete(link);
+    }
   }
+
+  // A call on a dead connection would wait out its timeout in real time.
+  const dropDeadCalls = () => dropLinks((link) => link.dead && !link.isSocket);
 
   return {
     url: `http://127.0.0.1:${relay.address().port}`,
@@ -38,14 +44,14 @@ export async function startSignal(serverUrl) {
     fade() {
       state = 'faded';
       for (const link of links) link.dead = true;
+      dropDeadCalls();
     },
     restore() {
       state = 'up';
+      dropDeadCalls();
     },
     /** Closes the connections that `fade` left hanging, as their timeout would. */
-    dropDeadLinks() {
-      for (const link of links) if (link.dead) link.ends.forEach((end) => end.destroy());
-    },
+    dropDeadLinks: () => dropLinks((link) => link.dead),
     pointAt(url) {
       serverPort = new URL(url).port;
     },
