@@ -13,6 +13,7 @@ import { createInvites } from './trip-invites.js';
 import { planRoute } from './trip-planner.js';
 
 export const MAX_OPEN_TRIPS = 50;
+const NEW_TRIPS_PER_ACCOUNT = { max: 600, windowMs: 60 * 60_000 };
 const REPLANS_PER_ACCOUNT = { max: 120, windowMs: 60_000 };
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
 
@@ -121,6 +122,7 @@ export function createTrips(app, store) {
     },
 
     async create(userId, { name, vehicleId, stops }) {
+      await limits.hit('new-trip', userId, NEW_TRIPS_PER_ACCOUNT);
       await requireRoomForTrip(userId, vehicleId);
       const draft = life.draftTrip({
         id: randomUUID(),

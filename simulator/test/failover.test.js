@@ -98,9 +98,7 @@ test(
       await allSeeEachOther(cars);
       for (const car of cars) await until(() => car.trip().routeVersion === acknowledged.routeVersion);
       for (const node of [0, 1]) {
-        const { stops } = await until(
-          async () => (await call(node, 'GET', '')).body.id && (await call(node, 'GET', '')).body,
-        );
+        const stops = await until(async () => (await call(node, 'GET', '')).body.stops);
         assert.deepEqual(stops, acknowledged.stops);
       }
     }

@@ -4,27 +4,17 @@ import { createManualClock } from '@convoy/simulator/device/manual-clock';
 import { createClient } from 'redis';
 import { until } from '../../../simulator/test/support/until.js';
 import { WRONG_CODES_PER_ACCOUNT } from '../../services/trip-invites.js';
-import { addDriver, bodyOf, HOME, LAKE, outcomeOf, startTrip } from '../support/drivers.js';
+import { addDriver, bodyOf, HOME, LAKE, outcomeOf } from '../support/drivers.js';
 import { crossNodes, needsNodes, startTwoNodes } from '../support/nodes.js';
-import { joinedPhone, settle } from '../support/phone.js';
+import { convoyOn, joinedPhone } from '../support/phone.js';
 
 /** Even cars are on the first node, odd ones on the second. */
 async function splitConvoy(t, count) {
   const clock = createManualClock();
   const { servers, redis } = await startTwoNodes(t, { clock });
-  const drivers = await Promise.all(
-    Array.from({ length: count }, (_, n) => addDriver(servers[n % 2], `Car ${n}`)),
-  );
-  const trip = await startTrip(drivers);
-  const phones = await Promise.all(drivers.map((driver) => joinedPhone(t, driver, trip)));
-
-  async function advance(ms) {
-    await settle(phones);
-    await clock.advance(ms);
-    await settle(phones);
-  }
-  const advanceUntil = (condition) => until(() => advance(250).then(condition), condition.toString());
-  return { servers, redis, clock, drivers, trip, phones, advance, advanceUntil };
+  const convoy = await convoyOn(t, { servers, clock }, count);
+  const advanceUntil = (condition) => until(() => convoy.advance(250).then(condition), condition.toString());
+  return { servers, redis, advanceUntil, ...convoy };
 }
 
 describe('two nodes', { skip: needsNodes() }, () => {

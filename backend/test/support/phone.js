@@ -3,7 +3,7 @@ import { decodePositions } from '@convoy/core/wire/position';
 import { createManualClock } from '@convoy/simulator/device/manual-clock';
 import { io } from 'socket.io-client';
 import { until } from '../../../simulator/test/support/until.js';
-import { addDrivers, HOME, startTrip } from './drivers.js';
+import { addDriver, HOME, startTrip } from './drivers.js';
 import { startTestServer } from './server.js';
 
 /** A stock socket.io client that follows no rule of the app, and notes down all that it is sent. */
@@ -60,11 +60,11 @@ export async function settle(phones) {
   for (let lap = 0; lap < 2; lap += 1) await Promise.all(phones.map((phone) => phone.roundTrip()));
 }
 
-/** A server on a manual clock, and a started trip whose drivers are all in its room. */
-export async function convoyOf(t, count, options) {
-  const clock = createManualClock();
-  const server = await startTestServer(t, { clock, ...options });
-  const drivers = await addDrivers(server, count);
+/** A started trip whose drivers are all in its room, dealt out in turn over `servers`. */
+export async function convoyOn(t, { servers, clock }, count) {
+  const drivers = await Promise.all(
+    Array.from({ length: count }, (_, n) => addDriver(servers[n % servers.length], `Car ${n + 1}`)),
+  );
   const trip = await startTrip(drivers);
   const phones = await Promise.all(drivers.map((driver) => joinedPhone(t, driver, trip)));
 
@@ -73,5 +73,12 @@ export async function convoyOf(t, count, options) {
     await clock.advance(ms);
     await settle(phones);
   }
-  return { server, clock, trip, drivers, phones, advance };
+  return { clock, trip, drivers, phones, advance };
+}
+
+/** The same on one new server with a manual clock. */
+export async function convoyOf(t, count, options) {
+  const clock = createManualClock();
+  const server = await startTestServer(t, { clock, ...options });
+  return { server, ...(await convoyOn(t, { servers: [server], clock }, count)) };
 }
