@@ -1,13 +1,14 @@
 import { angleBetweenDeg, distanceM } from '@convoy/core/geo/distance';
 import { decodePolyline } from '@convoy/core/geo/polyline';
 import { nearestOnLine, pointAlong, prepareLine, sliceLine } from '@convoy/core/route/line';
+import { OFF_ROUTE_M } from '@convoy/core/route/progress';
 import { toTenth } from './routing/build-route.js';
 import { stepAt } from './routing/instructions.js';
 import { spliceRoutes } from './routing/splice.js';
 
 const BEHIND_REAR_M = 200;
 const ON_LINE_M = 50;
-const OFF_ROUTE_M = 300;
+
 const SAME_ROAD_M = 5;
 const BEFORE_FORK_M = 40;
 const ROUNDABOUT_M = 150;

@@ -6,14 +6,21 @@ import { vocabulary } from './vocabulary.js';
 import { cellsAround, wordsOf } from './words.js';
 
 const MAX_WORDS = 10;
+const MAX_COMPLETIONS = 20;
 const CANDIDATES_PER_AREA = 120;
 const SAME_PLACE_M = 150;
 const POOR_MATCH_COST = 1.2;
 const REPEATED_STREET_COST = 0.45;
 
 // Words hold letters and digits only, so quoting them is all that FTS5 needs.
-const anyOf = (options) =>
-  `(${options.map(({ text, isPrefix }) => `"${text}"${isPrefix ? '*' : ''}`).join(' OR ')})`;
+const quoted = (word) => `"${word}"`;
+const anyOf = (terms) => `(${[...new Set(terms)].join(' OR ')})`;
+
+/** FTS5 reads every place under a prefix before it answers, but only as many under a whole word as it must. */
+function indexTerms({ text, isPrefix }, known) {
+  if (!isPrefix) return [quoted(text)];
+  return known.completions(text, MAX_COMPLETIONS)?.map(quoted) ?? [`${quoted(text)}*`];
+}
 
 /** A long road is a place in every town on it, and must not fill the list. */
 function withStreetsSpread(entries) {
@@ -46,12 +53,14 @@ export function placeSearch(db) {
 
   /** The likeliest matches anywhere and, while there are more than that, in ever smaller areas around `near`. */
   function candidates({ terms }, near) {
-    const query = terms.map(anyOf).join(' AND ');
+    const groups = terms.map((options) => options.flatMap((option) => indexTerms(option, known)));
+    if (groups.some(({ length }) => length === 0)) return [];
+    const query = groups.map(anyOf).join(' AND ');
     const found = matching.all(query);
     let lastCount = found.length;
     for (const cells of near ? cellsAround(near).reverse() : []) {
       if (lastCount < CANDIDATES_PER_AREA) break;
-      const nearer = matching.all(`${query} AND ${anyOf(cells.map((text) => ({ text })))}`);
+      const nearer = matching.all(`${query} AND ${anyOf(cells.map(quoted))}`);
       found.push(...nearer);
       lastCount = nearer.length;
     }

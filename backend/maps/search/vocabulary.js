@@ -6,12 +6,19 @@ const AFTER_EVERY_LETTER = '\uffff';
 export function vocabulary(db) {
   const words = ['', ...db.prepare('SELECT word FROM words').pluck().all().sort()];
   const wordAt = (index) => words[index];
+  const firstFrom = (text) => words[indexFrom(text)];
   const has = (word) => firstFrom(word) === word;
   const begins = (prefix) => firstFrom(prefix)?.startsWith(prefix) ?? false;
 
-  function firstFrom(text) {
+  function indexFrom(text) {
     const index = lastAtOrBelow(words.length, wordAt, text);
-    return words[words[index] === text ? index : index + 1];
+    return words[index] === text ? index : index + 1;
+  }
+
+  /** The words that begin with `prefix`, or null when there are more than `max`. */
+  function completions(prefix, max) {
+    const [first, end] = [indexFrom(prefix), indexFrom(prefix + AFTER_EVERY_LETTER)];
+    return end - first > max ? null : words.slice(first, end);
   }
 
   function* lettersAfter(head) {
@@ -41,5 +48,5 @@ export function vocabulary(db) {
     return [...guesses].filter(isNew).filter(isPrefix ? begins : has);
   }
 
-  return { has, begins, oneTypoFrom };
+  return { has, begins, completions, oneTypoFrom };
 }
