@@ -2,11 +2,11 @@ FROM node:22-bookworm AS build
 ENV EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1
 WORKDIR /source
 COPY . .
-# The install builds the web app. The pack leaves behind all that the server does not need.
-RUN npm ci && npm pack --ignore-scripts --pack-destination /tmp
+# Packing builds the web app, and leaves behind all that the server does not need.
+RUN npm ci --ignore-scripts && npm pack
+# The server's own dependencies, at the versions in the lock file.
 RUN npm ci --omit=dev --workspaces=false --ignore-scripts && npm rebuild better-sqlite3
-RUN mkdir /app && mv node_modules /app && rm -rf /app/node_modules/@convoy \
-  && tar -xzf /tmp/convoy-*.tgz -C /app --strip-components=1 --skip-old-files
+RUN mkdir /app && mv node_modules /app && tar -xzf convoy-*.tgz -C /app --strip-components=1
 
 FROM node:22-bookworm-slim
 # libbsd0 is for the routing engine. The PostgreSQL client, version 15 here, is for `convoy backup`.
