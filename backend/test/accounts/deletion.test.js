@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { sql } from 'kysely';
+import { eraseDeleted } from '../../db/erase.js';
 import { deleteUser } from '../../models/users.js';
-import { DAY_MS, startAccountServer, times } from '../support/accounts.js';
+import { digest } from '../../services/secrets.js';
+import { DAY_MS, startAccountServer } from '../support/accounts.js';
 import { addDriver, addDrivers, bodyOf, HOME, startTrip } from '../support/drivers.js';
 import { joinedPhone } from '../support/phone.js';
 import { scratchDir } from '../support/process.js';
-import { addRecords, readAllTables, withQuickSignUp } from '../support/scene.js';
+import { addRecords, readAllTables } from '../support/scene.js';
 import { startTestServer } from '../support/server.js';
 
 const filesIn = (dir) => Buffer.concat(readdirSync(dir).map((file) => readFileSync(path.join(dir, file))));
@@ -73,35 +75,43 @@ test("deleting an account leaves nothing of it in SQLite's files", async (t) => 
 });
 
 /** Accounts whose rows are mixed over many pages, so that SQLite moves rows about as it deletes others. */
-async function crowdedDatabase(server) {
-  const accounts = await times(150, () => withQuickSignUp(server).signUp('Driver'));
-  await server.app.db.transaction().execute(async (trx) => {
-    for (let batch = 0; batch < 12; batch += 1) {
-      const rows = Array.from({ length: 500 }, (_, index) => ({
-        id: randomUUID(),
-        ownerId: accounts[(index * 37 + batch) % accounts.length].user.id,
-        name: 'x'.repeat((index * 131) % 300),
+async function addCrowd(db) {
+  const ids = Array.from({ length: 400 }, (_, index) => digest(`user ${index}`));
+  await db
+    .insertInto('users')
+    .values(ids.map((id) => ({ id, email: `${id}@example.test`, createdAt: 0 })))
+    .execute();
+  const shapes = fc.tuple(fc.nat(ids.length - 1), fc.nat(300));
+  for (let batch = 0; batch < 24; batch += 1) {
+    const rows = fc
+      .sample(shapes, { seed: batch, numRuns: 500, unbiased: true })
+      .map(([owner, length], index) => ({
+        id: digest(`vehicle ${batch} ${index}`),
+        ownerId: ids[owner],
+        name: 'x'.repeat(length),
         fuelType: 'petrol',
         capacity: 50,
         revision: 1,
         createdAt: 0,
       }));
-      await trx.insertInto('vehicles').values(rows).execute();
-    }
-  });
-  return accounts;
+    await db.insertInto('vehicles').values(rows).execute();
+  }
+  return ids;
 }
 
 test('nor do copies stay in the free space of pages, in a crowded database', async (t) => {
   const dataDir = scratchDir();
   const server = await startTestServer(t, { dataDir });
-  const [last, ...leavers] = (await crowdedDatabase(server)).slice(0, 120);
-  for (const { user } of leavers) await deleteUser(server.app.db, user.id);
+  const gone = (await addCrowd(server.app.db)).slice(0, 300);
+  await server.app.db.transaction().execute(async (trx) => {
+    for (const id of gone) await deleteUser(trx, id);
+  });
+  await eraseDeleted(server.app);
+  assert.notDeepEqual(foundIn(filesIn(dataDir), gone), [], 'secure_delete alone leaves copies');
 
-  await server.call('DELETE', '/me', { token: last.token });
+  await server.call('DELETE', '/me', await server.signUp());
 
-  const ids = [last, ...leavers].map(({ user }) => user.id);
-  assert.deepEqual(foundIn(filesIn(dataDir), ids), []);
+  assert.deepEqual(foundIn(filesIn(dataDir), gone), []);
 });
 
 test('a rewrite of the file that a kill prevented happens at the next start', async (t) => {
