@@ -31,8 +31,8 @@ export function mapStore(dataDir) {
     }
   }
 
-  async function save({ mapDir, ...record }) {
-    const draft = path.join(mapDir, 'current.json');
+  async function save({ mapDir, ...record }, draftDir) {
+    const draft = path.join(draftDir, 'current.json');
     await writeFile(draft, JSON.stringify({ ...record, folder: path.basename(mapDir) }, null, 2));
     await rename(draft, currentFile);
     return current();
@@ -46,7 +46,11 @@ export function mapStore(dataDir) {
     const newDir = await mkdtemp(path.join(root, 'map-'));
     let saved = previous;
     try {
-      saved = await save(await build(newDir));
+      const built = await build(newDir);
+      // Nodes that share the folder and start together all use the import that finished first.
+      const latest = await current();
+      const wasBeaten = latest?.folder !== previous?.folder && latest.digest === built.digest;
+      saved = wasBeaten ? latest : await save(built, newDir);
       return saved;
     } finally {
       const unused = [newDir, previous?.mapDir].filter((dir) => dir && dir !== saved?.mapDir);

@@ -52,7 +52,7 @@ export const valhallaConfig = ({ mapDir, admin, trafficExtract, isLogged = false
     tile_dir: graphDirIn(mapDir),
     admin,
     traffic_extract: trafficExtract,
-    // Each of Node's four pool threads has an engine and a cache of its own.
+    // Each of Node's pool threads has an engine and a cache of its own.
     max_cache_size: 256 * 2 ** 20,
     use_lru_mem_cache: true,
     include_bicycle: false,

@@ -9,6 +9,12 @@ const REQUIRED = ['from_lat', 'from_lon', 'to_lat', 'to_lon', 'speed_kmh'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const COLUMN_WORDS = { latitude: 'lat', longitude: 'lon', lng: 'lon', long: 'lon' };
 const MAX_SPEED_KMH = 250;
+// Not "#REF!" or "#N/A": a spreadsheet's error must be reported, not skipped.
+const COMMENT = /^#([\s\d-]|$)/;
+const SCIENTIFIC = /^-?\d+([.,]\d+)?e[-+]?\d+$/i;
+
+const numberIn = (text, options) =>
+  SCIENTIFIC.test(text) ? Number(text.replace(',', '.')) : parseNumber(text, options).value;
 
 const squeezed = (text) =>
   wordsOf(text)
@@ -33,7 +39,7 @@ function readTable(bytes) {
     const isHeader = ({ record }) => REQUIRED.every((name) => record.map(squeezed).includes(squeezed(name)));
     const headerAt = rows.findIndex(isHeader);
     if (headerAt < 0) continue;
-    const isData = (row) => row.record.some(Boolean) && !row.record[0].startsWith('#') && !isHeader(row);
+    const isData = (row) => row.record.some(Boolean) && !COMMENT.test(row.record[0]) && !isHeader(row);
     return { header: rows[headerAt].record.map(squeezed), rows: rows.slice(headerAt + 1).filter(isData) };
   }
   throw failure;
@@ -48,14 +54,14 @@ function readRow({ record, info: { lines: line } }, header) {
     rowProblem(line, `${name} is "${cell(name).slice(0, 40)}", but must be ${wanted}.`);
 
   function degrees(name, limit) {
-    const { value } = parseNumber(cell(name), { max: limit, unit: '°' });
+    const value = numberIn(cell(name), { max: limit, unit: '°' });
     if (!(Math.abs(value) <= limit)) throw refuse(name, `a number from -${limit} to ${limit}`);
     return value;
   }
 
   function speedKmh() {
     if (squeezed(cell('speed_kmh')) === 'closed') return 0;
-    const { value } = parseNumber(cell('speed_kmh'), { max: MAX_SPEED_KMH, unit: 'km/h' });
+    const value = numberIn(cell('speed_kmh'), { max: MAX_SPEED_KMH, unit: 'km/h' });
     if (value >= 0 && value <= MAX_SPEED_KMH) return value;
     throw refuse('speed_kmh', `"closed" or a speed up to ${MAX_SPEED_KMH}`);
   }

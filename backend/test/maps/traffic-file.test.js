@@ -16,6 +16,7 @@ for (const [how, content] of Object.entries({
   clean: CLEAN,
   'with semicolons and decimal commas': european,
   'with quoted decimal commas': european.replace(/[^;\n]+/g, '"$&"').replaceAll(';', ','),
+  'in scientific notation': european.replace('42,501', '4,2501E+01'),
   'with tabs': CLEAN.replaceAll(',', '\t'),
   'on Windows': `\ufeff${european.replaceAll('\n', '\r\n')}`,
   'as Unicode text': Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
@@ -40,6 +41,7 @@ test('a bad row is named by its line, column and value', () => {
     withRow('42.5,1.5,north,1.6,20'),
     /line 6: to_lat is "north", but must be a number from -90 to 90/,
   );
+  assert.throws(withRow('#REF!,1.5,42.6,1.6,20'), /line 6: from_lat is "#REF!"/);
   assert.throws(withRow('142.5,1.5,42.6,1.6,20'), /line 6: from_lat is "142.5"/);
   assert.throws(withRow('42.5,1.5,42.6,1.6'), /line 6: speed_kmh is "", but must be "closed" or a speed/);
   assert.throws(withRow('42.5,1.5,42.6,1.6,-5'), /line 6: speed_kmh is "-5"/);

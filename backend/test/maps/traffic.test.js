@@ -124,6 +124,12 @@ test('a short stretch between two junctions is closed in the direction asked', a
   }
 });
 
+test('a place on a closed road has no route, but is not called off the map', async (t) => {
+  const { roads } = await withTraffic(t, TUNNEL_CLOSED);
+  await assert.rejects(roads.route([ALDERFORD, at(6250, 6800)]), { code: 'no_route' });
+  await assert.rejects(roads.route([ALDERFORD, at(0, 40_000)]), { code: 'off_map' });
+});
+
 test('closing one carriageway leaves the other open, and a place cut off has no route', async (t) => {
   const { roads } = await withTraffic(t, csv(row(at(4500, -2614), at(6800, -2764), 'closed')));
   assert.ok((await roads.route([sample.EASTWICK, ALDERFORD])).distanceM < 15_000);
