@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { savedValue } from '../live/saved-value.js';
+import { savedValue } from '../storage/saved-value.js';
 import { createHooks } from './hooks.js';
 import { ownerOf } from './owner.js';
 

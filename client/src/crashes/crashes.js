@@ -1,6 +1,6 @@
 import { redact } from '@convoy/core/privacy/redact';
 import { createStore } from 'zustand/vanilla';
-import { savedValue } from '../live/saved-value.js';
+import { savedValue } from '../storage/saved-value.js';
 
 const MAX_ENTRIES = 20;
 

@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { savedValue } from './saved-value.js';
+import { savedValue } from '../storage/saved-value.js';
 
 const lasting = ({ phase, trip, skippedStopIds, pauseAt, countedDownStopId, outcome, connection }) => ({
   phase,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { retryDelayMs } from '../api/backoff.js';
-import { savedValue } from './saved-value.js';
+import { savedValue } from '../storage/saved-value.js';
 
 const savedOutbox = (device, owner) => savedValue(device.prefs, `trip-outbox.${owner.key}`);
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { savedValue } from '../live/saved-value.js';
+import { savedValue } from '../storage/saved-value.js';
 
 /** What belongs to the phone, whoever is signed in. */
 export function createSettings({ device }) {

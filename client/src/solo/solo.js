@@ -1,7 +1,7 @@
 import { DEFAULT_ARRIVE_RADIUS_M } from '@convoy/core/trip/limits';
 import { createStore } from 'zustand/vanilla';
 import { ApiFailure } from '../api/failure.js';
-import { savedValue } from '../live/saved-value.js';
+import { savedValue } from '../storage/saved-value.js';
 
 const savedDestination = (device, owner) => savedValue(device.prefs, `solo-destination.${owner.key}`);
 

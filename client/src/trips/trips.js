@@ -2,7 +2,7 @@ import { joinForm, newTripForm, previewForm } from '@convoy/core/schemas/trip';
 import { findMember } from '@convoy/core/trip/members';
 import { createStore } from 'zustand/vanilla';
 import { checkForm } from '../api/failure.js';
-import { savedValue } from '../live/saved-value.js';
+import { savedValue } from '../storage/saved-value.js';
 
 const EMPTY = { loaded: false, list: [], error: null };
 
