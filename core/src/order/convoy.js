@@ -27,6 +27,7 @@ export const startConvoy = ({ tripId, userId }) => ({
   fix: null,
   doubtedLastFix: false,
   progress: null,
+  earlierProgress: null,
   leanAt: null,
   status: { fuelPct: null, rangeKm: null, etaS: null },
   sent: null,
@@ -85,13 +86,13 @@ function onRoute(state, { routeVersion, line }) {
   );
   const mine = tracks[state.userId] && latestOf(tracks[state.userId]).progress;
   const progress = mine && state.fix ? { ...mine, ts: state.fix.ts, measuredKmh: null } : null;
-  return { ...next, tracks, progress };
+  return { ...next, tracks, progress, earlierProgress: null };
 }
 
-function followOwnFix(state, fix, now) {
+function followOwnFix(state, previous, fix, now) {
   if (!state.line) return { progress: null };
-  const progress = trackProgress(state.line, state.progress, fix);
-  if (!state.progress) return { progress, leanAt: now + HEAR_THE_OTHERS_MS };
+  const progress = trackProgress(state.line, previous, fix);
+  if (!previous) return { progress, leanAt: now + HEAR_THE_OTHERS_MS };
   if (state.leanAt === null || now < state.leanAt) return { progress };
   const others = Object.entries(state.tracks)
     .filter(([userId, track]) => userId !== state.userId && isOnRoute(track) && !isStale(track, now))
@@ -102,7 +103,9 @@ function followOwnFix(state, fix, now) {
 function onFix(state, { fix: given }, now) {
   if (!state.doubtedLastFix && isSpike(state.fix, given)) return { ...state, doubtedLastFix: true };
   const fix = { ...given, speedKmh: sharedSpeedKmh(state.fix, given), headingDeg: given.headingDeg ?? null };
-  const followed = followOwnFix(state, fix, now);
+  // The recorder may find, a few fixes on, that the last one it gave was wild.
+  const earlierProgress = given.link === 'replaces' ? state.earlierProgress : state.progress;
+  const followed = followOwnFix(state, earlierProgress, fix, now);
   const own = state.tracks[state.userId];
   // Fixes handed over in one batch may all claim the same age, and the later must still be the latest.
   const ts = Math.max(now - (given.ageMs ?? 0), own && !own.restored ? latestOf(own).ts + 1 : -Infinity);
@@ -118,7 +121,7 @@ function onFix(state, { fix: given }, now) {
     ...placeOf(followed.progress),
   };
   const tracks = { ...state.tracks, [state.userId]: withReport(own, report, now) };
-  return { ...state, ...followed, fix, doubtedLastFix: false, tracks };
+  return { ...state, ...followed, earlierProgress, fix, doubtedLastFix: false, tracks };
 }
 
 function onBatch(state, { payload }, now) {

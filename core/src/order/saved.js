@@ -33,6 +33,7 @@ export function restoreConvoy(state, saved, now, wallNow) {
     ...state,
     tracks: { ...tracks, ...state.tracks },
     order: saved.order,
+    earlierProgress: sameLine ? saved.progress : null,
     progress: state.progress ?? (sameLine ? saved.progress : null),
   };
   return { ...next, order: rankCars(next, now) };

@@ -10,7 +10,7 @@ const OFF_LINE_M = 50;
 const BACK_ON_LINE_M = 30;
 const STRAY_FIXES = 3;
 const WRONG_WAY_STEPS = 4;
-const HEADING_FROM_KMH = 5;
+const HEADING_FROM_KMH = { measured: 5, derived: 12 };
 const STANDSTILL_KMH = 1.5;
 const DEAD_RECKONING_S = 120;
 const SPEED_HOLDS_S = 3.5;
@@ -50,7 +50,10 @@ function readFix({ ts, lat, lon, speedKmh, speedMeasured, headingDeg, accuracyM 
     accuracyM: Math.max(3, known(accuracyM) ?? 10),
     measuredKmh: speedMeasured === false ? null : known(speedKmh),
     headingDeg: known(headingDeg),
-    headingCounts: !(known(speedKmh) !== null && speedKmh < HEADING_FROM_KMH),
+    headingCounts: !(
+      known(speedKmh) !== null &&
+      speedKmh < HEADING_FROM_KMH[speedMeasured === false ? 'derived' : 'measured']
+    ),
   };
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { seededRandom } from '../../../test-support/random.js';
 import { prepareLine } from '../../src/route/line.js';
 import { leanTowards, trackProgress } from '../../src/route/progress.js';
 import { assertNear, at, fixAt, fixOn, lineThrough } from '../support/lines.js';
@@ -139,6 +140,30 @@ test('a car that turns round early is on the return leg soon, but not while it o
   const outward = follow(OUT_AND_BACK, drive(OUT_AND_BACK, 2700, 3000));
   assertNear(follow(OUT_AND_BACK, drive(OUT_AND_BACK, 17_015, 17_060), outward).alongRouteM, 2940, 15);
   assertNear(follow(OUT_AND_BACK, drive(OUT_AND_BACK, 17_015, 17_300), outward).alongRouteM, 17_300, 5);
+});
+
+test('a wild first fix on a stack of hairpins is got over within seconds', () => {
+  const corners = Array.from({ length: 40 }, (_, i) => [
+    i % 4 === 1 || i % 4 === 2 ? 350 : 0,
+    22 * Math.floor(i / 2),
+  ]);
+  const line = lineThrough(...corners);
+  const wild = follow(line, [fixAt(at(100, 260), NO_MOTION)]);
+  assertNear(follow(line, drive(line, 30, 300), wild).alongRouteM, 300, 5);
+});
+
+test('ten hours parked under GPS drift do not move a car to another pass', () => {
+  const line = lineThrough([0], [3000], [1000], [1000, 2000], [2000, 2000], [2000, 150], [2100, 2000]);
+  const random = seededRandom(1);
+  for (const motion of [PARKED, NO_MOTION]) {
+    let progress = follow(line, drive(line, 1700, 2000, motion));
+    for (let second = 0, east = 0, north = 0; second < 36_000; second++) {
+      [east, north] = [east, north].map((errorM) => 0.94 * errorM + 2.4 * random.normal());
+      const fix = fixAt(at(2000 + east, north), { ...motion, ts: progress.ts + 1000, accuracyM: 14 });
+      progress = trackProgress(line, progress, fix);
+      assertNear(progress.alongRouteM, 2000, 40);
+    }
+  }
 });
 
 test('a car that drives a one-pass line backwards is going the wrong way', () => {

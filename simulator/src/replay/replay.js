@@ -49,7 +49,11 @@ function createPhone(timeline, { name, fixes, clockSkewMs = 0, latencyMs = 0, ou
     timeline.at(ms, () => {
       const accepted = acceptFix(filter, { ts: clockAt(ms), lat, lon, speedKmh, headingDeg, accuracyM });
       filter = accepted.state;
-      if (accepted.fix) phone.dispatch({ type: 'fix', fix: { ...accepted.fix, ageMs: timeline.now - ms } });
+      if (accepted.fix)
+        phone.dispatch({
+          type: 'fix',
+          fix: { ...accepted.fix, link: accepted.link, ageMs: timeline.now - ms },
+        });
       awaitFix(i + 1);
     });
   };

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { openTestRoads } from '../../../test-support/maps.js';
 import { seededRandom } from '../../../test-support/random.js';
 import { convoyOn } from './convoys.js';
+import { convoyFrom } from './recordings.js';
 import { randomRoute, SHAPES } from './routes.js';
 
 const ON_SHAPES = {
@@ -35,6 +36,8 @@ const ON_MAPS = {
   },
 };
 
+const RECEIVERS = ['rotterdam-globalsat', 'rotterdam-s9', 'rotterdam-p20'];
+
 /** Writes one scenario of each kind, each beside its truth, and gives their paths. */
 export async function writeScenarioSet(dir, seed) {
   const random = seededRandom(seed);
@@ -54,5 +57,6 @@ export async function writeScenarioSet(dir, seed) {
     }
     await roads.close();
   }
+  write('rotterdam', convoyFrom(RECEIVERS, random, { fromS: random.between(1600, 2700), durationS: 400 }));
   return files;
 }
