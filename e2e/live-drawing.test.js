@@ -80,6 +80,9 @@ describeInBrowser('What Live Trip draws', { map: ANDORRA }, (world) => {
         }
       }
     }
+
+    await phone.tab('Convoy').click();
+    await showing(phone, 'order-row', /^12/).click();
   });
 
   test('a row finds its car, Recentre brings the convoy back, and the map and the sheet can be dragged', async (t) => {
@@ -100,6 +103,8 @@ describeInBrowser('What Live Trip draws', { map: ANDORRA }, (world) => {
     const grip = await phone.testId('glance').boundingBox();
     await drag(phone, { x: 195, y: grip.y + 20 }, { x: 195, y: 830 });
     await phone.testId('order-row').first().waitFor({ state: 'hidden' });
+    await drag(phone, { x: 195, y: (await phone.testId('glance').boundingBox()).y + 20 }, { x: 195, y: 200 });
+    await phone.button(/^1, Red van/).waitFor();
   });
 
   test('positions redraw a small part of the screen, and nothing at all in the background', async (t) => {

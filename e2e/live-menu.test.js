@@ -57,17 +57,20 @@ describeInBrowser('The Live Trip menu', { map: ANDORRA }, (world) => {
     await phone.testId('talk-button').waitFor({ state: 'hidden' });
   });
 
-  test('a failed change of destination shows on the map, with Retry', async (t) => {
+  test('a destination picked by a long touch fails to save, and Retry on the map saves it', async (t) => {
     const { phone } = await lead(t);
     await phone.page.route('**/itinerary', (route) => route.abort(), { times: 1 });
     await chooseInMenu(phone, 'Change destination');
-    await phone.fill('Search', 'Soldeu');
-    await phone
-      .button(/^Soldeu/)
-      .first()
-      .click();
+    const { x, y, width, height } = await phone.testId('map').boundingBox();
+    await phone.page.locator('[data-testid="map"] canvas').waitFor();
+    const devtools = await phone.context.newCDPSession(phone.page);
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+    await phone.testId('map-pin').waitFor();
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await phone.tap(/^Use /);
     await phone.testId('banner-failure').getByRole('button', { name: 'Retry' }).click();
-    await showing(phone, 'destination-chip', 'Soldeu').waitFor();
+    await showing(phone, 'banner-destination', 'Destination changed').waitFor();
   });
 
   test('mute and night colours last through a visit to Home, and Pause stops sharing', async (t) => {

@@ -2,14 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { ORDINO, showing } from './support/live-trip.js';
-import { startSolo } from './support/steps.js';
-import { ANDORRA, describeInBrowser } from './support/world.js';
+import { ANDORRA, describeInBrowser, passGate } from './support/world.js';
 
 describeInBrowser('Solo Drive', { map: ANDORRA }, (world) => {
   test('shows my position, speed and fuel, guides to a destination, and opens no socket', async (t) => {
     const vehicle = { capacity: 40, seedConsumption: 8 };
     const phone = await world.driver(t, 'Camper', { at: { ...ORDINO, speedKmh: 36 }, vehicle });
-    await startSolo(phone);
+    await phone.tap('Start solo drive');
+    await phone.sees(/100%/);
+    await passGate(phone);
     await phone.testId('car-marker').waitFor();
     for (const reading of ['Speed: 36 km/h', 'Fuel: 100%', 'Range: 500 km'])
       await phone.page.getByLabel(reading).waitFor();

@@ -15,7 +15,7 @@ const LOOKS = {
   news: { ground: 'accent', tone: 'onAccent' },
   plain: { ground: 'card', tone: 'ink' },
 };
-const ACTION_WIDTH = 116;
+const ACTION_WIDTH = 136;
 
 /** A message over the map, with one `action` of `{label, onPress}`, a way to dismiss it, or both. */
 export default function Banner({ id, look, icon, text, action, onDismiss }) {

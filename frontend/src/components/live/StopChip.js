@@ -9,11 +9,18 @@ const STANDING = {
   skipped: { icon: 'forward', spoken: 'Skipped stop' },
 };
 
-/** A stop on the way. `standing` is what it is to me, and `names` are those who have reached it. */
-export default function StopChip({ stop, standing, names, ...chip }) {
+/**
+ * A stop on the way. `standing` is what it is to me, and `names` are those who have reached it.
+ * Once I have `passed` it without stopping, the chip skips it.
+ */
+export default function StopChip({ stop, standing, names, passed, ...chip }) {
   const { spoken, ...look } = STANDING[standing];
   const ahead = standing === 'next' || standing === 'later';
   const clock = useArrivalClock(convoy.guide.store, ({ stopEtasS }) => (ahead ? stopEtasS[stop.id] : null));
+  if (passed) {
+    const skip = { label: `Skip ${stop.label}`, onPress: () => convoy.live.skipStop(stop.id) };
+    return <Chip kind="action" note={stop.label} title="Skip" names={names} {...chip} {...skip} />;
+  }
   const label = [
     `${spoken} ${stop.label}`,
     clock && `arriving ${clock}`,

@@ -5,7 +5,6 @@ import useShown from '../../hooks/live/useShown';
 import useStopStandings from '../../hooks/live/useStopStandings';
 import { convoy } from '../../services/convoy';
 import { corner, space } from '../../theme/tokens';
-import Chip from './Chip';
 import DestinationChip from './DestinationChip';
 import { EDGE } from './driving-frame';
 import StopChip from './StopChip';
@@ -44,22 +43,14 @@ export default function StopChips({ trip, onPress }) {
           contentContainerStyle={styles.chips}
         >
           {onTheWay.map((entry) => (
-            <View
+            <StopChip
               key={entry.stop.id}
+              {...entry}
+              passed={entry.stop.id === skippableId}
               onLayout={measure(entry.stop.id)}
-              style={[styles.chips, room > 0 && { maxWidth: room }]}
-            >
-              <StopChip {...entry} style={styles.shrinking} onPress={onPress} />
-              {entry.stop.id === skippableId && (
-                <Chip
-                  kind="action"
-                  icon="forward"
-                  title="Skip"
-                  label={`Skip ${entry.stop.label}`}
-                  onPress={() => convoy.live.skipStop(skippableId)}
-                />
-              )}
-            </View>
+              style={room > 0 && { maxWidth: room }}
+              onPress={onPress}
+            />
           ))}
         </ScrollView>
       )}

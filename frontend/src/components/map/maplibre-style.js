@@ -1,4 +1,6 @@
 const LINE_LEVELS = 4;
+const EDGES_FROM_ZOOM = 12.5;
+const EDGES_PX = 1.6;
 const ROAD_WIDTHS = {
   service: { minzoom: 13.5, widths: [0.2, 1.2, 7] },
   minor: { minzoom: 11, widths: [0.3, 2.2, 13] },
@@ -29,6 +31,16 @@ const layer = (id, type, sourceLayer, rest) => ({
   'source-layer': sourceLayer,
   ...rest,
 });
+
+function roadEdgeLayers(colors) {
+  return Object.entries(ROAD_WIDTHS).map(([name, { minzoom, widths }]) =>
+    layer(`road-edge-${name}`, 'line', 'roads', {
+      minzoom: Math.max(minzoom, EDGES_FROM_ZOOM),
+      filter: ofClass(name),
+      paint: { 'line-color': colors.roadEdge, 'line-width': byZoom(widths.map((width) => width + EDGES_PX)) },
+    }),
+  );
+}
 
 function roadLayers(colors) {
   return Object.entries(ROAD_WIDTHS).map(([name, { minzoom, widths }]) =>
@@ -98,6 +110,7 @@ export function baseLayers(colors, font) {
       filter: ['==', ['geometry-type'], 'LineString'],
       paint: { 'line-color': colors.water, 'line-width': byZoom([0.3, 1.2, 4]) },
     }),
+    ...roadEdgeLayers(colors),
     ...roadLayers(colors),
     ...nameLayers(colors, font),
   ];

@@ -3,7 +3,7 @@ export const STOP_SIZE = 28;
 // The marker's diameter, its label's largest size, and the most of that which the name may take.
 const SIZES = [
   { roomPx2: 22000, dot: 36, label: { width: 190, height: 28 }, nameWidth: 96, tight: false },
-  { roomPx2: 8000, dot: 26, label: { width: 130, height: 20 }, nameWidth: 62, tight: true },
+  { roomPx2: 10000, dot: 26, label: { width: 148, height: 20 }, nameWidth: 80, tight: true },
   { roomPx2: -Infinity, dot: 22, label: { width: 100, height: 17 }, nameWidth: 34, tight: true },
 ];
 

@@ -7,9 +7,10 @@ const LOCATION_PROBLEMS = {
   whileUsing: 'Location is not set to Always.',
 };
 
-/** The banners that any drive can have: recording paused for want of location, and a failure of `task`. */
+/** The banners that any drive can have: no location, a failure of `task`, and a full disk. */
 export default function useDriveBanners(task) {
   const pausedBy = useShown(convoy.recorder.store, (recorder) => recorder.pausedBy);
+  const saveError = useShown(convoy.recorder.store, (recorder) => recorder.saveError);
   return [
     pausedBy && {
       id: 'location',
@@ -26,6 +27,7 @@ export default function useDriveBanners(task) {
       action: task.error.retryable === false ? undefined : { label: 'Retry', onPress: () => task.retry() },
       onDismiss: task.reset,
     },
+    saveError && { id: 'disk', look: 'danger', icon: 'hard-drive', text: saveError },
     task.pending && { id: 'pending', look: 'plain', icon: 'hourglass-half', text: 'One moment…' },
   ];
 }
