@@ -69,13 +69,14 @@ function offsetsFurtherOut(mark, area, taken) {
 
 const boxAt = (mark, { x, y }) => ({ x: mark.x + x, y: mark.y + y, width: mark.width, height: mark.height });
 
-function chooseOffset(mark, previous, area, taken) {
+function chooseOffset(mark, previous, { area, taken, hurried }) {
   const isFree = (offset) => {
     const box = boxAt(mark, offset);
     return contains(area, box) && !taken.some((other) => overlaps(box, other, CLEARANCE_PX));
   };
   const kept = previous && isFree(previous) ? previous : null;
-  if (kept && reach(kept, mark) < WORTH_MOVING_PX) return kept;
+  if (kept && (hurried || reach(kept, mark) < WORTH_MOVING_PX)) return kept;
+  if (hurried && !previous) return null;
   for (const offset of offsetsBeside(mark)) if (isFree(offset)) return offset;
 
   let best = kept;
@@ -91,14 +92,15 @@ function chooseOffset(mark, previous, area, taken) {
  * Finds each mark's label a place inside `area` that covers no mark, label or obstacle.
  * A mark is `{id, x, y, radius, width, height}`: a dot on screen and its label's size. Earlier marks choose first.
  * Gives each label's box by id, measured from its dot, and leaves out a label that has no room.
+ * When `hurried`, it moves only the labels that are in the way, and looks for no better places.
  */
-export function placeLabels({ marks, area, obstacles, previous }) {
+export function placeLabels({ marks, area, obstacles, previous, hurried }) {
   const dotOf = (mark) => squareAround(mark, mark.radius);
   const taken = [...obstacles, ...marks.map(dotOf)];
   const offsets = {};
   for (const mark of marks) {
     if (!overlaps(dotOf(mark), area)) continue;
-    const offset = chooseOffset(mark, previous[mark.id], area, taken);
+    const offset = chooseOffset(mark, previous[mark.id], { area, taken, hurried });
     if (!offset) continue;
     offsets[mark.id] = { x: offset.x, y: offset.y, width: mark.width, height: mark.height };
     taken.push(boxAt(mark, offset));

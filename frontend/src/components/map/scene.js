@@ -9,6 +9,7 @@ import { metresPerPixel, shortestTurnDeg, toScreen } from './viewport';
 
 const FRAME_MS = 30;
 const LONGEST_STEP_MS = 250;
+const TIDY_EVERY_MS = 400;
 const TURN_STEP_DEG = 3;
 /** The paler part of the route ends under my marker, so it may lag by less than the marker's radius. */
 const DRIVEN_STEP_PX = 8;
@@ -39,6 +40,7 @@ export function createScene() {
   let view = null;
   let shownView = null;
   let lastFrameMs = -Infinity;
+  let tidiedMs = -Infinity;
   let request = null;
 
   const myRow = () => [...cars.values()].find(({ row }) => row.isMe)?.row;
@@ -63,7 +65,7 @@ export function createScene() {
     return differs(view, goal, frame.size);
   }
 
-  function layOutLabels(spots, { dot, label, tight }) {
+  function layOutLabels(spots, { dot, label, tight }, hurried) {
     const { frame, focus, places } = setting;
     const onScreen = (point) => toScreen(view, frame.size, point);
     // When there is not room for all, the cars nearest to me in the order keep their labels.
@@ -82,7 +84,7 @@ export function createScene() {
       }));
     const stops = tight ? [] : places.map((place) => squareAround(onScreen(place), STOP_SIZE / 2));
     const obstacles = [...frame.buttons, frame.credit, ...stops];
-    return placeLabels({ marks, area: frame.area, obstacles, previous: store.getState().labels });
+    return placeLabels({ marks, area: frame.area, obstacles, previous: store.getState().labels, hurried });
   }
 
   function drivenMetres(spots, lastM) {
@@ -102,6 +104,9 @@ export function createScene() {
     const last = store.getState();
     const spots = Object.fromEntries([...cars].map(([id, { glide }]) => [id, spotAt(glide, nowMs)]));
     const cameraMoves = moveCamera(spots, elapsedMs);
+    const moving = cameraMoves || [...cars.values()].some(({ glide }) => glide.endMs > nowMs);
+    const hurried = moving && nowMs - tidiedMs < TIDY_EVERY_MS;
+    if (!hurried) tidiedMs = nowMs;
     const sizes = markSizes(cars.size, setting.frame.area);
     const turnOf = ({ headingDeg }) =>
       headingDeg === null
@@ -111,11 +116,11 @@ export function createScene() {
       firstView: last.firstView ?? view,
       spots: keepSame(spots, last.spots),
       turns: Object.fromEntries(Object.entries(spots).map(([id, spot]) => [id, turnOf(spot)])),
-      labels: keepSame(layOutLabels(spots, sizes), last.labels),
+      labels: keepSame(layOutLabels(spots, sizes, hurried), last.labels),
       sizes,
       drivenM: drivenMetres(spots, last.drivenM),
     });
-    if (cameraMoves || [...cars.values()].some(({ glide }) => glide.endMs > nowMs)) wake();
+    if (moving) wake();
   }
 
   function wake() {
