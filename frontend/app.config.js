@@ -58,10 +58,10 @@ module.exports = {
 
   plugins: [
     // First in the list runs last, so this one can undo what the others add.
-    './plugins/withoutPushVendor',
-    './plugins/withoutDriveBackup',
-    ['./plugins/withAndroidMap', { apiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
-    ['./plugins/withPlainHttp', { allowed: server?.protocol === 'http:' }],
+    './plugins/without-push-vendor',
+    './plugins/without-drive-backup',
+    ['./plugins/with-android-map', { apiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    ['./plugins/with-plain-http', { allowed: server?.protocol === 'http:' }],
     [
       'expo-location',
       {

@@ -115,7 +115,8 @@ export function createTalk({ device }) {
       if (press) press.abort('floorLost');
       else stopListening();
     },
-    'talk:busy': () => press?.isAsking() && press.abort('busy'),
+    // With no speaker named, the server could not reach whatever holds its floors.
+    'talk:busy': ({ userId }) => press?.isAsking() && press.abort(userId ? 'busy' : 'unanswered'),
     'talk:audio': listener.hear,
   };
 

@@ -9,6 +9,8 @@ test('a locked phone with frozen timers hears the whole press, and lets its end 
   assert.deepEqual([radio.state().status, radio.state().speakerId], ['listening', CAMPER]);
   await radio.camperSpeaks(2000);
   radio.server.emit('talk:stop', { userId: CAMPER });
+  assert.equal(radio.device.player.isOpen(), true);
+  await radio.clock.advance(200);
   assert.deepEqual(radio.device.player.heard, { transmissions: 1, samples: 32_000, cutOff: 0 });
   assert.deepEqual([radio.state().status, radio.device.player.isOpen()], ['idle', false]);
 });

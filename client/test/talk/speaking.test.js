@@ -124,6 +124,19 @@ test('a request that gets no answer gives up, and a late grant sends nothing', a
   assert.deepEqual([radio.state().status, radio.state().notice], ['idle', 'No connection']);
 });
 
+for (const [userId, notice] of [
+  [CAMPER, 'Someone is talking'],
+  [null, 'No connection'],
+]) {
+  test(`a refusal naming ${userId} says "${notice}"`, async () => {
+    const radio = await createRadio();
+    await radio.press();
+    radio.server.emit('talk:busy', { userId });
+    await radio.speak(200);
+    assert.deepEqual([radio.state().notice, radio.device.seen.buzzes, radio.sentMs()], [notice, 1, 0]);
+  });
+}
+
 const INTERRUPTIONS = {
   'the app loses focus': ({ device }) => device.appState.setActive(false),
   'the phone locks': ({ device }) => device.lock(),

@@ -1,5 +1,5 @@
+import { createTurns } from '@convoy/client/storage/turns';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { createTurns } from './turns';
 
 // Long enough for the page that a reload replaces to let go.
 const OTHER_TAB_WAIT_MS = 3000;

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
-import { appState } from './appState';
+import { appState } from './app-state';
 import { microphone } from './audio/microphone';
 import { player } from './audio/player';
 import { speech } from './audio/speech';
 import { clock } from './clock';
 import { database } from './database';
-import { keepAwake } from './keepAwake';
+import { keepAwake } from './keep-awake';
 import { location } from './location/location';
 import { network } from './network';
 import { notify } from './notify';

@@ -1,5 +1,5 @@
 import { createCapture } from '@convoy/client/talk/capture';
-import { browserPermission } from '../browserPermission';
+import { browserPermission } from '../browser-permission';
 import { clock } from '../clock';
 
 // Nothing plays during a press, so there is no echo to cancel, and core levels the voice itself.
@@ -59,8 +59,9 @@ export const microphone = {
 
   async open({ onSamples, onInterrupted }) {
     const context = await loadContext();
-    await context.resume();
     const stream = await getStream();
+    // After the stream, since a page that is capturing may start audio without a finished tap.
+    context.resume();
     const source = context.createMediaStreamSource(stream);
     const buffers = new AudioWorkletNode(context, 'microphone-buffers', { numberOfOutputs: 0 });
 

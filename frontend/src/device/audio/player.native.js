@@ -1,5 +1,5 @@
 import { holdForSound } from './session';
-import { voiceBuffer } from './voiceBuffer';
+import { voiceBuffer } from './voice-buffer';
 
 // What arrives while the session starts is kept, up to this many chunks. Anything older is no longer live.
 const MAX_WAITING_CHUNKS = 10;

@@ -1,5 +1,5 @@
 import { VOICE_RATE_HZ } from '@convoy/core/audio/chunk';
-import { voiceBuffer } from './voiceBuffer';
+import { voiceBuffer } from './voice-buffer';
 
 let context = null;
 

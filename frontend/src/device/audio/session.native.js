@@ -1,6 +1,6 @@
+import { createTurns } from '@convoy/client/storage/turns';
 import { VOICE_RATE_HZ } from '@convoy/core/audio/chunk';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
-import { createTurns } from '../turns';
 
 // The phone's one audio session, shared by the voice channel, spoken guidance and the microphone.
 // It is active only while one of them needs it, because other apps' music stays ducked until it is let go.

@@ -1,6 +1,9 @@
 import * as Speech from 'expo-speech';
 import { holdForSound } from './session';
 
+// An Android phone with no speech engine reports neither an end nor an error.
+const LONGEST_LINE_MS = 20_000;
+
 const unfinished = new Set();
 
 function stop() {
@@ -12,8 +15,10 @@ function stop() {
 function say(text) {
   return new Promise((resolve) => {
     const session = holdForSound(stop);
+    const timer = setTimeout(stop, LONGEST_LINE_MS);
     const finish = () => {
       if (!unfinished.delete(finish)) return;
+      clearTimeout(timer);
       session.release();
       resolve();
     };

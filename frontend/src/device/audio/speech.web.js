@@ -1,9 +1,11 @@
+// The browsers inside chat apps, where invite links often open, cannot speak.
+const listVoices = () => window.speechSynthesis?.getVoices() ?? [];
+
 // Chromium lists its voices only some time after the first call.
-window.speechSynthesis.getVoices();
+listVoices();
 
 // Other voices send the text, street names included, to the browser's maker.
-const localVoice = () =>
-  window.speechSynthesis.getVoices().find((voice) => voice.localService && /^en/.test(voice.lang));
+const localVoice = () => listVoices().find((voice) => voice.localService && /^en/.test(voice.lang));
 
 export const speech = {
   say: (text) =>
@@ -15,5 +17,5 @@ export const speech = {
       window.speechSynthesis.speak(utterance);
     }),
 
-  stop: () => window.speechSynthesis.cancel(),
+  stop: () => window.speechSynthesis?.cancel(),
 };

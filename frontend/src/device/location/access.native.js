@@ -15,6 +15,6 @@ export async function readAccess() {
 /** Both systems grant "Always" only as a second step. Where they will not ask again, nothing is shown. */
 export async function requestAccess() {
   const foreground = await Location.requestForegroundPermissionsAsync();
-  if (foreground.granted && isPrecise(foreground)) await Location.requestBackgroundPermissionsAsync();
+  if (foreground.granted) await Location.requestBackgroundPermissionsAsync();
   return readAccess();
 }

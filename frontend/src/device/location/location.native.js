@@ -1,12 +1,12 @@
+import { createTurns } from '@convoy/client/storage/turns';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { appState } from '../appState';
+import { appState } from '../app-state';
 import { createListeners } from '../listeners';
 import { askToNotify } from '../notify';
-import { createTurns } from '../turns';
 import { readAccess, requestAccess } from './access';
-import { CURRENT_FIX, toRawFix } from './rawFix';
+import { CURRENT_FIX, toRawFix } from './raw-fix';
 
 const TASK = 'convoy-drive';
 const UPDATES = {

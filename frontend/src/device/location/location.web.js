@@ -1,6 +1,6 @@
-import { browserPermission } from '../browserPermission';
+import { browserPermission } from '../browser-permission';
 import { createListeners } from '../listeners';
-import { CURRENT_FIX, toRawFix } from './rawFix';
+import { CURRENT_FIX, toRawFix } from './raw-fix';
 
 // A browser has no "Always": it gives positions while the tab is in front.
 
@@ -32,7 +32,6 @@ function watch() {
 
 // Withdrawing the permission ends a watch for good.
 permission.onChange(async () => {
-  if (watchId === null) return;
   if ((await permission.access()) === 'granted' && watchId !== null) watch();
   listeners.tell([]);
 });

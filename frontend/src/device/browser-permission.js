@@ -4,6 +4,8 @@
  */
 export function browserPermission(name) {
   let answered = 'undetermined';
+  // Kept, or the browser may collect it and its listener.
+  let watched;
   const query = () => navigator.permissions.query({ name });
 
   return {
@@ -21,7 +23,8 @@ export function browserPermission(name) {
       answered = 'undetermined';
     },
     async onChange(listener) {
-      (await query()).onchange = listener;
+      watched = await query();
+      watched.onchange = listener;
     },
   };
 }

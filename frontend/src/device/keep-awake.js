@@ -1,6 +1,6 @@
+import { createTurns } from '@convoy/client/storage/turns';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { appState } from './appState';
-import { createTurns } from './turns';
+import { appState } from './app-state';
 
 const TAG = 'drive';
 

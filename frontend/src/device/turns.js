@@ -1,9 +1,0 @@
-/** Gives a function that runs async steps one after another, whether or not the earlier ones failed. */
-export function createTurns() {
-  let last = Promise.resolve();
-  return (step) => {
-    const result = last.then(step);
-    last = result.catch(() => {});
-    return result;
-  };
-}
