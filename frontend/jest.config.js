@@ -9,12 +9,13 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!((jest-)?react-native|@react-native|@react-navigation|@?expo|@shopify|@gorhom))',
+    '/node_modules/(?!((jest-)?react-native|react-freeze|@react-native|@react-navigation|@?expo|@shopify|@gorhom))',
   ],
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: '<rootDir>/test/support/resolver.js',
   // There is no XMLHttpRequest here, so calls to the test's server go through Node.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/install-fakes.js'],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+// With an empty cache, the first test to load the app waits for Babel to compile React Native.
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 240_000 };

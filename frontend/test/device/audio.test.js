@@ -100,7 +100,6 @@ describe('the microphone', () => {
 
   test('waits for the last buffer and cuts it at the release', async () => {
     const device = launch();
-    device.clock.monotonic = jest.now;
     const { stream, close, lengths } = await openMicrophone(device);
     jest.advanceTimersByTime(100);
     stream.fill(steady(1600));
@@ -174,6 +173,13 @@ describe('speech', () => {
     await openMicrophone(device);
     await said;
     expect(phone.utterances).toEqual([]);
+  });
+
+  test('gives the music back if the speech engine never answers', async () => {
+    const said = launch().speech.say('Turn left');
+    await jest.advanceTimersByTimeAsync(20_000);
+    await said.then(settle);
+    expect(isMusicDucked()).toBe(false);
   });
 
   test('is never spoken if it is stopped before it starts', async () => {

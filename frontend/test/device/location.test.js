@@ -33,7 +33,7 @@ test.each([
 test.each([
   [['whileUsing', 'always'], true, 'granted', ['location', 'always']],
   [['whileUsing', 'whileUsing'], true, 'whileUsing', ['location', 'always']],
-  [['whileUsing'], false, 'approximate', ['location']],
+  [['whileUsing', 'always'], false, 'approximate', ['location', 'always']],
   [['never'], true, 'denied', ['location']],
 ])('answering %j, precise %s, gives %s', async (locationAnswers, precise, access, dialogs) => {
   expect(await launch({ location: 'notAsked', locationAnswers, precise }).request()).toBe(access);

@@ -3,9 +3,12 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
   default: require('./fakes/app-state'),
 }));
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/storage').asyncStorage);
-jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeInterface', () =>
-  require('./fakes/netinfo'),
-);
+jest.mock('@react-native-community/netinfo/src/internal/nativeInterface', () => require('./fakes/netinfo'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-audio', () => require('./fakes/expo-audio'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-haptics', () => require('./fakes/alerts').haptics);

@@ -40,6 +40,7 @@ export function resetPhone(changes = {}) {
     lastPosition: null,
     microphone: 'granted',
     microphoneAnswer: 'granted',
+    microphoneRateHz: null,
     notificationAccess: 'granted',
     session: { category: 'ambient', options: [], active: false, focus: null },
     streams: [],
