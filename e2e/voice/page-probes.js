@@ -1,0 +1,72 @@
+// Each function runs in the page, so it can use nothing from this module.
+
+/** Keeps everything but silence that reaches a loudspeaker, and the microphones and GPS watches handed out. */
+export function watchHardware() {
+  const hardware = (window.hardware = { played: [], tracks: [], watches: new Set(), buzzes: 0 });
+  const TAP = `registerProcessor('tap', class extends AudioWorkletProcessor {
+    process([[block]]) {
+      if (block?.some(Boolean)) this.port.postMessage(block);
+      return true;
+    }
+  });`;
+
+  window.AudioContext = class extends AudioContext {
+    tap = this.audioWorklet
+      .addModule(URL.createObjectURL(new Blob([TAP], { type: 'text/javascript' })))
+      .then(() => {
+        const tap = new AudioWorkletNode(this, 'tap', { numberOfOutputs: 0 });
+        tap.port.onmessage = ({ data }) => hardware.played.push(...data);
+        return tap;
+      });
+  };
+  const { connect } = AudioNode.prototype;
+  AudioNode.prototype.connect = function (target) {
+    if (target instanceof AudioDestinationNode) this.context.tap.then((tap) => connect.call(this, tap));
+    return connect.call(this, target);
+  };
+
+  const { mediaDevices, geolocation } = navigator;
+  const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+  mediaDevices.getUserMedia = async (constraints) => {
+    const stream = await getUserMedia(constraints);
+    hardware.tracks.push(...stream.getTracks());
+    return stream;
+  };
+  const [watch, clear] = [geolocation.watchPosition, geolocation.clearWatch].map((method) =>
+    method.bind(geolocation),
+  );
+  geolocation.watchPosition = (...handlers) => [...hardware.watches.add(watch(...handlers))].at(-1);
+  geolocation.clearWatch = (id) => hardware.watches.delete(id) && clear(id);
+  navigator.vibrate = () => ++hardware.buzzes;
+}
+
+export function readHardware() {
+  const { played, tracks, watches, buzzes } = window.hardware;
+  const microphone = tracks.some((track) => track.readyState === 'live');
+  return { playedSamples: played.length, microphone, location: watches.size > 0, buzzes };
+}
+
+/** What has been played since the last call, as the base64 of 32-bit floats. */
+export const takePlayed = () =>
+  new Uint8Array(Float32Array.from(window.hardware.played.splice(0)).buffer).toBase64();
+
+/** Everything that the origin has stored, as `{name: base64}`. */
+export async function dumpStorage() {
+  const stored = {};
+  const add = async (name, content) => {
+    stored[name] = new Uint8Array(await new Blob([content]).arrayBuffer()).toBase64();
+  };
+  async function addFolder(folder, prefix) {
+    for await (const [name, entry] of folder) {
+      if (entry.kind === 'file') await add(prefix + name, await entry.getFile());
+      else await addFolder(entry, `${prefix}${name}/`);
+    }
+  }
+  await addFolder(await navigator.storage.getDirectory(), 'files/');
+  for (const [key, value] of Object.entries(localStorage)) await add(`local/${key}`, value);
+  for (const [key, value] of Object.entries(sessionStorage)) await add(`session/${key}`, value);
+  for (const { name } of await indexedDB.databases()) await add(`indexedDB/${name}`, '');
+  for (const name of await caches.keys()) await add(`cache/${name}`, '');
+  await add('cookies', document.cookie);
+  return stored;
+}
