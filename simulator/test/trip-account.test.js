@@ -6,6 +6,7 @@ import {
   driveOf,
   rowOf,
   setOff,
+  socketOf,
   startFleet,
   stateOf,
   switchesOf,
@@ -107,4 +108,13 @@ test('deleting the leader’s account mid-press stops and wipes that phone, and 
   assert.ok(!JSON.stringify(member.trip()).includes(leader.userId));
   await member.convoy.live.end();
   assert.equal((await member.convoy.drives.ofTrip(trip.id)).length, 1);
+});
+
+test('the next account sees nothing of the trip of one that was deleted mid-drive', async (t) => {
+  const { leader } = await pair(t);
+  socketOf(leader).disconnect();
+  await leader.convoy.account.deleteAccount();
+
+  await leader.convoy.account.signUp({ email: 'next@example.test', password: 'a long way round' });
+  assert.deepEqual(leader.convoy.trips.store.getState().list, []);
 });

@@ -18,10 +18,12 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
   const isOpen = (trip) => trip.status !== 'ended' && !outbox.holdsExit(trip.id);
 
   function setList(trips, more) {
+    // Live Trip is taken down after this list, and must not leave its trip here for the next account.
+    if (!saved) return;
     // Routes are large, and only Live Trip's own cache needs one.
     const list = trips.filter(isOpen).map((trip) => ({ ...trip, route: null }));
     store.setState({ list, ...more });
-    saved?.write(list).catch(onError);
+    saved.write(list).catch(onError);
   }
 
   function remember(trip) {
