@@ -23,6 +23,15 @@ export const drivesOfTrip = (sql, tripId) =>
 
 export const unreviewedDrives = (sql) => select(sql, "WHERE state = 'unreviewed'", []);
 
+/** Saved drives whose whole trace is on this phone. */
+export const wholeDrives = (sql) =>
+  select(
+    sql,
+    `WHERE state != 'unreviewed'
+       AND json_extract(record, '$.pieceCount') = (SELECT count(*) FROM pieces WHERE drive_id = drives.id)`,
+    [],
+  );
+
 export function pageOfDrives(sql, { filter = 'all', before, limit = 30 }) {
   const cursor = [before?.startedAt ?? Number.MAX_SAFE_INTEGER, before?.id ?? ''];
   const rest = '(started_at, id) < (?, ?) ORDER BY started_at DESC, id DESC LIMIT ?';

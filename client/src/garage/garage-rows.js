@@ -8,6 +8,12 @@ export const findVehicle = (sql, id) => readRecord(sql, 'SELECT record FROM vehi
 export const putVehicle = (sql, vehicle) =>
   sql.runAsync('INSERT OR REPLACE INTO vehicles VALUES (?, ?)', [vehicle.id, JSON.stringify(vehicle)]);
 
+/** Enters a new vehicle, and queues it for the server. */
+export async function addVehicle(sql, vehicle) {
+  await putVehicle(sql, vehicle);
+  await queueCall(sql, { kind: 'vehicle', id: vehicle.id, method: 'post', path: '/vehicles', body: vehicle });
+}
+
 export async function deleteVehicle(sql, id) {
   await sql.runAsync('DELETE FROM vehicles WHERE id = ?', [id]);
   await sql.runAsync('DELETE FROM fuel_entries WHERE vehicle_id = ?', [id]);

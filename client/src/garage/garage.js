@@ -63,10 +63,9 @@ export function createGarage({ device, account, database, tanks, recorder, sync 
         const message = `A garage holds at most ${MAX_VEHICLES} vehicles. Delete one first.`;
         throw new ApiFailure({ code: 'limit_reached', message });
       }
-      await change(async (sql) => {
+      await change((sql) => {
         const ownerId = account.store.getState().owner.id;
-        await rows.putVehicle(sql, { ...body, ownerId, createdAt: device.clock.now(), deletedAt: null });
-        await queueCall(sql, { ...vehicleCall(body.id, 'post', body), path: '/vehicles' });
+        return rows.addVehicle(sql, { ...body, ownerId, createdAt: device.clock.now(), deletedAt: null });
       });
       return tanks.store.getState().vehicles.find(({ id }) => id === body.id);
     },

@@ -22,6 +22,8 @@ export async function callsFor(sql, kind, id) {
 export const isQueued = async (sql, seq) =>
   Boolean(await sql.getFirstAsync('SELECT 1 FROM outbox WHERE seq = ?', [seq]));
 
+export const hasQueuedCalls = async (sql) => Boolean(await sql.getFirstAsync('SELECT 1 FROM outbox LIMIT 1'));
+
 export const dropCall = (sql, seq) => sql.runAsync('DELETE FROM outbox WHERE seq = ?', [seq]);
 
 export const dropCallsFor = (sql, kind, id) =>

@@ -2,6 +2,7 @@ import { deleteDrive, putDrive } from '../drives/drive-rows.js';
 import { deleteEntry, deleteVehicle, putEntry, putVehicle } from '../garage/garage-rows.js';
 import { readMark, writeMark } from '../storage/rows.js';
 import { callsFor, dropCallsFor } from './outbox-rows.js';
+import { queueEverything } from './resend.js';
 
 const TIME_FIELDS = ['at', 'createdAt', 'startedAt', 'endedAt'];
 
@@ -51,7 +52,11 @@ export async function pull({ database, request, onPulled }) {
     for (let more = true; more;) {
       const changes = await request('get', `/changes?since=${since ?? 0}`);
       if (changes.revision === since) break;
-      await database.write((sql) => applyChanges(sql, changes));
+      const wasRestoredFromBackup = changes.revision < since;
+      await database.write(async (sql) => {
+        if (wasRestoredFromBackup) await queueEverything(sql);
+        await applyChanges(sql, changes);
+      });
       [since, more, changed] = [changes.revision, changes.more, true];
     }
   } finally {

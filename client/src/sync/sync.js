@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { retryDelayMs } from '../api/backoff.js';
 import { ApiFailure } from '../api/failure.js';
-import { callsFor, isQueued } from './outbox-rows.js';
+import { callsFor, hasQueuedCalls, isQueued } from './outbox-rows.js';
 import { hasPulled, pull } from './pull.js';
 import { isCreation, push, sendCall } from './push.js';
 
@@ -29,8 +29,12 @@ export function createSync({ device, api, account, database, tanks, driveList, o
   /** Gives what went wrong, if anything, and whether the user has anything at stake in it. */
   async function exchange({ link, failureCounts }) {
     await driveList.saveUnreviewed(clock.now() - REVIEW_MS);
+    const tryToPull = () => pull(link).catch((failure) => failure);
+    // First too, since a push would hide that the server is behind this phone.
+    let pullFailure = await tryToPull();
+    const hasCalls = await database.read(hasQueuedCalls);
     const failures = await push(link, failureCounts);
-    const pullFailure = await pull(link).catch((failure) => failure);
+    if (hasCalls) pullFailure = await tryToPull();
     for (const { seq, failure } of failures) {
       if (await database.read((sql) => isQueued(sql, seq))) return { failure, matters: true };
     }
