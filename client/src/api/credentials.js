@@ -1,6 +1,8 @@
+import { createListeners } from '../listeners.js';
+
 /** The token in use. It is bound to the server that issued it, and is never given out for another. */
 export function createCredentials(serverUrl) {
-  const refusalListeners = new Set();
+  const refusalListeners = createListeners();
   let held = null;
 
   const current = () => (held?.serverUrl === serverUrl() ? held : null);
@@ -29,12 +31,9 @@ export function createCredentials(serverUrl) {
 
     /** Says that the server refused `token`. A missing or an earlier token's refusal means nothing. */
     reportRefused(token) {
-      if (token && token === current()?.token) refusalListeners.forEach((listener) => listener(token));
+      if (token && token === current()?.token) refusalListeners.tell(token);
     },
 
-    onRefused(listener) {
-      refusalListeners.add(listener);
-      return () => refusalListeners.delete(listener);
-    },
+    onRefused: refusalListeners.add,
   };
 }

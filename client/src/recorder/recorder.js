@@ -3,9 +3,9 @@ import { defaultTitle } from '@convoy/core/drives/title';
 import { driveTitle } from '@convoy/core/schemas/drive';
 import { createStore } from 'zustand/vanilla';
 import { ApiFailure } from '../api/failure.js';
+import { createListeners } from '../listeners.js';
 import { writeMark } from '../storage/rows.js';
 import { createTurns } from '../storage/turns.js';
-import { createListeners } from './listeners.js';
 import { eraseRecording, readRecording, writeRecording } from './recording-rows.js';
 import { watchSilence } from './silence-watch.js';
 import { createTape } from './tape.js';
@@ -42,13 +42,22 @@ export function createRecorder({
 }) {
   const { clock } = device;
   const store = createStore(() => IDLE);
-  const [fixListeners, pulseListeners] = [createListeners(onError), createListeners(onError)];
+  const [fixListeners, pulseListeners] = [createListeners(), createListeners()];
   const inTurn = createTurns();
   let tape = null;
   let silence = null;
   let fileLast = nothingToFile;
 
   const tryTo = async (step) => Promise.resolve().then(step).catch(onError);
+  // A listener that throws is reported, and costs neither the others nor the recording a fix.
+  const listenTo = (listeners) => (listener) =>
+    listeners.add((news) => {
+      try {
+        listener(news);
+      } catch (error) {
+        onError(error);
+      }
+    });
   const afterStepsUnderWay = () => inTurn(() => {});
   const recheckAccess = () => tryTo(location.check);
   const show = (changes) =>
@@ -97,7 +106,7 @@ export function createRecorder({
     await Promise.all([saving, rawFixes.length ? silence.poke() : recheckAccess()]);
   }
 
-  /** Files the drive once. If the disk refuses, the next `finish` or `start` tries again. */
+  /** Files the drive once. If the disk refuses, the next `finish`, `start` or return to the app tries again. */
   function fileOnce(finished, { save, endedAt }) {
     const { owner } = account.store.getState();
     const ending = { save, endedAt, ownerId: owner.id, vehicle: tanks.vehicleAfter(finished.recording()) };
@@ -152,7 +161,8 @@ export function createRecorder({
   async function resume() {
     const recording = await database.read(readRecording);
     if (recording && isAbandoned(recording, clock.now())) {
-      await fileOnce(createTape(database, recording), { save: true, endedAt: recording.lastFixAt })();
+      fileLast = fileOnce(createTape(database, recording), { save: true, endedAt: recording.lastFixAt });
+      await tryTo(fileLast);
     } else if (recording) {
       const access = await location.check().catch(() => 'granted');
       load(recording, access);
@@ -163,6 +173,7 @@ export function createRecorder({
 
   const subscriptions = [
     tanks.store.subscribe(() => tape && show()),
+    device.appState.onChange((active) => void (active && inTurn(() => tryTo(fileLast)))),
     location.store.subscribe(({ access }) => {
       if (!tape) return;
       const wasPaused = store.getState().pausedBy !== null;
@@ -173,8 +184,8 @@ export function createRecorder({
 
   return {
     store,
-    onFix: fixListeners.add,
-    onPulse: pulseListeners.add,
+    onFix: listenTo(fixListeners),
+    onPulse: listenTo(pulseListeners),
     start: (drive = {}) => inTurn(() => begin(drive)),
     finish,
 

@@ -39,7 +39,8 @@ export function createRecords({ device, api, account, onError }) {
     await database.open(owner);
     await refresh();
     await recorder.resume();
-    await driveList.saveUnreviewed();
+    // A full disk must not keep the app shut: the next drive or sync saves them.
+    await driveList.saveUnreviewed().catch(onError);
     sync.open();
   });
   account.on('signedIn', sync.soon);

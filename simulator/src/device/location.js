@@ -1,4 +1,4 @@
-import { createListeners } from './listeners.js';
+import { createListeners } from '@convoy/client/listeners';
 
 /**
  * A GPS receiver fed by hand. `state` is the system's side of it, which outlives the app:
@@ -33,7 +33,7 @@ export function createFedLocation(state, clock) {
     async feed(fixOrFixes, { force = false } = {}) {
       const fixes = [fixOrFixes].flat().map(toRawFix);
       state.lastFix = fixes.at(-1) ?? state.lastFix;
-      if (force || (state.running && state.access === 'granted')) await listeners.emit(fixes);
+      if (force || (state.running && state.access === 'granted')) await listeners.tell(fixes);
     },
     kill() {
       alive = false;

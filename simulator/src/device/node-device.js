@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createListeners } from '@convoy/client/listeners';
 import { io } from 'socket.io-client';
 import { createPhoneClock, realClock } from './clock.js';
 import { createDisk, mountDisk } from './disk.js';
-import { createListeners } from './listeners.js';
 import { createFedLocation } from './location.js';
 import { createFedMicrophone } from './microphone.js';
 import { createObservedPlayer } from './player.js';
@@ -15,7 +15,7 @@ function createSwitch(value) {
     set(next) {
       if (next === value) return Promise.resolve();
       value = next;
-      return listeners.emit(next);
+      return listeners.tell(next);
     },
     kill: listeners.clear,
   };

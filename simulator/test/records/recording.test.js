@@ -114,6 +114,18 @@ test('losing permission pauses the recording, and getting it back resumes the sa
   assert.deepEqual([phone.recording().pausedBy, (await stop(phone)).drive.distanceKm], [null, 2]);
 });
 
+test('the stretch driven without permission has no points, and counts as a straight line', async (t) => {
+  const { phone } = await startPhones(t);
+  await phone.start();
+  await phone.drive(1);
+  for (const access of ['denied', 'granted']) {
+    phone.device.location.setAccess(access);
+    await phone.convoy.location.check();
+    await phone.drive(1);
+  }
+  assert.deepEqual([countRows(phone, 'open_points'), (await stop(phone)).drive.distanceKm], [121, 3]);
+});
+
 test('a locked phone notices a lost permission without a timer', async (t) => {
   const { phone } = await startPhones(t);
   await phone.start();
