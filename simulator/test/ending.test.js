@@ -216,6 +216,22 @@ test('ended with the leader offline: at once on that phone, and for the rest whe
   await assertEndedFor(fleet, crew);
 });
 
+test('ended in a dead zone and locked: a network that returns mid-attempt is not missed', async (t) => {
+  const fleet = await startFleet(t);
+  const [leader, member] = await fleet.startTrip([800, 400]);
+  leader.fade();
+  await leader.convoy.live.end();
+  // An attempt on a connection that was already open fails at once, and the next one hangs.
+  await until(() => leader.signal.hasHangingCall() || fleet.clock.jump(100));
+  await leader.device.lock();
+
+  await leader.device.network.setOnline(false);
+  await leader.goOnline();
+
+  await until(() => stateOf(member).outcome);
+  assertAllOff(member);
+});
+
 test('ended twice at once, by two taps and from a second device', async (t) => {
   const { fleet, crew, tripId } = await movingConvoy(t);
   const [leader] = crew;

@@ -5,25 +5,42 @@ import { hasSameStops, reachedStopIds, withItinerary } from './trip-copy.js';
 
 const asStop = ({ id, label, lat, lon, arriveRadiusM }) => ({ id, label, lat, lon, arriveRadiusM });
 
-/** What only the leader can do. `cars()` gives the running ride's cars, if there is one. */
-export function createLeading({ api, store, held, outbox, myId, cars, whereAmI }) {
+/** What only the leader can do. `session()` gives the open account's session. */
+export function createLeading({ api, store, held, outbox, myId, session, whereAmI }) {
   // One at a time, or an automatic reroute could make the leader's own change out of date.
   const inTurn = createTurns();
   const heldTrip = () => store.getState().trip;
 
-  function placesOnLine() {
-    const progress = cars()?.progress();
-    if (!progress) return {};
+  function isSharingIn(trip) {
+    const { phase, connection } = store.getState();
+    return phase === 'live' && connection !== 'replaced' && heldTrip().id === trip.id;
+  }
+
+  async function placesWhileSharing(trip) {
+    const position = await whereAmI();
+    if (!isSharingIn(trip)) return placesWhileAway(trip);
+    const cars = session().cars();
     return {
-      alongRouteM: rearmostAlongM(cars().rows()) ?? undefined,
-      leaderAlongRouteM: progress.alongRouteM ?? undefined,
+      ...position,
+      alongRouteM: rearmostAlongM(cars.rows()) ?? undefined,
+      leaderAlongRouteM: cars.progress()?.alongRouteM ?? undefined,
     };
+  }
+
+  /**
+   * Everyone sees the new line, so it must not pass a phone that is not sharing. It keeps the old line up to
+   * where this car paused, and all of it behind, since a follower may be anywhere there.
+   */
+  async function placesWhileAway(trip) {
+    const saved = heldTrip()?.id === trip.id ? await session().savedCars() : null;
+    const pausedAtM = saved?.routeVersion === trip.routeVersion ? saved.progress?.alongRouteM : null;
+    return { alongRouteM: 0, leaderAlongRouteM: pausedAtM ?? undefined };
   }
 
   async function putItinerary(trip, stops, reason) {
     // The server plans around the stops that the leader has reached.
     await outbox.flush();
-    const position = trip.status === 'active' ? await whereAmI() : null;
+    const places = await (isSharingIn(trip) ? placesWhileSharing : placesWhileAway)(trip);
     const isHeld = heldTrip()?.id === trip.id;
     // A reroute while the editor was open moved the version on, but changed no stop that could be lost.
     const base = isHeld && hasSameStops(trip, heldTrip()) ? heldTrip() : trip;
@@ -31,8 +48,8 @@ export function createLeading({ api, store, held, outbox, myId, cars, whereAmI }
       stops: stops.map(asStop),
       baseVersion: Math.max(base.routeVersion, trip.routeVersion),
       reason,
-      ...position,
-      ...(isHeld && { ...placesOnLine(), skippedStopIds: store.getState().skippedStopIds }),
+      ...places,
+      ...(isHeld && { skippedStopIds: store.getState().skippedStopIds }),
     });
     held.change(trip.id, (current) => withItinerary(current, saved));
     return saved;

@@ -19,8 +19,7 @@ export function createLive(deps) {
 
   const myId = () => owner.id;
   const held = createHeldTrip({ device, store, myId, banners, guide, onError });
-  const cars = () => session.cars();
-  const leading = createLeading({ api, store, held, outbox, myId, cars, whereAmI });
+  const leading = createLeading({ api, store, held, outbox, myId, session: () => session, whereAmI });
 
   async function whereAmI() {
     const fix = recorder.store.getState().fix ?? (await device.location.current());

@@ -16,6 +16,7 @@ export function createOutbox({ device, api, account, onError }) {
   const entries = () => store.getState().entries;
   let saved = null;
   let sending = null;
+  let askedAgain = false;
   let failures = 0;
   let retry = null;
 
@@ -57,23 +58,29 @@ export function createOutbox({ device, api, account, onError }) {
     }
   }
 
-  function retryLater(failure) {
-    const waitMs = retryDelayMs(failures++);
-    if (saved) retry = { dueAt: clock.monotonic() + waitMs, timer: clock.setTimeout(nudge, waitMs) };
-    throw failure;
+  async function attempt() {
+    askedAgain = false;
+    try {
+      await sendAll();
+    } catch (failure) {
+      // The network may have come back while this attempt hung, and a locked phone has no timer to try again.
+      if (askedAgain) return attempt();
+      const waitMs = retryDelayMs(failures++);
+      if (saved) retry = { dueAt: clock.monotonic() + waitMs, timer: clock.setTimeout(nudge, waitMs) };
+      throw failure;
+    }
   }
 
   /** Resolves when everything has been sent, and fails as the first undeliverable entry did. */
   async function flush() {
     cancelRetry();
-    sending ??= sendAll()
-      .catch(retryLater)
-      .finally(() => (sending = null));
+    sending ??= attempt().finally(() => (sending = null));
     await sending;
     if (entries().length > 0 && account.store.getState().status === 'signedIn') await flush();
   }
 
   function nudge() {
+    askedAgain = true;
     flush().catch(() => {});
   }
 
@@ -93,8 +100,8 @@ export function createOutbox({ device, api, account, onError }) {
     /** The latest of start, pause, leave and end that waits for this trip, if any. */
     lastMove,
     holdsExit: (tripId) => ['leave', 'end'].includes(lastMove(tripId)),
-    add(tripId, action, body = {}) {
-      const written = keep([...entries(), { tripId, action, body, at: clock.now() }]);
+    add(tripId, action, body = {}, at = clock.now()) {
+      const written = keep([...entries(), { tripId, action, body, at }]);
       nudge();
       return written;
     },

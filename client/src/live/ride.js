@@ -9,7 +9,7 @@ const FIRST_ROUTE_RETRY_MS = 15_000;
 
 /** Everything that runs while the trip is live on this phone. Only the teardown stops it. */
 export function startRide(parts, savedCars) {
-  const { device, store, recorder, guide, outbox, banners, held, myId, exit, reroute, recheck } = parts;
+  const { device, store, recorder, guide, outbox, banners, held, myId, reroute, recheck } = parts;
   const { clock } = device;
   const cars = startCars(parts, { saved: savedCars, publish: (position) => room?.publish(position) });
   const stops = startStops(parts);
@@ -18,9 +18,9 @@ export function startRide(parts, savedCars) {
   let recheckAt = 0;
   let firstRouteAt = 0;
 
-  function pausedItself() {
+  function pausedItself(lastRanAt) {
     if (!stops.isPauseDue()) return false;
-    exit({ reason: 'paused', tell: 'pause' });
+    parts.pauseUnasked(lastRanAt);
     held.notify('Sharing is paused, because you reached the destination.');
     return true;
   }

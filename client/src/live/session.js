@@ -20,6 +20,8 @@ export const IDLE = {
 
 const MOMENTS_AGO_MS = 60_000;
 
+const DRIVE_WAITS = 'Your drive is not saved yet. Free some storage space, then come back to Convoy.';
+
 const FAREWELLS = {
   ended: (trip) => `${trip.name} has ended. Your location is no longer shared.`,
   left: (trip) => `You have left ${trip.name}.`,
@@ -30,7 +32,7 @@ const FAREWELLS = {
 export function openSession(given, owner) {
   const { device, api, store, recorder, drives, talk, outbox, banners, held, onError } = given;
   const cache = openCache({ device, owner });
-  const parts = { ...given, cache, exit, recheck };
+  const parts = { ...given, cache, exit, recheck, pauseUnasked };
   let ride = null;
   let leaving = Promise.resolve();
   let stopMirroring = () => {};
@@ -38,9 +40,11 @@ export function openSession(given, owner) {
   const me = (trip) => findMember(trip, owner.id);
   const withPaused = (trip, paused) => updateMember(trip, owner.id, { paused });
 
-  async function lastDriveOf(trip) {
-    const saved = await drives.ofTrip(trip.id);
-    return saved.sort((a, b) => b.startedAt - a.startedAt)[0];
+  async function driveToShow(trip, finished) {
+    if (finished?.failure) return { driveId: null, driveMessage: DRIVE_WAITS };
+    // After a pause, the drive to show was saved earlier.
+    const drive = finished?.drive ?? (await drives.ofTrip(trip.id).catch(onError))?.pop();
+    return { driveId: drive?.id ?? null, driveMessage: drive ? null : (finished?.message ?? null) };
   }
 
   async function leave({ reason, tell, at }, trip, ended) {
@@ -57,14 +61,12 @@ export function openSession(given, owner) {
             phase: pausing ? 'paused' : 'over',
           }),
         banners: banners.clear,
-        server: () => tell && outbox.add(trip.id, tell, { joinedAt: me(trip).joinedAt }),
+        server: () => tell && outbox.add(trip.id, tell, { joinedAt: me(trip).joinedAt }, Date.parse(at)),
       },
     );
     if (pausing) return;
     await earlier;
-    // After a pause, the drive to show was saved earlier.
-    const driveId = (finished?.drive ?? (await lastDriveOf(trip).catch(onError)))?.id ?? null;
-    const drive = { driveId, driveMessage: driveId ? null : (finished?.message ?? null) };
+    const drive = await driveToShow(trip, finished);
     store.setState({ outcome: { tripId: trip.id, trip: summary, reason, ...drive } });
     if (!tell && !device.appState.isActive()) held.notify(FAREWELLS[reason](trip));
   }
@@ -78,6 +80,15 @@ export function openSession(given, owner) {
       leaving = Promise.all([leaving, leave({ reason, tell, at }, trip, ended).catch(onError)]);
     }
     return leaving;
+  }
+
+  /**
+   * The owner may have moved to another phone, which this one must not pause. So a replaced phone tells nobody,
+   * and one that was off dates its pause to `lastRanAt`, which the server voids if a start came after it.
+   */
+  function pauseUnasked(lastRanAt = device.clock.now()) {
+    const tell = store.getState().connection === 'replaced' ? null : 'pause';
+    return exit({ reason: 'paused', tell, at: new Date(lastRanAt).toISOString() });
   }
 
   /** Asks the server about a trip whose room the phone is not in. */
@@ -102,7 +113,7 @@ export function openSession(given, owner) {
   function beginRide(trip, savedCars, { replaced = false } = {}) {
     held.hold(withPaused(trip, false), { phase: 'live', connection: replaced ? 'replaced' : 'connecting' });
     ride = startRide(parts, savedCars);
-    if (ride.pausedItself()) return;
+    if (ride.pausedItself(savedCars?.savedAt)) return;
     if (replaced) talk.offline();
     else ride.share();
   }
@@ -137,7 +148,8 @@ export function openSession(given, owner) {
     }
     // The recorder closes a drive that was cut off long ago, and sharing must not then start again unasked.
     const isUnderWay = openTripId || device.clock.now() - savedCars?.savedAt < MOMENTS_AGO_MS;
-    const pause = () => exit({ reason: 'paused', tell: 'pause' });
+    if (replaced) store.setState({ connection: 'replaced' });
+    const pause = () => pauseUnasked(savedCars?.savedAt);
     if (!isUnderWay || outbox.lastMove(trip.id) === 'pause') return pause();
     await record(trip).then(() => beginRide(trip, savedCars, { replaced }), pause);
   }
@@ -157,6 +169,7 @@ export function openSession(given, owner) {
     recheck,
     restore,
     cars: () => ride?.cars,
+    savedCars: cache.cars.read,
     share: () => ride?.share(),
     /** `activate(trip)` makes us active on the server, and gives the trip as it then is. */
     async start(trip, activate) {

@@ -21,15 +21,15 @@ const finishDrive = ({ ride, guide, recorder, tripId }) => ({
 
 /**
  * Starts every step at once and in order, so that one that fails or hangs holds up no other.
- * Resolves with each step's result by name. A failed step's result is null.
+ * Resolves with each step's result by name. A failed step's result is `{failure}`.
  */
 async function runAll(steps, onError) {
   const results = Object.entries(steps).map(async ([name, step]) => {
     try {
       return [name, await step()];
-    } catch (error) {
-      onError(error);
-      return [name, null];
+    } catch (failure) {
+      onError(failure);
+      return [name, { failure }];
     }
   });
   return Object.fromEntries(await Promise.all(results));
@@ -37,7 +37,7 @@ async function runAll(steps, onError) {
 
 export const tearDownSharing = (parts) => runAll(stopSharing(parts), parts.onError);
 
-/** `first` holds the caller's own steps. Resolves with the recorder's answer, or null. */
+/** `first` holds the caller's own steps. Resolves with the recorder's answer or `{failure}`, if a drive was open. */
 export async function tearDown(parts, first = {}) {
   const { drive } = await runAll({ ...first, ...stopSharing(parts), ...finishDrive(parts) }, parts.onError);
   return drive;

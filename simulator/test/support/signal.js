@@ -37,6 +37,7 @@ export async function startSignal(serverUrl) {
   return {
     url: `http://127.0.0.1:${relay.address().port}`,
     isUp: () => state === 'up',
+    hasHangingCall: () => [...links].some((link) => link.dead && link.isSocket === false),
     cut() {
       state = 'cut';
       dropLinks();

@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { east, startFleet, stateOf, stopAt } from './support/fleet.js';
+import { until } from './support/until.js';
+
+const MINUTE_S = 60;
+
+async function moveToSpare(fleet, car) {
+  const spare = await fleet.addPhone(car);
+  await spare.convoy.trips.refresh();
+  await spare.convoy.live.start(spare.convoy.trips.store.getState().list[0]);
+  await until(() => stateOf(spare).connection === 'online');
+  spare.convoy.live.keepSharing();
+  return spare;
+}
+
+async function assertOnlyFirstIsPaused(fleet, first, spare) {
+  await until(() => stateOf(first).phase === 'paused');
+  await first.convoy.trips.refresh();
+  await fleet.run(3);
+  assert.deepEqual([stateOf(spare).phase, stateOf(spare).connection], ['live', 'online']);
+}
+
+for (const [when, atM, offForS] of [
+  ['after a night', 100, 14 * 60 * MINUTE_S],
+  ['after its pause fell due', 5000, 20 * MINUTE_S],
+]) {
+  test(`a dead phone switched on ${when} does not pause the one that took its place`, async (t) => {
+    const fleet = await startFleet(t);
+    const [first] = await fleet.startTrip([atM], { stops: [stopAt('Lake', 5000)] });
+    first.halt();
+    first.device.kill();
+    await fleet.skip(offForS);
+    const spare = await moveToSpare(fleet, first);
+    await fleet.run(2);
+
+    await first.relaunch();
+
+    await assertOnlyFirstIsPaused(fleet, first, spare);
+  });
+}
+
+test('a replaced phone whose countdown runs out does not pause the one that keeps sharing', async (t) => {
+  const fleet = await startFleet(t);
+  const [first] = await fleet.startTrip([5000], { stops: [stopAt('Lake', 5000)] });
+  const spare = await moveToSpare(fleet, first);
+  spare.park(east(5000));
+
+  await fleet.skip(15 * MINUTE_S);
+
+  await assertOnlyFirstIsPaused(fleet, first, spare);
+});
