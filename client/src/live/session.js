@@ -1,6 +1,7 @@
 import { findMember, updateMember } from '@convoy/core/trip/members';
 import { ApiFailure } from '../api/failure.js';
 import { openCache } from './cache.js';
+import { driveToShow, FAREWELLS } from './farewell.js';
 import { startRide } from './ride.js';
 import { tearDown, tearDownSharing } from './teardown.js';
 import { forSummary, withServerState } from './trip-copy.js';
@@ -20,17 +21,9 @@ export const IDLE = {
 
 const MOMENTS_AGO_MS = 60_000;
 
-const DRIVE_WAITS = 'Your drive is not saved yet. Free some storage space, then come back to Convoy.';
-
-const FAREWELLS = {
-  ended: (trip) => `${trip.name} has ended. Your location is no longer shared.`,
-  left: (trip) => `You have left ${trip.name}.`,
-  removed: (trip) => `You are no longer in ${trip.name}. Your location is no longer shared.`,
-};
-
 /** One account's part in a trip, from phase to phase: idle, starting, live, paused and over. */
 export function openSession(given, owner) {
-  const { device, api, store, recorder, drives, talk, outbox, banners, held, onError } = given;
+  const { device, api, store, recorder, talk, outbox, banners, held, onError } = given;
   const cache = openCache({ device, owner });
   const parts = { ...given, cache, exit, recheck, pauseUnasked };
   let ride = null;
@@ -39,13 +32,6 @@ export function openSession(given, owner) {
 
   const me = (trip) => findMember(trip, owner.id);
   const withPaused = (trip, paused) => updateMember(trip, owner.id, { paused });
-
-  async function driveToShow(trip, finished) {
-    if (finished?.failure) return { driveId: null, driveMessage: DRIVE_WAITS };
-    // After a pause, the drive to show was saved earlier.
-    const drive = finished?.drive ?? (await drives.ofTrip(trip.id).catch(onError))?.pop();
-    return { driveId: drive?.id ?? null, driveMessage: drive ? null : (finished?.message ?? null) };
-  }
 
   async function leave({ reason, tell, at }, trip, ended) {
     const earlier = leaving;
@@ -66,7 +52,7 @@ export function openSession(given, owner) {
     );
     if (pausing) return;
     await earlier;
-    const drive = await driveToShow(trip, finished);
+    const drive = await driveToShow(parts, trip, finished);
     store.setState({ outcome: { tripId: trip.id, trip: summary, reason, ...drive } });
     if (!tell && !device.appState.isActive()) held.notify(FAREWELLS[reason](trip));
   }
