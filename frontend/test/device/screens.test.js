@@ -1,5 +1,5 @@
 import { east, eventually, setUpApp } from '../support/app';
-import { deliverFixes } from '../support/fakes/location';
+import { deliverFixes, position } from '../support/fakes/location';
 import { isIos, isRecording, phone, setAppState } from '../support/phone';
 
 const app = setUpApp();
@@ -137,6 +137,7 @@ test("a refuel is dated with this platform's picker", async () => {
 });
 
 test('a long-press on the native map picks a destination', async () => {
+  phone.lastPosition = position(east(0));
   await app.signUp();
   const screen = openApp();
   await screen.tap('Create trip');
