@@ -1,5 +1,5 @@
+import { createListeners } from '@convoy/client/listeners';
 import NetInfo from '@react-native-community/netinfo';
-import { createListeners } from './listeners';
 
 const listeners = createListeners();
 let online = true;

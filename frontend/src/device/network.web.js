@@ -1,4 +1,4 @@
-import { createListeners } from './listeners';
+import { createListeners } from '@convoy/client/listeners';
 
 const listeners = createListeners();
 window.addEventListener('online', () => listeners.tell(true));

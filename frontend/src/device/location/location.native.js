@@ -1,9 +1,9 @@
+import { createListeners } from '@convoy/client/listeners';
 import { createTurns } from '@convoy/client/storage/turns';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { appState } from '../app-state';
-import { createListeners } from '../listeners';
 import { askToNotify } from '../notify';
 import { readAccess, requestAccess } from './access';
 import { CURRENT_FIX, toRawFix } from './raw-fix';

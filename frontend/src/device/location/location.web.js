@@ -1,5 +1,5 @@
+import { createListeners } from '@convoy/client/listeners';
 import { browserPermission } from '../browser-permission';
-import { createListeners } from '../listeners';
 import { CURRENT_FIX, toRawFix } from './raw-fix';
 
 // A browser has no "Always": it gives positions while the tab is in front.
