@@ -8,14 +8,15 @@ const perBoth = ({ email, network }) => `${email} ${network}`;
 // An attempt that one rule refuses is not counted by those after it. So one network cannot fill memory with
 // counters, and uses up only a share of an account's allowance: the owner can still sign in from another.
 const RULES = {
-  signUp: [{ key: perNetwork, max: 300, windowMs: HOUR_MS }],
+  // A rally shares one venue's wifi, and a mobile carrier puts many phones behind one address.
+  signUp: [{ key: perNetwork, max: 3000, windowMs: HOUR_MS }],
   signIn: [
     { key: perNetwork, max: 300, windowMs: 15 * MINUTE_MS },
     { key: perBoth, max: 10, windowMs: 15 * MINUTE_MS },
     { key: perEmail, max: 100, windowMs: HOUR_MS },
   ],
   requestCode: [
-    { key: perNetwork, max: 120, windowMs: HOUR_MS },
+    { key: perNetwork, max: 600, windowMs: HOUR_MS },
     { key: perBoth, max: 5, windowMs: 15 * MINUTE_MS },
     { key: perBoth, max: 12, windowMs: 24 * HOUR_MS },
     { key: perEmail, max: 30, windowMs: 24 * HOUR_MS },

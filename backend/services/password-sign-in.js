@@ -1,6 +1,7 @@
 import { ApiError } from '../errors.js';
 import { findUserByEmail, insertUser, lockUser } from '../models/users.js';
 import { presentUser } from '../schemas/account.js';
+import { turnsByKey } from '../turns.js';
 import { countAttempt, forgiveAttempt } from './account-limits.js';
 import { hashSecret, secretMatches } from './secrets.js';
 
@@ -15,8 +16,19 @@ export function createPasswordSignIn({ db, clock, limits, sessions }) {
     user: presentUser(user),
   });
 
+  // A try counts as wrong until it proves right, so tries sent together would use up the allowance.
+  const inTurn = turnsByKey();
+
+  async function checkPassword({ email, password }, network) {
+    await countAttempt(limits, 'signIn', { email, network });
+    const passwordHash = (await findUserByEmail(db, email))?.passwordHash;
+    if (!(await secretMatches(passwordHash, password))) throw wrongCredentials();
+    await forgiveAttempt(limits, 'signIn', { email, network });
+    return passwordHash;
+  }
+
   return {
-    async signUp({ email, password, displayName = null }, network) {
+    async signUp({ email, password, displayName }, network) {
       await countAttempt(limits, 'signUp', { network });
       const passwordHash = await hashSecret(password);
       return db.transaction().execute(async (trx) => {
@@ -27,10 +39,9 @@ export function createPasswordSignIn({ db, clock, limits, sessions }) {
     },
 
     async signIn({ email, password }, network) {
-      await countAttempt(limits, 'signIn', { email, network });
-      const passwordHash = (await findUserByEmail(db, email))?.passwordHash;
-      if (!(await secretMatches(passwordHash, password))) throw wrongCredentials();
-      await forgiveAttempt(limits, 'signIn', { email, network });
+      const passwordHash = await inTurn(`${email} ${network}`, () =>
+        checkPassword({ email, password }, network),
+      );
       return db.transaction().execute(async (trx) => {
         // The password may have been changed or dropped while it was being checked.
         const user = await lockUser(trx, email);

@@ -3,29 +3,16 @@ import { availableParallelism } from 'node:os';
 import { CODE_LENGTH } from '@convoy/core/schemas/account';
 import { hash, verify } from '@node-rs/argon2';
 import { ApiError } from '../errors.js';
+import { takingTurns } from '../turns.js';
 
 const ARGON2ID = { algorithm: 2, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 // Hashing shares Node's four worker threads with routing and compression, and the cores with the relay.
-const MAX_RUNNING = availableParallelism() > 2 ? 2 : 1;
-const MAX_WAITING = 500;
-
-const waiting = [];
-let running = 0;
-
-async function inTurn(work) {
-  if (waiting.length >= MAX_WAITING) {
-    throw new ApiError(503, 'busy', 'The server is busy. Try again in a moment.', { retryAfterS: 5 });
-  }
-  if (running < MAX_RUNNING) running += 1;
-  else await new Promise((resolve) => waiting.push(resolve));
-  try {
-    return await work();
-  } finally {
-    if (waiting.length > 0) waiting.shift()();
-    else running -= 1;
-  }
-}
+const inTurn = takingTurns({
+  maxRunning: availableParallelism() > 2 ? 2 : 1,
+  maxWaiting: 500,
+  whenFull: () => new ApiError(503, 'busy', 'The server is busy. Try again in a moment.', { retryAfterS: 5 }),
+});
 
 export const hashSecret = (secret) => inTurn(() => hash(secret, ARGON2ID));
 

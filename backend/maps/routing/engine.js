@@ -1,3 +1,4 @@
+import { takingTurns } from '../../turns.js';
 import { mapBusy, noRoute, offMap } from '../route-errors.js';
 import { readAnswer } from './read-answer.js';
 import { valhallaConfig } from './valhalla-config.js';
@@ -8,8 +9,7 @@ const NO_ROUTE = /No path could be found|unconnected regions|unreachable|Exceede
 const NO_MATCH = /Exact route match algorithm failed|Insufficient shape|Map Match algorithm failed/i;
 
 // Valhalla runs on Node's pool of four threads, one of which is left for passwords, files and compression.
-const MAX_RUNNING = 3;
-const MAX_WAITING = 500;
+const TURNS = { maxRunning: 3, maxWaiting: 500, whenFull: mapBusy };
 
 export const WITHOUT_TRAFFIC = { ignore_closures: true, speed_types: ['freeflow'] };
 
@@ -25,22 +25,6 @@ const EDGE_FILTER = {
   ],
 };
 
-function takingTurns() {
-  const waiting = [];
-  let running = 0;
-  return async (job) => {
-    if (waiting.length >= MAX_WAITING) throw mapBusy();
-    if (running < MAX_RUNNING) running++;
-    else await new Promise((resolve) => waiting.push(resolve));
-    try {
-      return await job();
-    } finally {
-      if (waiting.length > 0) waiting.shift()();
-      else running--;
-    }
-  };
-}
-
 const readEdge = (edge, index, edges) => ({
   id: edge.id,
   wayId: edge.way_id,
@@ -55,7 +39,7 @@ const readEdge = (edge, index, edges) => ({
 /** Valhalla, for cars, off the event loop. */
 export async function openEngine({ mapDir, trafficExtract }) {
   const actor = await createActor(valhallaConfig({ mapDir, trafficExtract }));
-  const inTurn = takingTurns();
+  const inTurn = takingTurns(TURNS);
 
   /** For a leg within one edge, Valhalla may name the edge that runs the other way, with falling shares. */
   async function turnedRound(edge, points) {

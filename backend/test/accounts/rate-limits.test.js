@@ -50,8 +50,8 @@ test('one network cannot work through many accounts', async (t) => {
   const body = { email: 'next@example.test', password: TEST_PASSWORD, code: '012345' };
   for (const [action, path, allowed] of [
     ['signIn', '/auth/sign-in', 300],
-    ['signUp', '/auth/sign-up', 300],
-    ['requestCode', '/auth/code', 120],
+    ['signUp', '/auth/sign-up', 3000],
+    ['requestCode', '/auth/code', 600],
     ['verifyCode', '/auth/code/verify', 300],
   ]) {
     await alreadyTried(server, action, allowed, (index) => ({
@@ -63,10 +63,20 @@ test('one network cannot work through many accounts', async (t) => {
   }
 });
 
-test('right passwords do not count', async (t) => {
+test('right passwords do not count, even when they come all at once', async (t) => {
   const server = await startAccountServer(t);
   const { user } = await server.signUp();
-  for (let count = 0; count < 12; count += 1) assert.equal((await server.signIn(user.email)).status, 200);
+  assert.equal(countOf(await times(25, () => server.signIn(user.email)), 200), 25);
+  assert.equal((await server.signIn(user.email)).status, 200);
+});
+
+test('a rally of 500 on one network can sign up and prove their addresses', async (t) => {
+  const server = await startAccountServer(t);
+  const caller = (index) => ({ email: `${index}@example.test`, network: CAFE.from });
+  for (const action of ['signUp', 'requestCode']) await alreadyTried(server, action, 499, caller);
+  const last = { email: 'last@example.test', password: TEST_PASSWORD };
+  assert.equal((await server.post('/auth/sign-up', last, CAFE)).status, 200);
+  assert.equal((await server.requestCode(last.email, CAFE)).status, 200);
 });
 
 test('a mailbox cannot be flooded with codes, and its owner can still ask', async (t) => {
