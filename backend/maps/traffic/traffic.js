@@ -1,5 +1,8 @@
+import { createHash } from 'node:crypto';
 import { unwatchFile, watchFile } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
+import { readFile, rm, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { writeWhole } from '../../db/files.js';
 import { SetupError } from '../../errors.js';
 import { openEngine } from '../routing/engine.js';
 import { locateStretches } from './locate-stretches.js';
@@ -9,6 +12,8 @@ import { createSpeedTable } from './speed-table.js';
 const MAX_FILE_BYTES = 2 ** 20;
 // Polled, because editors replace a file rather than write to it, and mounted folders send no events.
 const POLL_MS = 500;
+
+const digest = (text) => createHash('sha256').update(text).digest('hex').slice(0, 16);
 
 async function readBytes(file) {
   if ((await stat(file)).size > MAX_FILE_BYTES) throw new SetupError('it is larger than 1 MiB.');
@@ -23,16 +28,32 @@ export async function openTraffic({ file, mapDir, log }) {
   let hasLoaded = false;
   let loading = Promise.resolve();
 
+  // With the map, since a stretch means nothing on another. Nodes that share the map may each have a file.
+  const lastGoodFile = path.join(mapDir, `traffic-${digest(path.resolve(file))}.csv`);
+
+  async function putInForce(bytes) {
+    const stretches = readStretches(bytes);
+    const next = await locateStretches(engine, stretches);
+    for (const edgeId of new Set([...speeds.keys(), ...next.keys()])) table.set(edgeId, next.get(edgeId));
+    speeds = next;
+    hasLoaded = true;
+    return stretches.length;
+  }
+
   async function load() {
     try {
-      const stretches = readStretches(await readBytes(file));
-      const next = await locateStretches(engine, stretches);
-      for (const edgeId of new Set([...speeds.keys(), ...next.keys()])) table.set(edgeId, next.get(edgeId));
-      speeds = next;
-      hasLoaded = true;
-      log?.info(`Traffic file ${file} is in force (stretches: ${stretches.length}).`);
+      const bytes = await readBytes(file);
+      const count = await putInForce(bytes);
+      await writeWhole(lastGoodFile, (partial) => writeFile(partial, bytes)).catch((error) =>
+        log?.warn(`Traffic file ${file}: no copy could be kept for a restart (${error.code}).`),
+      );
+      log?.info(`Traffic file ${file} is in force (stretches: ${count}).`);
     } catch (error) {
-      const problem = error.code === 'ENOENT' ? 'there is no such file.' : error.message;
+      const isMissing = error.code === 'ENOENT';
+      // To remove the file and restart is to ask for no traffic. A copy that is missing leaves none either.
+      if (!hasLoaded)
+        await (isMissing ? rm(lastGoodFile) : readFile(lastGoodFile).then(putInForce)).catch(() => {});
+      const problem = isMissing ? 'there is no such file.' : error.message;
       const fallback = hasLoaded
         ? 'The last good file stays in force.'
         : 'Typical speeds apply until it is fixed.';

@@ -27,7 +27,8 @@ async function withTraffic(t, content, map = null) {
   const logged = new EventEmitter();
   const lines = [];
   const write = (line) => logged.emit('line', (lines[lines.length] = line));
-  const roads = await openTestRoads(map, { trafficFile, log: { info: write, warn: write } });
+  const open = () => openTestRoads(map, { trafficFile, log: { info: write, warn: write } });
+  const roads = await open();
   // The watcher alone does not keep the process alive.
   const keepAlive = setInterval(() => {}, 1000);
   t.after(() => roads.close().then(() => clearInterval(keepAlive)));
@@ -35,6 +36,12 @@ async function withTraffic(t, content, map = null) {
   return {
     roads,
     lines,
+    /** The roads of a server that starts now, on the same files. */
+    async restarted() {
+      const again = await open();
+      t.after(again.close);
+      return again;
+    },
     remove: () => afterChange(() => rm(trafficFile)),
     save: (text) =>
       afterChange(() =>
@@ -79,6 +86,17 @@ test('a bad row is named, and the last good file stays in force', async (t) => {
   assert.match(await save(csv(row(SUMMIT, SUMMIT, 20))), /line 2: no stretch of road/);
   assert.match(await remove(), /no such file/);
   assert.ok(passes(await roads.route([ALDERFORD, HIGHMERE]), SUMMIT));
+});
+
+test('the last good file outlasts a restart, unless the file has been removed', async (t) => {
+  const { lines, save, remove, restarted } = await withTraffic(t, TUNNEL_CLOSED);
+  const isDiverted = async (roads) => passes(await roads.route([ALDERFORD, HIGHMERE]), SUMMIT);
+  await save(csv(row(SUMMIT, HIGHMERE, 'slow')));
+  assert.ok(await isDiverted(await restarted()));
+  assert.match(lines.at(-1), /line 2: .*last good file/);
+
+  await remove();
+  assert.ok(!(await isDiverted(await restarted())));
 });
 
 test('a file that appears after the start is taken up', async (t) => {
