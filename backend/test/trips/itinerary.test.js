@@ -128,8 +128,10 @@ test('an arrival is recorded once, with its real time, also after leaving or the
   bodyOf(await leader.on(trip, 'end'));
   await clock.advance(100_000);
   assert.equal(await arrive(member, pass, 110_000), 90);
-  assert.equal(await arrive(leader, lake, 1e12), 0, 'never before the start');
-  assert.equal(await arrive(leader, pass, 0), 100, 'never after the end');
+  assert.equal(await arrive(leader, pass, 20_000), 180, 'a phone that had not heard of the end');
+  const ancient = await leader.on(trip, 'arrivals', { stopId: lake.id, ageMs: 1e12 });
+  assert.equal(outcomeOf(ancient), '400 invalid_request');
+  assert.equal(await arrive(leader, lake, 260_000), -60, 'the age is taken as it is given');
   assert.equal((await leader.read(trip)).arrivals.length, 4);
 });
 

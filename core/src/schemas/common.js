@@ -6,6 +6,9 @@ const UNPRINTABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff]/u;
 
 export const id = z.uuid('This is not a valid id.').toLowerCase();
 
+/** For a field with no "none" of its own. Many JSON writers send null for what they leave out. */
+export const optional = (schema, fallback) => schema.nullish().transform((value) => value ?? fallback);
+
 const degrees = (name, limit) => {
   const message = `${name} must be a number from -${limit} to ${limit}.`;
   return z.number(message).min(-limit, message).max(limit, message);

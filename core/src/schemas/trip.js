@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { INVITE_CODE_LENGTH, normaliseInviteCode } from '../trip/invite-code.js';
 import { MAX_MEMBERS, MAX_STOPS } from '../trip/limits.js';
-import { id, latitude, longitude, text } from './common.js';
+import { id, latitude, longitude, optional, text } from './common.js';
 
 export { MAX_MEMBERS, MAX_STOPS };
 
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 const CODE_MESSAGE = `An invite code is ${INVITE_CODE_LENGTH} letters and digits.`;
 
 export const tripName = text(1, 80);
@@ -43,7 +44,9 @@ export const joinForm = z.object({ code: inviteCode, vehicleId: id });
 export const memberForm = z.object({ userId: id });
 export const arrivalForm = z.object({
   stopId: id,
-  ageMs: ageMs.default(0).describe('How long ago the car arrived'),
+  ageMs: optional(ageMs.max(YEAR_MS, 'An arrival is at most a year old.'), 0).describe(
+    'How long ago the car arrived',
+  ),
 });
 
 export const startForm = z.object({
@@ -54,11 +57,11 @@ export const startForm = z.object({
 export const itineraryForm = z.object({
   stops,
   baseVersion: z.int().describe('The routeVersion that this change was made on'),
-  reason: z.enum(['edit', 'reroute']).default('edit'),
+  reason: optional(z.enum(['edit', 'reroute']), 'edit'),
   ...callerPosition,
   alongRouteM: z.number().nullish().describe('Where the rearmost car is on the present line'),
   leaderAlongRouteM: z.number().nullish().describe('Where the leader is, or last was, on the present line'),
-  skippedStopIds: z.array(id).max(MAX_STOPS).optional(),
+  skippedStopIds: optional(z.array(id).max(MAX_STOPS)),
 });
 
 export const lateCallForm = z.object({

@@ -53,7 +53,6 @@ export function arrive(trip, { userId, stopId, ageMs, now }) {
   if (!trip.stops.some(({ id }) => id === stopId)) throw new TripRefusal('stop_not_found');
   if (findArrival(trip, stopId, userId)) return trip;
 
-  const latest = Math.min(member.leftAt ?? now, trip.endedAt ?? now);
-  const arrivedAt = Math.max(trip.startedAt, Math.min(now - Math.round(ageMs), latest));
+  const arrivedAt = now - Math.round(ageMs);
   return { ...trip, arrivals: [...trip.arrivals, { stopId, userId, arrivedAt }] };
 }
