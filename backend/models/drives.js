@@ -1,4 +1,4 @@
-const matching = (values) => (row) => row.and(values);
+import { matching } from '../db/matching.js';
 
 export const findDrive = (db, ownerId, id) =>
   db.selectFrom('drives').selectAll().where(matching({ ownerId, id })).executeTakeFirst();
@@ -26,6 +26,17 @@ export const updateDrive = (db, ownerId, id, values) =>
 export async function deleteDrive(db, ownerId, id, revision) {
   await db.deleteFrom('drives').where(matching({ ownerId, id })).execute();
   await db.insertInto('deletedDrives').values({ ownerId, id, revision }).execute();
+}
+
+/** Resolves to whether there were any. It leaves no note for the phones, so it is for a departing account. */
+export async function deleteSomeDrives(db, ownerId, count) {
+  const some = db.selectFrom('drives').select('id').where(matching({ ownerId })).limit(count);
+  const { numDeletedRows } = await db
+    .deleteFrom('drives')
+    .where(matching({ ownerId }))
+    .where('id', 'in', some)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
 }
 
 export const wasDeleted = async (db, ownerId, id) =>

@@ -1,3 +1,5 @@
+import { matching } from '../db/matching.js';
+
 // An entry's own fields are JSON in `details`, as the log is only ever read whole. Deleting one empties
 // `details` and keeps the row, so that a repeated upload cannot bring it back.
 export const toEntry = ({ kind, id, vehicleId, details }) => ({
@@ -11,26 +13,26 @@ export async function findEntry(db, ownerId, kind, id) {
   const row = await db
     .selectFrom('fuelEntries')
     .selectAll()
-    .where((row) => row.and({ ownerId, kind, id }))
+    .where(matching({ ownerId, kind, id }))
     .executeTakeFirst();
   return row && toEntry(row);
 }
 
-export async function listEntries(db, vehicleId) {
+export async function listEntries(db, ownerId, vehicleId) {
   const rows = await db
     .selectFrom('fuelEntries')
     .select(['kind', 'id', 'vehicleId', 'details'])
-    .where('vehicleId', '=', vehicleId)
+    .where(matching({ ownerId, vehicleId }))
     .where('details', 'is not', null)
     .execute();
   return rows.map(toEntry);
 }
 
-export async function logBytes(db, vehicleId) {
+export async function logBytes(db, ownerId, vehicleId) {
   const { bytes } = await db
     .selectFrom('fuelEntries')
     .select(({ fn }) => fn.sum(fn('length', ['details'])).as('bytes'))
-    .where('vehicleId', '=', vehicleId)
+    .where(matching({ ownerId, vehicleId }))
     .executeTakeFirstOrThrow();
   return bytes ?? 0;
 }
@@ -44,5 +46,5 @@ export function saveEntry(db, ownerId, revision, { kind, id, vehicleId, deleted,
     .execute();
 }
 
-export const deleteEntriesOf = (db, vehicleId) =>
-  db.deleteFrom('fuelEntries').where('vehicleId', '=', vehicleId).execute();
+export const deleteEntriesOf = (db, ownerId, vehicleId) =>
+  db.deleteFrom('fuelEntries').where(matching({ ownerId, vehicleId })).execute();

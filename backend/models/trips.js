@@ -53,7 +53,11 @@ export async function loadTrip(db, id) {
   const members = await db
     .selectFrom('tripMembers')
     .innerJoin('users', 'users.id', 'tripMembers.userId')
-    .leftJoin('vehicles', 'vehicles.id', 'tripMembers.vehicleId')
+    .leftJoin('vehicles', (join) =>
+      join
+        .onRef('vehicles.ownerId', '=', 'tripMembers.userId')
+        .onRef('vehicles.id', '=', 'tripMembers.vehicleId'),
+    )
     .select([...MEMBER_COLUMNS, ...MEMBER_FLAGS].map((name) => `tripMembers.${name}`))
     .select(['users.displayName', 'vehicles.name as vehicleName', 'vehicles.fuelType'])
     .where('tripId', '=', id)

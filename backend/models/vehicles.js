@@ -1,11 +1,8 @@
+import { matching } from '../db/matching.js';
+
 /** Finds deleted vehicles too, since drives and trips go on naming them. */
 export const findVehicle = (db, ownerId, id) =>
-  db
-    .selectFrom('vehicles')
-    .selectAll()
-    .where('id', '=', id)
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirst();
+  db.selectFrom('vehicles').selectAll().where(matching({ ownerId, id })).executeTakeFirst();
 
 export const listVehicles = (db, ownerId) =>
   db
@@ -17,14 +14,8 @@ export const listVehicles = (db, ownerId) =>
     .orderBy('id')
     .execute();
 
-/** Gives the new row, or nothing when the id is taken. */
 export const insertVehicle = (db, values) =>
-  db
-    .insertInto('vehicles')
-    .values(values)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  db.insertInto('vehicles').values(values).returningAll().executeTakeFirst();
 
-export const updateVehicle = (db, id, values) =>
-  db.updateTable('vehicles').set(values).where('id', '=', id).returningAll().executeTakeFirst();
+export const updateVehicle = (db, ownerId, id, values) =>
+  db.updateTable('vehicles').set(values).where(matching({ ownerId, id })).returningAll().executeTakeFirst();

@@ -1,4 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { id } from '@convoy/core/schemas/common';
 import { z } from 'zod';
+
+/** The id that the client made for a new record, or else a fresh one. */
+export const newId = id.nullish().transform((made) => made ?? randomUUID());
 
 export const errorAnswer = z
   .object({

@@ -1,7 +1,8 @@
-import { id, latitude, longitude } from '@convoy/core/schemas/common';
+import { id, latitude, longitude, optional } from '@convoy/core/schemas/common';
 import { MAX_DRIVE_KM, MAX_PIECES, MAX_PIECE_POINTS, driveTitle } from '@convoy/core/schemas/drive';
 import { fuelType } from '@convoy/core/schemas/vehicle';
 import { z } from 'zod';
+import { newId } from './common.js';
 import { instant, toIso } from './times.js';
 
 const MAX_PACKED_LENGTH = MAX_PIECE_POINTS * 40;
@@ -36,15 +37,14 @@ const figures = {
 };
 
 export const newDrive = z
-  .object(figures)
-  .partial()
-  .extend({
-    id: id.optional(),
+  .object({
+    ...Object.fromEntries(Object.entries(figures).map(([name, schema]) => [name, optional(schema)])),
+    id: newId,
     vehicleId: id.nullish(),
     tripId: id.nullish(),
-    title: driveTitle.optional(),
+    title: driveTitle.nullish(),
     fuelUsed: upTo(1e6).nullish(),
-    points: plainPoints.optional(),
+    points: optional(plainPoints),
   })
   .superRefine((drive, context) => {
     const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
@@ -57,7 +57,7 @@ export const newDrive = z
   });
 
 export const newPiece = z
-  .object({ packed: z.string().min(1).max(MAX_PACKED_LENGTH).optional(), points: plainPoints.optional() })
+  .object({ packed: z.string().min(1).max(MAX_PACKED_LENGTH).nullish(), points: optional(plainPoints) })
   .refine(({ packed, points }) => !packed !== !points, 'Send either packed or points.');
 
 export const pieceParams = z.object({ id, number: z.coerce.number().int().min(0).max(MAX_PIECES) });

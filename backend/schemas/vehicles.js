@@ -1,20 +1,26 @@
-import { id } from '@convoy/core/schemas/common';
+import { id, optional } from '@convoy/core/schemas/common';
 import { legs } from '@convoy/core/schemas/drive';
 import * as rules from '@convoy/core/schemas/vehicle';
 import { z } from 'zod';
+import { newId } from './common.js';
 import { instant, toIso } from './times.js';
 
 export const idParams = z.object({ id });
 export const entryParams = z.object({ id, entryId: id });
 
-export const newVehicle = rules.vehicleFields.extend({ id: id.optional() });
+export const newVehicle = rules.vehicleFields.extend({ id: newId });
 export const vehicleChanges = rules.vehicleFields.partial();
 
 const refuelFields = rules.refuelFields.extend({ at: instant });
-export const newRefuel = refuelFields.extend({ id: id.optional() });
+export const newRefuel = refuelFields.extend({
+  id: newId,
+  odometerKm: rules.odometerKm.default(null),
+  price: rules.price.default(null),
+  missedPrevious: optional(z.boolean(), false),
+});
 export const refuelChanges = refuelFields.partial();
 
-export const newCorrection = z.object({ id: id.optional(), at: instant, level: rules.fuelLevel });
+export const newCorrection = z.object({ id: newId, at: instant, level: rules.fuelLevel });
 export const newDistance = z.object({ legs });
 
 export const storedVehicle = z.object({

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as otherWork } from 'node:timers/promises';
 import { measureInSlices } from '@convoy/core/drives/measure';
 import { reasonNotSaved } from '@convoy/core/drives/metrics';
@@ -98,11 +97,11 @@ async function addDrive(trx, ownerId, revision, upload) {
 
 export function createDriveUpload({ db }) {
   return {
-    async begin(ownerId, { id = randomUUID(), ...sent }) {
-      const upload = await (sent.points ? measureUpload : announcedUpload)({ id, ...sent });
+    async begin(ownerId, sent) {
+      const upload = await (sent.points ? measureUpload : announcedUpload)(sent);
       return revise(db, ownerId, async (trx, revision) => {
         const drive =
-          (await drives.findDrive(trx, ownerId, id)) ?? (await addDrive(trx, ownerId, revision, upload));
+          (await drives.findDrive(trx, ownerId, sent.id)) ?? (await addDrive(trx, ownerId, revision, upload));
         return { ...presentDrive(drive), missingPieces: await drives.missingPieces(trx, drive) };
       });
     },

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { MAX_FUEL_LOG_BYTES } from '@convoy/core/schemas/vehicle';
 import { findEntry, logBytes, saveEntry } from '../models/fuel-entries.js';
 import { revise } from '../models/revisions.js';
@@ -13,7 +12,7 @@ export async function addEntry(trx, ownerId, revision, entry, { replace = false 
   if (known?.deleted) throw alreadyDeleted(entry.kind);
   if (known && !replace) return;
   await saveEntry(trx, ownerId, revision, entry);
-  if ((await logBytes(trx, entry.vehicleId)) > MAX_FUEL_LOG_BYTES) {
+  if ((await logBytes(trx, ownerId, entry.vehicleId)) > MAX_FUEL_LOG_BYTES) {
     throw limitReached('This vehicle’s fuel log is full. Add the vehicle again to start a new one.');
   }
 }
@@ -42,10 +41,9 @@ export function createFuelLog({ db }) {
       return { refuels: refuels.reverse().map(presentEntry) };
     },
 
-    addRefuel: (ownerId, vehicleId, { id = randomUUID(), ...fields }) =>
+    addRefuel: (ownerId, vehicleId, { id, ...fields }) =>
       changeLog(ownerId, vehicleId, async (trx, revision, vehicle) => {
-        const defaults = { odometerKm: null, price: null, missedPrevious: false };
-        await addEntry(trx, ownerId, revision, { kind: 'refuel', id, vehicleId, ...defaults, ...fields });
+        await addEntry(trx, ownerId, revision, { kind: 'refuel', id, vehicleId, ...fields });
         return readRefuel(trx, vehicle, id);
       }),
 
@@ -62,7 +60,7 @@ export function createFuelLog({ db }) {
         await saveEntry(trx, ownerId, revision, { ...(await knownRefuel(trx, vehicle, id)), deleted: true });
       }),
 
-    correctLevel: (ownerId, vehicleId, { id = randomUUID(), at, level }) =>
+    correctLevel: (ownerId, vehicleId, { id, at, level }) =>
       changeLog(ownerId, vehicleId, (trx, revision) =>
         addEntry(trx, ownerId, revision, { kind: 'correction', id, vehicleId, at, level }),
       ),

@@ -1,6 +1,9 @@
+import { setImmediate as otherWork } from 'node:timers/promises';
 import { eraseDeleted } from '../db/erase.js';
 import { ApiError, unauthorized } from '../errors.js';
+import { deleteSomeDrives } from '../models/drives.js';
 import { deleteCode } from '../models/one-time-codes.js';
+import { revise } from '../models/revisions.js';
 import { deleteSessionsOf, findSession, updateSession } from '../models/sessions.js';
 import { deleteUser, findUserById, lockUser, updateUser } from '../models/users.js';
 import { presentUser } from '../schemas/account.js';
@@ -8,6 +11,8 @@ import { countAttempt } from './account-limits.js';
 import { hashSecret, secretMatches } from './secrets.js';
 
 const CODE_STANDS_FOR_PASSWORD_MS = 30 * 60 * 1000;
+const DRIVES_DELETED_AT_ONCE = 20;
+const FOREIGN_KEY_VIOLATIONS = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
 
 function wrongPassword(currentPassword) {
   const problem = currentPassword ? 'That is not your current password.' : 'Enter your current password.';
@@ -32,14 +37,34 @@ export function createProfile(app) {
     return Boolean(currentPassword) && secretMatches(user.passwordHash, currentPassword);
   }
 
+  /** Resolves to the ids of the sessions that went with it. */
+  async function deleteAccount(userId) {
+    const { email } = await load(userId);
+    await app.trips.releaseUser(userId);
+    // SQLite overwrites what it deletes, on this thread: years of drives in one go would hold up the relay.
+    while (await deleteSomeDrives(db, userId, DRIVES_DELETED_AT_ONCE)) await otherWork();
+    // Under the owner's revision, so that an upload under way finishes first instead of deadlocking.
+    return revise(db, userId, async (trx) => {
+      await deleteCode(trx, email);
+      await lockUser(trx, email);
+      const sessionIds = await deleteSessionsOf(trx, userId);
+      await deleteUser(trx, userId);
+      await scrubber.markNeeded(trx);
+      return sessionIds;
+    }).catch((error) => {
+      // Another of the user's phones has made or joined a trip in the meantime.
+      if (FOREIGN_KEY_VIOLATIONS.includes(error.code)) return deleteAccount(userId);
+      throw error;
+    });
+  }
+
   return {
     read: async (userId) => presentUser(await load(userId)),
 
     async update(userId, changes) {
-      const before = await load(userId);
-      const { displayName = before.displayName, units = before.units } = changes;
-      const user = stillThere(await updateUser(db, userId, { displayName, units }));
-      if (displayName !== before.displayName) await cluster.publish('user.renamed', { userId });
+      if (Object.keys(changes).length === 0) return presentUser(await load(userId));
+      const user = stillThere(await updateUser(db, userId, changes));
+      if (changes.displayName) cluster.publish('user.renamed', { userId });
       return presentUser(user);
     },
 
@@ -64,16 +89,7 @@ export function createProfile(app) {
     },
 
     async remove(userId) {
-      const { email } = await load(userId);
-      await app.trips.releaseUser(userId);
-      const revokedIds = await db.transaction().execute(async (trx) => {
-        await deleteCode(trx, email);
-        await lockUser(trx, email);
-        const sessionIds = await deleteSessionsOf(trx, userId);
-        await deleteUser(trx, userId);
-        await scrubber.markNeeded(trx);
-        return sessionIds;
-      });
+      const revokedIds = await deleteAccount(userId);
       await sessions.announceRevoked(revokedIds);
       await eraseDeleted(app);
       await scrubber.scrub();

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFuelLog } from '@convoy/core/fuel/log';
 import { MAX_VEHICLES } from '@convoy/core/schemas/vehicle';
 import { eraseDeleted } from '../db/erase.js';
@@ -6,7 +5,7 @@ import { deleteEntriesOf, listEntries } from '../models/fuel-entries.js';
 import { revise } from '../models/revisions.js';
 import { findVehicle, insertVehicle, listVehicles, updateVehicle } from '../models/vehicles.js';
 import { presentVehicle } from '../schemas/vehicles.js';
-import { alreadyDeleted, idTaken, limitReached, missing } from './record-errors.js';
+import { alreadyDeleted, limitReached, missing } from './record-errors.js';
 
 export async function ownVehicle(db, ownerId, id) {
   const vehicle = await findVehicle(db, ownerId, id);
@@ -14,7 +13,8 @@ export async function ownVehicle(db, ownerId, id) {
   return vehicle;
 }
 
-export const fuelOf = async (db, vehicle) => readFuelLog(vehicle, await listEntries(db, vehicle.id));
+export const fuelOf = async (db, vehicle) =>
+  readFuelLog(vehicle, await listEntries(db, vehicle.ownerId, vehicle.id));
 
 export function createVehicles(app) {
   const { db, clock } = app;
@@ -27,9 +27,7 @@ export function createVehicles(app) {
     if ((await listVehicles(trx, values.ownerId)).length >= MAX_VEHICLES) {
       throw limitReached(`A garage holds at most ${MAX_VEHICLES} vehicles. Delete one first.`);
     }
-    const vehicle = await insertVehicle(trx, values);
-    if (!vehicle) throw idTaken();
-    return vehicle;
+    return insertVehicle(trx, values);
   }
 
   return {
@@ -41,15 +39,15 @@ export function createVehicles(app) {
 
     read: async (ownerId, id) => withFuel(await ownVehicle(db, ownerId, id)),
 
-    async create(ownerId, { id = randomUUID(), ...fields }) {
-      const values = { ...fields, id, ownerId, createdAt: clock.now() };
+    async create(ownerId, fields) {
+      const values = { ...fields, ownerId, createdAt: clock.now() };
       return withFuel(await revise(db, ownerId, (trx, revision) => add(trx, { ...values, revision })));
     },
 
     async update(ownerId, id, changes) {
       const vehicle = await revise(db, ownerId, async (trx, revision) => {
         await ownVehicle(trx, ownerId, id);
-        return updateVehicle(trx, id, { ...changes, revision });
+        return updateVehicle(trx, ownerId, id, { ...changes, revision });
       });
       return withFuel(vehicle);
     },
@@ -58,8 +56,8 @@ export function createVehicles(app) {
       await revise(db, ownerId, async (trx, revision) => {
         const vehicle = await findVehicle(trx, ownerId, id);
         if (!vehicle) throw missing('vehicle');
-        await updateVehicle(trx, id, { deletedAt: vehicle.deletedAt ?? clock.now(), revision });
-        await deleteEntriesOf(trx, id);
+        await updateVehicle(trx, ownerId, id, { deletedAt: vehicle.deletedAt ?? clock.now(), revision });
+        await deleteEntriesOf(trx, ownerId, id);
       });
       await eraseDeleted(app);
     },

@@ -2,7 +2,10 @@ const FLOAT = 'double precision';
 
 const required = (column) => column.notNull();
 
-/** Every record belongs to a user, and notes which of that user's revisions last changed it. */
+/**
+ * Every record belongs to a user, and notes which of that user's revisions last changed it. Its id is made by
+ * a client and is unique for its owner only, so no answer tells whether someone else has used it.
+ */
 const ownedTable = (db, name) =>
   db.schema
     .createTable(name)
@@ -16,25 +19,31 @@ export async function up(db) {
   await ownedTable(db, 'revisions').addPrimaryKeyConstraint('revisions_key', ['owner_id']).execute();
 
   await ownedTable(db, 'vehicles')
-    .addColumn('id', 'text', (column) => column.primaryKey())
+    .addColumn('id', 'text', required)
     .addColumn('name', 'text', required)
     .addColumn('fuel_type', 'text', required)
     .addColumn('capacity', FLOAT, required)
     .addColumn('seed_consumption', FLOAT)
     .addColumn('created_at', 'bigint', required)
     .addColumn('deleted_at', 'bigint')
+    .addPrimaryKeyConstraint('vehicles_key', ['owner_id', 'id'])
     .execute();
 
   await ownedTable(db, 'fuel_entries')
     .addColumn('kind', 'text', required)
     .addColumn('id', 'text', required)
-    .addColumn('vehicle_id', 'text', (column) =>
-      column.notNull().references('vehicles.id').onDelete('cascade'),
-    )
+    .addColumn('vehicle_id', 'text', required)
     .addColumn('details', 'text')
     .addPrimaryKeyConstraint('fuel_entries_key', ['owner_id', 'kind', 'id'])
+    .addForeignKeyConstraint(
+      'fuel_entries_vehicle',
+      ['owner_id', 'vehicle_id'],
+      'vehicles',
+      ['owner_id', 'id'],
+      (key) => key.onDelete('cascade'),
+    )
     .execute();
-  await index(db, 'fuel_entries', 'vehicle', ['vehicle_id']);
+  await index(db, 'fuel_entries', 'vehicle', ['owner_id', 'vehicle_id']);
 
   await ownedTable(db, 'drives')
     .addColumn('id', 'text', required)

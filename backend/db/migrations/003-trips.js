@@ -2,14 +2,13 @@ import { sql } from 'kysely';
 
 const required = (column) => column.notNull();
 const ownedBy = (target) => (column) => column.notNull().references(target).onDelete('cascade');
-const pointsAt = (target) => (column) => column.references(target).onDelete('set null');
 
 export async function up(db) {
   await db.schema
     .createTable('trips')
     .addColumn('id', 'text', (column) => column.primaryKey())
     .addColumn('name', 'text', required)
-    .addColumn('leader_id', 'text', pointsAt('users.id'))
+    .addColumn('leader_id', 'text', (column) => column.references('users.id').onDelete('set null'))
     .addColumn('invite_code', 'text', required)
     .addColumn('status', 'text', required)
     .addColumn('revision', 'integer', required)
@@ -33,8 +32,9 @@ export async function up(db) {
   await db.schema
     .createTable('trip_members')
     .addColumn('trip_id', 'text', ownedBy('trips.id'))
-    .addColumn('user_id', 'text', ownedBy('users.id'))
-    .addColumn('vehicle_id', 'text', pointsAt('vehicles.id'))
+    // No cascade: only the trip's rules take a member out, since they also hand on the lead.
+    .addColumn('user_id', 'text', (column) => column.notNull().references('users.id'))
+    .addColumn('vehicle_id', 'text', required)
     .addColumn('state', 'text', required)
     .addColumn('slot', 'integer', required)
     .addColumn('paused', 'integer', required)
@@ -74,7 +74,6 @@ export async function up(db) {
     index('trips_by_leader', 'trips', 'leader_id'),
     index('one_trip_under_way', 'trip_members', 'user_id').unique().where(sql.ref('under_way'), '=', 1),
     index('trip_members_by_user', 'trip_members', 'user_id'),
-    index('trip_members_by_vehicle', 'trip_members', 'vehicle_id'),
     index('stops_by_trip', 'stops', 'trip_id'),
     index('stop_arrivals_by_user', 'stop_arrivals', 'user_id'),
   ];

@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { setImmediate as otherWork } from 'node:timers/promises';
 import fc from 'fast-check';
 import { sql } from 'kysely';
+import { until } from '../../../simulator/test/support/until.js';
 import { eraseDeleted } from '../../db/erase.js';
+import { deleteDrive } from '../../models/drives.js';
+import { countOwned, revise } from '../../models/revisions.js';
 import { deleteUser } from '../../models/users.js';
 import { digest } from '../../services/secrets.js';
 import { DAY_MS, startAccountServer } from '../support/accounts.js';
@@ -12,11 +17,19 @@ import { addDriver, addDrivers, bodyOf, HOME, startTrip } from '../support/drive
 import { joinedPhone } from '../support/phone.js';
 import { scratchDir } from '../support/process.js';
 import { addRecords, readAllTables } from '../support/scene.js';
-import { startTestServer } from '../support/server.js';
+import { onPostgres, startTestServer } from '../support/server.js';
 
 const filesIn = (dir) => Buffer.concat(readdirSync(dir).map((file) => readFileSync(path.join(dir, file))));
 
 const foundIn = (haystack, traces) => traces.filter((trace) => haystack.includes(trace));
+
+async function isAnyoneWaitingForLock(db) {
+  const { rows } = await sql`
+    select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
 
 /** A leader with every kind of record, in a trip with two others. `traces` are texts that only that account has. */
 async function leaderWithEverything(server) {
@@ -60,6 +73,53 @@ test('deleting an account leaves nothing of it in any table, and its trip goes o
   assert.deepEqual(await heir.call('GET', '/changes'), heirsRecords);
   assert.equal(bodyOf(await heir.call('GET', `/drives/${driveId}/pieces/0`)).points.length, 12);
   bodyOf(await heir.on(trip, 'end'));
+});
+
+test('a trip made on another phone during the deletion is handed on too', async (t) => {
+  const server = await startTestServer(t);
+  const [leader, heir] = await addDrivers(server, 2);
+  const { releaseUser } = server.app.trips;
+  let trip;
+  server.app.trips.releaseUser = async (userId) => {
+    await releaseUser(userId);
+    trip ??= await startTrip([leader, heir]);
+  };
+
+  assert.equal((await leader.call('DELETE', '/me')).status, 204);
+
+  const after = await heir.read(trip);
+  assert.deepEqual([after.leaderId, after.members.length], [heir.id, 1]);
+});
+
+test('a deletion and a write that is under way do not deadlock', async (t) => {
+  const server = await startTestServer(t);
+  const { db } = server.app;
+  const driver = await addDriver(server, 'Red van');
+  let deletion;
+  await revise(db, driver.id, async (trx, revision) => {
+    deletion = driver.call('DELETE', '/me');
+    if (onPostgres) await until(() => isAnyoneWaitingForLock(db));
+    await deleteDrive(trx, driver.id, randomUUID(), revision);
+  });
+  assert.equal((await deletion).status, 204);
+});
+
+test('other work goes on while a long history is deleted', async (t) => {
+  const server = await startTestServer(t);
+  const { db } = server.app;
+  const driver = await addDriver(server, 'Red van');
+  await addRecords(driver);
+  const [drive] = await db.selectFrom('drives').selectAll().execute();
+  const copies = Array.from({ length: 499 }, () => ({ ...drive, id: randomUUID() }));
+  await db.insertInto('drives').values(copies).execute();
+
+  let answer;
+  driver.call('DELETE', '/me').then((result) => (answer = result));
+  const countsSeen = new Set();
+  for (; !answer; await otherWork()) countsSeen.add(await countOwned(db, 'drives', driver.id));
+
+  assert.equal(answer.status, 204);
+  assert.ok(countsSeen.size > 5, `other work saw only these counts of drives: ${[...countsSeen]}`);
 });
 
 test("deleting an account leaves nothing of it in SQLite's files", async (t) => {

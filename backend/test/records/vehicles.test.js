@@ -94,12 +94,25 @@ test('vehicles and their fuel logs', async (t) => {
   await t.test('another user’s ids give nothing away and overwrite nothing', async () => {
     const [van, other] = [await owner(), await owner()];
     const { id } = bodyOf(await van.refuel());
-    assert.equal(
-      outcomeOf(await other.call('POST', '/vehicles', { id: van.vehicleId, ...CAMPER })),
-      '409 id_taken',
+    const twin = bodyOf(await other.call('POST', '/vehicles', { id: van.vehicleId, ...CAMPER }));
+    assert.deepEqual([twin.id, twin.ownerId, twin.name], [van.vehicleId, other.id, 'Camper']);
+    assert.deepEqual(bodyOf(await other.call('GET', `${van.path}/refuels`)).refuels, []);
+    bodyOf(await other.call('POST', `${van.path}/refuels`, { id, at: day(2), amount: 5, full: false }));
+    bodyOf(await other.call('PATCH', van.path, { name: 'Twin' }));
+
+    const { inviteCode: code } = await van.plan();
+    const { members } = bodyOf(await other.call('POST', '/trips/join', { code, vehicleId: twin.id }));
+    assert.deepEqual(
+      members.map(({ vehicleName }) => vehicleName),
+      ['Van', 'Twin'],
     );
-    assert.equal(bodyOf(await other.refuel({ id, amount: 5 })).amount, 5);
-    assert.deepEqual([(await van.vehicle()).name, (await van.refuels())[0].amount], ['Van', 35]);
+
+    bodyOf(await other.call('DELETE', van.path));
+    assert.equal((await van.vehicle()).name, 'Van');
+    assert.deepEqual(
+      (await van.refuels()).map(({ amount }) => amount),
+      [35],
+    );
   });
 
   await t.test('a correction and a distance move the level', async () => {

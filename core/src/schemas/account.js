@@ -45,7 +45,7 @@ export const oneTimeCode = z
 
 export const units = z.enum(['km', 'mi'], 'Choose km or mi.');
 
-export const signUpForm = z.object({ email, password, displayName: displayName.optional() });
+export const signUpForm = z.object({ email, password, displayName: displayName.nullish() });
 export const signInForm = z.object({ email, password: typedPassword });
 export const codeRequestForm = z.object({ email });
 export const codeForm = z.object({ email, code: oneTimeCode });
