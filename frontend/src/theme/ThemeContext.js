@@ -3,6 +3,7 @@ import { Appearance, StyleSheet } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { convoy } from '../services/convoy';
+import { isDarkOutside } from './daylight';
 import { day, night } from './palettes';
 
 const ChosenPalette = createContext(null);
@@ -26,7 +27,11 @@ export function themedStyles(describe) {
   };
 }
 
+/** On Auto, night comes with the phone's dark appearance, or when the sun has set where the car is. */
 export function DrivingTheme({ children }) {
   const nightMode = useStore(convoy.settings.store, (settings) => settings.nightMode);
-  return <ChosenPalette value={{ day, night }[nightMode] ?? null}>{children}</ChosenPalette>;
+  const dark = useStore(convoy.recorder.store, ({ fix }) => Boolean(fix) && isDarkOutside(fix));
+  return (
+    <ChosenPalette value={{ day, night, auto: dark ? night : null }[nightMode]}>{children}</ChosenPalette>
+  );
 }
