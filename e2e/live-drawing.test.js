@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addCar, CANILLO, onRoute, ORDINO, showing, SUMMIT } from './support/live-trip.js';
+import { addCar, CANILLO, dismissBanners, onRoute, ORDINO, showing, SUMMIT } from './support/live-trip.js';
 import { findLayoutFaults, watchDrawing } from './support/page-probes.js';
 import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
 
@@ -61,7 +61,7 @@ describeInBrowser('What Live Trip draws', { map: ANDORRA }, (world) => {
         .testId('car-marker')
         .nth(count - 1)
         .waitFor();
-      await phone.testId('banner-member').waitFor({ state: 'hidden' });
+      await dismissBanners(phone);
 
       for (const { labelsWhenOpen = count, ...screen } of SCREENS) {
         await phone.page.setViewportSize(screen);
@@ -112,7 +112,7 @@ describeInBrowser('What Live Trip draws', { map: ANDORRA }, (world) => {
     const van = await addCar(t, world, trip, { name: 'Red van', atM: 900, pace: 1 });
     await phone.tab('Convoy').click();
     await showing(phone, 'order-row', /Red van.*Front/).waitFor();
-    await phone.testId('banner-member').waitFor({ state: 'hidden' });
+    await dismissBanners(phone);
     const drawing = (method, ...args) =>
       phone.page.evaluate(([name, given]) => window.drawing[name](...given), [method, args]);
 

@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addCar, CANILLO, chooseInMenu, onRoute, ORDINO, showing, SUMMIT } from './support/live-trip.js';
+import {
+  addCar,
+  CANILLO,
+  chooseInMenu,
+  dismissBanners,
+  onRoute,
+  ORDINO,
+  showing,
+  SUMMIT,
+} from './support/live-trip.js';
 import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
 
 const NEWS_WITHIN_MS = 5000;
@@ -121,7 +130,7 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
     const trip = await driveTogether([phone], [SUMMIT, CANILLO]);
     await addCar(t, world, trip, { name: 'Red van', atM: 900 });
     await showing(phone, 'car-label', 'Red van· 0').waitFor();
-    await phone.testId('banner-member').waitFor({ state: 'hidden' });
+    await dismissBanners(phone);
 
     await phone.context.setOffline(true);
     await phone.testId('banner-offline').waitFor();
@@ -129,9 +138,9 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
     await showing(phone, 'talk-button', 'No connection').waitFor();
     assert.equal(await phone.testId('talk-button').isDisabled(), true);
 
-    const { atM, instruction } = trip.route.steps.findLast((step) => step.turn !== 'arrive');
-    await phone.moveTo(onRoute(trip, atM - 10, 20));
-    await showing(phone, 'guidance', instruction).waitFor();
+    const { atM, instruction } = trip.route.steps.find((step) => step.atM > 300);
+    await phone.moveTo(onRoute(trip, atM - 100, 40));
+    await showing(phone, 'guidance', '100 m').filter({ hasText: instruction }).waitFor();
 
     await phone.context.setOffline(false);
     await showing(phone, 'car-label', 'Red van· 0').waitFor();

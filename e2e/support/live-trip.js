@@ -25,3 +25,9 @@ export async function chooseInMenu(phone, item) {
   await phone.tap('Trip menu');
   await phone.tap(item);
 }
+
+/** Each join has a banner, and they wait their turn. One may also go by itself, so none is waited for. */
+export async function dismissBanners(phone) {
+  const dismiss = phone.button('Dismiss');
+  while ((await dismiss.count()) > 0) await dismiss.evaluateAll(([button]) => button?.click());
+}
