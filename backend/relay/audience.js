@@ -1,6 +1,10 @@
-import { CUT_LISTENER_AT, SKIP_LISTENER_AT } from './limits.js';
+import { frameOnce, wireOf } from './framing.js';
+import { CUT_LISTENER_AT, SKIP_LISTENER_AT, SKIP_LISTENER_AT_BYTES } from './limits.js';
 
 export const backlogOf = (socket) => socket.conn.writeBuffer.length;
+
+const isBehind = (socket) =>
+  backlogOf(socket) > SKIP_LISTENER_AT || wireOf(socket).writableLength > SKIP_LISTENER_AT_BYTES;
 
 /** Drops the connection without a closing handshake, which a stalled peer would never finish. */
 export const cutOff = (connection) => connection.transport.socket.terminate();
@@ -29,13 +33,12 @@ export function createAudience(io, roomName) {
       for (const socket of sockets.values()) if (backlogOf(socket) > CUT_LISTENER_AT) cutOff(socket.conn);
     },
 
-    /** For what is worthless when late. The packet is encoded once for all listeners. */
+    /** For what is worthless when late, and so is kept from a listener that has fallen behind. */
     stream(event, payload, exceptUserId) {
-      const skipped = [];
+      const send = frameOnce(io, event, payload);
       for (const [userId, socket] of sockets) {
-        if (userId === exceptUserId || backlogOf(socket) > SKIP_LISTENER_AT) skipped.push(socket.id);
+        if (userId !== exceptUserId && !isBehind(socket)) send(socket);
       }
-      if (skipped.length < sockets.size) io.to(roomName).except(skipped).emit(event, payload);
     },
   };
 }

@@ -17,6 +17,8 @@ export const RATES = {
 /** Packets waiting for one listener. Past the first, positions and audio skip it; past the second, it is cut off. */
 export const SKIP_LISTENER_AT = 128;
 export const CUT_LISTENER_AT = 512;
+/** The same for bytes that the operating system will not take yet. */
+export const SKIP_LISTENER_AT_BYTES = 16 * 1024;
 /** A join is answered with the whole route, so those answers must not pile up unread. */
 export const REFUSE_JOIN_AT = 8;
 

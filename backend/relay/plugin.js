@@ -37,6 +37,7 @@ export default fp(async (app) => {
   const io = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
+    perMessageDeflate: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: HANDSHAKE_WITHIN_MS,
     allowRequest: (request, decide) => decide('The server is shutting down.', !isClosing),

@@ -5,7 +5,12 @@ import { joinMessage, positionMessage } from '@convoy/core/schemas/messages';
 import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
 import fc from 'fast-check';
 import { until } from '../../../simulator/test/support/until.js';
-import { CONNECTS_PER_ACCOUNT, MAX_MESSAGE_BYTES, RATES, SKIP_LISTENER_AT } from '../../relay/limits.js';
+import {
+  CONNECTS_PER_ACCOUNT,
+  MAX_MESSAGE_BYTES,
+  RATES,
+  SKIP_LISTENER_AT_BYTES,
+} from '../../relay/limits.js';
 import { HOME } from '../support/drivers.js';
 import { convoyOf, joinedPhone, openPhone, settle } from '../support/phone.js';
 
@@ -151,17 +156,19 @@ test('a listener that stops reading is skipped, then cut off, and holds up nobod
   const stalled = phones.pop();
   const { conn } = server.app.relay.io.sockets.sockets.get(stalled.socket.id);
   // Corked, the socket takes no more bytes, like one whose peer has stopped acknowledging them.
-  conn.transport.socket._socket.cork();
+  const wire = conn.request.socket;
+  wire.cork();
 
   speaker.press();
   for (let second = 0; second < 20; second += 1) {
     for (let chunk = 0; chunk < 20; chunk += 1) speaker.say('x'.repeat(MAX_CHUNK_BYTES));
     speaker.report();
     await advance(1000);
-    assert.ok(conn.writeBuffer.length <= SKIP_LISTENER_AT + 2);
+    assert.ok(wire.writableLength < SKIP_LISTENER_AT_BYTES + 2 * MAX_CHUNK_BYTES);
+    assert.equal(conn.writeBuffer.length, 0);
   }
   assert.deepEqual([listener.heard().length, listener.positions().length], [400, 20]);
-  assert.ok(conn.writeBuffer.length > SKIP_LISTENER_AT);
+  assert.ok(wire.writableLength > SKIP_LISTENER_AT_BYTES);
 
   for (let press = 0; press < 300; press += 1) {
     speaker.release();
@@ -175,7 +182,7 @@ test('a listener that stops reading is skipped, then cut off, and holds up nobod
 test('a phone that keeps asking but reads no answer is cut off', async (t) => {
   const { server, phones, trip, clock } = await convoyOf(t, 1);
   const { socket } = phones[0];
-  server.app.relay.io.sockets.sockets.get(socket.id).conn.transport.socket._socket.cork();
+  server.app.relay.io.sockets.sockets.get(socket.id).conn.request.socket.cork();
   await until(async () => {
     for (let count = 0; count < 10; count += 1) socket.emit('join', { tripId: trip.id }, () => {});
     await clock.advance(10_000);
