@@ -4,7 +4,7 @@ import { extendTrail, withMotion } from './motion.js';
 
 export const MAX_ACCURACY_M = 50;
 
-const MAX_CAR_M_PER_S = 90;
+export const MAX_CAR_M_PER_S = 90;
 const LONG_SILENCE_MS = 30 * 60_000;
 const CACHED_AFTER_MS = 15_000;
 const CLOCK_STEP_MS = 60_000;

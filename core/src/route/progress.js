@@ -1,3 +1,4 @@
+import { MAX_CAR_M_PER_S } from '../drives/fix-filter.js';
 import { distanceM } from '../geo/distance.js';
 import { firstGuesses, judgePass, nextGuesses, shortlist } from './guesses.js';
 import { nearestOnLine, passesNear } from './line.js';
@@ -27,7 +28,10 @@ function stepBetween(previous, fix) {
   // A parked car's fixes repeat one error, so they count as evidence only once it has really moved.
   const weight = distanceM(previous.anchor, fix) >= Math.max(EVIDENCE_STEP_M, 1.5 * fix.accuracyM) ? 1 : 0;
   const step = { chordM, weight, travelM: chordM, driftM2: null };
-  if (!(elapsedS >= 0 && elapsedS <= DEAD_RECKONING_S)) return { ...step, doubtM: Infinity };
+  // After a leap that no car could make, the earlier fixes were wrong and say nothing about this one.
+  const continues =
+    elapsedS >= 0 && elapsedS <= DEAD_RECKONING_S && chordM <= MAX_CAR_M_PER_S * elapsedS + OFF_ROUTE_M;
+  if (!continues) return { ...step, doubtM: Infinity };
 
   const silenceM = Math.min(0.5 * elapsedS ** 2, 10 * elapsedS);
   if (previous.measuredKmh === null || fix.measuredKmh === null)

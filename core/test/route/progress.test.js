@@ -205,3 +205,9 @@ test('whatever the fixes, progress is a number on the line or just behind it', (
     numRuns: 400,
   });
 });
+
+test('a parked car whose earlier fixes were kilometres out is put on the hairpin leg where it stands', () => {
+  const line = lineThrough([0], [4000], [4000, 200], [1000, 200]);
+  const wrong = follow(line, [fixOn(line, 500, PARKED)]);
+  assertNear(follow(line, [fixOn(line, 6200, PARKED)], wrong).alongRouteM, 6200, 1);
+});
