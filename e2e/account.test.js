@@ -161,18 +161,23 @@ describeInBrowser('the account', { serverOptions }, (world) => {
     await driver.button('Sign in').waitFor();
     assert.equal((await driver.call('GET', '/me')).status, 401);
 
-    const stored = await driver.page.evaluate(async () => {
-      const texts = [JSON.stringify(localStorage)];
-      const read = async (folder) => {
-        for await (const entry of folder.values()) {
-          if (entry.kind === 'directory') await read(entry);
-          else texts.push(await (await entry.getFile()).text());
-        }
-      };
-      await read(await navigator.storage.getDirectory());
-      return texts.join();
+    const stored = () =>
+      driver.page.evaluate(async () => {
+        const texts = [JSON.stringify(localStorage)];
+        const read = async (folder) => {
+          for await (const entry of folder.values()) {
+            if (entry.kind === 'directory') await read(entry);
+            else texts.push(await (await entry.getFile()).text());
+          }
+        };
+        await read(await navigator.storage.getDirectory());
+        return texts.join();
+      });
+    const traces = ['Telltale wagon', 'Leaver', driver.user.email, driver.user.id];
+    // Sign in shows as soon as the account is closed, a moment before its file is gone.
+    await until(async () => {
+      const text = await stored();
+      return !traces.some((trace) => text.includes(trace));
     });
-    for (const trace of ['Telltale wagon', 'Leaver', driver.user.email, driver.user.id])
-      assert.ok(!stored.includes(trace), trace);
   });
 });

@@ -6,19 +6,18 @@ import path from 'node:path';
 import { needsPostgres, startPostgres } from '../test-support/services.js';
 import { EXPO_ENV, ROOT, run } from './run.js';
 
+// These start the command with its default settings.
+const SQLITE_ONLY = ['command.test.js', 'package.test.js'];
+
 const testsIn = (dir) =>
   readdirSync(path.join(ROOT, dir), { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => path.join(dir, file));
 
-const nodeTest = (dirs, { env, atOnce = availableParallelism() } = {}) =>
-  run(
-    process.execPath,
-    ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...dirs.flatMap(testsIn)],
-    {
-      env,
-    },
-  );
+const nodeTest = (files, { env, atOnce = availableParallelism() } = {}) =>
+  run(process.execPath, ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...files], {
+    env,
+  });
 
 async function serverOnPostgres() {
   const missing = needsPostgres();
@@ -28,17 +27,18 @@ async function serverOnPostgres() {
   }
   const postgres = await startPostgres();
   const env = { TEST_DATABASE: 'postgres', TEST_POSTGRES_URL: postgres.url };
-  return nodeTest(['backend/test'], { env }).finally(() => postgres.stop());
+  const files = testsIn('backend/test').filter((file) => !SQLITE_ONLY.includes(path.basename(file)));
+  return nodeTest(files, { env }).finally(() => postgres.stop());
 }
 
 const SUITES = {
-  rules: () => nodeTest(['core/test', 'client/test']),
-  server: () => nodeTest(['backend/test']),
+  rules: () => nodeTest(['core/test', 'client/test'].flatMap(testsIn)),
+  server: () => nodeTest(testsIn('backend/test')),
   postgres: serverOnPostgres,
-  cars: () => nodeTest(['simulator/test']),
+  cars: () => nodeTest(testsIn('simulator/test')),
   native: () => run('npx', ['jest'], { cwd: path.join(ROOT, 'frontend'), env: EXPO_ENV }),
   // Each file drives several browsers that draw their maps in software.
-  browser: () => nodeTest(['e2e'], { atOnce: Math.ceil(availableParallelism() / 2) }),
+  browser: () => nodeTest(testsIn('e2e'), { atOnce: Math.ceil(availableParallelism() / 2) }),
 };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);

@@ -6,10 +6,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { until } from '../../../simulator/test/support/until.js';
 import { importedMapDir } from '../../../test-support/maps.js';
-import { onPostgres } from '../support/server.js';
 import { CLI, runConvoy, scratchDir, spawnServer } from '../support/process.js';
-
-const skip = onPostgres && 'the command is tested on SQLite';
 
 async function folderWithMap() {
   const cwd = scratchDir();
@@ -17,32 +14,28 @@ async function folderWithMap() {
   return cwd;
 }
 
-test(
-  'with no settings it serves the sample map, says what to do next, and stops cleanly',
-  { skip },
-  async (t) => {
-    const cwd = await folderWithMap();
-    writeFileSync(path.join(cwd, '.env'), 'PORT=1\nRATE_LIMITS=off\n');
-    const server = await spawnServer(t, [process.execPath, CLI, '--port', '0'], { cwd });
-    await until(() => server.output().includes('npm run demo'));
-    assert.match(server.output(), /rate limits are off.*sample region.*--map FILE_OR_URL/s);
+test('with no settings it serves the sample map, says what to do next, and stops cleanly', async (t) => {
+  const cwd = await folderWithMap();
+  writeFileSync(path.join(cwd, '.env'), 'PORT=1\nRATE_LIMITS=off\n');
+  const server = await spawnServer(t, [process.execPath, CLI, '--port', '0'], { cwd });
+  await until(() => server.output().includes('npm run demo'));
+  assert.match(server.output(), /rate limits are off.*sample region.*--map FILE_OR_URL/s);
 
-    const email = 'camper@example.test';
-    assert.deepEqual((await server.call('POST', '/auth/code', { body: { email } })).body, {
-      delivery: 'terminal',
-    });
-    const [, code] = await until(() => /One-time code.*: (\d{6})/.exec(server.output()));
-    assert.equal((await server.call('POST', '/auth/code/verify', { body: { email, code } })).status, 200);
-    assert.ok(!server.output().includes('camper'));
+  const email = 'camper@example.test';
+  assert.deepEqual((await server.call('POST', '/auth/code', { body: { email } })).body, {
+    delivery: 'terminal',
+  });
+  const [, code] = await until(() => /One-time code.*: (\d{6})/.exec(server.output()));
+  assert.equal((await server.call('POST', '/auth/code/verify', { body: { email, code } })).status, 200);
+  assert.ok(!server.output().includes('camper'));
 
-    assert.equal(await server.stop('SIGTERM'), 0);
-    const database = path.join(cwd, 'data/convoy.sqlite');
-    assert.equal(statSync(database).mode & 0o077, 0, 'only its owner can read the database');
-    assert.ok(!existsSync(`${database}-wal`));
-  },
-);
+  assert.equal(await server.stop('SIGTERM'), 0);
+  const database = path.join(cwd, 'data/convoy.sqlite');
+  assert.equal(statSync(database).mode & 0o077, 0, 'only its owner can read the database');
+  assert.ok(!existsSync(`${database}-wal`));
+});
 
-test('a mistake gets a sentence that names it, and no stack', { skip }, async (t) => {
+test('a mistake gets a sentence that names it, and no stack', async (t) => {
   const taken = net.createServer().listen(0, '127.0.0.1');
   await once(taken, 'listening');
   t.after(() => taken.close());

@@ -7,14 +7,14 @@ import { promisify } from 'node:util';
 import { skipUnless } from '../../../test-support/needs.js';
 import { addDriver, bodyOf } from '../support/drivers.js';
 import { scratchDir, spawnServer } from '../support/process.js';
-import { onPostgres } from '../support/server.js';
 
 const ROOT = path.resolve(import.meta.dirname, '../../..');
 const SQLITE_BINARY = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
 
-const skip = onPostgres
-  ? 'the package is tested on SQLite'
-  : skipUnless(existsSync(path.join(ROOT, 'frontend/dist/index.html')), 'needs the web app to be built');
+const skip = skipUnless(
+  existsSync(path.join(ROOT, 'frontend/dist/index.html')),
+  'needs the web app to be built',
+);
 
 const npm = async (cwd, ...args) =>
   (await promisify(execFile)('npm', [...args, '--ignore-scripts'], { cwd, maxBuffer: 1e8 })).stdout;
