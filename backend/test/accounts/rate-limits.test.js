@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { countAttempt } from '../../services/account-limits.js';
 import { countOf, MINUTE_MS, otherThan, startAccountServer, times } from '../support/accounts.js';
+import { addDriver } from '../support/drivers.js';
 import { TEST_PASSWORD } from '../support/server.js';
 
 // Documentation ranges, which only ever appear here in a forwarded header.
@@ -68,6 +69,15 @@ test('right passwords do not count, even when they come all at once', async (t) 
   const { user } = await server.signUp();
   assert.equal(countOf(await times(25, () => server.signIn(user.email)), 200), 25);
   assert.equal((await server.signIn(user.email)).status, 200);
+});
+
+test('nor do right invite codes', async (t) => {
+  const server = await startAccountServer(t);
+  const driver = await addDriver(server, 'Red van');
+  const { inviteCode: code } = await driver.plan();
+  const caller = { userId: driver.id, network: CAFE.from };
+  const previews = await times(150, () => server.app.trips.preview(caller, { code }));
+  assert.ok(previews.every(({ leaderName }) => leaderName === 'Red van'));
 });
 
 test('a rally of 500 on one network can sign up and prove their addresses', async (t) => {
