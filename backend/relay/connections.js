@@ -23,8 +23,8 @@ export function createConnections({ sessions, limits, cluster, clock, log }) {
   const byUser = new Map();
 
   async function whyRefused(socket) {
-    const { token, protocol = PROTOCOL } = socket.handshake.auth;
-    if (protocol !== PROTOCOL) {
+    const { token, protocol } = socket.handshake.auth;
+    if ((protocol ?? PROTOCOL) !== PROTOCOL) {
       return refusal(
         'unsupported_protocol',
         `This server speaks protocol ${PROTOCOL}. Update the app or the server.`,
@@ -44,6 +44,13 @@ export function createConnections({ sessions, limits, cluster, clock, log }) {
   function revoke(sessionIds) {
     const revoked = new Set(sessionIds);
     for (const socket of byUser.values()) if (revoked.has(socket.data.sessionId)) dismiss(socket, 'revoked');
+  }
+
+  async function dismissRevoked(sockets) {
+    const valid = new Set(await sessions.stillValid(sockets.map(({ data }) => data.sessionId)));
+    for (const socket of sockets) {
+      if (socket.connected && !valid.has(socket.data.sessionId)) dismiss(socket, 'revoked');
+    }
   }
 
   cluster.subscribe('sessions.revoked', ({ sessionIds }) => revoke(sessionIds));
@@ -75,14 +82,12 @@ export function createConnections({ sessions, limits, cluster, clock, log }) {
         leaveRoom(socket);
         if (byUser.get(userId) === socket) byUser.delete(userId);
       });
+      // A revocation announced during the handshake found no socket to close.
+      dismissRevoked([socket]).catch((err) => log.warn({ err }, 'Could not check a socket’s session'));
     },
 
     /** Closes the sockets whose revocation this node did not hear of. */
-    async catchUp() {
-      const sessionIds = [...byUser.values()].map((socket) => socket.data.sessionId);
-      const valid = new Set(await sessions.stillValid(sessionIds));
-      revoke(sessionIds.filter((id) => !valid.has(id)));
-    },
+    catchUp: () => dismissRevoked([...byUser.values()]),
 
     count: () => byUser.size,
   };

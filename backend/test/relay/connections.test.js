@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import { createManualClock } from '@convoy/simulator/device/manual-clock';
 import { until } from '../../../simulator/test/support/until.js';
 import { addDriver, addDrivers, bodyOf, HOME } from '../support/drivers.js';
 import { convoyOf, joinedPhone, openPhone, settle } from '../support/phone.js';
@@ -14,7 +15,26 @@ test('a socket needs a valid token and a protocol that the server speaks', async
     assert.equal(await refusalOf(openPhone(t, driver, { auth: { token } })), 'unauthorized');
   }
   assert.equal(await refusalOf(openPhone(t, driver, { auth: { protocol: 2 } })), 'unsupported_protocol');
-  await once(openPhone(t, driver, { auth: { protocol: 1 } }).socket, 'connect');
+  for (const protocol of [1, null]) {
+    const { socket } = openPhone(t, driver, { auth: { protocol } });
+    await until(() => socket.connected);
+  }
+});
+
+test('a session revoked while its socket is being admitted is closed at once', async (t) => {
+  const server = await startTestServer(t, { clock: createManualClock() });
+  const driver = await addDriver(server, 'Red van');
+  const { sessions } = server.app;
+  const { verify } = sessions;
+  sessions.verify = async (token) => {
+    const session = await verify(token);
+    await sessions.revokeAllOf(driver.id);
+    return session;
+  };
+  const phone = openPhone(t, driver);
+  await phone.hears('revoked');
+  await until(() => !phone.socket.connected);
+  assert.equal(server.app.relay.countConnections(), 0);
 });
 
 test('only an active member of a started trip gets into its room', async (t) => {
