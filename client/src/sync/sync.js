@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { retryDelayMs } from '../api/backoff.js';
-import { ApiFailure } from '../api/failure.js';
+import { ApiFailure, offline } from '../api/failure.js';
 import { callsFor, hasQueuedCalls, isQueued } from './outbox-rows.js';
 import { hasPulled, pull } from './pull.js';
 import { isCreation, push, sendCall } from './push.js';
@@ -33,6 +33,7 @@ export function createSync({ device, api, account, database, tanks, driveList, o
     // First too, since a push would hide that the server is behind this phone.
     let pullFailure = await tryToPull();
     const hasCalls = await database.read(hasQueuedCalls);
+    if (hasCalls && !device.network.isOnline()) return { failure: offline(), matters: true };
     const failures = await push(link, failureCounts);
     if (hasCalls) pullFailure = await tryToPull();
     for (const { seq, failure } of failures) {

@@ -17,36 +17,34 @@ const toRow = ({ ts, lat, lon, speedKmh, accuracyM }) => [
   tenths(accuracyM),
 ];
 
-const toPoint = ([ts, lat, lon, speed, accuracy]) => ({
-  ts,
-  lat: lat / 1e6,
-  lon: lon / 1e6,
-  speedKmh: fromTenths(speed),
-  accuracyM: fromTenths(accuracy),
+const pointAt = (values, at) => ({
+  ts: values[at],
+  lat: values[at + 1] / 1e6,
+  lon: values[at + 2] / 1e6,
+  speedKmh: fromTenths(values[at + 3]),
+  accuracyM: fromTenths(values[at + 4]),
 });
 
-function predict(rows, index, field) {
-  const last = rows[index - 1]?.[field] ?? 0;
-  return index > 1 && field < SMOOTH_FIELDS ? 2 * last - rows[index - 2][field] : last;
+/** `values` holds the points' fields end to end. */
+function predict(values, at) {
+  if (at < FIELD_COUNT) return 0;
+  const last = values[at - FIELD_COUNT];
+  const isSmooth = at >= 2 * FIELD_COUNT && at % FIELD_COUNT < SMOOTH_FIELDS;
+  return isSmooth ? 2 * last - values[at - 2 * FIELD_COUNT] : last;
 }
 
 /** Keeps times to 1 ms, places to 0.000001° and the rest to 0.1. */
 export function packPoints(points) {
-  const rows = points.map(toRow);
-  return rows
-    .map((row, index) => row.map((value, field) => packInteger(value - predict(rows, index, field))).join(''))
-    .join('');
+  const values = points.flatMap(toRow);
+  return values.map((value, at) => packInteger(value - predict(values, at))).join('');
 }
 
 /** Throws a RangeError if the text is not packed points. */
 export function unpackPoints(text) {
-  const integers = unpackIntegers(text);
-  if (integers.length % FIELD_COUNT) throw new RangeError('The last point is cut short.');
-  const rows = [];
-  for (let i = 0; i < integers.length; i += FIELD_COUNT) {
-    rows.push(
-      integers.slice(i, i + FIELD_COUNT).map((change, field) => change + predict(rows, rows.length, field)),
-    );
-  }
-  return rows.map(toPoint);
+  const values = unpackIntegers(text);
+  if (values.length % FIELD_COUNT) throw new RangeError('The last point is cut short.');
+  for (let at = 0; at < values.length; at += 1) values[at] += predict(values, at);
+  return Array.from({ length: values.length / FIELD_COUNT }, (_, index) =>
+    pointAt(values, index * FIELD_COUNT),
+  );
 }

@@ -6,9 +6,9 @@ const MIN_SPACING_M = 10;
 export function thinTrace(points, { lengthM, count }) {
   const spacingM = Math.max(MIN_SPACING_M, lengthM / count);
   const kept = [];
-  points.forEach(({ lat, lon }, i) => {
+  points.forEach((point, i) => {
     const isEnd = i === 0 || i === points.length - 1;
-    if (isEnd || distanceM(kept[kept.length - 1], { lat, lon }) >= spacingM) kept.push({ lat, lon });
+    if (isEnd || distanceM(kept[kept.length - 1], point) >= spacingM) kept.push(point);
   });
-  return kept;
+  return kept.map(({ lat, lon }) => ({ lat, lon }));
 }
