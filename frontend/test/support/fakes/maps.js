@@ -21,7 +21,8 @@ export default function MapView({ ref, ...props }) {
   return <View {...props} testID="native-map" />;
 }
 
-export function Marker(props) {
+export function Marker({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ redraw() {} }));
   checkCoordinate(props.coordinate);
   return <View {...props} testID="native-marker" />;
 }
