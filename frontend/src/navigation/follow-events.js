@@ -14,11 +14,16 @@ export function openingState() {
 export function followEvents(navigator) {
   function followTrip({ phase, outcome }, before) {
     if (outcome && outcome !== before.outcome) navigator.reset(overHome('TripSummary', { outcome }));
-    else if (phase === 'paused' && before.phase !== 'paused' && isShowing('LiveTrip'))
-      navigator.reset(overHome());
+    else if (phase === 'paused' && before.phase !== 'paused') leaveFinishedDrive();
   }
 
   const isShowing = (screen) => navigator.getRootState().routes.some(({ name }) => name === screen);
+
+  function leaveFinishedDrive() {
+    const tripIsOver = isShowing('LiveTrip') && convoy.live.store.getState().phase !== 'live';
+    const soloIsOver = isShowing('SoloDrive') && !convoy.solo.store.getState().active;
+    if (tripIsOver || soloIsOver) navigator.reset(overHome());
+  }
 
   function followInvite() {
     const { invite } = openedInvite.getState();
@@ -32,6 +37,11 @@ export function followEvents(navigator) {
   }
 
   followInvite();
-  const stops = [convoy.live.store.subscribe(followTrip), openedInvite.subscribe(followInvite)];
+  const stops = [
+    convoy.live.store.subscribe(followTrip),
+    openedInvite.subscribe(followInvite),
+    // A browser's Back and Forward bring back any screen that was ever open.
+    navigator.addListener('state', leaveFinishedDrive),
+  ];
   return () => stops.forEach((stop) => stop());
 }

@@ -14,7 +14,14 @@ export default function ItineraryScreen({ navigation, route }) {
     <Page back title="Itinerary" subtitle={trip.data?.name}>
       {trip.pending && <Waiting />}
       <TaskError task={trip} />
-      {trip.data && <ItineraryForm trip={trip.data} onSaved={() => navigation.goBack()} />}
+      {trip.data && (
+        <ItineraryForm
+          key={trip.data.routeVersion}
+          trip={trip.data}
+          onSaved={() => navigation.goBack()}
+          onReload={trip.retry}
+        />
+      )}
     </Page>
   );
 }

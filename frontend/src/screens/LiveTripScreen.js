@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { SharedLayer } from '../components/base/Layer';
 import Waiting from '../components/base/Waiting';
 import CameraButton from '../components/live/CameraButton';
 import DrivingLayout from '../components/live/DrivingLayout';
@@ -71,7 +72,11 @@ function LiveTrip({ trip }) {
         talkButton={<TalkButton />}
         sheet={sheet}
       />
-      <TripDialogs trip={trip} shown={dialog} show={showDialog} task={task} />
+      {dialog && (
+        <SharedLayer>
+          <TripDialogs trip={trip} shown={dialog} show={showDialog} task={task} />
+        </SharedLayer>
+      )}
     </>
   );
 }

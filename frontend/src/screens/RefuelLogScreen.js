@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import Blank from '../components/base/Blank';
 import Button from '../components/base/Button';
 import ConfirmDialog from '../components/base/ConfirmDialog';
+import { SharedLayer } from '../components/base/Layer';
 import MenuSheet from '../components/base/MenuSheet';
 import TaskError from '../components/base/TaskError';
 import Waiting from '../components/base/Waiting';
@@ -70,41 +71,46 @@ export default function RefuelLogScreen({ navigation, route }) {
           )
         }
       />
-      <MenuSheet
-        visible={open.dialog === 'menu'}
-        title={vehicle.name}
-        items={[
-          { icon: 'pen', label: 'Edit vehicle', onPress: () => setOpen({ dialog: 'vehicle' }) },
-          {
-            icon: 'trash',
-            label: 'Delete vehicle',
-            danger: true,
-            onPress: () => setOpen({ dialog: 'deleteVehicle' }),
-          },
-        ]}
-        onClose={close}
-      />
-      {open.dialog === 'vehicle' && <VehicleDialog vehicle={vehicle} onClose={close} />}
-      {open.dialog === 'refuel' && (
-        <RefuelDialog vehicleId={vehicleId} refuel={open.refuel} onClose={close} />
-      )}
-      {open.dialog === 'deleteRefuel' && (
-        <ConfirmDialog
-          title="Delete this refuel?"
-          text="The level and the learned consumption are worked out again without it."
-          label="Delete"
-          onConfirm={() => convoy.garage.removeRefuel(open.refuel.id)}
-          onClose={close}
-        />
-      )}
-      {open.dialog === 'deleteVehicle' && (
-        <ConfirmDialog
-          title="Delete this vehicle?"
-          text="The drives that you recorded with it are kept."
-          label="Delete"
-          onConfirm={() => convoy.garage.removeVehicle(vehicleId).then(() => navigation.goBack())}
-          onClose={close}
-        />
+      {open.dialog && (
+        <SharedLayer>
+          {open.dialog === 'menu' && (
+            <MenuSheet
+              title={vehicle.name}
+              items={[
+                { icon: 'pen', label: 'Edit vehicle', onPress: () => setOpen({ dialog: 'vehicle' }) },
+                {
+                  icon: 'trash',
+                  label: 'Delete vehicle',
+                  danger: true,
+                  onPress: () => setOpen({ dialog: 'deleteVehicle' }),
+                },
+              ]}
+              onClose={close}
+            />
+          )}
+          {open.dialog === 'vehicle' && <VehicleDialog vehicle={vehicle} onClose={close} />}
+          {open.dialog === 'refuel' && (
+            <RefuelDialog vehicleId={vehicleId} refuel={open.refuel} onClose={close} />
+          )}
+          {open.dialog === 'deleteRefuel' && (
+            <ConfirmDialog
+              title="Delete this refuel?"
+              text="The level and the learned consumption are worked out again without it."
+              label="Delete"
+              onConfirm={() => convoy.garage.removeRefuel(open.refuel.id)}
+              onClose={close}
+            />
+          )}
+          {open.dialog === 'deleteVehicle' && (
+            <ConfirmDialog
+              title="Delete this vehicle?"
+              text="The drives that you recorded with it are kept."
+              label="Delete"
+              onConfirm={() => convoy.garage.removeVehicle(vehicleId).then(() => navigation.goBack())}
+              onClose={close}
+            />
+          )}
+        </SharedLayer>
       )}
     </Page>
   );

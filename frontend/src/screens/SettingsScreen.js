@@ -9,6 +9,7 @@ import Segmented from '../components/base/Segmented';
 import TaskError from '../components/base/TaskError';
 import OfflineNotice from '../components/layout/OfflineNotice';
 import Page from '../components/layout/Page';
+import NightModeSwitch from '../components/live/NightModeSwitch';
 import CrashLogDialog from '../components/settings/CrashLogDialog';
 import DeleteAccountDialog from '../components/settings/DeleteAccountDialog';
 import NameDialog from '../components/settings/NameDialog';
@@ -22,15 +23,10 @@ const UNITS = [
   { value: 'km', label: 'Kilometres' },
   { value: 'mi', label: 'Miles' },
 ];
-const NIGHT_MODES = [
-  { value: 'auto', label: 'Auto' },
-  { value: 'day', label: 'Day' },
-  { value: 'night', label: 'Night' },
-];
 
 export default function SettingsScreen() {
   const user = useStore(convoy.account.store, (account) => account.user);
-  const { nightMode, serverUrl } = useStore(convoy.settings.store);
+  const serverUrl = useStore(convoy.settings.store, (settings) => settings.serverUrl);
   const driving = useStore(convoy.recorder.store, ({ drive }) => Boolean(drive));
   const task = useTask();
   const [dialog, setDialog] = useState(null);
@@ -52,12 +48,7 @@ export default function SettingsScreen() {
         <TaskError task={task} />
       </Section>
       <Section title="Driving screens">
-        <Segmented
-          label="Driving screens"
-          options={NIGHT_MODES}
-          value={nightMode}
-          onChange={(mode) => convoy.settings.update({ nightMode: mode })}
-        />
+        <NightModeSwitch />
       </Section>
       <Section title="Account">
         <ListCard>

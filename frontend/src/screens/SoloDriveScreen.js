@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Button from '../components/base/Button';
+import { SharedLayer } from '../components/base/Layer';
 import CameraButton from '../components/live/CameraButton';
 import Chip from '../components/live/Chip';
 import DestinationChip from '../components/live/DestinationChip';
@@ -68,7 +69,11 @@ export default function SoloDriveScreen({ navigation }) {
         cameraButton={camera.focus.kind === 'free' && <CameraButton camera={camera} />}
         sheet={{ head }}
       />
-      <SoloDialogs destination={destination} shown={dialog} show={showDialog} task={task} />
+      {dialog && (
+        <SharedLayer>
+          <SoloDialogs destination={destination} shown={dialog} show={showDialog} task={task} />
+        </SharedLayer>
+      )}
     </>
   );
 }

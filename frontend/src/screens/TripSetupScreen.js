@@ -69,12 +69,7 @@ export default function TripSetupScreen({ navigation }) {
         disabled={form.task.pending}
         onPress={() => form.submit({ startNow: false })}
       />
-      <PlacePicker
-        visible={choosing}
-        title="Destination"
-        onPick={choose}
-        onClose={() => setChoosing(false)}
-      />
+      {choosing && <PlacePicker title="Destination" onPick={choose} onClose={() => setChoosing(false)} />}
       <LeaveGuard when={form.dirty} />
     </Page>
   );

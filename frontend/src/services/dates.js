@@ -4,7 +4,7 @@ const format = (time, options) => new Date(time).toLocaleString(undefined, optio
 
 export const formatClock = (time) => format(time, { hour: 'numeric', minute: '2-digit' });
 
-export const formatDate = (time) => format(time, { day: 'numeric', month: 'short', year: 'numeric' });
+const formatDate = (time) => format(time, { day: 'numeric', month: 'short', year: 'numeric' });
 
 export const formatDateAndClock = (time) => `${formatDate(time)}, ${formatClock(time)}`;
 

@@ -136,6 +136,23 @@ test("a refuel is dated with this platform's picker", async () => {
   );
 });
 
+test('a menu hands its Modal to the form that it opens, and the back button then asks that form', async () => {
+  const { convoy, vehicleId } = await app.signUp();
+  await convoy.solo.start({ vehicleId });
+  const screen = openApp();
+  const modal = () => screen.UNSAFE_getByType(require('react-native').Modal);
+  await screen.layOutUntil('guidance');
+
+  await screen.tap('Drive menu');
+  const opened = modal().instance;
+  await screen.tap('Log a refuel');
+  expect(modal().instance === opened).toBe(true);
+
+  screen.fireEvent.changeText(screen.getByLabelText('Amount'), '35');
+  screen.fireEvent(modal(), 'requestClose');
+  await screen.sees('Discard your changes?');
+});
+
 test('a long-press on the native map picks a destination', async () => {
   phone.lastPosition = position(east(0));
   await app.signUp();

@@ -6,9 +6,9 @@ import Overlay from './Overlay';
 import Txt from './Txt';
 
 /** `items` holds ListRow props; falsy entries are left out. */
-export default function MenuSheet({ visible, title, items, onClose, children }) {
+export default function MenuSheet({ title, items, onClose, children }) {
   return (
-    <Overlay docked visible={visible} label={title} onClose={onClose}>
+    <Overlay docked label={title} onClose={onClose}>
       <Txt variant="heading" role="heading">
         {title}
       </Txt>

@@ -1,10 +1,9 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '../../theme/ThemeContext';
 import { CONTENT_WIDTH, corner, lift, space } from '../../theme/tokens';
-
-export const ANY_ORIENTATION = ['portrait', 'landscape'];
+import Layer from './Layer';
 
 /** A scrolling panel over a dimmed screen, in the middle or, with `docked`, at the bottom. */
 export default function Overlay({ visible = true, label, docked, onClose, children }) {
@@ -12,15 +11,7 @@ export default function Overlay({ visible = true, label, docked, onClose, childr
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      animationType="fade"
-      supportedOrientations={ANY_ORIENTATION}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, docked && styles.docked]}>
         <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
@@ -31,7 +22,7 @@ export default function Overlay({ visible = true, label, docked, onClose, childr
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

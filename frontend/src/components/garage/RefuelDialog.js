@@ -8,6 +8,7 @@ import useVehicle from '../../hooks/useVehicle';
 import { convoy } from '../../services/convoy';
 import Choice from '../base/Choice';
 import DateField from '../base/DateField';
+import Dialog from '../base/Dialog';
 import Field from '../base/Field';
 import FormDialog from '../base/FormDialog';
 import { FUEL_TYPES } from './fuel-types';
@@ -22,9 +23,17 @@ const newRefuel = () => ({
 });
 
 /** Edits `refuel`, or logs a new one. */
-export default function RefuelDialog({ vehicleId, visible = true, ...rest }) {
+export default function RefuelDialog({ vehicleId, ...rest }) {
   const vehicle = useVehicle(vehicleId);
-  return visible && vehicle ? <RefuelForm vehicle={vehicle} {...rest} /> : null;
+  if (vehicle) return <RefuelForm vehicle={vehicle} {...rest} />;
+  return (
+    <Dialog
+      title="This vehicle was deleted"
+      text="It has no refuel log any more."
+      closeLabel="Close"
+      onClose={rest.onClose}
+    />
+  );
 }
 
 function RefuelForm({ vehicle, refuel, onClose }) {

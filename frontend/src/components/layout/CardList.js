@@ -11,6 +11,8 @@ export default function CardList({ header, ...list }) {
   const paddingBottom = usePageEndRoom();
   return (
     <FlashList
+      // Touches in a dialog that the header opens pass through here, and the first would only close the keyboard.
+      keyboardShouldPersistTaps="handled"
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Gap}

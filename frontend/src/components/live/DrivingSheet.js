@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -18,6 +19,7 @@ const Handle = () => useContext(HandleContent);
 export default function DrivingSheet({ head, list, open, onOpenChange, heights, top, onHeadLayout }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const onScreen = useIsFocused();
   const opens = Boolean(list);
   const snapPoints = useMemo(
     () => (opens ? [heights.closed, heights.open] : [heights.closed]),
@@ -33,6 +35,9 @@ export default function DrivingSheet({ head, list, open, onOpenChange, heights, 
       if (now !== before) scheduleOnRN(setLifted, now);
     },
   );
+
+  // A screen hidden behind another measures as nothing on the web, and the sheet would flash at the top on return.
+  if (!onScreen) return null;
 
   const handle = (
     <View testID="sheet-head" onLayout={onHeadLayout} style={styles.head}>

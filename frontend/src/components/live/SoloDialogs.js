@@ -19,6 +19,9 @@ export default function SoloDialogs({ destination, shown, show, task }) {
     task.run(() => convoy.solo.setDestination(place));
   }
 
+  if (shown === 'destination') return <PlacePicker title="Destination" onPick={guideTo} onClose={onClose} />;
+  if (shown === 'refuel') return <RefuelDialog vehicleId={vehicleId} onClose={onClose} />;
+
   const items = [
     {
       icon: 'flag-checkered',
@@ -35,12 +38,8 @@ export default function SoloDialogs({ destination, shown, show, task }) {
     },
   ];
   return (
-    <>
-      <MenuSheet visible={shown === 'menu'} title="Solo drive" items={items} onClose={onClose}>
-        <NightModeSwitch />
-      </MenuSheet>
-      <PlacePicker visible={shown === 'destination'} title="Destination" onPick={guideTo} onClose={onClose} />
-      <RefuelDialog visible={shown === 'refuel'} vehicleId={vehicleId} onClose={onClose} />
-    </>
+    <MenuSheet title="Solo drive" items={items} onClose={onClose}>
+      <NightModeSwitch />
+    </MenuSheet>
   );
 }

@@ -61,8 +61,6 @@ export default function TripDialogs({ trip, shown, show, task }) {
   }
 
   switch (shown) {
-    case null:
-      return null;
     case 'menu':
       return <TripMenu trip={trip} show={show} />;
     case 'stops':
@@ -74,7 +72,7 @@ export default function TripDialogs({ trip, shown, show, task }) {
         </MenuSheet>
       );
     case 'destination':
-      return <PlacePicker visible title="New destination" onPick={changeDestination} onClose={onClose} />;
+      return <PlacePicker title="New destination" onPick={changeDestination} onClose={onClose} />;
     case 'refuel':
       return <RefuelDialog vehicleId={me.vehicleId} onClose={onClose} />;
     case 'transfer': {

@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import { GPUInitializationError, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,6 +15,8 @@ setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
 
 const FILL = { position: 'absolute', inset: 0, zIndex: 0 };
 const FLAT_AND_UNTURNED = { dragRotate: false, touchPitch: false, maxPitch: 0, maxZoom: 18 };
+const NO_WEBGL = 'This browser cannot draw the map, which needs WebGL.';
+const EXCUSE = { alignContent: 'center', textAlign: 'center', padding: '0 2em', fontFamily: face.medium };
 
 const toCamera = ({ lat, lon, zoom, bearingDeg }) => ({ center: [lon, lat], zoom, bearing: bearingDeg });
 const toPoint = (lngLat) => ({ lat: lngLat.lat, lon: lngLat.wrap().lng });
@@ -30,17 +32,23 @@ export default function MapSurface({ ref, initialView, onGrab, onUserView, onLon
   const camera = useRef(null);
   const [styledMap, setStyledMap] = useState(null);
 
-  const createMap = useEffectEvent(
-    () =>
-      new MapLibre({
+  const createMap = useEffectEvent(() => {
+    try {
+      return new MapLibre({
         container: container.current,
         style: mapStyle({ serverUrl, colors, font: face.semibold }),
         attributionControl: false,
         fadeDuration: 0,
         ...FLAT_AND_UNTURNED,
         ...toCamera(initialView),
-      }),
-  );
+      });
+    } catch (error) {
+      if (!(error instanceof GPUInitializationError)) throw error;
+      container.current.textContent = NO_WEBGL;
+      Object.assign(container.current.style, EXCUSE);
+      return null;
+    }
+  });
   const moved = useEffectEvent((map) => {
     onGrab?.();
     onUserView?.({ ...toPoint(map.getCenter()), zoom: map.getZoom(), bearingDeg: map.getBearing() });
@@ -49,6 +57,7 @@ export default function MapSurface({ ref, initialView, onGrab, onUserView, onLon
 
   useEffect(() => {
     const map = createMap();
+    if (!map) return undefined;
     // Moving the camera cancels a gesture, so it holds still from the first touch, before the drag has begun.
     let touched = false;
     camera.current = (view) => touched || map.scrollZoom.isActive() || map.jumpTo(toCamera(view));
@@ -81,7 +90,7 @@ export default function MapSurface({ ref, initialView, onGrab, onUserView, onLon
 
   return (
     <>
-      <div ref={container} style={{ ...FILL, backgroundColor: colors.ground }} />
+      <div ref={container} style={{ ...FILL, backgroundColor: colors.ground, color: colors.name }} />
       {styledMap && <MapContext value={styledMap}>{children}</MapContext>}
     </>
   );

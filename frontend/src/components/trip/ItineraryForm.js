@@ -6,6 +6,7 @@ import useForm from '../../hooks/useForm';
 import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
 import Labelled from '../base/Labelled';
+import Notice from '../base/Notice';
 import TaskError from '../base/TaskError';
 import LeaveGuard from '../layout/LeaveGuard';
 import MapCard from './MapCard';
@@ -19,7 +20,7 @@ function read({ stops }) {
   return { values: stops.map(({ id, lat, lon }, index) => ({ id, lat, lon, label: labels[index].data })) };
 }
 
-export default function ItineraryForm({ trip, onSaved }) {
+export default function ItineraryForm({ trip, onSaved, onReload }) {
   const [adding, setAdding] = useState(false);
   const form = useForm({
     initial: { stops: trip.stops.map((stop) => ({ ...stop, key: stop.id })) },
@@ -30,6 +31,7 @@ export default function ItineraryForm({ trip, onSaved }) {
     },
   });
   const { value: stops, error, onChange } = form.field('stops');
+  const failure = form.task.error;
   const full = stops.length >= MAX_STOPS;
 
   // A new stop is usually on the way, so it goes before the destination.
@@ -49,9 +51,13 @@ export default function ItineraryForm({ trip, onSaved }) {
         <StopList stops={stops} onChange={onChange} />
       </Labelled>
       <Button kind="outline" icon="plus" label="Add a stop" disabled={full} onPress={() => setAdding(true)} />
-      <TaskError task={form.task} />
+      {failure?.code === 'stale_version' ? (
+        <Notice status="danger" text={failure.message} action={{ label: 'Reload', onPress: onReload }} />
+      ) : (
+        <TaskError task={form.task} />
+      )}
       <Button label="Save for everyone" pending={form.task.pending} onPress={() => form.submit()} />
-      <PlacePicker visible={adding} title="Add a stop" onPick={add} onClose={() => setAdding(false)} />
+      {adding && <PlacePicker title="Add a stop" onPick={add} onClose={() => setAdding(false)} />}
       <LeaveGuard when={form.dirty && !form.task.pending} />
     </>
   );

@@ -1,8 +1,10 @@
 import { MAX_MEMBERS } from '@convoy/core/schemas/trip';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import useMyMembership from '../../hooks/useMyMembership';
+import { overHome } from '../../navigation/stack-state';
 import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
 import ConfirmDialog from '../base/ConfirmDialog';
@@ -21,12 +23,21 @@ const WAYS_OUT = {
   },
 };
 
-function startLabel(trip, me) {
-  if (trip.status === 'draft') return 'Start trip';
-  return me.state === 'active' ? 'Resume trip' : 'Start driving';
+function WayIn({ trip, me }) {
+  const navigation = useNavigation();
+  const isLive = useStore(convoy.live.store, (live) => live.phase === 'live' && live.trip.id === trip.id);
+  if (isLive) return <Button label="Return to trip" onPress={() => navigation.reset(overHome('LiveTrip'))} />;
+  if (trip.status === 'draft' && me.role !== 'leader') {
+    return (
+      <Notice text="The leader has not started this trip yet. Nothing is shared until you tap Start driving." />
+    );
+  }
+  const label =
+    trip.status === 'draft' ? 'Start trip' : me.state === 'active' ? 'Resume trip' : 'Start driving';
+  return <Button icon="play" label={label} onPress={() => navigation.navigate('LocationGate', { trip })} />;
 }
 
-/** A trip that this phone is not sharing in yet: its code, stops and members, and the way in. */
+/** A trip's code, stops and members, and the way in. */
 export default function TripPlan({ trip }) {
   const navigation = useNavigation();
   const me = useMyMembership(trip);
@@ -37,15 +48,7 @@ export default function TripPlan({ trip }) {
   const members = trip.members.filter(({ state }) => state !== 'left');
   return (
     <>
-      {trip.status === 'draft' && !leads ? (
-        <Notice text="The leader has not started this trip yet. Nothing is shared until you tap Start driving." />
-      ) : (
-        <Button
-          icon="play"
-          label={startLabel(trip, me)}
-          onPress={() => navigation.navigate('LocationGate', { trip })}
-        />
-      )}
+      <WayIn trip={trip} me={me} />
       {trip.inviteCode && <InviteCard code={trip.inviteCode} />}
       <Section title="Itinerary">
         <StopRoll trip={trip} />
