@@ -1,10 +1,14 @@
 import { MAX_ACCURACY_M } from '@convoy/core/drives/fix-filter';
 import { joinMessage, positionMessage } from '@convoy/core/schemas/messages';
 import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
+import { z } from 'zod';
 import { backlogOf, cutOff } from './audience.js';
 import { CUT_LISTENER_AT, RATES, REFUSE_JOIN_AT } from './limits.js';
 import { leaveRoom } from './rooms.js';
 import { createTokenBucket } from './token-bucket.js';
+
+// Generated code, since this check runs for every position.
+const positionCheck = z.compile(positionMessage, { strict: true });
 
 const UNKNOWN_EVENT = { code: 'unknown_event', message: 'The server knows no such event.' };
 const RATE_LIMITED = { code: 'rate_limited', message: 'Too many messages. Slow down.' };
@@ -42,7 +46,7 @@ function createHandlers({ rooms, log }) {
   function position(socket, payload) {
     const { seat } = socket.data;
     if (!seat) return outsideRoom(socket);
-    const { data, error } = positionMessage.safeParse(payload);
+    const { data, error } = positionCheck.safeParse(payload);
     if (error) return invalid('position', error);
     if (!(data.accuracyM > MAX_ACCURACY_M)) seat.room.positions.add(seat, data);
   }

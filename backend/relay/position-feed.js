@@ -32,8 +32,7 @@ export function createPositionFeed({ audience, clock, tellOthers }) {
 
     add({ userId, slot }, message) {
       const now = clock.now();
-      // V8 copies an object ten times faster when the copy gains no new field.
-      const position = stampPosition({ userId, slot, ts: now, ...message }, slot, now);
+      const position = stampPosition(message, slot, now, userId);
       if (latest.get(userId)?.ts > position.ts) return;
       latest.set(userId, position);
       const wasEmpty = batch === null;
