@@ -18,8 +18,9 @@ const NEWS_WITHIN_MS = 5000;
 describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   test('check 4: the car at 5 km is first, and the car at 2 km shows a gap of 3.0 km', async (t) => {
     const camper = await world.driver(t, 'Camper', { at: ORDINO });
-    const trip = await driveTogether([camper], [SUMMIT, CANILLO]);
-    await addCar(t, world, trip, { name: 'Red van', atM: 5000 });
+    const van = await world.driver(t, 'Red van', { at: ORDINO });
+    const trip = await driveTogether([camper, van], [SUMMIT, CANILLO]);
+    await van.moveTo(onRoute(trip, 5000));
     await camper.moveTo(onRoute(trip, 2000));
 
     await showing(camper, 'glance-ahead', /3\.0 km.*Red van/).waitFor();
@@ -31,6 +32,10 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
     assert.match(second, /^2YouLeader3\.0 km0 km\/h/);
     await showing(camper, 'car-label', /^1.*Red van· 0$/).waitFor();
     await showing(camper, 'car-label', /^2.*You· 0$/).waitFor();
+
+    await van.tab('Convoy').click();
+    await showing(van, 'order-row', /^1YouFront/).waitFor();
+    await showing(van, 'order-row', /^2CamperLeader3\.0 km/).waitFor();
   });
 
   test('check 5: a change of destination shows its banner and the new ETA on all three phones', async (t) => {
