@@ -1,5 +1,6 @@
 import { findMember, isPresent } from '@convoy/core/trip/members';
-import { hasSameStops, isSameStop } from './trip-copy.js';
+import { isSameStop } from '@convoy/core/trip/same-stop';
+import { hasSameStops } from './trip-copy.js';
 
 function itineraryNews(before, after) {
   if (hasSameStops(before, after)) return [];

@@ -1,6 +1,7 @@
 // The phone's copy of a trip. Each function returns the next copy, or the same one when nothing changes.
 import { findArrival } from '@convoy/core/trip/itinerary';
 import { findMember, updateMember } from '@convoy/core/trip/members';
+import { isSameStop } from '@convoy/core/trip/same-stop';
 
 export function withItinerary(trip, { routeVersion, stops, destinationStopId, route, routeProblem }) {
   if (routeVersion <= trip.routeVersion) return trip;
@@ -42,8 +43,6 @@ export function withServerState(trip, state, userId) {
 
 export const hasSameStops = (a, b) =>
   a.stops.length === b.stops.length && a.stops.every((stop, index) => isSameStop(stop, b.stops[index]));
-
-export const isSameStop = (a, b) => a.id === b.id && a.lat === b.lat && a.lon === b.lon;
 
 export const reachedStopIds = (trip, userId) =>
   trip.arrivals.filter((arrival) => arrival.userId === userId).map(({ stopId }) => stopId);

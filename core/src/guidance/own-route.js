@@ -3,6 +3,7 @@ import { bearingDeg, distanceM } from '../geo/distance.js';
 import { decodePolyline } from '../geo/polyline.js';
 import { nearestOnLine, pointAlong, prepareLine } from '../route/line.js';
 import { trackProgress } from '../route/progress.js';
+import { isSameStop } from '../trip/same-stop.js';
 
 const ASK_AGAIN_AFTER_M = 50;
 const LOOK_BACK_M = 500;
@@ -30,8 +31,6 @@ export function ownRouteOf(route, { from, stops }, fix) {
     progress: from === fix ? progress : trackProgress(line, progress, fix),
   };
 }
-
-const isSameStop = (a, b) => a.id === b.id && a.lat === b.lat && a.lon === b.lon;
 
 /** Whether what is left of the route goes through exactly these stops. */
 export function serves(own, stops) {
