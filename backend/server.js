@@ -1,6 +1,7 @@
 import { buildApp } from './app.js';
 import { readConfig } from './config.js';
 import { SetupError } from './errors.js';
+import { letHeapDouble } from './heap.js';
 
 const SHUTDOWN_GRACE_MS = 5000;
 
@@ -51,6 +52,7 @@ export async function startServer({
   ...options
 } = {}) {
   const config = readConfig(options);
+  letHeapDouble();
   const ownRoads = roads ? null : await openMap(config, onProgress);
   let app;
   let closing;
