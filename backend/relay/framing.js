@@ -9,9 +9,10 @@ const [TEXT, BINARY] = [1, 2];
 const frameOf = (data, opcode) =>
   Sender.frame(data, { opcode, fin: true, mask: false, rsv1: false, readOnly: true });
 
-export const wireOf = (socket) => socket.conn.request.socket;
+/** A socket's layers, looked up once: each link of the chain would be a cache miss on every send. */
+export const lineTo = (socket) => ({ socket, connection: socket.conn, wire: socket.conn.request.socket });
 
-/** Returns `send(socket)` for this event. */
+/** Returns `send(line)` for this event. */
 export function frameOnce(io, event, payload) {
   const data = [event, payload];
   const [text, ...attachments] = io.encoder.encode({ type: SOCKET_IO_EVENT, nsp: '/', data });
@@ -20,10 +21,9 @@ export function frameOnce(io, event, payload) {
     ...attachments.flatMap((attachment) => frameOf(attachment, BINARY)),
   ]);
 
-  return (socket) => {
+  return ({ socket, connection, wire }) => {
     // Packets that Engine.IO still holds must not be overtaken.
-    if (socket.conn.writeBuffer.length > 0) return void socket.emit(event, payload);
-    const wire = wireOf(socket);
+    if (connection.writeBuffer.length > 0) return void socket.emit(event, payload);
     if (!wire.writable) return;
     socket.notifyOutgoingListeners({ data });
     wire.write(bytes);

@@ -3,6 +3,7 @@ import { joinMessage, positionMessage } from '@convoy/core/schemas/messages';
 import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
 import { z } from 'zod';
 import { backlogOf, cutOff } from './audience.js';
+import { divertPositions } from './inlet.js';
 import { CUT_LISTENER_AT, RATES, REFUSE_JOIN_AT } from './limits.js';
 import { leaveRoom } from './rooms.js';
 import { createTokenBucket } from './token-bucket.js';
@@ -31,7 +32,7 @@ function createHandlers({ rooms, log }) {
   function join(socket, payload, answer = () => {}) {
     const { data, error } = joinMessage.safeParse(payload);
     if (error) return invalid('join', error);
-    if (backlogOf(socket) > REFUSE_JOIN_AT) return RATE_LIMITED;
+    if (backlogOf(socket.conn) > REFUSE_JOIN_AT) return RATE_LIMITED;
     rooms.join(socket, data.tripId, answer).catch((err) => {
       log.warn({ err }, 'Could not read a trip for a socket');
       answer({ error: UNAVAILABLE });
@@ -81,6 +82,7 @@ export function createMessageListener({ rooms, clock, log }) {
   const handlers = createHandlers({ rooms, log });
 
   return (socket) => {
+    const connection = socket.conn;
     const fits = Object.fromEntries(
       Object.entries(RATES).map(([name, rate]) => [name, createTokenBucket(rate)]),
     );
@@ -91,15 +93,20 @@ export function createMessageListener({ rooms, clock, log }) {
       return fits[handler.rate](clock.now()) ? handler.handle(socket, payload, answer) : RATE_LIMITED;
     }
 
-    socket.onAny((event, ...values) => {
+    function receive(event, payload, answer) {
       if (!socket.connected) return;
-      if (backlogOf(socket) > CUT_LISTENER_AT) return cutOff(socket.conn);
-      const answer = typeof values.at(-1) === 'function' ? values.pop() : undefined;
-      const problem = problemWith(event, values[0], answer);
+      if (backlogOf(connection) > CUT_LISTENER_AT) return cutOff(connection);
+      const problem = problemWith(event, payload, answer);
       if (!problem) return;
-      if (!fits.refusals(clock.now())) cutOff(socket.conn);
+      if (!fits.refusals(clock.now())) cutOff(connection);
       else if (answer) answer({ error: problem });
       else socket.emit('problem', problem);
+    }
+
+    divertPositions(socket, (position) => receive('position', position));
+    socket.onAny((event, ...values) => {
+      const answer = typeof values.at(-1) === 'function' ? values.pop() : undefined;
+      receive(event, values[0], answer);
     });
   };
 }

@@ -57,12 +57,13 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
     positions.close();
     floor.close('ended');
     audience.announce('ended', endView(trip));
-    for (const socket of audience.sockets.values()) unseat(socket);
+    for (const socket of audience.sockets()) unseat(socket);
   }
 
   /** Those who may no longer share hear only why, and in particular not the new invite code. */
   function showOut(before, isOut) {
-    for (const [userId, socket] of audience.sockets) {
+    for (const socket of audience.sockets()) {
+      const { userId } = socket.data;
       if (!isOut(socket.data.seat)) continue;
       unseat(socket, 'left');
       socket.emit('member', { ...memberEvent(before, trip, userId), inviteCode: null });
@@ -94,7 +95,7 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
     floor,
     update,
     trip: () => trip,
-    isEmpty: () => audience.sockets.size === 0,
+    isEmpty: audience.isEmpty,
 
     /** `answer` gets the state before any event that follows from it. */
     seat(socket, answer) {

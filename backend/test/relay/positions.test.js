@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { test } from 'node:test';
-import { addDriver, addDrivers, bodyOf, startTrip } from '../support/drivers.js';
+import { addDriver, addDrivers, bodyOf, HOME, startTrip } from '../support/drivers.js';
 import { convoyOf, joinedPhone, settle } from '../support/phone.js';
 
 const fields = (phone, ...names) => phone.positions().map((position) => names.map((name) => position[name]));
@@ -80,4 +81,45 @@ test('positions and audio cause no database call', async (t) => {
   assert.equal(connections.mock.callCount(), 0);
   await server.call('GET', '/me', { token: 'any' });
   assert.ok(connections.mock.callCount() > 0, 'the probe does see a call');
+});
+
+test('a position that asks for an acknowledgement, or has more behind it, is relayed like any other', async (t) => {
+  const { phones, advance } = await convoyOf(t, 3);
+  phones[0].socket.emit('position', { ...HOME, speedKmh: 1 }, () => {});
+  phones[1].socket.emit('position', { ...HOME, speedKmh: 2 }, ['more']);
+  await advance(500);
+  assert.deepEqual(fields(phones[2], 'speedKmh').sort(), [[1], [2]]);
+  assert.equal(
+    (await phones[0].socket.emitWithAck('position', { lat: 'north' })).error.code,
+    'invalid_message',
+  );
+});
+
+test('a position that arrives in one packet with `leave` reaches nobody, in either order', async (t) => {
+  const { phones, advance } = await convoyOf(t, 3);
+  const [position, leave] = [`42${JSON.stringify(['position', HOME])}`, '42["leave"]'];
+  for (const [index, frames] of [
+    [leave, position],
+    [position, leave],
+  ].entries()) {
+    const { ws } = phones[index].socket.io.engine.transport;
+    ws._socket.cork();
+    for (const frame of frames) ws.send(frame);
+    ws._socket.uncork();
+  }
+  await advance(500);
+  assert.deepEqual(phones[2].log, []);
+});
+
+test('a connection that signs in again as someone else speaks for the second alone', async (t) => {
+  const { drivers, phones, trip, advance } = await convoyOf(t, 3);
+  const { ws } = phones[0].socket.io.engine.transport;
+  const answerTo = (frame) => (ws.send(frame), once(ws, 'message'));
+  ws.send('41');
+  await phones[2].roundTrip();
+  await answerTo(`40${JSON.stringify({ token: drivers[1].token })}`);
+  await phones[0].join(trip);
+  phones[0].report();
+  await advance(500);
+  assert.deepEqual(fields(phones[2], 'slot'), [[1]]);
 });

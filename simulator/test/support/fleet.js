@@ -69,6 +69,13 @@ function countTraffic(socket, onSent) {
   });
 }
 
+/** The relay takes positions off the WebSocket, so Socket.IO's listeners never see them. */
+function countPositions(peer) {
+  peer.conn.transport.socket.on('message', (data) => {
+    if (data.toString().startsWith('42["position",')) peer.traffic.received++;
+  });
+}
+
 /**
  * The real server and real clients on one clock that the test moves. Each phone reaches the server through
  * a signal of its own. Options go to the server; `onDisk` gives it a data folder, so that it can restart.
@@ -82,9 +89,10 @@ export async function startFleet(t, { onDisk = false, ...options } = {}) {
 
   async function serve() {
     const server = await startTestServer(null, { clock, dataDir, rateLimits: false, ...options });
-    server.app.relay.io.on('connection', (socket) =>
-      countTraffic(socket, (event) => relayed.push({ ...event, to: socket.data.userId })),
-    );
+    server.app.relay.io.on('connection', (socket) => {
+      countTraffic(socket, (event) => relayed.push({ ...event, to: socket.data.userId }));
+      countPositions(socket);
+    });
     return server;
   }
 
