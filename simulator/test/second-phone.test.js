@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { east, startFleet, stateOf, stopAt } from './support/fleet.js';
+import { assertNear, east, setOff, startFleet, stateOf, stopAt } from './support/fleet.js';
 import { until } from './support/until.js';
 
 const MINUTE_S = 60;
@@ -49,4 +49,25 @@ test('a replaced phone whose countdown runs out does not pause the one that keep
   await fleet.skip(15 * MINUTE_S);
 
   await assertOnlyFirstIsPaused(fleet, first, spare);
+});
+
+test('two phones that record in one car use its fuel once', async (t) => {
+  const fleet = await startFleet(t);
+  const [first] = await fleet.startTrip([0]);
+  const spare = await moveToSpare(fleet, first);
+  setOff([first, spare], [0, 0]);
+  await fleet.run(5 * MINUTE_S);
+
+  await first.convoy.live.pause();
+  await spare.convoy.live.end();
+
+  const litresUsed = (car) => {
+    const [{ capacity, currentLevel }] = car.convoy.garage.store.getState().vehicles;
+    return capacity - currentLevel;
+  };
+  for (const car of [first, spare, first]) await car.convoy.sync.now();
+  for (const car of [first, spare]) {
+    assert.equal(car.convoy.drives.store.getState().recent.length, 2);
+    assertNear(litresUsed(car), (5 * 8) / 100, 0.01);
+  }
 });

@@ -2,7 +2,7 @@ import { MAX_LEGS } from '../schemas/drive.js';
 import { roundTo } from '../units/convert.js';
 
 // A leg is `[fromMs, toMs, metres]`: when a drive's distance was covered, with no word of where.
-const MAX_LEG_MS = 10 * 60_000;
+export const MAX_LEG_MS = 10 * 60_000;
 const STANDSTILL_MS = 90_000;
 
 /**

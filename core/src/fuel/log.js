@@ -1,5 +1,6 @@
 import { learnConsumption, sampleBetween } from './consumption.js';
 import { recordedMetresAt } from './odometer.js';
+import { countedOnce } from './overlap.js';
 import { gaugeOf, levelAfter } from './range.js';
 
 const rank = (entry) => (entry.kind === 'correction' ? 2 : Number(entry.full));
@@ -46,7 +47,7 @@ function levelAtEnd(events, totalM, { capacity, consumption }) {
  */
 export function readFuelLog(vehicle, entries) {
   const dated = entries.filter(({ kind }) => kind !== 'distance').sort(byDate);
-  const legs = entries.flatMap((entry) => entry.legs ?? []);
+  const legs = countedOnce(entries.map((entry) => entry.legs ?? []));
   const metres = recordedMetresAt([...dated.map(({ at }) => at), Infinity], legs);
   const events = dated.map((entry, i) => ({ entry, atM: metres[i] }));
 
