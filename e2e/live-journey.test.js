@@ -74,6 +74,7 @@ describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world
     await other.convoy.live.start(trip);
 
     await showing(phone, 'banner-replaced', 'open on another phone').waitFor();
+    await phone.button('Talk: on your other phone').waitFor();
     await phone.tap('Use this one');
     await phone.button('Hold to talk').waitFor();
 
@@ -111,5 +112,6 @@ describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world
     await showing(phone, 'glance-behind', 'Camper').waitFor();
     camper.park({ lat: 42.56, lon: 1.529 });
     await showing(phone, 'banner-alert', 'Camper has left the route.').waitFor();
+    await showing(phone, 'glance-behind', /Off route.*Camper/).waitFor();
   });
 });

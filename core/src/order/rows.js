@@ -79,7 +79,6 @@ export function runningOrder(state, now) {
 function glanceBetween(ahead, behind, other) {
   const gapM =
     behind.place - ahead.place === 1 ? behind.gapM : Math.max(0, ahead.alongRouteM - behind.alongRouteM);
-  if (gapM === null) return null;
   return {
     userId: other.userId,
     gapM,
@@ -87,6 +86,9 @@ function glanceBetween(ahead, behind, other) {
     approximate: ahead.silent || behind.silent,
   };
 }
+
+/** With no gap to give on a side, the car listed next to me is still there, and must not read as nobody. */
+const listedNext = (row) => (row ? { userId: row.userId, gapM: null, gapS: null, approximate: false } : null);
 
 /** The closed sheet: my place, and the gaps to the nearest cars heard from in the last two minutes. */
 export function glanceAt(rows) {
@@ -99,8 +101,8 @@ export function glanceAt(rows) {
   return {
     place: me.place,
     count: rows.length,
-    ahead: ahead ? glanceBetween(ahead, me, ahead) : null,
-    behind: behind ? glanceBetween(me, behind, behind) : null,
+    ahead: ahead ? glanceBetween(ahead, me, ahead) : listedNext(rows[rows.indexOf(me) - 1]),
+    behind: behind ? glanceBetween(me, behind, behind) : listedNext(rows[rows.indexOf(me) + 1]),
   };
 }
 

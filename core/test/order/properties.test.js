@@ -105,7 +105,8 @@ test('whatever the cars do, each has one row, and gaps are never negative or NaN
       Object.assign(convoy.cars[name], to);
       convoy.run(seconds, () => {
         const rows = convoy.rows();
-        const { ahead, behind } = glanceAt(rows);
+        const { place, count, ahead, behind } = glanceAt(rows);
+        if (place) assert.deepEqual([ahead !== null, behind !== null], [place > 1, place < count]);
         assert.equal(new Set(rows.map((row) => row.userId)).size, 4);
         for (const gap of [...rows, ahead, behind].filter(Boolean))
           assert.ok(isFigure(gap.gapM) && isFigure(gap.gapS));

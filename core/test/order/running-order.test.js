@@ -111,6 +111,28 @@ test('the closed sheet gives my place and both gaps, and skips a car that is sil
   assert.deepEqual([glance().place, sides()[0]], [3, ['bus', 1000, false]]);
 });
 
+test('the closed sheet names a car that it has no gap to, and says nobody only when there is nobody', () => {
+  const convoy = convoyOf({
+    me: { eastM: 1000, kmh: 0 },
+    van: { eastM: 1400, kmh: 0 },
+    late: { eastM: 0, gps: false },
+  }).run(1);
+  convoy.cars.van.signal = false;
+  convoy.run(125);
+  const { place, ahead, behind } = glanceAt(convoy.rows());
+  assert.deepEqual(
+    [place, ahead.userId, ahead.gapM, behind.userId, behind.gapM],
+    [2, 'van', null, 'late', null],
+  );
+
+  const alone = glanceAt(
+    convoyOf({ me: { eastM: 1000 } })
+      .run(1)
+      .rows(),
+  );
+  assert.deepEqual([alone.ahead, alone.behind], [null, null]);
+});
+
 test('a late joiner is listed last as waiting, then takes its place', () => {
   const convoy = convoyOf({
     me: { eastM: 1000 },

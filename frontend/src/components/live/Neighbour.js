@@ -6,7 +6,7 @@ import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import { space } from '../../theme/tokens';
 import Txt from '../base/Txt';
-import { neighbourWords } from './car-words';
+import { neighbourWords, whyNoGap } from './car-words';
 import Figure from './Figure';
 
 const SIDES = {
@@ -18,15 +18,21 @@ const SIDES = {
 export default function Neighbour({ side }) {
   const units = useUnits();
   const car = useShown(convoy.live.cars, ({ glance }) => glance[side]);
+  const excuse = useShown(
+    convoy.live.cars,
+    ({ glance, rows }) => glance[side] && whyNoGap(rows[glance[side].userId]),
+  );
   const carName = useCarName(car?.userId);
   const { label, nobody, align } = SIDES[side];
-  const { gap, time, name } = car ? { ...neighbourWords(car, units), name: carName } : nobody;
+  const { gap, detail, name } = car ? { ...neighbourWords(car, excuse, units), name: carName } : nobody;
   const small = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
   return (
     <View
       testID={`glance-${side}`}
       accessible
-      aria-label={car ? [`${label}: ${name}`, gap, time].filter(Boolean).join(', ') : name}
+      aria-label={
+        car ? [`${label}: ${name}`, car.gapM !== null && gap, detail].filter(Boolean).join(', ') : name
+      }
       style={[styles.side, { alignItems: align }]}
     >
       <Txt variant="label" tone="inkSoft" {...small}>
@@ -34,7 +40,7 @@ export default function Neighbour({ side }) {
       </Txt>
       <Figure text={gap} tone={car ? 'ink' : 'inkSoft'} />
       <View style={styles.who}>
-        {time && <Txt variant="meta" {...small} style={styles.time}>{`${time} ·`}</Txt>}
+        {detail && <Txt variant="meta" {...small} style={styles.detail}>{`${detail} ·`}</Txt>}
         <Txt variant="meta" tone={car ? 'ink' : 'inkSoft'} {...small} style={styles.name}>
           {name}
         </Txt>
@@ -46,6 +52,6 @@ export default function Neighbour({ side }) {
 const styles = StyleSheet.create({
   side: { flex: 1, paddingTop: space.hair },
   who: { maxWidth: '97%', flexDirection: 'row', gap: space.xs },
-  time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  detail: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   name: { flexShrink: 1 },
 });

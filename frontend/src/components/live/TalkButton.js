@@ -27,6 +27,7 @@ export default function TalkButton() {
     talk.store,
     useShallow((state) => state),
   );
+  const isReplaced = useShown(convoy.live.store, ({ connection }) => connection === 'replaced');
   const speakerName = useCarName(speakerId);
   const secondsLeft = useSecondsLeft(status === 'talking' ? endsAt : null);
   useEffect(() => () => void talk.release(), []);
@@ -38,6 +39,7 @@ export default function TalkButton() {
     speakerName,
     secondsLeft,
     notice,
+    isReplaced,
   });
   const held = status === 'talking' || status === 'requesting';
   const words = { variant: 'mark', centered: true, maxFontSizeMultiplier: 1.1 };

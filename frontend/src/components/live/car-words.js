@@ -45,7 +45,7 @@ export function rowWords(row, units) {
     heard: lastHeard(row, units),
   };
   if (row.status !== 'onRoute') return { ...words, gap: NONE, gapTime: null };
-  if (row.gapM === null) return { ...words, gap: 'Front', gapTime: null };
+  if (row.gapM === null) return { ...words, gap: row.place === 1 ? 'Front' : NONE, gapTime: null };
   return {
     ...words,
     gap: roughly(row.gapApproximate, formatGap(row.gapM, units)),
@@ -53,8 +53,14 @@ export function rowWords(row, units) {
   };
 }
 
-/** The closed sheet's texts for the car ahead or behind. */
-export const neighbourWords = ({ gapM, gapS, approximate }, units) => ({
-  gap: roughly(approximate, formatShortDistance(gapM, units)),
-  time: gapS === null ? null : (gapS < SECONDS_MATTER_UNDER_S ? formatShortTime : formatDuration)(gapS),
-});
+/** In a word or two, why there is no gap to this car. */
+export const whyNoGap = (row) => (row.status === 'waiting' ? 'No GPS' : (badgeOf(row)?.label ?? 'No signal'));
+
+/** The closed sheet's texts for the car ahead or behind. With no gap, `excuse` takes the place of the time. */
+export function neighbourWords({ gapM, gapS, approximate }, excuse, units) {
+  if (gapM === null) return { gap: NONE, detail: excuse };
+  return {
+    gap: roughly(approximate, formatShortDistance(gapM, units)),
+    detail: gapS === null ? null : (gapS < SECONDS_MATTER_UNDER_S ? formatShortTime : formatDuration)(gapS),
+  };
+}

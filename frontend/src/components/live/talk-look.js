@@ -10,12 +10,13 @@ const UNABLE = {
 };
 
 /** The talk button's colours, icon and words in each state of the voice channel. `aside` shows next to it. */
-export function talkLook({ status, microphone, notice, speakerName, secondsLeft }) {
+export function talkLook({ status, microphone, notice, speakerName, secondsLeft, isReplaced }) {
   const held = { ...HELD, caption: 'Talking', label: 'Talking. Release to stop' };
   if (status === 'talking') return { ...held, aside: `${secondsLeft} s left` };
   if (status === 'requesting') return held;
   if (status === 'listening')
     return { ...HEARING, caption: speakerName, label: `${speakerName} is talking`, aside: notice };
+  if (isReplaced) return { ...UNABLE, caption: 'On other phone', label: 'Talk: on your other phone' };
   if (status === 'offline') return { ...UNABLE, caption: 'No connection', label: 'Talk: No connection' };
   if (microphone === 'denied')
     return {
