@@ -1,4 +1,5 @@
 import { addToBatch, dropFromBatch, stampPosition } from '@convoy/core/wire/batcher';
+import { timeHoldUp } from '@convoy/core/wire/hold-up';
 import { encodePositions } from '@convoy/core/wire/position';
 
 // Batches go out a little early, on a common beat: one wake-up then serves many trips, with warm caches.
@@ -7,6 +8,7 @@ const FLUSH_GRID_MS = 25;
 /** One trip's positions on this node: the batch being gathered, and each connected car's last report. */
 export function createPositionFeed({ audience, clock, tellOthers }) {
   const latest = new Map();
+  const lagsOf = new Map();
   let batch = null;
   let timer = null;
 
@@ -32,7 +34,9 @@ export function createPositionFeed({ audience, clock, tellOthers }) {
 
     add({ userId, slot }, message) {
       const now = clock.now();
-      const position = stampPosition(message, slot, now, userId);
+      const { lags, heldUpMs } = timeHoldUp(lagsOf.get(userId), message, now);
+      lagsOf.set(userId, lags);
+      const position = stampPosition(message, slot, now - heldUpMs, userId);
       if (latest.get(userId)?.ts > position.ts) return;
       latest.set(userId, position);
       const wasEmpty = batch === null;
@@ -48,6 +52,7 @@ export function createPositionFeed({ audience, clock, tellOthers }) {
 
     forget({ userId, slot }) {
       latest.delete(userId);
+      lagsOf.delete(userId);
       batch = dropFromBatch(batch, slot);
     },
 
@@ -55,6 +60,7 @@ export function createPositionFeed({ audience, clock, tellOthers }) {
       clock.clearTimeout(timer);
       batch = null;
       latest.clear();
+      lagsOf.clear();
     },
   };
 }

@@ -303,3 +303,21 @@ test('a position changes only its own row, and nothing changes in the background
   await crew[0].device.appState.setActive(true);
   assertNear(rowOf(crew[0], crew[1]).alongRouteM, 937, 20);
 });
+
+test('positions that a dip in the signal held up keep their true age, so the order and the gap hold', async (t) => {
+  const fleet = await startFleet(t);
+  const [rear, front] = await fleet.startTrip([100, 130]);
+  rear.followRoute({ atM: 100, speedKmh: 130 });
+  front.followRoute({ atM: 130, speedKmh: 130 });
+  await fleet.run(30);
+  const { gapM } = rowOf(rear, rear);
+
+  for (const seconds of [1, 2, 3, 4, 5, 6, 7]) {
+    await fleet.stall(front, seconds);
+    for (let after = 0; after < 12; after++) {
+      await fleet.run(1);
+      assert.deepEqual(carsOn(rear).order, [front.userId, rear.userId]);
+      assertNear(rowOf(rear, rear).gapM, gapM, 10);
+    }
+  }
+});

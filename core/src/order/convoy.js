@@ -179,6 +179,7 @@ function positionMessage(state, own, now) {
     offRoute: own.offRoute,
     ...state.status,
     ts,
+    fixClockMs: ts,
     ageMs: Math.max(0, Math.round(now - own.ts)),
   };
 }

@@ -22,5 +22,6 @@ export const positionMessage = z.object({
   fuelPct: upTo(100),
   rangeKm: upTo(1e6),
   ageMs: upTo(YEAR_S * 1000),
+  fixClockMs: z.number().nullish(),
   etaS: upTo(YEAR_S),
 });

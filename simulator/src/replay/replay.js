@@ -5,6 +5,7 @@ import { reduceConvoy, startConvoy } from '@convoy/core/order/convoy';
 import { runningOrder } from '@convoy/core/order/rows';
 import { prepareLine } from '@convoy/core/route/line';
 import { addToBatch, encodeBatch, stampPosition } from '@convoy/core/wire/batcher';
+import { timeHoldUp } from '@convoy/core/wire/hold-up';
 import { createTimeline } from './timeline.js';
 
 const EPOCH_MS = Date.UTC(2026, 0, 1);
@@ -12,6 +13,7 @@ const NOTICES_OUTAGE_MS = 10_000;
 
 function createRelay(timeline, phones) {
   const serverNow = () => EPOCH_MS + timeline.now;
+  const lagsOf = [];
   let batch = null;
   const flush = () => {
     const payload = encodeBatch(batch, serverNow());
@@ -20,7 +22,9 @@ function createRelay(timeline, phones) {
   };
   return (message, slot) => {
     const opens = batch === null;
-    batch = addToBatch(batch, stampPosition(message, slot, serverNow()), serverNow());
+    const { lags, heldUpMs } = timeHoldUp(lagsOf[slot], message, serverNow());
+    lagsOf[slot] = lags;
+    batch = addToBatch(batch, stampPosition(message, slot, serverNow() - heldUpMs), serverNow());
     if (opens) timeline.at(batch.dueAt - EPOCH_MS, flush);
   };
 }

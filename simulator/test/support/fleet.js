@@ -217,6 +217,17 @@ export async function startFleet(t, { onDisk = false, ...options } = {}) {
       return { held: until(() => deliver), release: () => deliver() };
     },
 
+    /** Keeps all that the car sends for `seconds`, then delivers it, as TCP does after a dip in the signal. */
+    async stall(car, seconds) {
+      const held = [];
+      car.intercept = (packet, send) => held.push(() => send(packet));
+      socketOf(car).isLost = true;
+      await fleet.run(seconds);
+      car.intercept = null;
+      socketOf(car).isLost = false;
+      for (const deliver of held) deliver();
+    },
+
     async restartServer(whileDown) {
       await fleet.server.close();
       await until(() => cars.every((car) => !socketOf(car)?.connected || socketOf(car).isLost));
