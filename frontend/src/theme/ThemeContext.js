@@ -8,7 +8,7 @@ import { day, night } from './palettes';
 
 const ChosenPalette = createContext(null);
 
-// One listener for the app. With useColorScheme, a web page that was busy redrawing missed the change.
+// One listener for the app. useColorScheme reads the scheme on every redraw, which in Chromium can swallow its change.
 const appearance = createStore(() => Appearance.getColorScheme());
 Appearance.addChangeListener(({ colorScheme }) => appearance.setState(colorScheme, true));
 

@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StatusBar } from 'expo-status-bar';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { CONTENT_WIDTH, corner, space, TOUCH_TARGET } from '../../theme/tokens';
 import RoundButton from '../base/RoundButton';
 import Row, { GROW } from '../base/Row';
 import Txt from '../base/Txt';
+import StatusBar from './StatusBar';
 
 const MARK_SIZE = 150;
 const SMALL_SCREEN = 380;

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -8,6 +7,7 @@ import useSize from '../../hooks/live/useSize';
 import { useMapColors } from '../../theme/map-colors';
 import { themedStyles, usePalette } from '../../theme/ThemeContext';
 import { space } from '../../theme/tokens';
+import StatusBar from '../layout/StatusBar';
 import MapCredit from '../map/MapCredit';
 import { arrange, CREDIT, EDGE, mapFrame, sheetHeights } from './driving-frame';
 import DrivingSheet from './DrivingSheet';
