@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
@@ -10,6 +10,7 @@ import { promisify } from 'node:util';
 import pg from 'pg';
 import { findProgram, needsProgram } from './needs.js';
 
+const CADDYFILE = path.resolve(import.meta.dirname, '../deploy/Caddyfile');
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 const POSTGRES_DIRS = existsSync(DEBIAN_POSTGRES)
   ? readdirSync(DEBIAN_POSTGRES).map((version) => path.join(DEBIAN_POSTGRES, version, 'bin'))
@@ -21,6 +22,7 @@ const postgresUser = process.getuid() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
 
 export const needsPostgres = () => needsProgram('initdb', POSTGRES_DIRS);
 export const needsRedis = () => needsProgram('redis-server');
+export const needsProxy = () => needsProgram('caddy');
 
 export async function freePort() {
   const server = net.createServer().listen(0, '127.0.0.1');
@@ -31,12 +33,13 @@ export async function freePort() {
 }
 
 /** Starts a program and waits for its `ready` line. Gives the function that stops it. */
-async function launch(program, args, { ready, stopSignal, ...options }) {
+async function launch(program, args, { ready, stopSignal, onLog, ...options }) {
   const child = spawn(program, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'] });
   const exited = once(child, 'exit');
   const kill = () => child.kill(stopSignal);
   process.once('exit', kill);
 
+  if (onLog) child.stderr.on('data', onLog);
   let output = '';
   await new Promise((resolve, reject) => {
     const read = (chunk) => ready.test((output = output.slice(-2000) + chunk)) && resolve();
@@ -115,6 +118,31 @@ export async function startRedis() {
   return service(`redis://127.0.0.1:${port}`, dir, () =>
     launch('redis-server', args, { ready: /Ready to accept connections/, stopSignal: 'SIGKILL' }),
   );
+}
+
+/** Caddy with deploy/Caddyfile before the servers at `nodeUrls`, on plain HTTP and loopback alone. */
+export async function startProxy(nodeUrls) {
+  const dir = await mkdtemp(path.join(os.tmpdir(), 'convoy-proxy-'));
+  const address = `127.0.0.1:${await freePort()}`;
+  const url = `http://${address}`;
+  const NODES = nodeUrls.map((node) => new URL(node).host).join(' ');
+  const options = { env: { PATH: process.env.PATH, HOME: dir, DOMAIN: url, NODES } };
+  const adapted = await promisify(execFile)('caddy', ['adapt', '--config', CADDYFILE], options);
+  const config = { ...JSON.parse(adapted.stdout), admin: { disabled: true } };
+  config.apps.http.servers.srv0.listen = [address];
+  const file = path.join(dir, 'config.json');
+  await writeFile(file, JSON.stringify(config));
+
+  let log = '';
+  const proxy = await service(url, dir, () =>
+    launch('caddy', ['run', '--config', file], {
+      ...options,
+      ready: /serving initial configuration/,
+      stopSignal: 'SIGKILL',
+      onLog: (chunk) => (log += chunk),
+    }),
+  );
+  return { ...proxy, log: () => log };
 }
 
 /**
