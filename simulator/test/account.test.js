@@ -250,7 +250,7 @@ test('a wipe that a kill interrupts is finished at the next start', async (t) =>
   const { phone } = await signedUp(t);
   await phone.addVehicle('Van');
   await new Promise((killNow) => {
-    phone.account.on('deleting', () => new Promise(killNow));
+    phone.account.on('closing', () => new Promise(killNow));
     phone.account.deleteAccount();
   });
   assert.equal(phone.device.disk.databases.size, 1);

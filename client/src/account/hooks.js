@@ -1,14 +1,10 @@
-// Parts register in the order they depend on each other, so they are taken down in the other.
-const LAST_FIRST = ['closing', 'deleting'];
-
 export function createHooks() {
-  const listeners = { opened: [], signedIn: [], refused: [], closing: [], deleting: [], deleted: [] };
+  const listeners = { opened: [], signedIn: [], refused: [], closing: [], deleted: [] };
 
   return {
     on(name, listener) {
-      listeners[name] = LAST_FIRST.includes(name)
-        ? [listener, ...listeners[name]]
-        : [...listeners[name], listener];
+      // Parts register in the order they depend on each other, so they are taken down in the other.
+      listeners[name] = name === 'closing' ? [listener, ...listeners[name]] : [...listeners[name], listener];
       return () => void (listeners[name] = listeners[name].filter((other) => other !== listener));
     },
 

@@ -60,7 +60,6 @@ export function createSession({ device, api, settings }) {
   async function wipe() {
     await save({ signedIn: false, deletion: 'done' });
     await dropToken();
-    if (owner()) await hooks.run('deleting', owner());
     await closeOwner(ACCOUNT_DELETED);
     throwFirst(await hooks.run('deleted', ownerOf(record)));
     await save(null);
