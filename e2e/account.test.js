@@ -176,8 +176,11 @@ describeInBrowser('the account', { serverOptions }, (world) => {
     const traces = ['Telltale wagon', 'Leaver', driver.user.email, driver.user.id];
     // Sign in shows as soon as the account is closed, a moment before its file is gone.
     await until(async () => {
-      const text = await stored();
-      return !traces.some((trace) => text.includes(trace));
+      // A file that the wipe changes mid-read cannot be read, and so counts as not gone yet.
+      const text = await stored().catch((error) =>
+        /NotReadableError/.test(error.message) ? null : Promise.reject(error),
+      );
+      return text !== null && !traces.some((trace) => text.includes(trace));
     });
   });
 });
