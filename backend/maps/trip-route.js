@@ -8,7 +8,6 @@ import { spliceRoutes } from './routing/splice.js';
 
 const BEHIND_REAR_M = 200;
 const ON_LINE_M = 50;
-
 const SAME_ROAD_M = 5;
 const BEFORE_FORK_M = 40;
 const ROUNDABOUT_M = 150;

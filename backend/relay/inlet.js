@@ -1,15 +1,15 @@
 // Takes a phone's positions straight off its WebSocket. They are nearly all that it sends, and Engine.IO and
 // Socket.IO would pass each through four layers of events and two turns of the tick queue. So a position can
 // overtake a message read just before it, which is harmless: `leave` discards it, and `join` waits for the database.
-const OPENING = '42["position",';
+export const POSITION_OPENING = '42["position",';
 
 // One connection can carry one socket after another, and only the latest gets its messages.
 const inlets = new WeakMap();
 
 function positionIn(text) {
-  if (!text.startsWith(OPENING) || !text.endsWith(']')) return undefined;
+  if (!text.startsWith(POSITION_OPENING) || !text.endsWith(']')) return undefined;
   try {
-    return JSON.parse(text.slice(OPENING.length, -1));
+    return JSON.parse(text.slice(POSITION_OPENING.length, -1));
   } catch {
     return undefined;
   }

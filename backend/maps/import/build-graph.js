@@ -19,7 +19,6 @@ const MILESTONES = [
   'Building \\d+ tiles',
   'Enhancing local graph',
   'HierarchyBuilder',
-
   'Validating',
 ].map((text) => new RegExp(text));
 

@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { median } from '@convoy/core/route/sorted';
 import { SetupError } from '../../errors.js';
 import { loadValhalla } from '../routing/valhalla.js';
 import { SAMPLE, sampleRegion } from '../sample/region.js';
@@ -37,8 +38,7 @@ async function digestOfFile(file) {
 }
 
 function centerOf(samples) {
-  const median = (axis) => samples.map((point) => point[axis]).sort((a, b) => a - b)[samples.length >> 1];
-  const [lat, lon] = [median('lat'), median('lon')];
+  const [lat, lon] = ['lat', 'lon'].map((axis) => median(samples.map((point) => point[axis])));
   const offset = (point) => Math.hypot(point.lat - lat, point.lon - lon);
   return samples.reduce((best, point) => (offset(point) < offset(best) ? point : best));
 }

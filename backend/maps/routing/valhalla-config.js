@@ -100,7 +100,6 @@ export const valhallaConfig = ({ mapDir, admin, trafficExtract, isLogged = false
     },
     max_reachability: 100,
     max_radius: 200,
-
     max_timedep_distance: MAX_ROUTE_M,
   },
 });

@@ -13,7 +13,8 @@ import { encodePbf } from '../../maps/import/write-pbf.js';
 import { openRoads } from '../../maps/roads.js';
 import { explainLoadFailure } from '../../maps/routing/valhalla.js';
 import { sampleRegion } from '../../maps/sample/region.js';
-import { at, scratchDir } from '../support/map-fixtures.js';
+import { at } from '../support/map-fixtures.js';
+import { scratchDir } from '../support/process.js';
 
 const FRANCE = { lat: 47, lon: 2 };
 const CYPRUS = { lat: 34.9, lon: 33 };
@@ -28,8 +29,8 @@ function leftHandRegion(origin) {
   return { nodes, ways: ways.map(turned) };
 }
 
-async function workshop(t) {
-  const dataDir = await scratchDir(t);
+function workshop() {
+  const dataDir = scratchDir();
   const stages = [];
   const warnings = [];
   const options = {
@@ -58,8 +59,8 @@ async function sidesAt(roads, origin, to = [1250, -500]) {
   return [drivingSide, steps.find(({ turn }) => turn === 'roundabout').exit];
 }
 
-test('a map is imported once, remembered, and imported again when its file changes', async (t) => {
-  const shop = await workshop(t);
+test('a map is imported once, remembered, and imported again when its file changes', async () => {
+  const shop = workshop();
   assert.equal((await shop.ensure()).info.sample, true);
   const map = await shop.file('valley.osm.pbf', FRENCH_MAP);
   const { info } = await shop.ensure({ map });
@@ -75,15 +76,15 @@ test('a map is imported once, remembered, and imported again when its file chang
   assert.equal((await shop.folders()).length, 1);
 });
 
-test('a missing, truncated or wrong file is explained, and the previous map stays', async (t) => {
-  const shop = await workshop(t);
+test('a missing, truncated or wrong file is explained, and the previous map stays', async () => {
+  const shop = workshop();
   await shop.ensure({ map: await shop.file('good.osm.pbf', FRENCH_MAP) });
   const { nodes, ways } = sampleRegion(FRANCE);
   const damaged = Buffer.from(FRENCH_MAP).fill(7, 2000, 2100);
   const closedRoads = ways.map((way) => ({ ...way, tags: { ...way.tags, access: 'no' } }));
   const cases = [
-    [path.join(await scratchDir(t), 'absent.osm.pbf'), /no such file/],
-    [await scratchDir(t), /is a folder/],
+    [path.join(scratchDir(), 'absent.osm.pbf'), /no such file/],
+    [scratchDir(), /is a folder/],
     [await shop.file('empty.osm.pbf', ''), /not an OpenStreetMap/],
     [await shop.file('page.osm.pbf', '<!doctype html><title>Not found</title>'), /not an OpenStreetMap/],
     [await shop.file('half.osm.pbf', FRENCH_MAP.subarray(0, FRENCH_MAP.length / 2)), /cut short/],
@@ -107,8 +108,8 @@ test('a missing, truncated or wrong file is explained, and the previous map stay
   assert.deepEqual(await sidesAt(await shop.open(), FRANCE), ['right', 3]);
 });
 
-test('--country overrides the driving side, and is remembered with its map', async (t) => {
-  const shop = await workshop(t);
+test('--country overrides the driving side, and is remembered with its map', async () => {
+  const shop = workshop();
   const map = await shop.file('valley.osm.pbf', encodePbf(leftHandRegion(FRANCE)));
   await assert.rejects(shop.ensure({ map, country: 'ZZ' }), /"ZZ" is not a country code/);
   assert.deepEqual(await sidesAt(await shop.open({ map, country: 'GB' }), FRANCE, NORTH_ARM), ['left', 3]);
@@ -117,8 +118,8 @@ test('--country overrides the driving side, and is remembered with its map', asy
   assert.equal((await shop.ensure({ map, country: 'FR' })).info.drivingSide, 'right');
 });
 
-test('a map that spans countries on both sides drives on the side of each', async (t) => {
-  const shop = await workshop(t);
+test('a map that spans countries on both sides drives on the side of each', async () => {
+  const shop = workshop();
   const KENT = { lat: 51.15, lon: 0.6 };
   const [kent, france] = [leftHandRegion(KENT), sampleRegion(FRANCE)];
   const later = (id) => id + 1e6;
@@ -135,7 +136,7 @@ test('a map that spans countries on both sides drives on the side of each', asyn
 });
 
 test('a URL is downloaded once, and a failed download changes nothing', async (t) => {
-  const shop = await workshop(t);
+  const shop = workshop();
   const statuses = [];
   const server = createServer((request, response) => {
     const isMap = request.url.startsWith('/valley');
@@ -170,8 +171,8 @@ test('a URL is downloaded once, and a failed download changes nothing', async (t
   assert.equal((await shop.folders()).length, 1);
 });
 
-test('what is written to an .osm.pbf file is read back', async (t) => {
-  const file = path.join(await scratchDir(t), 'random.osm.pbf');
+test('what is written to an .osm.pbf file is read back', async () => {
+  const file = path.join(scratchDir(), 'random.osm.pbf');
   const node = fc.record({
     lat: fc.integer({ min: -9e8, max: 9e8 }).map((units) => units / 1e7),
     lon: fc.integer({ min: -18e8, max: 18e8 }).map((units) => units / 1e7),

@@ -10,6 +10,7 @@ import { openTestRoads } from '../../../test-support/maps.js';
 import { needsShared } from '../../../test-support/needs.js';
 import { placesOf } from '../../../test-support/typos.js';
 import * as sample from '../support/map-fixtures.js';
+import { scratchDir } from '../support/process.js';
 import { startTestServer } from '../support/server.js';
 
 const { ALDERFORD, HIGHMERE, NORTH_PORTAL, SOUTH_PORTAL, SUMMIT, assertNear, at, lineOf } = sample;
@@ -22,7 +23,7 @@ const TUNNEL_CLOSED = csv(row(SOUTH_PORTAL, NORTH_PORTAL, 'closed'));
 
 /** Roads with a traffic file. `save` and `remove` give what the server logs about the change. */
 async function withTraffic(t, content, map = null) {
-  const trafficFile = path.join(await sample.scratchDir(t), 'traffic.csv');
+  const trafficFile = path.join(scratchDir(), 'traffic.csv');
   if (content) await writeFile(trafficFile, content);
   const logged = new EventEmitter();
   const lines = [];

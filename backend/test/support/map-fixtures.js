@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import { distanceM } from '@convoy/core/geo/distance';
 import { decodePolyline } from '@convoy/core/geo/polyline';
 import { prepareLine } from '@convoy/core/route/line';
+import { assertNear } from '../../../test-support/near.js';
 import { SAMPLE } from '../../maps/sample/region.js';
 import { pointFrom } from '../../maps/sample/sketch.js';
 
@@ -22,15 +20,7 @@ export const NORTH_PORTAL = at(6500, 8300);
 
 export const lineOf = (route) => prepareLine(decodePolyline(route.line));
 
-export async function scratchDir(t) {
-  const dir = await mkdtemp(path.join(os.tmpdir(), 'convoy-maps-'));
-  t.after(() => rm(dir, { recursive: true, force: true }));
-  return dir;
-}
-
-export function assertNear(actual, expected, within) {
-  assert.ok(Math.abs(actual - expected) <= within, `${actual} is not within ${within} of ${expected}`);
-}
+export { assertNear };
 
 function assertRising(values, name) {
   assert.ok(

@@ -5,6 +5,9 @@ import { roundTo } from '../units/convert.js';
 export const MAX_LEG_MS = 10 * 60_000;
 const STANDSTILL_MS = 90_000;
 
+/** By time, then length, so that equal logs sort alike whatever order they were entered in. */
+export const compareLegs = (a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2];
+
 /**
  * Adds the step between two fixes to the open leg, and gives `{leg, closed}`. A standstill closes a leg,
  * so a refuel dated within one splits the drive exactly. A withdrawn point makes a negative step.

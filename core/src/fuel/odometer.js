@@ -1,9 +1,11 @@
+import { compareLegs } from '../drives/legs.js';
+
 /**
  * The metres recorded up to each of `times`, which ascend. A leg `[fromMs, toMs, metres]` that spans a
  * time is split in proportion. Legs may overlap and come in any order.
  */
 export function recordedMetresAt(times, legs) {
-  const ordered = [...legs].sort((a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2]);
+  const ordered = [...legs].sort(compareLegs);
   let next = 0;
   let open = [];
   let closedM = 0;

@@ -1,5 +1,5 @@
 // A vehicle is in one place at a time, so what two phones recorded in it at once was driven once.
-import { MAX_LEG_MS } from '../drives/legs.js';
+import { compareLegs, MAX_LEG_MS } from '../drives/legs.js';
 
 const metresOf = (legs) => legs.reduce((sum, [, , metres]) => sum + metres, 0);
 const endOf = (legs) => legs.reduce((latest, [, to]) => Math.max(latest, to), -Infinity);
@@ -30,8 +30,7 @@ function mostTrustedFirst(drives) {
     const driveM = metresOf(legs);
     return legs.map((leg) => ({ leg, driveM, isGuess: leg[1] - leg[0] > MAX_LEG_MS }));
   });
-  const byLeg = (a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2];
-  ranked.sort((a, b) => a.isGuess - b.isGuess || b.driveM - a.driveM || byLeg(a.leg, b.leg));
+  ranked.sort((a, b) => a.isGuess - b.isGuess || b.driveM - a.driveM || compareLegs(a.leg, b.leg));
   return ranked.map(({ leg }) => leg);
 }
 

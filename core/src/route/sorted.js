@@ -11,3 +11,6 @@ export function lastAtOrBelow(count, valueAt, target) {
 }
 
 export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+
+/** The upper of the middle two, for an even count. Undefined for no values. */
+export const median = (values) => [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];

@@ -1,5 +1,6 @@
 // A dip in the signal holds a position up on its way, and `ageMs` cannot know of that. At 130 km/h each second
 // unnoticed puts the car 36 m back. Only differences on the phone's clock are used, so it may be set to anything.
+import { median } from '../route/sorted.js';
 
 const LAGS_KEPT = 9;
 const JITTER_MS = 200;
@@ -13,7 +14,7 @@ const LONGEST_HOLD_UP_MS = 45_000;
 export function timeHoldUp(lags = [], { fixClockMs, ageMs }, now) {
   if (fixClockMs == null) return { lags, heldUpMs: 0 };
   const lagMs = now - (ageMs ?? 0) - fixClockMs;
-  const usualMs = [...lags].sort((a, b) => a - b)[Math.floor(lags.length / 2)] ?? lagMs;
+  const usualMs = median(lags) ?? lagMs;
   const overMs = lagMs - usualMs;
   return {
     lags: [...lags.slice(1 - LAGS_KEPT), lagMs],

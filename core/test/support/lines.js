@@ -1,5 +1,4 @@
 // Roads drawn in metres east and north of an origin.
-import assert from 'node:assert/strict';
 import { movePoint } from '../../src/geo/distance.js';
 import { pointAlong, prepareLine } from '../../src/route/line.js';
 
@@ -20,8 +19,4 @@ export const fixAt = (point, more) => ({
 
 export const fixOn = (line, alongM, more) => fixAt(pointAlong(line, alongM), more);
 
-export const assertNear = (actual, expected, within) =>
-  assert.ok(
-    typeof actual === 'number' && Math.abs(actual - expected) <= within,
-    `${actual} is not within ${within} of ${expected}`,
-  );
+export { assertNear } from '../../../test-support/near.js';

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { movePoint } from '@convoy/core/geo/distance';
+import { POSITION_OPENING } from '../../../backend/relay/inlet.js';
 import { startTestServer } from '../../../backend/test/support/server.js';
 import { straightRoads } from '../../../backend/test/support/straight-roads.js';
 import { createCar } from '../../src/car.js';
@@ -24,8 +25,7 @@ export const driveThrough = async (car, ...points) =>
 export const setOff = (crew, atM) =>
   crew.map((car, index) => car.followRoute({ atM: atM[index], speedKmh: 60 }));
 
-export const assertNear = (actual, expected, within) =>
-  assert.ok(Math.abs(actual - expected) <= within, `${actual} is not within ${within} of ${expected}`);
+export { assertNear } from '../../../test-support/near.js';
 
 const NAMES = ['Red van', 'Camper', 'Blue coupé', 'Green hatch'];
 
@@ -72,7 +72,7 @@ function countTraffic(socket, onSent) {
 /** The relay takes positions off the WebSocket, so Socket.IO's listeners never see them. */
 function countPositions(peer) {
   peer.conn.transport.socket.on('message', (data) => {
-    if (data.toString().startsWith('42["position",')) peer.traffic.received++;
+    if (data.toString().startsWith(POSITION_OPENING)) peer.traffic.received++;
   });
 }
 
