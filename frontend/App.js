@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import CrashBoundary from './src/components/layout/CrashBoundary';
 import useLoaded from './src/hooks/useLoaded';
-import Entrance from './src/navigation/Entrance';
+import RootNavigator from './src/navigation/RootNavigator';
 import StoppedScreen from './src/screens/StoppedScreen';
 import { convoy } from './src/services/convoy';
 import { onUncaughtError } from './src/services/uncaught';
@@ -33,7 +33,7 @@ export default function App() {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <CrashBoundary>
-          {start.error ? <StoppedScreen reason={start.error.message} /> : <Entrance />}
+          {start.error ? <StoppedScreen reason={start.error.message} /> : <RootNavigator />}
         </CrashBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>

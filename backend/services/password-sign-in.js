@@ -1,7 +1,7 @@
 import { ApiError } from '../errors.js';
 import { findUserByEmail, insertUser, lockUser } from '../models/users.js';
 import { presentUser } from '../schemas/account.js';
-import { turnsByKey } from '../turns.js';
+import { createKeyedQueue } from '../queues.js';
 import { countAttempt, forgiveAttempt } from './account-limits.js';
 import { hashSecret, secretMatches } from './secrets.js';
 
@@ -17,7 +17,7 @@ export function createPasswordSignIn({ db, clock, limits, sessions }) {
   });
 
   // A try counts as wrong until it proves right, so tries sent together would use up the allowance.
-  const inTurn = turnsByKey();
+  const enqueue = createKeyedQueue();
 
   async function checkPassword({ email, password }, network) {
     await countAttempt(limits, 'signIn', { email, network });
@@ -39,7 +39,7 @@ export function createPasswordSignIn({ db, clock, limits, sessions }) {
     },
 
     async signIn({ email, password }, network) {
-      const passwordHash = await inTurn(`${email} ${network}`, () =>
+      const passwordHash = await enqueue(`${email} ${network}`, () =>
         checkPassword({ email, password }, network),
       );
       return db.transaction().execute(async (trx) => {

@@ -3,22 +3,22 @@ import { availableParallelism } from 'node:os';
 import { CODE_LENGTH } from '@convoy/core/schemas/account';
 import { hash, verify } from '@node-rs/argon2';
 import { ApiError } from '../errors.js';
-import { takingTurns } from '../turns.js';
+import { createLimitedQueue } from '../queues.js';
 
 const ARGON2ID = { algorithm: 2, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 // Hashing shares Node's four worker threads with routing and compression, and the cores with the relay.
-const inTurn = takingTurns({
+const enqueue = createLimitedQueue({
   maxRunning: availableParallelism() > 2 ? 2 : 1,
   maxWaiting: 500,
   whenFull: () => new ApiError(503, 'busy', 'The server is busy. Try again in a moment.', { retryAfterS: 5 }),
 });
 
-export const hashSecret = (secret) => inTurn(() => hash(secret, ARGON2ID));
+export const hashSecret = (secret) => enqueue(() => hash(secret, ARGON2ID));
 
 /** Takes as long with no stored hash as with one, so the time does not tell who has an account. */
 export const secretMatches = (storedHash, secret) =>
-  storedHash ? inTurn(() => verify(storedHash, secret)) : hashSecret(secret).then(() => false);
+  storedHash ? enqueue(() => verify(storedHash, secret)) : hashSecret(secret).then(() => false);
 
 /** The prefix lets logs and secret scanners recognise a token. */
 export const newToken = () => `cvy_${randomBytes(32).toString('base64url')}`;

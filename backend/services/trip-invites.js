@@ -2,14 +2,14 @@ import { randomBytes } from 'node:crypto';
 import { INVITE_CODE_LENGTH, inviteCodeFrom } from '@convoy/core/trip/invite-code';
 import { TripRefusal } from '@convoy/core/trip/refusal';
 import { openTripIdByCode } from '../models/trip-lookups.js';
-import { turnsByKey } from '../turns.js';
+import { createKeyedQueue } from '../queues.js';
 
 const WINDOW_MS = 10 * 60_000;
 export const WRONG_CODES_PER_ACCOUNT = 20;
 export const WRONG_CODES_PER_NETWORK = 100;
 
 export function createInvites({ db, limits }) {
-  const inTurn = turnsByKey();
+  const enqueue = createKeyedQueue();
 
   /** Every try is counted first, so parallel guesses gain nothing, and a right code is then forgiven. */
   async function tryCode(code, { userId, network }) {
@@ -31,6 +31,6 @@ export function createInvites({ db, limits }) {
     },
 
     /** One network's tries take turns, or right codes sent together would use up its allowance. */
-    tripIdFor: (code, caller) => inTurn(caller.network, () => tryCode(code, caller)),
+    tripIdFor: (code, caller) => enqueue(caller.network, () => tryCode(code, caller)),
   };
 }

@@ -1,4 +1,4 @@
-import { takingTurns } from '../../turns.js';
+import { createLimitedQueue } from '../../queues.js';
 import { mapBusy, noRoute, offMap } from '../route-errors.js';
 import { readAnswer } from './read-answer.js';
 import { valhallaConfig } from './valhalla-config.js';
@@ -9,7 +9,7 @@ const NO_ROUTE = /No path could be found|unconnected regions|unreachable|Exceede
 const NO_MATCH = /Exact route match algorithm failed|Insufficient shape|Map Match algorithm failed/i;
 
 // Valhalla runs on Node's pool of four threads, one of which is left for passwords, files and compression.
-const TURNS = { maxRunning: 3, maxWaiting: 500, whenFull: mapBusy };
+const QUEUE_LIMITS = { maxRunning: 3, maxWaiting: 500, whenFull: mapBusy };
 
 export const WITHOUT_TRAFFIC = { ignore_closures: true, speed_types: ['freeflow'] };
 
@@ -39,7 +39,7 @@ const readEdge = (edge, index, edges) => ({
 /** Valhalla, for cars, off the event loop. */
 export async function openEngine({ mapDir, trafficExtract }) {
   const actor = await createActor(valhallaConfig({ mapDir, trafficExtract }));
-  const inTurn = takingTurns(TURNS);
+  const enqueue = createLimitedQueue(QUEUE_LIMITS);
 
   /** For a leg within one edge, Valhalla may name the edge that runs the other way, with falling shares. */
   async function turnedRound(edge, points) {
@@ -49,7 +49,7 @@ export async function openEngine({ mapDir, trafficExtract }) {
       verbose: true,
       locations: [{ ...points[0], node_snap_tolerance: 0, minimum_reachability: 0 }],
     };
-    const [{ edges }] = await inTurn(() => actor.locate(query));
+    const [{ edges }] = await enqueue(() => actor.locate(query));
     const opposite = edges?.find(
       ({ edge_id: id, edge_info: info }) => id.value !== edge.id && info.way_id === edge.wayId,
     );
@@ -73,7 +73,7 @@ export async function openEngine({ mapDir, trafficExtract }) {
     async route(request) {
       const query = { costing: 'auto', format: 'pbf', directions_type: 'maneuvers', ...request };
       try {
-        return readAnswer(await inTurn(() => actor.route(query)));
+        return readAnswer(await enqueue(() => actor.route(query)));
       } catch (error) {
         if (OFF_MAP.test(error.message)) throw offMap();
         if (NO_ROUTE.test(error.message)) throw noRoute();
@@ -91,7 +91,7 @@ export async function openEngine({ mapDir, trafficExtract }) {
         filters: EDGE_FILTER,
       };
       try {
-        const edges = (await inTurn(() => actor.traceAttributes(query))).edges.map(readEdge);
+        const edges = (await enqueue(() => actor.traceAttributes(query))).edges.map(readEdge);
         const isBackwards = edges.length === 1 && edges[0].fromShare > edges[0].toShare;
         return isBackwards ? await turnedRound(edges[0], points) : edges;
       } catch (error) {

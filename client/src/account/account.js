@@ -8,7 +8,7 @@ import {
 } from '@convoy/core/schemas/account';
 import { ApiFailure, checkForm } from '../api/failure.js';
 import { readServerUrl } from '../settings/server-url.js';
-import { createTurns } from '../storage/turns.js';
+import { createSerialQueue } from '../serial-queue.js';
 import { createSession } from './session.js';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
@@ -24,7 +24,7 @@ export function createAccount({ device, api, settings }) {
   const session = createSession({ device, api, settings });
   const { store } = session;
   const signOutBlockers = new Set();
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   const reasonToStay = () => [...signOutBlockers].map((blocker) => blocker()).find(Boolean);
 
@@ -43,7 +43,7 @@ export function createAccount({ device, api, settings }) {
   }
 
   const enterBy = (path, form) => (values) =>
-    inTurn(async () => {
+    enqueue(async () => {
       const body = checkForm(form, values);
       checkMayEnter(body.email);
       const answer = await api.post(path, body, { public: true });
@@ -54,7 +54,7 @@ export function createAccount({ device, api, settings }) {
 
   const editBy = (send, form) => async (values) => {
     const user = await send(checkForm(form, values));
-    await inTurn(() => session.confirm(user));
+    await enqueue(() => session.confirm(user));
     return user;
   };
 
@@ -62,7 +62,7 @@ export function createAccount({ device, api, settings }) {
   async function refresh() {
     const before = session.record();
     if (!before?.signedIn) return;
-    const unlessOvertaken = (step) => inTurn(() => session.record() === before && step());
+    const unlessOvertaken = (step) => enqueue(() => session.record() === before && step());
     try {
       const user = await api.get('/me');
       await unlessOvertaken(() => session.confirm(user));
@@ -94,7 +94,7 @@ export function createAccount({ device, api, settings }) {
   }
 
   const subscriptions = [
-    api.onRefused((token) => inTurn(() => api.token() === token && session.refuse()).catch(ignore)),
+    api.onRefused((token) => enqueue(() => api.token() === token && session.refuse()).catch(ignore)),
     device.appState.onChange((active) => active && refreshQuietly()),
     device.network.onChange((online) => online && refreshQuietly()),
   ];
@@ -104,7 +104,7 @@ export function createAccount({ device, api, settings }) {
     on: session.on,
 
     /** Reads the phone alone, so it works offline and while the keychain is locked. */
-    restore: () => inTurn(session.restore).then(refreshQuietly),
+    restore: () => enqueue(session.restore).then(refreshQuietly),
     refresh,
 
     signUp: enterBy('/auth/sign-up', signUpForm),
@@ -116,17 +116,17 @@ export function createAccount({ device, api, settings }) {
     updateProfile: editBy((body) => api.patch('/me', body), profileForm),
     setPassword: editBy((body) => api.put('/me/password', body), passwordForm),
 
-    signOut: () => inTurn(signOut),
+    signOut: () => enqueue(signOut),
     signOutEverywhere: () =>
-      inTurn(async () => {
+      enqueue(async () => {
         checkMayLeave();
         await api.post('/auth/sign-out-everywhere');
         await session.end();
       }),
-    deleteAccount: () => inTurn(deleteAccount),
+    deleteAccount: () => enqueue(deleteAccount),
 
     changeServer: (typed) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const serverUrl = readServerUrl(typed);
         if (serverUrl === settings.store.getState().serverUrl) return;
         await signOut();

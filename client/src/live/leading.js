@@ -1,6 +1,6 @@
 import { rearmostAlongM } from '@convoy/core/order/rows';
 import { MAX_STOPS } from '@convoy/core/trip/limits';
-import { createTurns } from '../storage/turns.js';
+import { createSerialQueue } from '../serial-queue.js';
 import { hasSameStops, reachedStopIds, withItinerary } from './trip-copy.js';
 
 const asStop = ({ id, label, lat, lon, arriveRadiusM }) => ({ id, label, lat, lon, arriveRadiusM });
@@ -8,7 +8,7 @@ const asStop = ({ id, label, lat, lon, arriveRadiusM }) => ({ id, label, lat, lo
 /** What only the leader can do. `session()` gives the open account's session. */
 export function createLeading({ api, store, held, outbox, myId, session, whereAmI }) {
   // One at a time, or an automatic reroute could make the leader's own change out of date.
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
   const heldTrip = () => store.getState().trip;
 
   function isSharingIn(trip) {
@@ -56,14 +56,14 @@ export function createLeading({ api, store, held, outbox, myId, session, whereAm
   }
 
   return {
-    saveItinerary: (trip, stops) => inTurn(() => putItinerary(trip, stops, 'edit')),
-    rerouteAll: () => inTurn(() => putItinerary(heldTrip(), heldTrip().stops, 'reroute')),
+    saveItinerary: (trip, stops) => enqueue(() => putItinerary(trip, stops, 'edit')),
+    rerouteAll: () => enqueue(() => putItinerary(heldTrip(), heldTrip().stops, 'reroute')),
     changeDestination({ label, lat, lon }) {
       const trip = heldTrip();
       // A destination that was reached stays as a stop, with its arrivals.
       const stays = reachedStopIds(trip, myId()).includes(trip.destinationStopId);
       const kept = stays ? trip.stops.slice(1 - MAX_STOPS) : trip.stops.slice(0, -1);
-      return inTurn(() => putItinerary(trip, [...kept, { label, lat, lon }], 'edit'));
+      return enqueue(() => putItinerary(trip, [...kept, { label, lat, lon }], 'edit'));
     },
     transferLeader: (userId) => api.post(`/trips/${heldTrip().id}/leader`, { userId }),
     removeMember: (userId) => api.post(`/trips/${heldTrip().id}/remove`, { userId }),

@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
-import { createTurns } from '../storage/turns.js';
+import { createSerialQueue } from '../serial-queue.js';
 
 /** Whether location may be used. The system never says that this changed, so it has to be asked. */
 export function createLocation({ device, onError }) {
   const store = createStore(() => ({ access: 'undetermined' }));
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   const check = () =>
-    inTurn(async () => {
+    enqueue(async () => {
       const access = await device.location.access();
       if (access !== store.getState().access) store.setState({ access });
       return access;

@@ -5,10 +5,10 @@ import { createStore } from 'zustand/vanilla';
 import { ApiFailure } from '../api/failure.js';
 import { createListeners } from '../listeners.js';
 import { writeMark } from '../storage/rows.js';
-import { createTurns } from '../storage/turns.js';
+import { createSerialQueue } from '../serial-queue.js';
 import { eraseRecording, readRecording, writeRecording } from './recording-rows.js';
 import { watchSilence } from './silence-watch.js';
-import { createTape } from './tape.js';
+import { createDriveWriter } from './drive-writer.js';
 
 const IDLE = { drive: null, fix: null, fuel: null, pausedBy: null, saveError: null };
 
@@ -43,8 +43,8 @@ export function createRecorder({
   const { clock } = device;
   const store = createStore(() => IDLE);
   const [fixListeners, pulseListeners] = [createListeners(), createListeners()];
-  const inTurn = createTurns();
-  let tape = null;
+  const enqueue = createSerialQueue();
+  let writer = null;
   let silence = null;
   let fileLast = nothingToFile;
 
@@ -58,20 +58,20 @@ export function createRecorder({
         onError(error);
       }
     });
-  const afterStepsUnderWay = () => inTurn(() => {});
+  const afterStepsUnderWay = () => enqueue(() => {});
   const recheckAccess = () => tryTo(location.check);
   const show = (changes) =>
-    store.setState({ ...progressOf(tape.recording(), tanks.vehicleAfter(tape.recording())), ...changes });
+    store.setState({ ...progressOf(writer.recording(), tanks.vehicleAfter(writer.recording())), ...changes });
 
   function load(recording, access) {
-    tape = createTape(database, recording);
+    writer = createDriveWriter(database, recording);
     silence = watchSilence(clock, recheckAccess);
     tryTo(() => device.keepAwake.hold());
     show({ pausedBy: access === 'granted' ? null : access });
   }
 
   function unload() {
-    tape = null;
+    writer = null;
     silence?.stop();
     store.setState(IDLE);
   }
@@ -84,14 +84,14 @@ export function createRecorder({
       () => null,
       (error) => error,
     );
-    if (flushed !== tape || Boolean(failure) === Boolean(store.getState().saveError)) return;
+    if (flushed !== writer || Boolean(failure) === Boolean(store.getState().saveError)) return;
     if (failure) onError(failure.cause ?? failure);
     store.setState({ saveError: failure?.message ?? null });
   }
 
   async function takeFixes(rawFixes) {
-    const current = tape;
-    if (!current) return Promise.all([inTurn(() => tape || stopDevice()), recheckAccess()]);
+    const current = writer;
+    if (!current) return Promise.all([enqueue(() => writer || stopDevice()), recheckAccess()]);
     const step = recordFixes(current.recording(), store.getState().pausedBy ? [] : rawFixes, clock.now());
     current.advance(step);
     if (step.fixes.length) {
@@ -101,7 +101,7 @@ export function createRecorder({
     }
     // A listener may end the drive, and the fixes up to then must be on their way to the disk before that.
     const saving = step.writes.length ? flush(current) : null;
-    for (const fix of step.fixes) if (tape === current) fixListeners.tell(fix);
+    for (const fix of step.fixes) if (writer === current) fixListeners.tell(fix);
     pulseListeners.tell();
     await Promise.all([saving, rawFixes.length ? silence.poke() : recheckAccess()]);
   }
@@ -120,8 +120,9 @@ export function createRecorder({
   }
 
   async function begin({ vehicleId = null, tripId = null, title }) {
-    if (tape?.recording().drive.tripId === tripId) return;
-    if (tape) throw new ApiFailure({ code: 'already_driving', message: 'Finish your current drive first.' });
+    if (writer?.recording().drive.tripId === tripId) return;
+    if (writer)
+      throw new ApiFailure({ code: 'already_driving', message: 'Finish your current drive first.' });
     if ((await location.check()) !== 'granted') throw noLocation();
     await fileLast();
     await driveList.saveUnreviewed();
@@ -149,36 +150,39 @@ export function createRecorder({
   }
 
   function finish({ save = true } = {}) {
-    const finished = tape;
+    const finished = writer;
     if (!finished)
-      return afterStepsUnderWay().then(() => (tape ? finish({ save }) : inTurn(() => fileLast())));
+      return afterStepsUnderWay().then(() => (writer ? finish({ save }) : enqueue(() => fileLast())));
     const stopped = stopDevice();
     fileLast = fileOnce(finished, { save, endedAt: clock.now() });
     unload();
-    return inTurn(() => Promise.all([fileLast(), stopped]).then(([outcome]) => outcome));
+    return enqueue(() => Promise.all([fileLast(), stopped]).then(([outcome]) => outcome));
   }
 
   async function resume() {
     const recording = await database.read(readRecording);
     if (recording && isAbandoned(recording, clock.now())) {
-      fileLast = fileOnce(createTape(database, recording), { save: true, endedAt: recording.lastFixAt });
+      fileLast = fileOnce(createDriveWriter(database, recording), {
+        save: true,
+        endedAt: recording.lastFixAt,
+      });
       await tryTo(fileLast);
     } else if (recording) {
       const access = await location.check().catch(() => 'granted');
       load(recording, access);
       if (access === 'granted') await tryTo(() => device.location.start());
     }
-    if (!tape) await stopDevice();
+    if (!writer) await stopDevice();
   }
 
   const subscriptions = [
-    tanks.store.subscribe(() => tape && show()),
-    device.appState.onChange((active) => void (active && inTurn(() => tryTo(fileLast)))),
+    tanks.store.subscribe(() => writer && show()),
+    device.appState.onChange((active) => void (active && enqueue(() => tryTo(fileLast)))),
     location.store.subscribe(({ access }) => {
-      if (!tape) return;
+      if (!writer) return;
       const wasPaused = store.getState().pausedBy !== null;
       store.setState({ pausedBy: access === 'granted' ? null : access });
-      if (wasPaused && access === 'granted') inTurn(() => tape && device.location.start()).catch(onError);
+      if (wasPaused && access === 'granted') enqueue(() => writer && device.location.start()).catch(onError);
     }),
   ];
 
@@ -186,17 +190,17 @@ export function createRecorder({
     store,
     onFix: listenTo(fixListeners),
     onPulse: listenTo(pulseListeners),
-    start: (drive = {}) => inTurn(() => begin(drive)),
+    start: (drive = {}) => enqueue(() => begin(drive)),
     finish,
 
     takeFixes: (rawFixes) =>
-      tape ? takeFixes(rawFixes) : afterStepsUnderWay().then(() => takeFixes(rawFixes)),
-    resume: () => inTurn(resume),
+      writer ? takeFixes(rawFixes) : afterStepsUnderWay().then(() => takeFixes(rawFixes)),
+    resume: () => enqueue(resume),
 
     async splitLeg() {
-      if (!tape) return;
-      tape.advance(splitRecording(tape.recording(), Math.round(clock.now())));
-      await flush(tape);
+      if (!writer) return;
+      writer.advance(splitRecording(writer.recording(), Math.round(clock.now())));
+      await flush(writer);
     },
 
     /** The account is closing: an open drive is saved for it. */

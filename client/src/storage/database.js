@@ -1,6 +1,6 @@
 import { ApiFailure, signedOut } from '../api/failure.js';
 import { migrate } from './migrations.js';
-import { createTurns } from './turns.js';
+import { createSerialQueue } from '../serial-queue.js';
 
 const PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA secure_delete = ON';
 
@@ -16,10 +16,10 @@ function saveFailure(cause) {
  * exclusive: any other statement would run inside them.
  */
 export function createDatabase(device) {
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
   let sql = null;
 
-  const read = (work) => inTurn(() => (sql ? work(sql) : Promise.reject(signedOut())));
+  const read = (work) => enqueue(() => (sql ? work(sql) : Promise.reject(signedOut())));
 
   return {
     read,
@@ -37,7 +37,7 @@ export function createDatabase(device) {
       }),
 
     open: (owner) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const opened = await device.database.open(databaseName(owner));
         try {
           await opened.execAsync(PRAGMAS);
@@ -50,12 +50,12 @@ export function createDatabase(device) {
       }),
 
     close: () =>
-      inTurn(() => {
+      enqueue(() => {
         const closing = sql;
         sql = null;
         return closing?.closeAsync();
       }),
 
-    remove: (owner) => inTurn(() => device.database.remove(databaseName(owner))),
+    remove: (owner) => enqueue(() => device.database.remove(databaseName(owner))),
   };
 }

@@ -1,12 +1,12 @@
-import { createTurns } from './turns.js';
+import { createSerialQueue } from '../serial-queue.js';
 
 /** One JSON value in the phone's preferences. Writes land in the order they were made. */
 export function savedValue(prefs, key) {
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   return {
     async read() {
-      const text = await inTurn(() => prefs.get(key));
+      const text = await enqueue(() => prefs.get(key));
       try {
         return JSON.parse(text);
       } catch {
@@ -14,7 +14,7 @@ export function savedValue(prefs, key) {
         return null;
       }
     },
-    write: (value) => inTurn(() => prefs.set(key, JSON.stringify(value))),
-    erase: () => inTurn(() => prefs.remove(key)),
+    write: (value) => enqueue(() => prefs.set(key, JSON.stringify(value))),
+    erase: () => enqueue(() => prefs.remove(key)),
   };
 }

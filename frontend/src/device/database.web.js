@@ -1,11 +1,11 @@
-import { createTurns } from '@convoy/client/storage/turns';
+import { createSerialQueue } from '@convoy/client/serial-queue';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 // Long enough for the page that a reload replaces to let go.
 const OTHER_TAB_WAIT_MS = 3000;
 
 // expo-sqlite's worker starts on its first call, and breaks if a second one arrives meanwhile.
-const inTurn = createTurns();
+const enqueue = createSerialQueue();
 let claimed = false;
 
 const failure = (code, message) => Object.assign(new Error(message), { code });
@@ -27,7 +27,7 @@ async function claimFiles() {
   claimed = true;
 }
 
-const withFiles = (use) => inTurn(() => claimFiles().then(use));
+const withFiles = (use) => enqueue(() => claimFiles().then(use));
 
 export const database = {
   open: (name) => withFiles(() => openDatabaseAsync(name)),

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import Blank from '../components/base/Blank';
+import EmptyState from '../components/base/EmptyState';
 import Button from '../components/base/Button';
 import ConfirmDialog from '../components/base/ConfirmDialog';
 import TaskError from '../components/base/TaskError';
-import Waiting from '../components/base/Waiting';
+import LoadingState from '../components/base/LoadingState';
 import DriveReport from '../components/drive/DriveReport';
 import RenameDialog from '../components/drive/RenameDialog';
 import Page from '../components/layout/Page';
@@ -21,10 +21,10 @@ export default function DriveDetailScreen({ navigation, route }) {
   if (!drive) {
     return (
       <Page back title="Drive">
-        {loaded.pending && <Waiting />}
+        {loaded.pending && <LoadingState />}
         <TaskError task={loaded} />
         {!loaded.pending && !loaded.error && (
-          <Blank icon="route" title="This drive was deleted" text="Go back to see the others." />
+          <EmptyState icon="route" title="This drive was deleted" text="Go back to see the others." />
         )}
       </Page>
     );

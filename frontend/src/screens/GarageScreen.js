@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import Blank from '../components/base/Blank';
+import EmptyState from '../components/base/EmptyState';
 import Button from '../components/base/Button';
-import Waiting from '../components/base/Waiting';
+import LoadingState from '../components/base/LoadingState';
 import VehicleCard from '../components/garage/VehicleCard';
 import VehicleDialog from '../components/garage/VehicleDialog';
 import OfflineNotice from '../components/layout/OfflineNotice';
@@ -16,9 +16,9 @@ export default function GarageScreen({ navigation }) {
   return (
     <Page title="Garage">
       <OfflineNotice text="Changes are kept on this phone and backed up later." />
-      {!loaded && <Waiting />}
+      {!loaded && <LoadingState />}
       {loaded && vehicles.length === 0 && (
-        <Blank
+        <EmptyState
           icon="car"
           title="No vehicles yet"
           text="Add yours, and Convoy keeps track of its fuel and range."

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import Notice from '../components/base/Notice';
 import Segmented from '../components/base/Segmented';
 import TaskError from '../components/base/TaskError';
-import Waiting from '../components/base/Waiting';
+import LoadingState from '../components/base/LoadingState';
 import DriveCard from '../components/drive/DriveCard';
 import NoDrives from '../components/drive/NoDrives';
 import CardList from '../components/layout/CardList';
@@ -45,7 +45,7 @@ export default function HistoryScreen() {
         }
         ListEmptyComponent={
           pages.pending ? (
-            <Waiting />
+            <LoadingState />
           ) : (
             <NoDrives title={filter === 'all' ? undefined : `No ${filter} drives yet`} />
           )

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import TaskError from '../components/base/TaskError';
-import Waiting from '../components/base/Waiting';
+import LoadingState from '../components/base/LoadingState';
 import Page from '../components/layout/Page';
 import ItineraryForm from '../components/trip/ItineraryForm';
 import useLoaded from '../hooks/useLoaded';
@@ -12,7 +12,7 @@ export default function ItineraryScreen({ navigation, route }) {
   const trip = useLoaded(useCallback(() => convoy.trips.get(tripId), [tripId]));
   return (
     <Page back title="Itinerary" subtitle={trip.data?.name}>
-      {trip.pending && <Waiting />}
+      {trip.pending && <LoadingState />}
       <TaskError task={trip} />
       {trip.data && (
         <ItineraryForm

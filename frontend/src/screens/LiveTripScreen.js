@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { SharedLayer } from '../components/base/Layer';
-import Waiting from '../components/base/Waiting';
+import { SharedLayer } from '../components/base/ModalLayer';
+import LoadingState from '../components/base/LoadingState';
 import CameraButton from '../components/live/CameraButton';
 import DrivingLayout from '../components/live/DrivingLayout';
 import Glance from '../components/live/Glance';
@@ -22,7 +22,7 @@ import { space } from '../theme/tokens';
 
 export default function LiveTripScreen() {
   const trip = useShown(convoy.live.store, (live) => live.trip);
-  return trip ? <LiveTrip trip={trip} /> : <Waiting />;
+  return trip ? <LiveTrip trip={trip} /> : <LoadingState />;
 }
 
 function LiveTrip({ trip }) {

@@ -1,13 +1,13 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
-import Blank from '../components/base/Blank';
+import EmptyState from '../components/base/EmptyState';
 import Button from '../components/base/Button';
 import ConfirmDialog from '../components/base/ConfirmDialog';
-import { SharedLayer } from '../components/base/Layer';
+import { SharedLayer } from '../components/base/ModalLayer';
 import MenuSheet from '../components/base/MenuSheet';
 import TaskError from '../components/base/TaskError';
-import Waiting from '../components/base/Waiting';
+import LoadingState from '../components/base/LoadingState';
 import ConsumptionCard from '../components/garage/ConsumptionCard';
 import LevelCard from '../components/garage/LevelCard';
 import RefuelCard from '../components/garage/RefuelCard';
@@ -33,7 +33,7 @@ export default function RefuelLogScreen({ navigation, route }) {
   if (!vehicle) {
     return (
       <Page back title="Refuel log">
-        <Blank icon="car" title="This vehicle was deleted" text="Its drives are still in History." />
+        <EmptyState icon="car" title="This vehicle was deleted" text="Its drives are still in History." />
       </Page>
     );
   }
@@ -65,9 +65,9 @@ export default function RefuelLogScreen({ navigation, route }) {
         )}
         ListEmptyComponent={
           refuels.pending ? (
-            <Waiting />
+            <LoadingState />
           ) : (
-            <Blank icon="gas-pump" title="No refuels yet" text="Log the next one when you fill up." />
+            <EmptyState icon="gas-pump" title="No refuels yet" text="Log the next one when you fill up." />
           )
         }
       />

@@ -10,7 +10,7 @@ import Button from '../components/base/Button';
 import Card from '../components/base/Card';
 import Notice from '../components/base/Notice';
 import Segmented from '../components/base/Segmented';
-import Txt from '../components/base/Txt';
+import AppText from '../components/base/AppText';
 import OfflineNotice from '../components/layout/OfflineNotice';
 import Page from '../components/layout/Page';
 import { device } from '../device/device';
@@ -39,7 +39,7 @@ export default function SignInScreen() {
         {invited && <Notice icon="car" text="You are invited to a trip. Sign up or sign in to join it." />}
         {code.awaited ? (
           <>
-            <Txt variant="heading">Enter your code</Txt>
+            <AppText variant="heading">Enter your code</AppText>
             <CodeEntry {...code} />
             <Button kind="quiet" label="Back" onPress={() => setCode({ ...code, awaited: false })} />
           </>
@@ -52,9 +52,9 @@ export default function SignInScreen() {
               onCodeSent={(sent) => setCode({ ...sent, awaited: true })}
             />
             {way === 'signIn' && (
-              <Txt variant="meta" tone="inkSoft" centered>
+              <AppText variant="meta" tone="inkSoft" centered>
                 Forgot your password? A code signs you in, and you can then set a new one.
-              </Txt>
+              </AppText>
             )}
           </>
         )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Button from '../components/base/Button';
-import { SharedLayer } from '../components/base/Layer';
+import { SharedLayer } from '../components/base/ModalLayer';
 import CameraButton from '../components/live/CameraButton';
 import Chip from '../components/live/Chip';
 import DestinationChip from '../components/live/DestinationChip';

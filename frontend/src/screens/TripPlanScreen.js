@@ -1,4 +1,4 @@
-import Blank from '../components/base/Blank';
+import EmptyState from '../components/base/EmptyState';
 import OfflineNotice from '../components/layout/OfflineNotice';
 import Page from '../components/layout/Page';
 import TripPlan from '../components/trip/TripPlan';
@@ -14,7 +14,7 @@ export default function TripPlanScreen({ route }) {
       {trip ? (
         <TripPlan trip={trip} />
       ) : (
-        <Blank
+        <EmptyState
           icon="flag-checkered"
           title="This trip is over for you"
           text="It has ended, or you are no longer a member."

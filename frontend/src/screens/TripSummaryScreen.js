@@ -6,7 +6,7 @@ import Section from '../components/base/Section';
 import DriveReview from '../components/drive/DriveReview';
 import Page from '../components/layout/Page';
 import MemberList from '../components/trip/MemberList';
-import StopRoll from '../components/trip/StopRoll';
+import StopArrivals from '../components/trip/StopArrivals';
 import useLoaded from '../hooks/useLoaded';
 import { convoy } from '../services/convoy';
 
@@ -32,7 +32,7 @@ export default function TripSummaryScreen({ navigation, route }) {
         ]}
       />
       <Section title="Stops">
-        <StopRoll trip={trip} unreached="Not reached" />
+        <StopArrivals trip={trip} unreached="Not reached" />
       </Section>
       <Section title="Members">
         <MemberList members={trip.members} />

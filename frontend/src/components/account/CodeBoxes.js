@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import OTPTextView from 'react-native-otp-textinput';
 
 import { themedStyles, usePalette } from '../../theme/ThemeContext';
-import { CONTROL_HEIGHT, corner, space, type } from '../../theme/tokens';
+import { CONTROL_HEIGHT, radius, space, type } from '../../theme/tokens';
 
 /** Six boxes that take a code typed, pasted or autofilled, and call `onComplete` once for it. */
 export default function CodeBoxes({ onComplete }) {
@@ -49,7 +49,7 @@ const useStyles = themedStyles((palette) => ({
     outlineWidth: 0,
     borderWidth: 2,
     borderBottomWidth: 2,
-    borderRadius: corner.sm,
+    borderRadius: radius.sm,
     fontFamily: type.value.fontFamily,
     fontWeight: 'normal',
     color: palette.ink,

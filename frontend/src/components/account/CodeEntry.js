@@ -5,8 +5,8 @@ import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
 import Notice from '../base/Notice';
 import TaskError from '../base/TaskError';
-import Txt from '../base/Txt';
-import Waiting from '../base/Waiting';
+import AppText from '../base/AppText';
+import LoadingState from '../base/LoadingState';
 import CodeBoxes from './CodeBoxes';
 
 /** Takes the one-time code that was sent to `email`, by the `delivery` that the server named. */
@@ -32,14 +32,14 @@ export default function CodeEntry({ email, delivery, onProved }) {
 
   return (
     <>
-      <Txt tone="inkSoft">
+      <AppText tone="inkSoft">
         {delivery === 'terminal'
           ? `This server sends no mail. The six-digit code for ${email} is printed in its terminal.`
           : `Enter the six-digit code that was sent to ${email}.`}{' '}
         It works for 10 minutes.
-      </Txt>
+      </AppText>
       <CodeBoxes key={round} onComplete={verify} />
-      {task.pending && <Waiting text="One moment…" />}
+      {task.pending && <LoadingState text="One moment…" />}
       <TaskError task={task} />
       {resent && !task.error && <Notice status="success" text="A new code is on its way." />}
       <Button kind="outline" label="Send a new code" disabled={task.pending} onPress={resend} />

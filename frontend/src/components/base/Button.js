@@ -1,10 +1,10 @@
 import { ActivityIndicator } from 'react-native';
 
 import { themedStyles, usePalette } from '../../theme/ThemeContext';
-import { CONTROL_HEIGHT, corner, space, TOUCH_TARGET } from '../../theme/tokens';
+import { CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from '../../theme/tokens';
 import Icon from './Icon';
-import Tap from './Tap';
-import Txt from './Txt';
+import Touchable from './Touchable';
+import AppText from './AppText';
 
 const TONES = {
   primary: 'onAction',
@@ -20,7 +20,7 @@ export default function Button({ label, icon, kind = 'primary', pending, disable
   const palette = usePalette();
   const tone = TONES[kind];
   return (
-    <Tap
+    <Touchable
       label={label}
       aria-busy={pending}
       disabled={disabled || pending}
@@ -32,10 +32,10 @@ export default function Button({ label, icon, kind = 'primary', pending, disable
       ) : (
         icon && <Icon name={icon} size={16} tone={tone} />
       )}
-      <Txt variant="strong" tone={tone} centered style={styles.label}>
+      <AppText variant="strong" tone={tone} centered style={styles.label}>
         {label}
-      </Txt>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -48,7 +48,7 @@ const useStyles = themedStyles((palette) => ({
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: corner.md,
+    borderRadius: radius.md,
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: palette.action },

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, lift, space } from '../../theme/tokens';
-import Tap from './Tap';
+import { radius, shadows, space } from '../../theme/tokens';
+import Touchable from './Touchable';
 
 export default function Card({ style, ...rest }) {
   const styles = useStyles();
-  const Surface = rest.onPress ? Tap : View;
+  const Surface = rest.onPress ? Touchable : View;
   return <Surface style={[styles.card, style]} {...rest} />;
 }
 
@@ -14,10 +14,10 @@ const useStyles = themedStyles((palette) => ({
   card: {
     gap: space.md,
     padding: space.xl,
-    borderRadius: corner.lg,
+    borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,
-    ...lift.card,
+    ...shadows.card,
   },
 }));

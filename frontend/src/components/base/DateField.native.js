@@ -5,8 +5,8 @@ import { formatDateAndClock } from '../../services/dates';
 import { themedStyles, usePalette } from '../../theme/ThemeContext';
 import { inputBox } from './input-box';
 import Labelled from './Labelled';
-import Tap from './Tap';
-import Txt from './Txt';
+import Touchable from './Touchable';
+import AppText from './AppText';
 
 // Android has no picker for both at once, so the time follows the date.
 function askOnAndroid(value, onChange) {
@@ -22,9 +22,13 @@ export default function DateField({ label, value, error, onChange }) {
   return (
     <Labelled label={label} error={error}>
       {Platform.OS === 'android' ? (
-        <Tap label={`${label}, ${shown}`} onPress={() => askOnAndroid(value, onChange)} style={styles.box}>
-          <Txt>{shown}</Txt>
-        </Tap>
+        <Touchable
+          label={`${label}, ${shown}`}
+          onPress={() => askOnAndroid(value, onChange)}
+          style={styles.box}
+        >
+          <AppText>{shown}</AppText>
+        </Touchable>
       ) : (
         <View style={styles.box}>
           <DateTimePicker

@@ -4,7 +4,7 @@ import { space } from '../../theme/tokens';
 import Button from './Button';
 import Overlay from './Overlay';
 import TaskError from './TaskError';
-import Txt from './Txt';
+import AppText from './AppText';
 
 /** `confirm` holds the main Button's props. With a `task`, its progress and failure show here too. */
 export default function Dialog({
@@ -19,10 +19,10 @@ export default function Dialog({
 }) {
   return (
     <Overlay visible={visible} label={title} onClose={onClose}>
-      <Txt variant="heading" role="heading">
+      <AppText variant="heading" role="heading">
         {title}
-      </Txt>
-      {Boolean(text) && <Txt tone="inkSoft">{text}</Txt>}
+      </AppText>
+      {Boolean(text) && <AppText tone="inkSoft">{text}</AppText>}
       {children}
       {task && <TaskError task={task} />}
       <View style={styles.actions}>

@@ -7,7 +7,7 @@ import Icon from './Icon';
 import { inputBox, inputText } from './input-box';
 import Labelled from './Labelled';
 import RoundButton from './RoundButton';
-import Txt from './Txt';
+import AppText from './AppText';
 
 /** Takes the focus whenever `attention` becomes a new object. */
 export default function Field({
@@ -48,7 +48,7 @@ export default function Field({
           style={styles.input}
           {...input}
         />
-        {unit && <Txt tone="inkSoft">{unit}</Txt>}
+        {unit && <AppText tone="inkSoft">{unit}</AppText>}
         {secret && (
           <RoundButton
             icon={revealed ? 'eye-slash' : 'eye'}

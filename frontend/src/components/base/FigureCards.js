@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { corner, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import Card from './Card';
-import Txt from './Txt';
+import AppText from './AppText';
 
 /** A grid of `{ label, value }`; falsy entries are left out. */
 export default function FigureCards({ figures }) {
@@ -10,12 +10,12 @@ export default function FigureCards({ figures }) {
     <View style={styles.grid}>
       {figures.filter(Boolean).map(({ label, value }) => (
         <Card key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-          <Txt variant="value" centered>
+          <AppText variant="value" centered>
             {value}
-          </Txt>
-          <Txt variant="meta" tone="inkSoft" centered>
+          </AppText>
+          <AppText variant="meta" tone="inkSoft" centered>
             {label}
-          </Txt>
+          </AppText>
         </Card>
       ))}
     </View>
@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
     gap: space.hair,
     paddingVertical: space.lg,
     paddingHorizontal: space.sm,
-    borderRadius: corner.md,
+    borderRadius: radius.md,
   },
 });

@@ -1,20 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
-import Txt from './Txt';
+import AppText from './AppText';
 
 /** A control with its label above it, and its error or hint below. */
 export default function Labelled({ label, error, hint, style, children }) {
   return (
     <View style={[styles.group, style]}>
-      <Txt variant="label" tone="inkSoft">
+      <AppText variant="label" tone="inkSoft">
         {label}
-      </Txt>
+      </AppText>
       {children}
       {Boolean(error || hint) && (
-        <Txt variant="meta" role={error ? 'alert' : undefined} tone={error ? 'danger' : 'inkSoft'}>
+        <AppText variant="meta" role={error ? 'alert' : undefined} tone={error ? 'danger' : 'inkSoft'}>
           {error ?? hint}
-        </Txt>
+        </AppText>
       )}
     </View>
   );

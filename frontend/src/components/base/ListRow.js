@@ -2,28 +2,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, space } from '../../theme/tokens';
 import Icon from './Icon';
-import Tap from './Tap';
-import Txt from './Txt';
+import Touchable from './Touchable';
+import AppText from './AppText';
 
 const ICON_COLUMN = 24;
 
 export default function ListRow({ icon, label, detail, danger, trailing, ...tap }) {
   const tone = danger ? 'danger' : 'ink';
   return (
-    <Tap label={detail ? `${label}, ${detail}` : label} style={styles.row} {...tap}>
+    <Touchable label={detail ? `${label}, ${detail}` : label} style={styles.row} {...tap}>
       {icon && <Icon name={icon} tone={tone} style={styles.icon} />}
       <View style={styles.texts}>
-        <Txt variant="strong" tone={tone}>
+        <AppText variant="strong" tone={tone}>
           {label}
-        </Txt>
+        </AppText>
         {Boolean(detail) && (
-          <Txt variant="meta" tone="inkSoft">
+          <AppText variant="meta" tone="inkSoft">
             {detail}
-          </Txt>
+          </AppText>
         )}
       </View>
       {trailing}
-    </Tap>
+    </Touchable>
   );
 }
 

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import Button from './Button';
 import ListRow from './ListRow';
 import Overlay from './Overlay';
-import Txt from './Txt';
+import AppText from './AppText';
 
 /** `items` holds ListRow props; falsy entries are left out. */
 export default function MenuSheet({ title, items, onClose, children }) {
   return (
     <Overlay docked label={title} onClose={onClose}>
-      <Txt variant="heading" role="heading">
+      <AppText variant="heading" role="heading">
         {title}
-      </Txt>
+      </AppText>
       {children}
       <View>
         {items.filter(Boolean).map(({ key, ...item }) => (

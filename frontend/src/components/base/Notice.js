@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../theme/ThemeContext';
-import { corner, space, TOUCH_TARGET } from '../../theme/tokens';
+import { radius, space, TOUCH_TARGET } from '../../theme/tokens';
 import Icon from './Icon';
-import Tap from './Tap';
+import Touchable from './Touchable';
 import { TINTS } from './tints';
-import Txt from './Txt';
+import AppText from './AppText';
 
 const ICONS = {
   success: 'circle-check',
@@ -20,15 +20,15 @@ export default function Notice({ text, status = 'neutral', icon = ICONS[status],
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: usePalette()[ground] }, style]}>
       <Icon name={icon} size={16} tone={tone} />
-      <Txt variant="meta" tone={tone} style={styles.text}>
+      <AppText variant="meta" tone={tone} style={styles.text}>
         {text}
-      </Txt>
+      </AppText>
       {action && (
-        <Tap label={action.label} onPress={action.onPress} style={styles.action}>
-          <Txt variant="strong" tone={tone}>
+        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+          <AppText variant="strong" tone={tone}>
             {action.label}
-          </Txt>
-        </Tap>
+          </AppText>
+        </Touchable>
       )}
     </View>
   );
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    borderRadius: corner.md,
+    borderRadius: radius.md,
   },
   text: { flex: 1, paddingVertical: space.md },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },

@@ -2,8 +2,8 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { CONTENT_WIDTH, corner, lift, space } from '../../theme/tokens';
-import Layer from './Layer';
+import { CONTENT_WIDTH, radius, shadows, space } from '../../theme/tokens';
+import ModalLayer from './ModalLayer';
 
 /** A scrolling panel over a dimmed screen, in the middle or, with `docked`, at the bottom. */
 export default function Overlay({ visible = true, label, docked, onClose, children }) {
@@ -11,7 +11,7 @@ export default function Overlay({ visible = true, label, docked, onClose, childr
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Layer label={label} onClose={onClose}>
+    <ModalLayer label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, docked && styles.docked]}>
         <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
@@ -22,7 +22,7 @@ export default function Overlay({ visible = true, label, docked, onClose, childr
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Layer>
+    </ModalLayer>
   );
 }
 
@@ -40,9 +40,9 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: CONTENT_WIDTH,
     flexShrink: 1,
     overflow: 'hidden',
-    borderRadius: corner.lg,
+    borderRadius: radius.lg,
     backgroundColor: palette.card,
-    ...lift.floating,
+    ...shadows.floating,
   },
   content: { gap: space.lg, padding: space.xl },
 }));

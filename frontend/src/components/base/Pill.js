@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import Icon from './Icon';
 import { TINTS } from './tints';
-import Txt from './Txt';
+import AppText from './AppText';
 
 export default function Pill({ label, icon, status = 'neutral', style }) {
   const { ground, tone } = TINTS[status];
   return (
     <View style={[styles.pill, { backgroundColor: usePalette()[ground] }, style]}>
       {icon && <Icon name={icon} size={11} tone={tone} />}
-      <Txt variant="tag" tone={tone} numberOfLines={1}>
+      <AppText variant="tag" tone={tone} numberOfLines={1}>
         {label}
-      </Txt>
+      </AppText>
     </View>
   );
 }
@@ -25,6 +25,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.hair + 1,
-    borderRadius: corner.round,
+    borderRadius: radius.round,
   },
 });

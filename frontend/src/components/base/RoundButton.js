@@ -1,16 +1,16 @@
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, lift, TOUCH_TARGET } from '../../theme/tokens';
+import { radius, shadows, TOUCH_TARGET } from '../../theme/tokens';
 import Icon from './Icon';
-import Tap from './Tap';
+import Touchable from './Touchable';
 
 const TONES = { header: 'onHeader', bare: 'onHeader', floating: 'ink', plain: 'inkSoft' };
 
 export default function RoundButton({ icon, kind = 'plain', style, ...rest }) {
   const styles = useStyles();
   return (
-    <Tap style={[styles.button, styles[kind], style]} {...rest}>
+    <Touchable style={[styles.button, styles[kind], style]} {...rest}>
       <Icon name={icon} tone={TONES[kind]} />
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -20,8 +20,8 @@ const useStyles = themedStyles((palette) => ({
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.round,
+    borderRadius: radius.round,
   },
   header: { backgroundColor: palette.headerControl },
-  floating: { backgroundColor: palette.card, ...lift.floating },
+  floating: { backgroundColor: palette.card, ...shadows.floating },
 }));

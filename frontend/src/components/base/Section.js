@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
-import Txt from './Txt';
+import AppText from './AppText';
 
 export default function Section({ title, children }) {
   return (
     <View style={styles.section}>
-      <Txt variant="label" role="heading" tone="inkSoft">
+      <AppText variant="label" role="heading" tone="inkSoft">
         {title}
-      </Txt>
+      </AppText>
       {children}
     </View>
   );

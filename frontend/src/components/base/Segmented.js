@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space, TOUCH_TARGET } from '../../theme/tokens';
-import Tap from './Tap';
-import Txt from './Txt';
+import { radius, space, TOUCH_TARGET } from '../../theme/tokens';
+import Touchable from './Touchable';
+import AppText from './AppText';
 
 /** `options` is a list of `{ value, label }`. */
 export default function Segmented({ label, options, value, onChange, style }) {
@@ -13,7 +13,7 @@ export default function Segmented({ label, options, value, onChange, style }) {
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Tap
+          <Touchable
             key={option.value}
             role="tab"
             label={option.label}
@@ -21,10 +21,10 @@ export default function Segmented({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Txt variant="strong" tone={chosen ? 'onAction' : 'inkSoft'} centered>
+            <AppText variant="strong" tone={chosen ? 'onAction' : 'inkSoft'} centered>
               {option.label}
-            </Txt>
-          </Tap>
+            </AppText>
+          </Touchable>
         );
       })}
     </View>
@@ -35,7 +35,7 @@ const useStyles = themedStyles((palette) => ({
   track: {
     flexDirection: 'row',
     padding: space.hair,
-    borderRadius: corner.lg,
+    borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.well,
@@ -46,7 +46,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,
-    borderRadius: corner.lg,
+    borderRadius: radius.lg,
   },
   chosen: { backgroundColor: palette.action },
 }));

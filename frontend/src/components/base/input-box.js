@@ -1,4 +1,4 @@
-import { CONTROL_HEIGHT, corner, space, type } from '../../theme/tokens';
+import { CONTROL_HEIGHT, radius, space, type } from '../../theme/tokens';
 
 export const inputBox = (palette) => ({
   minHeight: CONTROL_HEIGHT,
@@ -6,7 +6,7 @@ export const inputBox = (palette) => ({
   alignItems: 'center',
   gap: space.sm,
   paddingHorizontal: space.lg,
-  borderRadius: corner.md,
+  borderRadius: radius.md,
   borderWidth: 1,
   borderColor: palette.outline,
   backgroundColor: palette.card,

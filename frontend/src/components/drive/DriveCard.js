@@ -7,7 +7,7 @@ import { formatDay } from '../../services/dates';
 import { space } from '../../theme/tokens';
 import Card from '../base/Card';
 import Pill from '../base/Pill';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 export default function DriveCard({ drive }) {
   const navigation = useNavigation();
@@ -24,12 +24,12 @@ export default function DriveCard({ drive }) {
       style={styles.card}
       onPress={() => navigation.navigate('DriveDetail', { driveId: drive.id })}
     >
-      <Txt variant="heading" numberOfLines={2}>
+      <AppText variant="heading" numberOfLines={2}>
         {drive.title}
-      </Txt>
-      <Txt variant="meta" tone="inkSoft">
+      </AppText>
+      <AppText variant="meta" tone="inkSoft">
         {facts.join(' · ')}
-      </Txt>
+      </AppText>
       {drive.syncState === 'local' && (
         <Pill status="warning" icon="cloud-arrow-up" label="Not backed up yet" style={styles.pill} />
       )}

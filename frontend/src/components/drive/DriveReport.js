@@ -6,7 +6,7 @@ import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import FigureCards from '../base/FigureCards';
 import TaskError from '../base/TaskError';
-import Waiting from '../base/Waiting';
+import LoadingState from '../base/LoadingState';
 import MapCard from '../trip/MapCard';
 
 /** A drive's trace and figures. */
@@ -15,7 +15,7 @@ export default function DriveReport({ drive }) {
   const trace = useLoaded(useCallback(() => convoy.drives.trace(drive.id), [drive.id]));
   return (
     <>
-      {trace.pending && <Waiting text="Loading the trace…" />}
+      {trace.pending && <LoadingState text="Loading the trace…" />}
       {trace.data?.length > 0 && <MapCard line={trace.data} fit={trace.data} />}
       <TaskError task={trace} />
       <FigureCards

@@ -7,7 +7,7 @@ import Button from '../base/Button';
 import ConfirmDialog from '../base/ConfirmDialog';
 import Notice from '../base/Notice';
 import TaskError from '../base/TaskError';
-import Waiting from '../base/Waiting';
+import LoadingState from '../base/LoadingState';
 import DriveReport from './DriveReport';
 
 /** A drive that has just ended, with Save and Discard, or the `message` that says why there is none. */
@@ -20,7 +20,7 @@ export default function DriveReview({ driveId, message, onDone }) {
   const save = () => task.run(() => convoy.drives.save(driveId).then(onDone));
   const discard = () => convoy.drives.discard(driveId).then(onDone);
 
-  if (loaded.pending) return <Waiting />;
+  if (loaded.pending) return <LoadingState />;
   return (
     <>
       {Boolean(message) && <Notice status="warning" text={message} />}

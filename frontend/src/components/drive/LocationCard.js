@@ -4,7 +4,7 @@ import Card from '../base/Card';
 import Notice from '../base/Notice';
 import Pill from '../base/Pill';
 import Row, { GROW } from '../base/Row';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import { locationAdvice } from './location-advice';
 
 const WHY =
@@ -17,18 +17,18 @@ export default function LocationCard({ access, audience }) {
   return (
     <Card>
       <Row>
-        <Txt variant="heading" style={GROW}>
+        <AppText variant="heading" style={GROW}>
           Location
-        </Txt>
+        </AppText>
         {access === 'granted' && <Pill status="success" icon="check" label="Ready" />}
       </Row>
-      <Txt variant="meta" tone="inkSoft">
+      <AppText variant="meta" tone="inkSoft">
         {WHY} {audience}
-      </Txt>
+      </AppText>
       {advice && (
         <>
           <Notice status="danger" text={advice.problem} />
-          <Txt variant="strong">{advice.setting}</Txt>
+          <AppText variant="strong">{advice.setting}</AppText>
           <Button icon="gear" label="Open Settings" onPress={() => device.openSettings()} />
         </>
       )}

@@ -1,5 +1,7 @@
-import Blank from '../base/Blank';
+import EmptyState from '../base/EmptyState';
 
 export default function NoDrives({ title = 'No drives yet' }) {
-  return <Blank icon="route" title={title} text="Start a solo drive or join a trip, and it is saved here." />;
+  return (
+    <EmptyState icon="route" title={title} text="Start a solo drive or join a trip, and it is saved here." />
+  );
 }

@@ -2,7 +2,7 @@ import { formatConsumption } from '@convoy/core/units/format';
 
 import useUnits from '../../hooks/useUnits';
 import Card from '../base/Card';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 function basisOf({ sampleCount }) {
   if (sampleCount === 0) return 'Log two full refuels, and Convoy learns the real figure.';
@@ -13,15 +13,15 @@ export default function ConsumptionCard({ vehicle }) {
   const units = useUnits();
   return (
     <Card>
-      <Txt variant="label" tone="inkSoft">
+      <AppText variant="label" tone="inkSoft">
         {vehicle.sampleCount > 0 ? 'Learned consumption' : 'Assumed consumption'}
-      </Txt>
-      <Txt testID="consumption" variant="figure">
+      </AppText>
+      <AppText testID="consumption" variant="figure">
         {formatConsumption(vehicle.consumption, vehicle.fuelType, units)}
-      </Txt>
-      <Txt variant="meta" tone="inkSoft">
+      </AppText>
+      <AppText variant="meta" tone="inkSoft">
         {basisOf(vehicle)}
-      </Txt>
+      </AppText>
     </Card>
   );
 }

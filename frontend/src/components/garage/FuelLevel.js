@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import useUnits from '../../hooks/useUnits';
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import Pill from '../base/Pill';
 import Row, { GROW } from '../base/Row';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 export default function FuelLevel({ vehicle: { pct, rangeKm } }) {
   const styles = useStyles();
@@ -16,9 +16,9 @@ export default function FuelLevel({ vehicle: { pct, rangeKm } }) {
   return (
     <View style={styles.level}>
       <Row>
-        <Txt variant="strong" style={GROW}>
+        <AppText variant="strong" style={GROW}>
           {Math.round(pct)}% · {formatRange(rangeKm, units)} range
-        </Txt>
+        </AppText>
         {low && <Pill status="danger" icon="triangle-exclamation" label="Low" />}
       </Row>
       <View style={styles.track}>
@@ -30,7 +30,7 @@ export default function FuelLevel({ vehicle: { pct, rangeKm } }) {
 
 const useStyles = themedStyles((palette) => ({
   level: { gap: space.sm },
-  track: { height: space.sm, overflow: 'hidden', borderRadius: corner.round, backgroundColor: palette.line },
-  fill: { flex: 1, borderRadius: corner.round, backgroundColor: palette.action },
+  track: { height: space.sm, overflow: 'hidden', borderRadius: radius.round, backgroundColor: palette.line },
+  fill: { flex: 1, borderRadius: radius.round, backgroundColor: palette.action },
   low: { backgroundColor: palette.danger },
 }));

@@ -7,7 +7,7 @@ import Card from '../base/Card';
 import Notice from '../base/Notice';
 import RoundButton from '../base/RoundButton';
 import Row, { GROW } from '../base/Row';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 export default function RefuelCard({ refuel, fuelType, onEdit, onDelete }) {
   const units = useUnits();
@@ -22,12 +22,12 @@ export default function RefuelCard({ refuel, fuelType, onEdit, onDelete }) {
     <Card>
       <Row style={{ gap: 0 }}>
         <View style={GROW}>
-          <Txt variant="strong">
+          <AppText variant="strong">
             {formatFuel(amount, fuelType)} · {full ? 'Full' : 'Partial'}
-          </Txt>
-          <Txt variant="meta" tone="inkSoft">
+          </AppText>
+          <AppText variant="meta" tone="inkSoft">
             {facts.filter(Boolean).join(' · ')}
-          </Txt>
+          </AppText>
         </View>
         <RoundButton icon="pen" label="Edit refuel" onPress={onEdit} />
         <RoundButton icon="trash" label="Delete refuel" onPress={onDelete} />

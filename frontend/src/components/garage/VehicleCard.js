@@ -5,7 +5,7 @@ import useUnits from '../../hooks/useUnits';
 import Card from '../base/Card';
 import Icon from '../base/Icon';
 import Row, { GROW } from '../base/Row';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import { FUEL_TYPES } from './fuel-types';
 import FuelLevel from './FuelLevel';
 
@@ -21,10 +21,10 @@ export default function VehicleCard({ vehicle, onPress }) {
     <Card onPress={onPress}>
       <Row>
         <View style={GROW}>
-          <Txt variant="heading">{name}</Txt>
-          <Txt variant="meta" tone="inkSoft">
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="meta" tone="inkSoft">
             {facts.join(' · ')}
-          </Txt>
+          </AppText>
         </View>
         <Icon name="chevron-right" size={16} tone="inkSoft" />
       </Row>

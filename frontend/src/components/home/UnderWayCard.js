@@ -2,7 +2,7 @@ import Button from '../base/Button';
 import Card from '../base/Card';
 import Pill from '../base/Pill';
 import Row from '../base/Row';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 /** A trip or drive that is planned or going on, with the one thing to do about it. */
 export default function UnderWayCard({ pill, title, action }) {
@@ -11,7 +11,7 @@ export default function UnderWayCard({ pill, title, action }) {
       <Row>
         <Pill {...pill} />
       </Row>
-      <Txt variant="heading">{title}</Txt>
+      <AppText variant="heading">{title}</AppText>
       <Button kind="accent" {...action} />
     </Card>
   );

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '../../theme/ThemeContext';
 import { CONTENT_WIDTH, space, TAB_BAR_HEIGHT } from '../../theme/tokens';
-import Masthead from './Masthead';
+import PageHeader from './PageHeader';
 
 /** The room to leave at the end of a page for the home bar and the floating tab bar. */
 export function usePageEndRoom() {
@@ -24,7 +24,9 @@ export default function Page({ back, tall, scrolls = true, footer, children, ...
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const paddingBottom = usePageEndRoom();
-  const header = <Masthead tall={tall} onBack={back ? () => navigation.goBack() : undefined} {...masthead} />;
+  const header = (
+    <PageHeader tall={tall} onBack={back ? () => navigation.goBack() : undefined} {...masthead} />
+  );
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (

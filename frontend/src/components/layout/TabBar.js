@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { CONTENT_WIDTH, corner, lift, space, TAB_BAR_HEIGHT } from '../../theme/tokens';
+import { CONTENT_WIDTH, radius, shadows, space, TAB_BAR_HEIGHT } from '../../theme/tokens';
 import Icon from '../base/Icon';
-import Tap from '../base/Tap';
-import Txt from '../base/Txt';
+import Touchable from '../base/Touchable';
+import AppText from '../base/AppText';
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
@@ -15,7 +15,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
           const chosen = index === state.index;
           const tone = chosen ? 'action' : 'inkSoft';
           return (
-            <Tap
+            <Touchable
               key={key}
               role="tab"
               label={name}
@@ -24,10 +24,10 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
               style={[styles.tab, chosen && styles.chosen]}
             >
               <Icon name={descriptors[key].options.icon} size={20} tone={tone} />
-              <Txt variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <AppText variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {name}
-              </Txt>
-            </Tap>
+              </AppText>
+            </Touchable>
           );
         })}
       </View>
@@ -49,12 +49,12 @@ const useStyles = themedStyles((palette) => ({
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     padding: space.xs + space.hair,
-    borderRadius: corner.lg,
+    borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,
-    ...lift.floating,
+    ...shadows.floating,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.hair, borderRadius: corner.md },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.hair, borderRadius: radius.md },
   chosen: { backgroundColor: palette.highlight },
 }));

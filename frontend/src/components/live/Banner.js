@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../theme/ThemeContext';
-import { corner, lift, space, TOUCH_TARGET } from '../../theme/tokens';
+import { radius, shadows, space, TOUCH_TARGET } from '../../theme/tokens';
 import Icon from '../base/Icon';
-import Tap from '../base/Tap';
+import Touchable from '../base/Touchable';
 import { TINTS } from '../base/tints';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import { EDGE } from './driving-frame';
 
 const LOOKS = {
@@ -26,20 +26,20 @@ export default function Banner({ id, look, icon, text, action, onDismiss }) {
   return (
     <View role="alert" testID={`banner-${id}`} style={[styles.banner, { backgroundColor: palette[ground] }]}>
       <Icon name={icon} size={16} tone={tone} />
-      <Txt variant="banner" numberOfLines={3} {...words} style={styles.text}>
+      <AppText variant="banner" numberOfLines={3} {...words} style={styles.text}>
         {text}
-      </Txt>
+      </AppText>
       {action && (
-        <Tap {...action} style={[styles.button, styles.action, { backgroundColor: palette[tone] }]}>
-          <Txt variant="mark" centered {...words} tone={ground}>
+        <Touchable {...action} style={[styles.button, styles.action, { backgroundColor: palette[tone] }]}>
+          <AppText variant="mark" centered {...words} tone={ground}>
             {action.label}
-          </Txt>
-        </Tap>
+          </AppText>
+        </Touchable>
       )}
       {onDismiss && (
-        <Tap label="Dismiss" onPress={onDismiss} style={styles.button}>
+        <Touchable label="Dismiss" onPress={onDismiss} style={styles.button}>
           <Icon name="xmark" size={16} tone={tone} />
-        </Tap>
+        </Touchable>
       )}
     </View>
   );
@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: EDGE,
     paddingLeft: space.lg,
-    borderRadius: corner.md,
-    ...lift.floating,
+    borderRadius: radius.md,
+    ...shadows.floating,
   },
   text: { flex: 1, paddingVertical: space.xs + space.hair, paddingLeft: space.md, paddingRight: space.xs },
   button: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     maxWidth: ACTION_WIDTH,
     margin: space.xs,
     paddingHorizontal: space.md,
-    borderRadius: corner.md - space.xs,
+    borderRadius: radius.md - space.xs,
   },
 });

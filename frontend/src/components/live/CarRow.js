@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import Pill from '../base/Pill';
-import Tap from '../base/Tap';
-import Txt from '../base/Txt';
+import Touchable from '../base/Touchable';
+import AppText from '../base/AppText';
 import { ROW_TEXT_SCALE } from './SlidingRows';
 
 const LINE = { numberOfLines: 1, maxFontSizeMultiplier: ROW_TEXT_SCALE };
@@ -26,7 +26,7 @@ export default function CarRow({
   const styles = useStyles();
   const [tone, softTone] = warned ? ['onWarningTint', 'onWarningTint'] : ['ink', 'inkSoft'];
   return (
-    <Tap
+    <Touchable
       label={[spokenLead, name, badge?.label, figure, note, detail].filter(Boolean).join(', ')}
       accessibilityHint="Finds this car on the map"
       style={[styles.row, mine && styles.mine, warned && styles.warned, found && styles.found]}
@@ -35,24 +35,24 @@ export default function CarRow({
       <View style={styles.lead}>{lead}</View>
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Txt variant="strong" tone={tone} {...LINE} style={styles.yielding}>
+          <AppText variant="strong" tone={tone} {...LINE} style={styles.yielding}>
             {name}
-          </Txt>
+          </AppText>
           {badge && <Pill {...badge} />}
-          <Txt variant="gap" tone={tone} {...LINE} style={styles.figure}>
+          <AppText variant="gap" tone={tone} {...LINE} style={styles.figure}>
             {figure}
-          </Txt>
+          </AppText>
         </View>
         <View style={styles.line}>
-          <Txt variant="meta" tone={softTone} {...LINE} style={styles.yielding}>
+          <AppText variant="meta" tone={softTone} {...LINE} style={styles.yielding}>
             {detail}
-          </Txt>
-          <Txt variant="meta" tone={softTone} {...LINE} style={styles.figure}>
+          </AppText>
+          <AppText variant="meta" tone={softTone} {...LINE} style={styles.figure}>
             {note}
-          </Txt>
+          </AppText>
         </View>
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -64,7 +64,7 @@ const useStyles = themedStyles((palette) => ({
     gap: space.sm,
     paddingLeft: space.xs,
     paddingRight: space.sm + space.hair,
-    borderRadius: corner.md,
+    borderRadius: radius.md,
     borderWidth: 2,
     borderColor: 'transparent',
   },

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space, TOUCH_TARGET } from '../../theme/tokens';
-import Faces from '../base/Faces';
+import { radius, space, TOUCH_TARGET } from '../../theme/tokens';
+import Avatars from '../base/Avatars';
 import Icon from '../base/Icon';
-import Tap from '../base/Tap';
-import Txt from '../base/Txt';
+import Touchable from '../base/Touchable';
+import AppText from '../base/AppText';
 
 const TONES = { plain: ['ink', 'inkSoft'], next: ['onAccent', 'onAccent'], action: ['onAction', 'onAction'] };
 const LONGEST_NAME = 104;
@@ -16,20 +16,20 @@ export default function Chip({ kind = 'plain', icon, title, note, names = [], wi
   const [tone, softTone] = TONES[kind];
   const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
   return (
-    <Tap style={[styles.chip, styles[kind], style]} {...tap}>
+    <Touchable style={[styles.chip, styles[kind], style]} {...tap}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <View style={wide ? styles.wide : styles.narrow}>
         {Boolean(note) && (
-          <Txt variant="smallMark" tone={softTone} {...line}>
+          <AppText variant="smallMark" tone={softTone} {...line}>
             {note}
-          </Txt>
+          </AppText>
         )}
-        <Txt variant={note ? 'strong' : 'mark'} tone={tone} {...line} style={styles.title}>
+        <AppText variant={note ? 'strong' : 'mark'} tone={tone} {...line} style={styles.title}>
           {title}
-        </Txt>
+        </AppText>
       </View>
-      {names.length > 0 && <Faces names={names} max={3} />}
-    </Tap>
+      {names.length > 0 && <Avatars names={names} max={3} />}
+    </Touchable>
   );
 }
 
@@ -40,7 +40,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     borderWidth: 1,
     borderColor: palette.grip,
   },

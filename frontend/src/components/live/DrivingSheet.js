@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, lift, space } from '../../theme/tokens';
+import { radius, shadows, space } from '../../theme/tokens';
 
 const LIFTED_FROM = 0.02;
 
@@ -78,17 +78,17 @@ export default function DrivingSheet({ head, list, open, onOpenChange, heights, 
 
 const useStyles = themedStyles((palette) => ({
   sheet: {
-    borderTopLeftRadius: corner.lg,
-    borderTopRightRadius: corner.lg,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
     backgroundColor: palette.card,
-    ...lift.sheet,
+    ...shadows.sheet,
   },
   head: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   grip: {
     alignSelf: 'center',
     width: space.huge,
     height: space.xs + 1,
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     backgroundColor: palette.grip,
   },
 }));

@@ -1,23 +1,30 @@
 import { StyleSheet } from 'react-native';
 
 import { type } from '../../theme/tokens';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 /** A figure such as "420 m", read at a glance: the number large and its unit smaller. */
 export default function Figure({ text, tone, style, ...rest }) {
   const parts = text.split(/( [a-z/]+)/);
   return (
-    <Txt variant="figure" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15} style={style} {...rest}>
+    <AppText
+      variant="figure"
+      tone={tone}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.15}
+      style={style}
+      {...rest}
+    >
       {parts.map((part, i) =>
         i % 2 ? (
-          <Txt key={i} variant="value" tone={tone} maxFontSizeMultiplier={1.15} style={styles.unit}>
+          <AppText key={i} variant="value" tone={tone} maxFontSizeMultiplier={1.15} style={styles.unit}>
             {part}
-          </Txt>
+          </AppText>
         ) : (
           part
         ),
       )}
-    </Txt>
+    </AppText>
   );
 }
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 
 export default function FuelGauge({ pct, low }) {
   const styles = useStyles();
@@ -18,7 +18,7 @@ const useStyles = themedStyles((palette) => ({
     height: space.xs + 1,
     marginTop: space.xs + 1,
     overflow: 'hidden',
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     backgroundColor: palette.grip,
   },
   lowTrack: { backgroundColor: palette.onSolid },

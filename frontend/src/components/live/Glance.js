@@ -5,7 +5,7 @@ import { useMyId } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import { convoy } from '../../services/convoy';
 import { space } from '../../theme/tokens';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import Neighbour from './Neighbour';
 
 const HEIGHT = 84;
@@ -30,12 +30,12 @@ export default function Glance({ trip }) {
   if (excuse) {
     return (
       <View testID="glance" style={styles.excuse}>
-        <Txt variant="heading" centered maxFontSizeMultiplier={1.15}>
+        <AppText variant="heading" centered maxFontSizeMultiplier={1.15}>
           {excuse.title}
-        </Txt>
-        <Txt variant="meta" tone="inkSoft" centered maxFontSizeMultiplier={1.15}>
+        </AppText>
+        <AppText variant="meta" tone="inkSoft" centered maxFontSizeMultiplier={1.15}>
           {excuse.text}
-        </Txt>
+        </AppText>
       </View>
     );
   }
@@ -48,12 +48,12 @@ export default function Glance({ trip }) {
         aria-label={`You are car ${mine.place} of ${mine.count}`}
         style={styles.place}
       >
-        <Txt variant="place" allowFontScaling={false}>
+        <AppText variant="place" allowFontScaling={false}>
           {mine.place}
-        </Txt>
-        <Txt variant="label" tone="inkSoft" allowFontScaling={false}>
+        </AppText>
+        <AppText variant="label" tone="inkSoft" allowFontScaling={false}>
           of {mine.count}
-        </Txt>
+        </AppText>
       </View>
       <Neighbour side="behind" />
     </View>

@@ -6,9 +6,9 @@ import useSize from '../../hooks/live/useSize';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, lift, space } from '../../theme/tokens';
+import { radius, shadows, space } from '../../theme/tokens';
 import RoundButton from '../base/RoundButton';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import Figure from './Figure';
 import { guidanceWords } from './guidance-words';
 import ManeuverIcon from './ManeuverIcon';
@@ -45,9 +45,9 @@ export default function GuidanceBanner({ instead, menuLabel, onMenu }) {
           {distance ? (
             <Figure text={distance} tone="onHeader" style={styles.headline} />
           ) : (
-            <Txt variant="value" tone="onHeader" maxFontSizeMultiplier={1.15} style={styles.headline}>
+            <AppText variant="value" tone="onHeader" maxFontSizeMultiplier={1.15} style={styles.headline}>
               {title}
-            </Txt>
+            </AppText>
           )}
           {mutable && (
             <RoundButton
@@ -59,9 +59,9 @@ export default function GuidanceBanner({ instead, menuLabel, onMenu }) {
           )}
           <RoundButton kind="bare" icon="ellipsis" label={menuLabel} onPress={onMenu} />
         </View>
-        <Txt tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.text}>
+        <AppText tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.text}>
           {text}
-        </Txt>
+        </AppText>
       </View>
     </View>
   );
@@ -76,9 +76,9 @@ const useStyles = themedStyles((palette) => ({
     paddingRight: space.sm,
     paddingTop: space.xs,
     paddingBottom: space.md,
-    borderRadius: corner.lg,
+    borderRadius: radius.lg,
     backgroundColor: palette.header,
-    ...lift.floating,
+    ...shadows.floating,
   },
   words: { flex: 1 },
   firstLine: { flexDirection: 'row', alignItems: 'center' },

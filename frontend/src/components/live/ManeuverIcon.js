@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 import Icon from '../base/Icon';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import { GRID, strokesOf } from './maneuver-shapes';
 
 const PEN = 5.5;
@@ -44,9 +44,9 @@ function ManeuverIcon({ turn, exit, drivingSide, turnDeg = 0 }) {
         </>
       )}
       {turn === 'roundabout' && (
-        <Txt variant="strong" tone="onHeader" allowFontScaling={false}>
+        <AppText variant="strong" tone="onHeader" allowFontScaling={false}>
           {exit}
-        </Txt>
+        </AppText>
       )}
     </View>
   );
@@ -56,7 +56,7 @@ export default memo(ManeuverIcon);
 
 const useStyles = themedStyles((palette) => ({
   icon: { width: GRID, height: GRID, alignItems: 'center', justifyContent: 'center' },
-  stroke: { position: 'absolute', height: PEN, borderRadius: corner.round },
+  stroke: { position: 'absolute', height: PEN, borderRadius: radius.round },
   strong: { backgroundColor: palette.accent },
   faint: { backgroundColor: palette.headerControl },
 }));

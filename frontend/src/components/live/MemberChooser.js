@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import ConfirmDialog from '../base/ConfirmDialog';
 import MenuSheet from '../base/MenuSheet';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 /** Picks one of `members`, then asks the question that `ask(member)` gives as ConfirmDialog props. */
 export default function MemberChooser({ title, members, ask, onClose }) {
@@ -17,7 +17,7 @@ export default function MemberChooser({ title, members, ask, onClose }) {
   }));
   return (
     <MenuSheet title={title} items={items} onClose={onClose}>
-      {members.length === 0 && <Txt tone="inkSoft">Nobody else is on the road yet.</Txt>}
+      {members.length === 0 && <AppText tone="inkSoft">Nobody else is on the road yet.</AppText>}
     </MenuSheet>
   );
 }

@@ -5,7 +5,7 @@ import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import { space } from '../../theme/tokens';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import { neighbourWords, whyNoGap } from './car-words';
 import Figure from './Figure';
 
@@ -35,15 +35,15 @@ export default function Neighbour({ side }) {
       }
       style={[styles.side, { alignItems: align }]}
     >
-      <Txt variant="label" tone="inkSoft" {...small}>
+      <AppText variant="label" tone="inkSoft" {...small}>
         {label}
-      </Txt>
+      </AppText>
       <Figure text={gap} tone={car ? 'ink' : 'inkSoft'} />
       <View style={styles.who}>
-        {detail && <Txt variant="meta" {...small} style={styles.detail}>{`${detail} ·`}</Txt>}
-        <Txt variant="meta" tone={car ? 'ink' : 'inkSoft'} {...small} style={styles.name}>
+        {detail && <AppText variant="meta" {...small} style={styles.detail}>{`${detail} ·`}</AppText>}
+        <AppText variant="meta" tone={car ? 'ink' : 'inkSoft'} {...small} style={styles.name}>
           {name}
-        </Txt>
+        </AppText>
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { useCarName, useCarRow } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import { badgeOf, rowWords } from './car-words';
 import CarRow from './CarRow';
 
@@ -25,9 +25,9 @@ function OrderRow({ userId, found, onFind }) {
     <CarRow
       testID="order-row"
       lead={
-        <Txt variant="rank" allowFontScaling={false}>
+        <AppText variant="rank" allowFontScaling={false}>
           {place}
-        </Txt>
+        </AppText>
       }
       spokenLead={place}
       name={name}

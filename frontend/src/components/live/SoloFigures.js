@@ -7,7 +7,7 @@ import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import { space } from '../../theme/tokens';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import Figure from './Figure';
 
 function figuresOf({ drive, fix, fuel, pausedBy }, units) {
@@ -51,15 +51,15 @@ function Reading({ label, value, large, warned, align = 'flex-start' }) {
       aria-label={`${label}: ${value}`}
       style={{ flex: align === 'center' ? 0.6 : 1, alignItems: align }}
     >
-      <Txt variant="label" tone={warned ? 'danger' : 'inkSoft'} {...line}>
+      <AppText variant="label" tone={warned ? 'danger' : 'inkSoft'} {...line}>
         {label}
-      </Txt>
+      </AppText>
       {large ? (
         <Figure text={value} />
       ) : (
-        <Txt variant="gap" tone={warned ? 'danger' : 'ink'} {...line}>
+        <AppText variant="gap" tone={warned ? 'danger' : 'ink'} {...line}>
           {value}
-        </Txt>
+        </AppText>
       )}
     </View>
   );

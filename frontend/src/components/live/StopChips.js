@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import useShown from '../../hooks/live/useShown';
 import useStopStandings from '../../hooks/live/useStopStandings';
 import { convoy } from '../../services/convoy';
-import { corner, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import DestinationChip from './DestinationChip';
 import { EDGE } from './driving-frame';
 import StopChip from './StopChip';
@@ -68,7 +68,7 @@ export default function StopChips({ trip, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm, marginHorizontal: EDGE, pointerEvents: 'box-none' },
-  scroller: { flexGrow: 0, borderRadius: corner.round },
+  scroller: { flexGrow: 0, borderRadius: radius.round },
   chips: { flexDirection: 'row', gap: space.sm },
   shrinking: { flexShrink: 1 },
 });

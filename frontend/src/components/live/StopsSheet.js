@@ -1,7 +1,7 @@
 import useStopStandings from '../../hooks/live/useStopStandings';
 import { convoy } from '../../services/convoy';
 import MenuSheet from '../base/MenuSheet';
-import StopRoll from '../trip/StopRoll';
+import StopArrivals from '../trip/StopArrivals';
 
 /** Every stop by its full name, with who reached it and when. */
 export default function StopsSheet({ trip, onClose }) {
@@ -19,7 +19,7 @@ export default function StopsSheet({ trip, onClose }) {
   ];
   return (
     <MenuSheet title="Stops" items={items} onClose={onClose}>
-      <StopRoll trip={trip} unreached="Nobody yet" />
+      <StopArrivals trip={trip} unreached="Nobody yet" />
     </MenuSheet>
   );
 }

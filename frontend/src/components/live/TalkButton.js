@@ -8,10 +8,10 @@ import useSecondsLeft from '../../hooks/live/useSecondsLeft';
 import useShown from '../../hooks/live/useShown';
 import { convoy } from '../../services/convoy';
 import { themedStyles, usePalette } from '../../theme/ThemeContext';
-import { corner, lift, space, TOUCH_TARGET } from '../../theme/tokens';
+import { radius, shadows, space, TOUCH_TARGET } from '../../theme/tokens';
 import Icon from '../base/Icon';
-import Tap from '../base/Tap';
-import Txt from '../base/Txt';
+import Touchable from '../base/Touchable';
+import AppText from '../base/AppText';
 import { TALK_SIZE } from './driving-frame';
 import { holdHandlers } from './hold-handlers';
 import { talkLook } from './talk-look';
@@ -48,9 +48,9 @@ export default function TalkButton() {
       {/* A thumb hides the button's own caption, so what matters while it is held shows beside it. */}
       {Boolean(aside) && (
         <View role={held ? 'timer' : 'alert'} style={styles.bubble}>
-          <Txt {...words} tone="onAction">
+          <AppText {...words} tone="onAction">
             {aside}
-          </Txt>
+          </AppText>
         </View>
       )}
       <View
@@ -67,7 +67,7 @@ export default function TalkButton() {
       >
         <View style={[styles.face, link && styles.aboveLink]}>
           <Icon name={icon} size={disabled ? 24 : 32} tone={tone} />
-          <Txt
+          <AppText
             {...words}
             variant={disabled ? 'tag' : 'mark'}
             tone={tone}
@@ -75,20 +75,20 @@ export default function TalkButton() {
             style={styles.caption}
           >
             {caption}
-          </Txt>
+          </AppText>
         </View>
       </View>
       {link && (
-        <Tap
+        <Touchable
           role="link"
           label="Allow the microphone in Settings"
           onPress={() => device.openSettings()}
           style={styles.overButton}
         >
-          <Txt {...words} variant="tag" tone={tone} style={styles.link}>
+          <AppText {...words} variant="tag" tone={tone} style={styles.link}>
             {link}
-          </Txt>
-        </Tap>
+          </AppText>
+        </Touchable>
       )}
     </View>
   );
@@ -99,11 +99,11 @@ const useStyles = themedStyles((palette) => ({
   button: {
     width: TALK_SIZE,
     height: TALK_SIZE,
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     borderWidth: 3.5,
     touchAction: 'none',
     cursor: 'pointer',
-    ...lift.floating,
+    ...shadows.floating,
   },
   // A touch is lost if the element that it began on is redrawn away, so the contents take none.
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs, pointerEvents: 'none' },
@@ -113,9 +113,9 @@ const useStyles = themedStyles((palette) => ({
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.md,
-    borderRadius: corner.md,
+    borderRadius: radius.md,
     backgroundColor: palette.action,
-    ...lift.floating,
+    ...shadows.floating,
   },
   aboveLink: { paddingBottom: space.lg },
   overButton: {

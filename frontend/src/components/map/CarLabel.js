@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
-import Txt from '../base/Txt';
+import { radius, space } from '../../theme/tokens';
+import AppText from '../base/AppText';
 import { nearestEdge } from './label-layout';
 import SpotAnchor from './SpotAnchor';
 
@@ -50,14 +50,14 @@ function CarLabel({ scene, userId, place, name, detail, isMe, found }) {
           style={[styles.label, tight && styles.tight, found && styles.found, isMe && styles.mine]}
         >
           {place != null && (
-            <Txt {...text} style={styles.figure}>
+            <AppText {...text} style={styles.figure}>
               {tight ? place : `${place} ·`}
-            </Txt>
+            </AppText>
           )}
-          <Txt {...text} style={[styles.name, { maxWidth: nameWidth }]}>
+          <AppText {...text} style={[styles.name, { maxWidth: nameWidth }]}>
             {name}
-          </Txt>
-          <Txt {...text} style={styles.figure}>{`· ${detail}`}</Txt>
+          </AppText>
+          <AppText {...text} style={styles.figure}>{`· ${detail}`}</AppText>
         </View>
       </SpotAnchor>
     </>
@@ -76,7 +76,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm + space.hair,
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     borderWidth: 1,
     borderColor: palette.grip,
     backgroundColor: palette.card,

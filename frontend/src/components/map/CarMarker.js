@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useMapColors } from '../../theme/map-colors';
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 import Icon from '../base/Icon';
 import { squareAround } from './label-layout';
 import SpotAnchor from './SpotAnchor';
@@ -51,7 +51,7 @@ const useStyles = themedStyles((palette) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     borderWidth: 2.5,
     borderColor: palette.onSolid,
   },

@@ -1,7 +1,7 @@
 import useMapInfo from '../../hooks/live/useMapInfo';
 import { useMapColors } from '../../theme/map-colors';
-import { corner, space } from '../../theme/tokens';
-import Txt from '../base/Txt';
+import { radius, space } from '../../theme/tokens';
+import AppText from '../base/AppText';
 
 const OPEN_STREET_MAP = '© OpenStreetMap contributors';
 
@@ -9,10 +9,10 @@ const OPEN_STREET_MAP = '© OpenStreetMap contributors';
 export default function MapCredit({ style }) {
   const { name: color, ground: backgroundColor } = useMapColors();
   const credit = useMapInfo()?.credit ?? OPEN_STREET_MAP;
-  const backing = { color, backgroundColor, borderRadius: corner.round, paddingHorizontal: space.xs };
+  const backing = { color, backgroundColor, borderRadius: radius.round, paddingHorizontal: space.xs };
   return (
-    <Txt variant="credit" numberOfLines={1} maxFontSizeMultiplier={1} style={[backing, style]}>
+    <AppText variant="credit" numberOfLines={1} maxFontSizeMultiplier={1} style={[backing, style]}>
       {credit}
-    </Txt>
+    </AppText>
   );
 }

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
-import Txt from '../base/Txt';
+import { radius, space } from '../../theme/tokens';
+import AppText from '../base/AppText';
 import MapAnchor from './MapAnchor';
 
 const DOT = 18;
@@ -16,9 +16,9 @@ export default function MapPin({ lat, lon, label }) {
       <View testID="map-pin" style={styles.pin}>
         {Boolean(label) && (
           <View style={styles.label}>
-            <Txt variant="tag" tone="onAction" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <AppText variant="tag" tone="onAction" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {label}
-            </Txt>
+            </AppText>
           </View>
         )}
         <View style={styles.dot} />
@@ -33,13 +33,13 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: BOX.width,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     backgroundColor: palette.action,
   },
   dot: {
     width: DOT,
     height: DOT,
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     borderWidth: 4,
     borderColor: palette.header,
     backgroundColor: palette.accent,

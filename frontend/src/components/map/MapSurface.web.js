@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { convoy } from '../../services/convoy';
 import { useMapColors } from '../../theme/map-colors';
-import { face } from '../../theme/tokens';
+import { fonts } from '../../theme/tokens';
 import { watchLongPress } from './long-press';
 import { MapContext } from './maplibre-context';
 import { baseLayers, mapStyle } from './maplibre-style';
@@ -16,7 +16,7 @@ setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
 const FILL = { position: 'absolute', inset: 0, zIndex: 0 };
 const FLAT_AND_UNTURNED = { dragRotate: false, touchPitch: false, maxPitch: 0, maxZoom: 18 };
 const NO_WEBGL = 'This browser cannot draw the map, which needs WebGL.';
-const EXCUSE = { alignContent: 'center', textAlign: 'center', padding: '0 2em', fontFamily: face.medium };
+const EXCUSE = { alignContent: 'center', textAlign: 'center', padding: '0 2em', fontFamily: fonts.medium };
 
 const toCamera = ({ lat, lon, zoom, bearingDeg }) => ({ center: [lon, lat], zoom, bearing: bearingDeg });
 const toPoint = (lngLat) => ({ lat: lngLat.lat, lon: lngLat.wrap().lng });
@@ -36,7 +36,7 @@ export default function MapSurface({ ref, initialView, onGrab, onUserView, onLon
     try {
       return new MapLibre({
         container: container.current,
-        style: mapStyle({ serverUrl, colors, font: face.semibold }),
+        style: mapStyle({ serverUrl, colors, font: fonts.semibold }),
         attributionControl: false,
         fadeDuration: 0,
         ...FLAT_AND_UNTURNED,
@@ -81,7 +81,7 @@ export default function MapSurface({ ref, initialView, onGrab, onUserView, onLon
   }, []);
 
   useEffect(() => {
-    for (const { id, paint } of baseLayers(colors, face.semibold)) {
+    for (const { id, paint } of baseLayers(colors, fonts.semibold)) {
       Object.entries(paint).forEach(([name, value]) => styledMap?.setPaintProperty(id, name, value));
     }
   }, [styledMap, colors]);

@@ -5,7 +5,7 @@ import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
 import Dialog from '../base/Dialog';
 import Notice from '../base/Notice';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 const PREVIEW_LINES = 12;
 
@@ -25,9 +25,9 @@ export default function CrashLogDialog({ onClose }) {
     >
       {hasEntries && (
         <>
-          <Txt variant="meta" selectable numberOfLines={PREVIEW_LINES}>
+          <AppText variant="meta" selectable numberOfLines={PREVIEW_LINES}>
             {convoy.crashes.asText()}
-          </Txt>
+          </AppText>
           {sharing.copied && <Notice status="success" text="Copied." />}
           <Button kind="outline" label="Clear the log" onPress={() => convoy.crashes.clear()} />
         </>

@@ -10,7 +10,7 @@ import Card from '../base/Card';
 import Notice from '../base/Notice';
 import Row, { GROW } from '../base/Row';
 import TaskError from '../base/TaskError';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 export default function InviteCard({ code }) {
   const serverUrl = useStore(convoy.settings.store, (settings) => settings.serverUrl);
@@ -18,12 +18,12 @@ export default function InviteCard({ code }) {
   const invitation = `Join my convoy with the code ${code}: ${inviteLink(serverUrl, code)}`;
   return (
     <Card>
-      <Txt variant="label" tone="inkSoft" centered>
+      <AppText variant="label" tone="inkSoft" centered>
         Invite code
-      </Txt>
-      <Txt testID="invite-code" variant="figure" centered selectable style={styles.code}>
+      </AppText>
+      <AppText testID="invite-code" variant="figure" centered selectable style={styles.code}>
         {code}
-      </Txt>
+      </AppText>
       <Row>
         <Button kind="outline" icon="copy" label="Copy" style={GROW} onPress={() => copy(code)} />
         <Button

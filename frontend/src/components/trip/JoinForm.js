@@ -8,8 +8,8 @@ import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
 import Card from '../base/Card';
 import TaskError from '../base/TaskError';
-import Txt from '../base/Txt';
-import Waiting from '../base/Waiting';
+import AppText from '../base/AppText';
+import LoadingState from '../base/LoadingState';
 import VehiclePicker from '../garage/VehiclePicker';
 
 const read = readerFor({ vehicleId: chosenVehicle });
@@ -29,13 +29,13 @@ export default function JoinForm({ code }) {
     },
   });
 
-  if (preview.pending) return <Waiting text="Looking for the trip…" />;
+  if (preview.pending) return <LoadingState text="Looking for the trip…" />;
   if (!preview.data) return <TaskError task={preview} />;
   return (
     <>
       <Card>
-        <Txt variant="heading">{preview.data.name}</Txt>
-        <Txt tone="inkSoft">Led by {preview.data.leaderName}</Txt>
+        <AppText variant="heading">{preview.data.name}</AppText>
+        <AppText tone="inkSoft">Led by {preview.data.leaderName}</AppText>
       </Card>
       <VehiclePicker value={vehicleId} error={form.field('vehicleId').error} onChange={pickVehicle} />
       <TaskError task={form.task} />

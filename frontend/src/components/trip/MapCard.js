@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 import PlainMap from '../map/PlainMap';
 
 const HEIGHT = 230;
@@ -19,7 +19,7 @@ const useStyles = themedStyles((palette) => ({
   frame: {
     height: HEIGHT,
     overflow: 'hidden',
-    borderRadius: corner.lg,
+    borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: palette.line,
   },

@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
-import Faces from '../base/Faces';
+import Avatars from '../base/Avatars';
 import ListCard from '../base/ListCard';
 import Pill from '../base/Pill';
 import Row, { GROW } from '../base/Row';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 export default function MemberList({ members }) {
   return (
     <ListCard>
       {members.map(({ userId, displayName, vehicleName, role }) => (
         <Row key={userId} style={styles.member}>
-          <Faces names={[displayName]} ground="header" />
+          <Avatars names={[displayName]} ground="header" />
           <View style={GROW}>
-            <Txt variant="strong">{displayName}</Txt>
+            <AppText variant="strong">{displayName}</AppText>
             {Boolean(vehicleName) && (
-              <Txt variant="meta" tone="inkSoft">
+              <AppText variant="meta" tone="inkSoft">
                 {vehicleName}
-              </Txt>
+              </AppText>
             )}
           </View>
           {role === 'leader' && <Pill status="warning" label="Leader" />}

@@ -6,13 +6,13 @@ import usePlaceSearch from '../../hooks/usePlaceSearch';
 import useWhereAmI from '../../hooks/useWhereAmI';
 import { convoy } from '../../services/convoy';
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
-import Blank from '../base/Blank';
+import { radius, space } from '../../theme/tokens';
+import EmptyState from '../base/EmptyState';
 import Button from '../base/Button';
 import Field from '../base/Field';
 import ListRow from '../base/ListRow';
 import TaskError from '../base/TaskError';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import PlainMap from '../map/PlainMap';
 import { placeIcon } from './place-icons';
 
@@ -62,7 +62,7 @@ export default function PlaceFinder({ onPick }) {
               />
             ))}
             {found.data.length === 0 && (
-              <Blank
+              <EmptyState
                 icon="magnifying-glass"
                 title="Nothing found"
                 text="Try another spelling, or clear the search and long-press the map."
@@ -75,9 +75,9 @@ export default function PlaceFinder({ onPick }) {
         (pin ? (
           <Button icon="location-dot" label={`Use ${pin.label}`} onPress={() => onPick(pin)} />
         ) : (
-          <Txt variant="meta" tone="inkSoft" centered>
+          <AppText variant="meta" tone="inkSoft" centered>
             Or long-press the map to drop a pin.
-          </Txt>
+          </AppText>
         ))}
     </View>
   );
@@ -86,6 +86,6 @@ export default function PlaceFinder({ onPick }) {
 const useStyles = themedStyles((palette) => ({
   finder: { flex: 1, gap: space.md, padding: space.lg },
   fill: { flex: 1 },
-  stage: { flex: 1, overflow: 'hidden', borderRadius: corner.lg, borderWidth: 1, borderColor: palette.line },
+  stage: { flex: 1, overflow: 'hidden', borderRadius: radius.lg, borderWidth: 1, borderColor: palette.line },
   results: { position: 'absolute', inset: 0, paddingHorizontal: space.lg, backgroundColor: palette.card },
 }));

@@ -1,14 +1,14 @@
-import Layer from '../base/Layer';
+import ModalLayer from '../base/ModalLayer';
 import Page from '../layout/Page';
 import PlaceFinder from './PlaceFinder';
 
 /** `onPick` gets `{ label, lat, lon }`. Closing is up to the caller. */
 export default function PlacePicker({ title, onPick, onClose }) {
   return (
-    <Layer label={title} onClose={onClose}>
+    <ModalLayer label={title} onClose={onClose}>
       <Page scrolls={false} title={title} action={{ icon: 'xmark', label: 'Close', onPress: onClose }}>
         <PlaceFinder onPick={onPick} />
       </Page>
-    </Layer>
+    </ModalLayer>
   );
 }

@@ -4,11 +4,11 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space, TOUCH_TARGET } from '../../theme/tokens';
+import { radius, space, TOUCH_TARGET } from '../../theme/tokens';
 import Icon from '../base/Icon';
 import { inputText } from '../base/input-box';
 import RoundButton from '../base/RoundButton';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 const ROW_HEIGHT = 76;
 const STEP = ROW_HEIGHT + space.sm;
@@ -66,9 +66,9 @@ export default function StopRow({ stop, index, count, drag, onLabel, onMove, onD
         </View>
       </GestureDetector>
       <View style={styles.texts}>
-        <Txt variant="label" tone="inkSoft" maxFontSizeMultiplier={1.2} style={styles.role}>
+        <AppText variant="label" tone="inkSoft" maxFontSizeMultiplier={1.2} style={styles.role}>
           {role}
-        </Txt>
+        </AppText>
         <TextInput
           aria-label={`${role} label`}
           maxFontSizeMultiplier={1.3}
@@ -88,7 +88,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.xs,
-    borderRadius: corner.md,
+    borderRadius: radius.md,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,

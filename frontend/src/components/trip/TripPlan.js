@@ -12,7 +12,7 @@ import Notice from '../base/Notice';
 import Section from '../base/Section';
 import InviteCard from './InviteCard';
 import MemberList from './MemberList';
-import StopRoll from './StopRoll';
+import StopArrivals from './StopArrivals';
 
 const WAYS_OUT = {
   leave: { label: 'Leave trip', title: 'Leave this trip?', text: 'You can join again with the invite code.' },
@@ -51,7 +51,7 @@ export default function TripPlan({ trip }) {
       <WayIn trip={trip} me={me} />
       {trip.inviteCode && <InviteCard code={trip.inviteCode} />}
       <Section title="Itinerary">
-        <StopRoll trip={trip} />
+        <StopArrivals trip={trip} />
         {leads && (
           <Button
             kind="outline"

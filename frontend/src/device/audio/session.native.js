@@ -1,4 +1,4 @@
-import { createTurns } from '@convoy/client/storage/turns';
+import { createSerialQueue } from '@convoy/client/serial-queue';
 import { VOICE_RATE_HZ } from '@convoy/core/audio/chunk';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 
@@ -13,7 +13,7 @@ const PLAYBACK = {
   iosNotifyOthersOnDeactivation: true,
 };
 
-const inTurn = createTurns();
+const enqueue = createSerialQueue();
 const sounds = new Set();
 let recording = null;
 let hasFocus = false;
@@ -44,7 +44,7 @@ async function apply() {
   }
 }
 
-const settle = () => inTurn(apply).catch(() => {});
+const settle = () => enqueue(apply).catch(() => {});
 
 function interruptSounds() {
   for (const sound of [...sounds]) sound.onInterrupted();
@@ -62,7 +62,7 @@ export function holdForSound(onInterrupted) {
   sounds.add(sound);
   return {
     ready: Promise.resolve(recording?.over)
-      .then(() => inTurn(apply))
+      .then(() => enqueue(apply))
       .then(() => context),
     release() {
       sounds.delete(sound);

@@ -1,5 +1,5 @@
 import { createListeners } from '@convoy/client/listeners';
-import { createTurns } from '@convoy/client/storage/turns';
+import { createSerialQueue } from '@convoy/client/serial-queue';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -25,7 +25,7 @@ const UPDATES = {
 };
 
 const listeners = createListeners();
-const inTurn = createTurns();
+const enqueue = createSerialQueue();
 let wanted = false;
 
 // At module scope, because the system relaunches a killed app with no screen just to run this.
@@ -45,7 +45,7 @@ async function applyWanted() {
 
 // Android starts a foreground service only from the front. A relaunched task runs without one until then.
 // If the permission is gone by now, the client's own check on returning reports that.
-appState.onChange((active) => active && wanted && inTurn(applyWanted).catch(() => {}));
+appState.onChange((active) => active && wanted && enqueue(applyWanted).catch(() => {}));
 
 async function locate() {
   const recent = await Location.getLastKnownPositionAsync({
@@ -63,14 +63,14 @@ export const location = {
 
   async start() {
     wanted = true;
-    await inTurn(applyWanted);
+    await enqueue(applyWanted);
     // Only now, since the dialog takes the app out of the front.
     if (appState.isActive()) askToNotify().catch(() => {});
   },
 
   stop() {
     wanted = false;
-    return inTurn(applyWanted);
+    return enqueue(applyWanted);
   },
 
   // Under a roof, expo-location waits for ever.

@@ -3,10 +3,10 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../../theme/ThemeContext';
-import { CONTENT_WIDTH, corner, space, TOUCH_TARGET } from '../../theme/tokens';
+import { CONTENT_WIDTH, radius, space, TOUCH_TARGET } from '../../theme/tokens';
 import RoundButton from '../base/RoundButton';
 import Row, { GROW } from '../base/Row';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 import StatusBar from './StatusBar';
 
 const MARK_SIZE = 150;
@@ -15,7 +15,7 @@ const SHORT_SCREEN = 480;
 const LONG_TITLE = 20;
 
 /** The navy header. `action` holds the props of a RoundButton at its right. */
-export default function Masthead({ title, subtitle, onBack, action, tall, branded }) {
+export default function PageHeader({ title, subtitle, onBack, action, tall, branded }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -38,13 +38,13 @@ export default function Masthead({ title, subtitle, onBack, action, tall, brande
       <Row style={styles.row}>
         {onBack && <RoundButton kind="header" icon="arrow-left" label="Back" onPress={onBack} />}
         <View style={GROW}>
-          <Txt role="heading" variant={tall ? 'hero' : titleSize} tone="onHeader" numberOfLines={2}>
+          <AppText role="heading" variant={tall ? 'hero' : titleSize} tone="onHeader" numberOfLines={2}>
             {title}
-          </Txt>
+          </AppText>
           {Boolean(subtitle) && (
-            <Txt variant="meta" tone="onHeaderSoft" numberOfLines={2}>
+            <AppText variant="meta" tone="onHeaderSoft" numberOfLines={2}>
               {subtitle}
-            </Txt>
+            </AppText>
           )}
         </View>
         {branded && <Image aria-hidden source={require('../../../assets/mark.png')} style={styles.mark} />}
@@ -58,8 +58,8 @@ const styles = StyleSheet.create({
   masthead: {
     alignItems: 'center',
     paddingBottom: space.lg,
-    borderBottomLeftRadius: corner.xl,
-    borderBottomRightRadius: corner.xl,
+    borderBottomLeftRadius: radius.xl,
+    borderBottomRightRadius: radius.xl,
   },
   mark: { width: MARK_SIZE, height: MARK_SIZE, margin: -space.xxl },
   tall: { paddingBottom: space.huge + space.lg },

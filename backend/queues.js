@@ -1,5 +1,5 @@
-/** Returns `inTurn(job)`, which runs `maxRunning` jobs at a time and throws `whenFull()` once too many wait. */
-export function takingTurns({ maxRunning, maxWaiting, whenFull }) {
+/** Returns `enqueue(job)`, which runs `maxRunning` jobs at a time and throws `whenFull()` once too many wait. */
+export function createLimitedQueue({ maxRunning, maxWaiting, whenFull }) {
   const waiting = [];
   let running = 0;
   return async (job) => {
@@ -15,8 +15,8 @@ export function takingTurns({ maxRunning, maxWaiting, whenFull }) {
   };
 }
 
-/** Returns `inTurn(key, job)`, which runs the jobs of one key one after another. */
-export function turnsByKey() {
+/** Returns `enqueue(key, job)`, which runs the jobs of one key one after another. */
+export function createKeyedQueue() {
   const lastOf = new Map();
   return (key, job) => {
     const mine = (lastOf.get(key) ?? Promise.resolve()).then(job, job);

@@ -5,10 +5,10 @@ import { space } from '../../theme/tokens';
 import Icon from '../base/Icon';
 import ListCard from '../base/ListCard';
 import Row, { GROW } from '../base/Row';
-import Txt from '../base/Txt';
+import AppText from '../base/AppText';
 
 /** A trip's stops, with who reached each and when. `unreached` is said of a stop that nobody did. */
-export default function StopRoll({ trip: { stops, arrivals, members }, unreached }) {
+export default function StopArrivals({ trip: { stops, arrivals, members }, unreached }) {
   const nameOf = (userId) => members.find((member) => member.userId === userId)?.displayName;
   return (
     <ListCard>
@@ -22,22 +22,22 @@ export default function StopRoll({ trip: { stops, arrivals, members }, unreached
                 size={16}
                 style={styles.icon}
               />
-              <Txt variant="strong" style={GROW}>
+              <AppText variant="strong" style={GROW}>
                 {stop.label}
-              </Txt>
+              </AppText>
             </Row>
             {reached.map(({ userId, arrivedAt }) => (
               <Row key={userId} style={styles.under}>
-                <Txt variant="meta" tone="inkSoft" style={GROW}>
+                <AppText variant="meta" tone="inkSoft" style={GROW}>
                   {nameOf(userId)}
-                </Txt>
-                <Txt variant="meta">{formatClock(arrivedAt)}</Txt>
+                </AppText>
+                <AppText variant="meta">{formatClock(arrivedAt)}</AppText>
               </Row>
             ))}
             {reached.length === 0 && unreached && (
-              <Txt variant="meta" tone="inkSoft" style={styles.under}>
+              <AppText variant="meta" tone="inkSoft" style={styles.under}>
                 {unreached}
-              </Txt>
+              </AppText>
             )}
           </View>
         );

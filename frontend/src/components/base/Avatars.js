@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
 import { themedStyles, usePalette } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
-import Txt from './Txt';
+import { radius, space } from '../../theme/tokens';
+import AppText from './AppText';
 
 const SIZE = 26;
 
 const initialOf = (name) => [...(name ?? '?')][0].toUpperCase();
 
 /** Stacked initials, one for each of `names`, with a count for those past `max`. */
-export default function Faces({ names, max = 5, ground = 'successSolid' }) {
+export default function Avatars({ names, max = 5, ground = 'successSolid' }) {
   const styles = useStyles();
   const backgroundColor = usePalette()[ground];
   const shown = names.length > max ? max - 1 : max;
@@ -18,10 +18,10 @@ export default function Faces({ names, max = 5, ground = 'successSolid' }) {
   return (
     <View accessible role="img" aria-label={names.join(', ')} style={styles.stack}>
       {marks.map((mark, index) => (
-        <View key={index} style={[styles.face, index > 0 && styles.tucked, { backgroundColor }]}>
-          <Txt variant="tag" tone="onSolid" maxFontSizeMultiplier={1}>
+        <View key={index} style={[styles.avatar, index > 0 && styles.tucked, { backgroundColor }]}>
+          <AppText variant="tag" tone="onSolid" maxFontSizeMultiplier={1}>
             {mark}
-          </Txt>
+          </AppText>
         </View>
       ))}
     </View>
@@ -30,12 +30,12 @@ export default function Faces({ names, max = 5, ground = 'successSolid' }) {
 
 const useStyles = themedStyles((palette) => ({
   stack: { flexDirection: 'row' },
-  face: {
+  avatar: {
     width: SIZE,
     height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     borderWidth: 1.5,
     borderColor: palette.card,
   },

@@ -1,5 +1,5 @@
 /** Gives a function that runs async steps one after another, whether or not the earlier ones failed. */
-export function createTurns() {
+export function createSerialQueue() {
   let last = Promise.resolve();
   return (step) => {
     const result = last.then(step);

@@ -2,15 +2,15 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../theme/ThemeContext';
 import { space } from '../../theme/tokens';
-import Txt from './Txt';
+import AppText from './AppText';
 
-export default function Waiting({ text = 'Loading…' }) {
+export default function LoadingState({ text = 'Loading…' }) {
   return (
     <View style={styles.waiting}>
       <ActivityIndicator aria-label={text} color={usePalette().action} />
-      <Txt variant="meta" tone="inkSoft">
+      <AppText variant="meta" tone="inkSoft">
         {text}
-      </Txt>
+      </AppText>
     </View>
   );
 }

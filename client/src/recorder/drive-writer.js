@@ -4,7 +4,7 @@ import { figuresOf } from '@convoy/core/drives/track';
 import { fuelFor } from '@convoy/core/fuel/range';
 import { deletePieces, findDrive, putDrive, queueDrive } from '../drives/drive-rows.js';
 import { addEntry, findVehicle } from '../garage/garage-rows.js';
-import { createTurns } from '../storage/turns.js';
+import { createSerialQueue } from '../serial-queue.js';
 import * as rows from './recording-rows.js';
 
 const fuelFields = (vehicle, { distanceM }) => ({
@@ -43,13 +43,13 @@ async function fileDrive(sql, { drive: opened, track: { metrics } }, { save, end
  * One open drive, ahead in memory and behind on disk. What a failed write leaves unsaved goes with the
  * next, so a full disk loses nothing while the app lives.
  */
-export function createTape(database, initial) {
+export function createDriveWriter(database, initial) {
   let recording = initial;
   const unsaved = [];
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   const commit = (then) =>
-    inTurn(async () => {
+    enqueue(async () => {
       const [saved, writes] = [recording, [...unsaved]];
       const result = await database.write(async (sql) => {
         for (const write of writes) await rows.applyWrite(sql, write);

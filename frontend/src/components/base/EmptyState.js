@@ -1,26 +1,26 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
-import { corner, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import Icon from './Icon';
-import Txt from './Txt';
+import AppText from './AppText';
 
 const BADGE_SIZE = 64;
 
 /** What stands in place of an empty list: what is missing, and what to do next. */
-export default function Blank({ icon, title, text }) {
+export default function EmptyState({ icon, title, text }) {
   const styles = useStyles();
   return (
     <View style={styles.blank}>
       <View style={styles.badge}>
         <Icon name={icon} size={26} tone="onAccent" />
       </View>
-      <Txt variant="heading" centered>
+      <AppText variant="heading" centered>
         {title}
-      </Txt>
-      <Txt variant="meta" tone="inkSoft" centered>
+      </AppText>
+      <AppText variant="meta" tone="inkSoft" centered>
         {text}
-      </Txt>
+      </AppText>
     </View>
   );
 }
@@ -32,7 +32,7 @@ const useStyles = themedStyles((palette) => ({
     height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.round,
+    borderRadius: radius.round,
     backgroundColor: palette.accent,
   },
 }));

@@ -7,7 +7,7 @@ import { convoy } from '../services/convoy';
 import SignedInStack from './SignedInStack';
 
 /** The account is required: nothing but Sign in and Profile exists without a named user. */
-export default function Entrance() {
+export default function RootNavigator() {
   const status = useStore(convoy.account.store, (account) => account.status);
   const named = useStore(convoy.account.store, ({ user }) => Boolean(user?.displayName));
   return (

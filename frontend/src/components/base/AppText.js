@@ -6,7 +6,7 @@ import { type } from '../../theme/tokens';
 const HEADINGS = ['hero', 'title'];
 
 /** `variant` names an entry of the type scale, and `tone` a colour of the palette. */
-export default function Txt({ variant = 'body', tone = 'ink', centered, style, ...rest }) {
+export default function AppText({ variant = 'body', tone = 'ink', centered, style, ...rest }) {
   const palette = usePalette();
   return (
     <Text
