@@ -18,7 +18,7 @@ export function createAudience(io, roomName) {
     isEmpty: () => lines.size === 0,
 
     add(userId, socket) {
-      lines.set(userId, lineTo(socket));
+      lines.set(userId, { ...lineTo(socket), userId, protocol: socket.data.protocol });
       socket.join(roomName);
     },
     remove(userId) {
@@ -27,6 +27,7 @@ export function createAudience(io, roomName) {
     },
 
     tell: (userId, event, payload) => lines.get(userId)?.socket.emit(event, payload),
+    protocolOf: (userId) => lines.get(userId)?.protocol,
 
     /** For what a listener must not miss. One that cannot keep up reconnects and gets the whole state. */
     announce(event, payload) {
@@ -35,11 +36,18 @@ export function createAudience(io, roomName) {
         if (backlogOf(connection) > CUT_LISTENER_AT) cutOff(connection);
     },
 
-    /** For what is worthless when late, and so is kept from a listener that has fallen behind. */
-    stream(event, payload, exceptUserId) {
-      const send = frameOnce(io, event, payload);
-      const except = lines.get(exceptUserId);
-      for (const line of lines.values()) if (line !== except && !isBehind(line)) send(line);
+    /**
+     * For what is worthless when late, and so is kept from a listener that has fallen behind.
+     * `payloadFor({userId, protocol})` gives what that listener gets, or null for nothing.
+     */
+    stream(event, payloadFor) {
+      let framed = null;
+      for (const line of lines.values()) {
+        const payload = isBehind(line) ? null : payloadFor(line);
+        if (payload === null) continue;
+        if (framed?.payload !== payload) framed = { payload, send: frameOnce(io, event, payload) };
+        framed.send(line);
+      }
     },
   };
 }

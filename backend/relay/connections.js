@@ -1,5 +1,6 @@
+import { FIRST_PROTOCOL, PROTOCOL } from '@convoy/core/wire/protocol';
 import { LINK_RESTORED } from '../cluster/cluster.js';
-import { CONNECTS_PER_ACCOUNT, PROTOCOL } from './limits.js';
+import { CONNECTS_PER_ACCOUNT } from './limits.js';
 import { leaveRoom } from './rooms.js';
 
 const CLAIMS = 'user.connected';
@@ -23,11 +24,12 @@ export function createConnections({ sessions, limits, cluster, clock, log }) {
   const byUser = new Map();
 
   async function whyRefused(socket) {
-    const { token, protocol } = socket.handshake.auth;
-    if ((protocol ?? PROTOCOL) !== PROTOCOL) {
+    const { token } = socket.handshake.auth;
+    const protocol = socket.handshake.auth.protocol ?? FIRST_PROTOCOL;
+    if (!Number.isInteger(protocol) || protocol < FIRST_PROTOCOL || protocol > PROTOCOL) {
       return refusal(
         'unsupported_protocol',
-        `This server speaks protocol ${PROTOCOL}. Update the app or the server.`,
+        `This server speaks protocols ${FIRST_PROTOCOL} to ${PROTOCOL}. Update the app or the server.`,
       );
     }
     const session = await sessions.verify(token);
@@ -36,6 +38,7 @@ export function createConnections({ sessions, limits, cluster, clock, log }) {
     socket.data = {
       userId: session.user.id,
       sessionId: session.sessionId,
+      protocol,
       connectedAt: clock.now(),
       seat: null,
     };

@@ -78,7 +78,7 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
 
   function play(chunk) {
     press.heardAt = clock.now();
-    audience.stream('talk:audio', chunk, press.userId);
+    audience.stream('talk:audio', ({ userId }) => (userId === press.userId ? null : chunk));
   }
 
   function speak(userId, chunk) {

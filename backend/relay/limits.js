@@ -1,7 +1,5 @@
 // Every limit of the realtime channel. docs/realtime.md lists them.
 
-export const PROTOCOL = 1;
-
 export const MAX_MESSAGE_BYTES = 64 * 1024;
 export const HANDSHAKE_WITHIN_MS = 10_000;
 export const CONNECTS_PER_ACCOUNT = { max: 120, windowMs: 60_000 };

@@ -1,6 +1,7 @@
 import { MAX_ACCURACY_M } from '@convoy/core/drives/fix-filter';
-import { joinMessage, positionMessage } from '@convoy/core/schemas/messages';
+import { joinMessage } from '@convoy/core/schemas/messages';
 import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
+import { positionMessage } from '@convoy/core/wire/position';
 import { z } from 'zod';
 import { backlogOf, cutOff } from './audience.js';
 import { divertPositions } from './inlet.js';

@@ -28,16 +28,10 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
     if (clock.now() - message.sentAt > MAX_HOP_MS) return;
     switch (message.type) {
       case 'positions':
-        return positions.broadcast(message.positions.filter(isCurrent));
+        return positions.hearOtherNode({ ...message, positions: message.positions.filter(isCurrent) });
       case 'newcomer':
         floor.repeatToOthers();
-        return tellOthers({
-          type: 'missed',
-          userId: message.userId,
-          positions: positions.missedBy(message.userId),
-        });
-      case 'missed':
-        return positions.sendTo(message.userId, message.positions.filter(isCurrent));
+        return positions.passOnMissed(message.userId);
       case 'talk:start':
         return mayShare(message.userId) && floor.hearOtherNode(message);
       default:
@@ -106,7 +100,7 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
         audience.add(userId, socket);
       }
       answer({ state: { ...tripView(trip, userId), serverTime: clock.now(), speakerId: floor.speakerId() } });
-      positions.sendTo(userId, positions.missedBy(userId));
+      positions.sendMissed(userId);
       tellOthers({ type: 'newcomer', userId });
     },
 

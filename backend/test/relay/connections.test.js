@@ -14,8 +14,8 @@ test('a socket needs a valid token and a protocol that the server speaks', async
   for (const token of [undefined, 'guess', { $ne: null }]) {
     assert.equal(await refusalOf(openPhone(t, driver, { auth: { token } })), 'unauthorized');
   }
-  assert.equal(await refusalOf(openPhone(t, driver, { auth: { protocol: 2 } })), 'unsupported_protocol');
-  for (const protocol of [1, null]) {
+  assert.equal(await refusalOf(openPhone(t, driver, { auth: { protocol: 3 } })), 'unsupported_protocol');
+  for (const protocol of [1, 2, null]) {
     const { socket } = openPhone(t, driver, { auth: { protocol } });
     await until(() => socket.connected);
   }

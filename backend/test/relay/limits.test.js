@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { joinMessage, positionMessage } from '@convoy/core/schemas/messages';
+import { joinMessage } from '@convoy/core/schemas/messages';
+import { positionMessage } from '@convoy/core/wire/position';
 import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
 import fc from 'fast-check';
 import { until } from '../../../simulator/test/support/until.js';

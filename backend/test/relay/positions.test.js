@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import { unpackIntegers } from '@convoy/core/geo/packed-integers';
 import { addDriver, addDrivers, bodyOf, HOME, startTrip } from '../support/drivers.js';
 import { convoyOf, joinedPhone, settle } from '../support/phone.js';
 
@@ -38,6 +39,32 @@ test('the server takes the car, the trip and the time from itself, not from the 
   assert.deepEqual(fields(phones[0], 'slot', 'ts'), [[1, sentAt - 1200]]);
   assert.deepEqual([phones[1].log, phones[2].log], [phones[0].log, []]);
 });
+
+test('each listener gets a batch in its own protocol', async (t) => {
+  const { drivers, phones, trip, advance } = await convoyOf(t, 3);
+  phones[2] = await joinedPhone(t, drivers[2], trip, { auth: { protocol: 2 } });
+  phones[0].report({ odometerM: 1200 });
+  await advance(500);
+  assert.equal(unpackIntegers(phones[1].all('position')[0]).length, 1 + 13);
+  assert.deepEqual([fields(phones[1], 'odometerM'), fields(phones[2], 'odometerM')], [[[null]], [[1200]]]);
+});
+
+for (const setBackMs of [5000, 60_000]) {
+  test(`positions keep coming, and in order, when the server’s clock is set back ${setBackMs} ms`, async (t) => {
+    const { phones, clock, advance } = await convoyOf(t, 2);
+    const { now } = clock;
+    const startedAt = now();
+    for (const second of [0, 2, 4, 6]) {
+      if (second === 4) clock.now = () => now() - setBackMs;
+      phones[0].report({ fixClockMs: second * 1000 });
+      await advance(2000);
+    }
+    assert.deepEqual(
+      phones[1].positions().map(({ ts }) => ts - startedAt),
+      [0, 2000, 4000, 6000],
+    );
+  });
+}
 
 test('an inaccurate position, and one older than the last, are dropped', async (t) => {
   const { phones, advance } = await convoyOf(t, 2);

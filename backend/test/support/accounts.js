@@ -8,7 +8,12 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 /** Real timers, and a date that a test can move forward. */
 function skippingClock() {
   let aheadMs = 0;
-  return { ...systemClock, now: () => Date.now() + aheadMs, skip: (ms) => void (aheadMs += ms) };
+  return {
+    ...systemClock,
+    now: () => Date.now() + aheadMs,
+    monotonic: () => performance.now() + aheadMs,
+    skip: (ms) => void (aheadMs += ms),
+  };
 }
 
 export function captureLog() {

@@ -3,25 +3,12 @@ import { encodePositions } from './position.js';
 
 export const BATCH_MS = 500;
 
-/**
- * The sender's `ts` is on a phone's clock, so it gives way to the server's time less the fix's age.
- * The fields are spelled out because that is several times faster than a spread.
- */
+/** The sender's `ts` is on a phone's clock, so it gives way to the server's time less the fix's age. */
 export const stampPosition = (message, slot, now, userId) => ({
+  ...message,
   userId,
   slot,
   ts: now - (message.ageMs ?? 0),
-  lat: message.lat,
-  lon: message.lon,
-  speedKmh: message.speedKmh,
-  headingDeg: message.headingDeg,
-  accuracyM: message.accuracyM,
-  routeVersion: message.routeVersion,
-  alongRouteM: message.alongRouteM,
-  offRoute: message.offRoute,
-  fuelPct: message.fuelPct,
-  rangeKm: message.rangeKm,
-  etaS: message.etaS,
 });
 
 /** Keeps one position a car. The batch is to be sent at `dueAt`, which later additions do not move. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { packInteger, unpackIntegers } from '../../src/geo/packed-integers.js';
 import { addToBatch, dropFromBatch, encodeBatch, stampPosition } from '../../src/wire/batcher.js';
 import { decodePositions, encodePositions } from '../../src/wire/position.js';
 
@@ -21,6 +22,7 @@ const FIELDS = {
   fuelPct: fc.option(scaled(0, 100)),
   rangeKm: fc.option(scaled(0, 2000, 10)),
   etaS: fc.option(fc.nat(1e6)),
+  odometerM: fc.option(fc.nat(1e8)),
 };
 const MESSAGE = {
   tripId: '7c9e6679-7425-40de-944b-e07fc1f90ae7',
@@ -33,6 +35,24 @@ test('a batch decodes to what was encoded, unknowns included', () => {
   const check = (positions) =>
     assert.deepEqual(decodePositions(encodePositions(positions, NOW)), { sentAt: NOW, positions });
   fc.assert(fc.property(fc.array(fc.record(FIELDS, { noNullPrototype: true })), check), { seed: 6 });
+});
+
+test('a reader skips the fields of a later version', () => {
+  const position = fc.record(FIELDS, { noNullPrototype: true });
+  const check = (first, second, unknown) => {
+    const [negatedLength, sentAt, ...integers] = unpackIntegers(encodePositions([first, second], NOW));
+    const rows = [integers.slice(0, -negatedLength), integers.slice(-negatedLength)];
+    const later = [negatedLength - unknown.length, sentAt, ...rows.flatMap((row) => [...row, ...unknown])];
+    assert.deepEqual(decodePositions(later.map(packInteger).join('')).positions, [first, second]);
+  };
+  fc.assert(fc.property(position, position, fc.array(fc.integer(), { minLength: 1 }), check), { seed: 6 });
+});
+
+test('protocol 1 has its time first and 13 integers a car, and lacks the later fields', () => {
+  const payload = encodePositions([{ ...MESSAGE, slot: 3, odometerM: 900 }], NOW + 500, 1);
+  const row = [3, 500, 0, 4255805, 168805, 876, 130, 9, 2, 84211, 65, 4201, 3101];
+  assert.deepEqual(unpackIntegers(payload), [NOW + 500, ...row]);
+  assert.equal(decodePositions(payload).positions[0].odometerM, null);
 });
 
 test('even a batch of one car takes under a fifth of the bytes of its JSON', () => {
