@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PRESS_MS, MAX_SILENCE_MS } from '@convoy/core/trip/talk-limits';
+import { steadyTime } from '../clock.js';
 
 const LEASE_MS = MAX_SILENCE_MS;
 const RENEW_EVERY_MS = 400;
@@ -13,18 +14,19 @@ const userOf = (holder) => holder?.split(' ')[0] ?? null;
  * itself, so the floor comes free also when the speaker's node dies.
  */
 export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) {
+  const steadyNow = steadyTime(clock);
   let claim = null;
   let press = null;
 
   const startMessage = () => ({
     userId: press.userId,
-    maxMs: press.endsAt - clock.now(),
-    serverTime: clock.now(),
+    maxMs: press.endsAt - steadyNow(),
+    serverTime: steadyNow(),
   });
   const startForOthers = () => ({ type: 'talk:start', holder: press.holder, ...startMessage() });
 
   function begin({ userId, holder, maxMs, isLocal }) {
-    const now = clock.now();
+    const now = steadyNow();
     press = { userId, holder, isLocal, endsAt: now + maxMs, heardAt: now, timer: null };
     audience.announce('talk:start', { userId, maxMs, serverTime: now });
     scheduleCheck(now);
@@ -46,7 +48,7 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
   }
 
   async function check() {
-    const now = clock.now();
+    const now = steadyNow();
     if (now >= press.endsAt) return finish('time_limit');
     if (now - press.heardAt >= MAX_SILENCE_MS) return finish('silence');
     scheduleCheck(now);
@@ -77,7 +79,7 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
   }
 
   function play(chunk) {
-    press.heardAt = clock.now();
+    press.heardAt = steadyNow();
     audience.stream('talk:audio', ({ userId }) => (userId === press.userId ? null : chunk));
   }
 
@@ -123,6 +125,8 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
     takeFrom,
     hearOtherNode,
     speakerId: () => press?.userId ?? null,
+    /** For a phone that joins. It judges the age of each later `talk:start` from this `serverTime`. */
+    state: () => ({ speakerId: press?.userId ?? null, serverTime: steadyNow() }),
 
     /** For a node that has opened the room in the middle of a press. */
     repeatToOthers() {
