@@ -1,10 +1,11 @@
-/** A refusal that the caller is told about, as `{error: {code, message, fields?}}`. */
+/** A refusal that the caller is told about, as `{error: {code, message, reason?, fields?}}`. */
 export class ApiError extends Error {
-  constructor(status, code, message, { fields, retryAfterS, cause } = {}) {
+  constructor(status, code, message, { reason, fields, retryAfterS, cause } = {}) {
     super(message, { cause });
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
+    this.reason = reason;
     this.fields = fields;
     this.retryAfterS = retryAfterS;
   }

@@ -10,6 +10,7 @@ export const errorAnswer = z
     error: z.object({
       code: z.string(),
       message: z.string(),
+      reason: z.string().optional().describe('Tells apart the causes of one code'),
       fields: z.record(z.string(), z.string()).optional(),
     }),
   })

@@ -1,9 +1,10 @@
 /** Why an action failed, in words for the user. `retryable` says that the same call may work later. */
 export class ApiFailure extends Error {
-  constructor({ code, message, fields, retryable = false, status, retryAfterMs }) {
+  constructor({ code, message, reason, fields, retryable = false, status, retryAfterMs }) {
     super(message);
     this.name = 'ApiFailure';
     this.code = code;
+    this.reason = reason;
     this.fields = fields;
     this.retryable = retryable;
     this.status = status;
@@ -35,10 +36,11 @@ export function failureOfAnswer({ status, data, headers }) {
   if (typeof data?.error?.code !== 'string' || typeof data.error.message !== 'string') {
     return new ApiFailure({ status, ...strangeAnswer(status) });
   }
-  const { code, message, fields } = data.error;
+  const { code, message, reason, fields } = data.error;
   return new ApiFailure({
     code,
     message,
+    reason,
     fields,
     status,
     // What was refused for its token is still wanted after the next sign-in.

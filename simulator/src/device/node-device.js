@@ -21,6 +21,19 @@ function createSwitch(value) {
   };
 }
 
+/** A run in the background that the system owes the app. `job` outlasts the app, as the system's does. */
+function createBackground(job) {
+  const listeners = createListeners();
+  return {
+    request: async () => void (job.requested = true),
+    cancel: async () => void (job.requested = false),
+    onRun: listeners.add,
+    isRequested: () => job.requested,
+    run: () => listeners.tell(),
+    kill: listeners.clear,
+  };
+}
+
 /**
  * The client's `device` in Node, for one run of the app. Beside the interface that the client uses, each
  * part has the controls of someone holding the phone, and `seen` records what the phone did.
@@ -31,6 +44,7 @@ export function createNodeDevice(options = {}) {
     clock: baseClock = realClock,
     disk = createDisk(),
     gps = { access: 'granted', running: false, lastFix: null },
+    backgroundJob = { requested: false },
     online = true,
     active = true,
   } = options;
@@ -38,6 +52,7 @@ export function createNodeDevice(options = {}) {
   const { unmount, ...storage } = mountDisk(disk);
   storage.secrets.setLocked(options.keychainLocked);
   const location = createFedLocation(gps, clock);
+  const background = createBackground(backgroundJob);
   const network = createSwitch(online);
   const appState = createSwitch(active);
   const seen = {
@@ -57,6 +72,7 @@ export function createNodeDevice(options = {}) {
     clock,
     ...storage,
     location,
+    background,
     microphone: createFedMicrophone(),
     player: createObservedPlayer(baseClock),
     speech: { say: async (text) => void seen.spoken.push(text), stop() {} },
@@ -91,7 +107,7 @@ export function createNodeDevice(options = {}) {
     kill() {
       seen.killed = true;
       unmount();
-      for (const part of [clock, location, network, appState]) part.kill();
+      for (const part of [clock, location, background, network, appState]) part.kill();
       for (const socket of seen.sockets) socket.off().offAny().disconnect();
     },
     /** Kills the app, and gives the device of its next run. `{active: false}` is a headless relaunch. */
@@ -101,6 +117,7 @@ export function createNodeDevice(options = {}) {
         ...options,
         disk,
         gps,
+        backgroundJob,
         online: network.get(),
         active: true,
         keychainLocked: false,
