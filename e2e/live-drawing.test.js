@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addCar, CANILLO, dismissBanners, onRoute, ORDINO, showing, SUMMIT } from './support/live-trip.js';
+import { addCar, dismissBanners, onRoute, showing } from './support/live-trip.js';
 import { findLayoutFaults, watchDrawing } from './support/page-probes.js';
-import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
+import { HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
+import { describeInBrowser, driveTogether } from './support/world.js';
 
 const SCREENS = [
   // The open sheet leaves this phone 150 px of map, too little for twelve labels beside the talk button.
@@ -20,10 +21,10 @@ async function drag({ page: { mouse } }, from, to) {
   await mouse.up();
 }
 
-describeInBrowser('What Live Trip draws', { map: ANDORRA }, (world) => {
+describeInBrowser('What Live Trip draws', {}, (world) => {
   async function drive(t, options) {
-    const phone = await world.driver(t, 'Camper', { at: ORDINO, ...options });
-    return { phone, trip: await driveTogether([phone], [SUMMIT, CANILLO]) };
+    const phone = await world.driver(t, 'Camper', { at: MILLBECK, ...options });
+    return { phone, trip: await driveTogether([phone], [SUMMIT, HIGHMERE]) };
   }
 
   test('names with accents, emoji, right-to-left text and markup stay text on the map', async (t) => {

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createCar } from '@convoy/simulator/car';
 import { TEST_PASSWORD } from '../backend/test/support/server.js';
-import { addCar, CANILLO, chooseInMenu, onRoute, ORDINO, showing, SUMMIT } from './support/live-trip.js';
-import { ANDORRA, describeInBrowser, driveTogether, enterTrip, passGate } from './support/world.js';
+import { addCar, chooseInMenu, onRoute, showing } from './support/live-trip.js';
+import { ALDERFORD, HIGHMERE, inSample, MILLBECK, SUMMIT } from './support/places.js';
+import { describeInBrowser, driveTogether, enterTrip, passGate } from './support/world.js';
 
-const PHONE = { at: ORDINO, permissions: ['geolocation', 'microphone'] };
+const PHONE = { at: MILLBECK, permissions: ['geolocation', 'microphone'] };
 
 const withoutWebGl = ({ context }) =>
   context.addInitScript(() => {
@@ -15,8 +16,8 @@ const withoutWebGl = ({ context }) =>
     };
   });
 
-describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world) => {
-  async function lead(t, { stops = [SUMMIT, CANILLO], beforeOpening } = {}) {
+describeInBrowser('Into, out of and back to Live Trip', {}, (world) => {
+  async function lead(t, { stops = [SUMMIT, HIGHMERE], beforeOpening } = {}) {
     const phone = await world.driver(t, 'Red van', { ...PHONE, beforeOpening });
     const trip = await driveTogether([phone], stops);
     return { phone, trip, onServer: async () => (await phone.call('GET', `/trips/${trip.id}`)).body };
@@ -27,11 +28,11 @@ describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world
     await chooseInMenu(phone, 'Edit itinerary');
     await phone.fill('Stop 1 label', 'Lost edit');
 
-    const stops = [{ label: 'Viewpoint', lat: 42.5585, lon: 1.5869 }, CANILLO];
+    const stops = [{ label: 'Viewpoint', ...inSample(1500, 7150) }, HIGHMERE];
     await phone.call('PUT', `/trips/${trip.id}/itinerary`, {
       stops,
       baseVersion: trip.routeVersion,
-      ...ORDINO,
+      ...MILLBECK,
     });
     await phone.tap('Save for everyone');
     await phone.tap('Reload');
@@ -67,7 +68,7 @@ describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world
   });
 
   test('the leader takes the trip back from another phone, then routes everyone from off the line', async (t) => {
-    const { phone, trip, onServer } = await lead(t, { stops: [CANILLO] });
+    const { phone, trip, onServer } = await lead(t, { stops: [HIGHMERE] });
     const credentials = { email: phone.user.email, password: TEST_PASSWORD };
     const other = await createCar({ serverUrl: world.server.url, sameAs: { credentials } });
     t.after(() => other.dispose());
@@ -78,7 +79,7 @@ describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world
     await phone.tap('Use this one');
     await phone.button('Hold to talk').waitFor();
 
-    await phone.moveTo({ lat: 42.5449, lon: 1.5148 });
+    await phone.moveTo(ALDERFORD);
     await phone.tap('Route everyone from here');
     await phone.testId('banner-reroute').waitFor({ state: 'hidden' });
     assert.equal((await onServer()).routeVersion, trip.routeVersion + 1);
@@ -88,7 +89,7 @@ describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world
   test("with no WebGL a member has the order, guidance and Talk, and then the trip's arrivals", async (t) => {
     const leader = await createCar({ serverUrl: world.server.url, name: 'Red van' });
     t.after(() => leader.dispose());
-    const trip = await leader.lead({ name: 'Over the pass', from: ORDINO, stops: [SUMMIT, CANILLO] });
+    const trip = await leader.lead({ name: 'Over the pass', from: MILLBECK, stops: [SUMMIT, HIGHMERE] });
     leader.followRoute({ atM: trip.route.stopsM[trip.stops[0].id], pace: 0 });
     const phone = await world.driver(t, 'Camper', { ...PHONE, beforeOpening: withoutWebGl });
     await phone.call('POST', '/trips/join', { code: trip.inviteCode, vehicleId: phone.vehicle.id });
@@ -102,7 +103,7 @@ describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world
 
     await leader.convoy.live.end();
     await phone.sees('Trip ended');
-    await phone.sees(/SummitRed van\d+:\d\d.*CanilloNot reached/);
+    await phone.sees(/SummitRed van\d+:\d\d.*HighmereNot reached/);
   });
 
   test('a car that leaves the route raises a banner', async (t) => {
@@ -110,7 +111,7 @@ describeInBrowser('Into, out of and back to Live Trip', { map: ANDORRA }, (world
     await phone.moveTo(onRoute(trip, 700));
     const camper = await addCar(t, world, trip, { name: 'Camper', atM: 0 });
     await showing(phone, 'glance-behind', 'Camper').waitFor();
-    camper.park({ lat: 42.56, lon: 1.529 });
+    camper.park(inSample(850, 2500));
     await showing(phone, 'banner-alert', 'Camper has left the route.').waitFor();
     await showing(phone, 'glance-behind', /Off route.*Camper/).waitFor();
   });

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { ORDINO, showing } from './support/live-trip.js';
-import { ANDORRA, describeInBrowser, passGate } from './support/world.js';
+import { showing } from './support/live-trip.js';
+import { MILLBECK } from './support/places.js';
+import { describeInBrowser, passGate } from './support/world.js';
 
-describeInBrowser('Solo Drive', { map: ANDORRA }, (world) => {
+describeInBrowser('Solo Drive', {}, (world) => {
   test('shows my position, speed and fuel, guides to a destination, and opens no socket', async (t) => {
     const vehicle = { capacity: 40, seedConsumption: 8 };
-    const phone = await world.driver(t, 'Camper', { at: { ...ORDINO, speedKmh: 36 }, vehicle });
+    const phone = await world.driver(t, 'Camper', { at: { ...MILLBECK, speedKmh: 36 }, vehicle });
     await phone.tap('Start solo drive');
     await phone.sees(/100%/);
     await passGate(phone);
@@ -16,12 +17,12 @@ describeInBrowser('Solo Drive', { map: ANDORRA }, (world) => {
       await phone.page.getByLabel(reading).waitFor();
 
     await phone.tap('Set a destination');
-    await phone.fill('Search', 'Canillo');
+    await phone.fill('Search', 'Highmere');
     await phone
-      .button(/^Canillo/)
+      .button(/^Highmere/)
       .first()
       .click();
-    await showing(phone, 'destination-chip', /Canillo.*\d:\d\d · Typical/).waitFor();
+    await showing(phone, 'destination-chip', /Highmere.*\d:\d\d · Typical/).waitFor();
     await showing(phone, 'guidance', /\d k?m/).waitFor();
 
     await phone.tap('Drive menu');

@@ -1,25 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  addCar,
-  CANILLO,
-  chooseInMenu,
-  dismissBanners,
-  onRoute,
-  ORDINO,
-  showing,
-  SUMMIT,
-} from './support/live-trip.js';
-import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
+import { addCar, chooseInMenu, dismissBanners, onRoute, showing } from './support/live-trip.js';
+import { HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
+import { describeInBrowser, driveTogether } from './support/world.js';
 
 const NEWS_WITHIN_MS = 5000;
 
-describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
+describeInBrowser('Live Trip', {}, (world) => {
   test('check 4: the car at 5 km is first, and the car at 2 km shows a gap of 3.0 km', async (t) => {
-    const camper = await world.driver(t, 'Camper', { at: ORDINO });
-    const van = await world.driver(t, 'Red van', { at: ORDINO });
-    const trip = await driveTogether([camper, van], [SUMMIT, CANILLO]);
+    const camper = await world.driver(t, 'Camper', { at: MILLBECK });
+    const van = await world.driver(t, 'Red van', { at: MILLBECK });
+    const trip = await driveTogether([camper, van], [SUMMIT, HIGHMERE]);
     await van.moveTo(onRoute(trip, 5000));
     await camper.moveTo(onRoute(trip, 2000));
 
@@ -41,7 +33,7 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   test('check 5: a change of destination shows its banner and the new ETA on all three phones', async (t) => {
     const phones = [];
     for (const name of ['Red van', 'Camper', 'Roadster'])
-      phones.push(await world.driver(t, name, { at: ORDINO }));
+      phones.push(await world.driver(t, name, { at: MILLBECK }));
     const [leader] = phones;
     await driveTogether(phones, [SUMMIT]);
     const etaOf = async (phone, place) =>
@@ -53,28 +45,28 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
     const before = await Promise.all(phones.map((phone) => etaOf(phone, 'Summit')));
 
     await chooseInMenu(leader, 'Change destination');
-    await leader.fill('Search', 'Pas de la Casa');
+    await leader.fill('Search', 'Eastwick');
     await leader
-      .button(/Pas de la Casa/)
+      .button(/Eastwick/)
       .first()
       .click();
 
     const seen = phones.map(async (phone, i) => {
       phone.page.setDefaultTimeout(NEWS_WITHIN_MS);
-      await showing(phone, 'banner-destination', /Destination changed to .*Pas de la Casa/).waitFor();
-      assert.notEqual(await etaOf(phone, 'Pas de la Casa'), before[i]);
+      await showing(phone, 'banner-destination', /Destination changed to .*Eastwick/).waitFor();
+      assert.notEqual(await etaOf(phone, 'Eastwick'), before[i]);
     });
     await Promise.all(seen);
   });
 
   test("check 6: B's arrival shows on the first stop for everyone, and B is guided to the second", async (t) => {
-    const leader = await world.driver(t, 'Red van', { at: ORDINO });
-    const b = await world.driver(t, 'Blue estate', { at: ORDINO });
-    const { line } = await world.roads.route([ORDINO, SUMMIT]);
+    const leader = await world.driver(t, 'Red van', { at: MILLBECK });
+    const b = await world.driver(t, 'Blue estate', { at: MILLBECK });
+    const { line } = await world.roads.route([MILLBECK, SUMMIT]);
     const fuelStop = { label: 'Fuel stop', ...onRoute({ route: { line } }, 1500) };
     const trip = await driveTogether(
       [leader, b],
-      [{ label: fuelStop.label, lat: fuelStop.lat, lon: fuelStop.lon }, SUMMIT, CANILLO],
+      [{ label: fuelStop.label, lat: fuelStop.lat, lon: fuelStop.lon }, SUMMIT, HIGHMERE],
     );
     await b.button(/^Next stop Fuel stop/).waitFor();
 
@@ -86,8 +78,8 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   });
 
   test('a stop that was driven past can be skipped with one tap, and is not marked reached', async (t) => {
-    const phone = await world.driver(t, 'Red van', { at: ORDINO });
-    const trip = await driveTogether([phone], [SUMMIT, CANILLO]);
+    const phone = await world.driver(t, 'Red van', { at: MILLBECK });
+    const trip = await driveTogether([phone], [SUMMIT, HIGHMERE]);
     await phone.button(/^Next stop Summit/).waitFor();
 
     await phone.moveTo(onRoute(trip, trip.route.stopsM[trip.stops[0].id] + 600, 50));
@@ -98,10 +90,10 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   });
 
   test('check 8: a range of 60 km is highlighted on every phone', async (t) => {
-    const leader = await world.driver(t, 'Red van', { at: ORDINO });
+    const leader = await world.driver(t, 'Red van', { at: MILLBECK });
     const vehicle = { name: 'Small tank', capacity: 6, seedConsumption: 10 };
-    const low = await world.driver(t, 'Roadster', { at: ORDINO, vehicle });
-    await driveTogether([leader, low], [CANILLO]);
+    const low = await world.driver(t, 'Roadster', { at: MILLBECK, vehicle });
+    await driveTogether([leader, low], [HIGHMERE]);
 
     for (const [phone, name] of [
       [leader, 'Roadster'],
@@ -118,8 +110,8 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   });
 
   test('a refuel is logged from the Fuel tab', async (t) => {
-    const phone = await world.driver(t, 'Red van', { at: ORDINO });
-    await driveTogether([phone], [CANILLO]);
+    const phone = await world.driver(t, 'Red van', { at: MILLBECK });
+    await driveTogether([phone], [HIGHMERE]);
     await phone.tab('Fuel').click();
     await phone.tap('Log a refuel');
     await phone.fill('Amount', '35,5');
@@ -131,8 +123,11 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   });
 
   test('offline, the cars stay as stale, guidance goes on and talk says No connection', async (t) => {
-    const phone = await world.driver(t, 'Camper', { at: ORDINO, permissions: ['geolocation', 'microphone'] });
-    const trip = await driveTogether([phone], [SUMMIT, CANILLO]);
+    const phone = await world.driver(t, 'Camper', {
+      at: MILLBECK,
+      permissions: ['geolocation', 'microphone'],
+    });
+    const trip = await driveTogether([phone], [SUMMIT, HIGHMERE]);
     await addCar(t, world, trip, { name: 'Red van', atM: 900 });
     await showing(phone, 'car-label', 'Red van· 0').waitFor();
     await dismissBanners(phone);
@@ -153,7 +148,7 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   });
 
   test('with a destination off the map, the cars still show and the sheet says why there is no order', async (t) => {
-    const phone = await world.driver(t, 'Camper', { at: ORDINO });
+    const phone = await world.driver(t, 'Camper', { at: MILLBECK });
     const trip = await driveTogether([phone], [{ label: 'Paris', lat: 48.8566, lon: 2.3522 }]);
     const van = await addCar(t, world, trip, { name: 'Red van' });
     van.park(SUMMIT);
@@ -165,8 +160,8 @@ describeInBrowser('Live Trip', { map: ANDORRA }, (world) => {
   });
 
   test('location that is denied mid-drive shows a red banner with Open Settings', async (t) => {
-    const phone = await world.driver(t, 'Camper', { at: ORDINO });
-    await driveTogether([phone], [CANILLO]);
+    const phone = await world.driver(t, 'Camper', { at: MILLBECK });
+    await driveTogether([phone], [HIGHMERE]);
     await phone.testId('car-marker').waitFor();
     await phone.setLocationPermission('denied');
     await showing(phone, 'banner-location', 'Recording is paused')

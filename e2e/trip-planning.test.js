@@ -2,42 +2,39 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { until } from '../simulator/test/support/until.js';
+import { ALDERFORD, EASTWICK, MILLBECK } from './support/places.js';
 import { addVehicle, longPressMap, signUp } from './support/steps.js';
-import { ANDORRA, describeInBrowser, enterTrip, passGate } from './support/world.js';
-
-const SOLDEU = { lat: 42.5766, lon: 1.6676 };
-const EL_TARTER = { lat: 42.5797, lon: 1.6497 };
-const PAS_DE_LA_CASA = { label: 'Pas de la Casa', lat: 42.5425, lon: 1.7333 };
+import { describeInBrowser, enterTrip, passGate } from './support/world.js';
 
 async function pickBySearch(phone, text, label) {
   await phone.fill('Search', text);
   await phone.button(new RegExp(label)).first().click();
 }
 
-describeInBrowser('planning and joining a trip', { map: ANDORRA }, (world) => {
+describeInBrowser('planning and joining a trip', {}, (world) => {
   const plan = async (leader) =>
     (
       await leader.call('POST', '/trips', {
         name: 'Later',
         vehicleId: leader.vehicle.id,
-        stops: [PAS_DE_LA_CASA],
+        stops: [EASTWICK],
       })
     ).body;
 
   test('check 3: a second driver joins by the code, and both see two markers', async (t) => {
-    const leader = await world.phone(t, { at: SOLDEU });
+    const leader = await world.phone(t, { at: MILLBECK });
     await signUp(leader, { email: 'leader@example.test', name: 'Red van' });
     await leader.tap('Create trip');
     await leader.fill('Trip name', 'Over the pass');
     await addVehicle(leader);
     await leader.tap('Choose a destination');
-    await pickBySearch(leader, 'pas de la kasa', 'Pas de la Casa');
+    await pickBySearch(leader, 'eastwik', 'Eastwick');
     await leader.tap('Create and start');
     const code = await leader.testId('invite-code').last().textContent();
     assert.match(code, /^[A-HJ-NP-Z2-9]{6}$/);
     await passGate(leader);
 
-    const member = await world.driver(t, 'Camper', { at: EL_TARTER });
+    const member = await world.driver(t, 'Camper', { at: ALDERFORD });
     await member.tap('Join trip');
     await member.fill('Invite code', code === 'ZZZZZZ' ? 'YYYYYY' : 'ZZZZZZ');
     await member.page.getByRole('alert').getByText(/code/).waitFor();
@@ -56,7 +53,7 @@ describeInBrowser('planning and joining a trip', { map: ANDORRA }, (world) => {
   });
 
   test('a long-press picks the destination, and a failed call can be retried', async (t) => {
-    const leader = await world.driver(t, 'Red van', { at: SOLDEU });
+    const leader = await world.driver(t, 'Red van', { at: MILLBECK });
     await leader.tap('Create trip');
     await leader.tap('Plan for later');
     await leader.sees('Choose where the trip goes.');
@@ -94,20 +91,20 @@ describeInBrowser('planning and joining a trip', { map: ANDORRA }, (world) => {
     await leader.page.reload();
     await leader.tap('Open trip');
     await leader.tap('Edit itinerary');
-    for (const town of ['Soldeu', 'Canillo', 'Ordino']) {
+    for (const town of ['Millbeck', 'Highmere', 'Westhaven']) {
       await leader.tap('Add a stop');
       await pickBySearch(leader, town, `^${town}`);
     }
     await leader.fill('Stop 1 label', 'Coffee');
-    await leader.tap('Delete Ordino');
+    await leader.tap('Delete Westhaven');
 
-    const handle = leader.page.getByRole('slider', { name: 'Reorder Canillo' });
+    const handle = leader.page.getByRole('slider', { name: 'Reorder Highmere' });
     await handle.hover();
     const { x, y, width, height } = await handle.boundingBox();
     await leader.page.mouse.down();
     await leader.page.mouse.move(x + width / 2, y - height / 2, { steps: 8 });
     await leader.page.mouse.up();
-    await until(async () => (await leader.page.getByLabel('Stop 1 label').inputValue()) === 'Canillo');
+    await until(async () => (await leader.page.getByLabel('Stop 1 label').inputValue()) === 'Highmere');
 
     await leader.tap('Back');
     await leader.tap('Keep editing');
@@ -116,13 +113,13 @@ describeInBrowser('planning and joining a trip', { map: ANDORRA }, (world) => {
     const { stops } = (await leader.call('GET', `/trips/${trip.id}`)).body;
     assert.deepEqual(
       stops.map(({ label }) => label),
-      ['Canillo', 'Coffee', 'Pas de la Casa'],
+      ['Highmere', 'Coffee', 'Eastwick'],
     );
     assert.equal(stops[2].id, trip.stops[0].id);
   });
 
   test('a destination off the map gives a warning and a trip with no route', async (t) => {
-    const leader = await world.driver(t, 'Red van', { at: SOLDEU });
+    const leader = await world.driver(t, 'Red van', { at: MILLBECK });
     const stops = [{ label: 'Toulouse', lat: 43.6, lon: 1.44 }];
     await leader.call('POST', '/trips', { name: 'Far', vehicleId: leader.vehicle.id, stops });
     await enterTrip(leader);
