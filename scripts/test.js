@@ -1,6 +1,6 @@
 // Runs every suite, or those named: npm test -- rules browser
-import { readdirSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { needsPostgres, startPostgres } from '../test-support/services.js';
@@ -14,17 +14,34 @@ const testsIn = (dir) =>
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => path.join(dir, file));
 
-const nodeTest = (files, { env, atOnce = availableParallelism() } = {}) =>
-  run(process.execPath, ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...files], {
-    env,
-  });
+/** Resolves to `{passed, skipped}`. Node's own count of skips leaves out whole suites, so a reporter lists them. */
+async function nodeTest(files, { env, atOnce = availableParallelism() } = {}) {
+  const scratch = mkdtempSync(path.join(tmpdir(), 'convoy-skips-'));
+  const skipsFile = path.join(scratch, 'skips');
+  const reporters = [
+    ['spec', 'stdout'],
+    [path.join(ROOT, 'scripts/skip-reporter.js'), skipsFile],
+  ].flatMap(([name, to]) => [`--test-reporter=${name}`, `--test-reporter-destination=${to}`]);
+  const passed = await run(
+    process.execPath,
+    ['--test', ...reporters, `--test-concurrency=${atOnce}`, ...files],
+    { env },
+  );
+  const skipped = readFileSync(skipsFile, 'utf8').split('\n').filter(Boolean);
+  rmSync(scratch, { recursive: true });
+  return { passed, skipped };
+}
+
+async function jest() {
+  return {
+    passed: await run('npx', ['jest'], { cwd: path.join(ROOT, 'frontend'), env: EXPO_ENV }),
+    skipped: [],
+  };
+}
 
 async function serverOnPostgres() {
   const missing = needsPostgres();
-  if (missing) {
-    console.log(`Skipped: ${missing}`);
-    return true;
-  }
+  if (missing) return { passed: true, skipped: [`${missing}, for the whole suite`] };
   const postgres = await startPostgres();
   const env = { TEST_DATABASE: 'postgres', TEST_POSTGRES_URL: postgres.url };
   const files = testsIn('backend/test').filter((file) => !SQLITE_ONLY.includes(path.basename(file)));
@@ -36,7 +53,7 @@ const SUITES = {
   server: () => nodeTest(testsIn('backend/test')),
   postgres: serverOnPostgres,
   cars: () => nodeTest(testsIn('simulator/test')),
-  native: () => run('npx', ['jest'], { cwd: path.join(ROOT, 'frontend'), env: EXPO_ENV }),
+  native: jest,
   // Each file drives several browsers that draw their maps in software.
   browser: () => nodeTest(testsIn('e2e'), { atOnce: Math.ceil(availableParallelism() / 2) }),
 };
@@ -49,9 +66,15 @@ if (unknown) {
 }
 
 const failed = [];
+const skips = [];
 for (const name of chosen) {
   console.log(`\n=== ${name} ===`);
-  if (!(await SUITES[name]())) failed.push(name);
+  const { passed, skipped } = await SUITES[name]();
+  if (!passed) failed.push(name);
+  for (const reason of new Set(skipped))
+    skips.push(`  ${name}: ${skipped.filter((other) => other === reason).length} × ${reason}`);
 }
-console.log(failed.length ? `\nFailed suites: ${failed.join(', ')}` : '\nEvery suite passed.');
+if (skips.length) console.log(`\nSkipped, counting a group of tests as one:\n${skips.join('\n')}`);
+const verdict = skips.length ? 'Every test that ran passed.' : 'Every suite passed, and nothing was skipped.';
+console.log(failed.length ? `\nFailed suites: ${failed.join(', ')}` : `\n${verdict}`);
 process.exitCode = failed.length ? 1 : 0;
