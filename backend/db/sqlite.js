@@ -16,6 +16,18 @@ class TransactionalAdapter extends SqliteAdapter {
 
 // A deferred transaction fails at once, instead of waiting, if another process wrote since it began.
 class ImmediateDriver extends SqliteDriver {
+  #database;
+
+  constructor({ database }) {
+    super({ database });
+    this.#database = database;
+  }
+
+  // On a full disk SQLite rolls back by itself, and the failure of a second rollback would hide the cause.
+  async rollbackTransaction(connection) {
+    if (this.#database.inTransaction) await super.rollbackTransaction(connection);
+  }
+
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }

@@ -7,7 +7,17 @@ export const findLiveSession = (db, tokenHash, now) =>
     .select(['sessions.id', 'userId', 'expiresAt', 'displayName'])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now)
+    .where('users.deletedAt', 'is', null)
     .executeTakeFirst();
+
+/** The most recently used first, to the day. */
+export const listSessionsOf = (db, userId) =>
+  db
+    .selectFrom('sessions')
+    .select(['id', 'tokenHash'])
+    .where('userId', '=', userId)
+    .orderBy('expiresAt', 'desc')
+    .execute();
 
 export const findSession = (db, id) =>
   db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { readdir } from 'node:fs/promises';
+import accountShare from './account-share.js';
 import authentication from './authentication.js';
 
 const ROUTES_DIR = new URL('../routes/', import.meta.url);
@@ -18,6 +19,7 @@ export default async function api(app) {
     assert(!schema?.hide, `${url} is hidden from the API document`),
   );
   await app.register(authentication);
+  await app.register(accountShare);
   const files = (await readdir(ROUTES_DIR)).filter((file) => file.endsWith('.js')).sort();
   for (const file of files) await app.register(import(new URL(file, ROUTES_DIR)));
 }

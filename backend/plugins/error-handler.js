@@ -1,3 +1,4 @@
+import { isDiskFull } from '../db/disk-full.js';
 import { ApiError } from '../errors.js';
 
 const MAX_FIELDS = 20;
@@ -10,8 +11,8 @@ const REFUSED_BY_FRAMEWORK = {
   415: ['unsupported_media_type', 'Send the body as application/json.'],
 };
 
-// Network errors, PostgreSQL's connection and shutdown classes, and a locked or full SQLite file.
-const OUTAGE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|53|57P|SQLITE_(BUSY|FULL))/;
+// Network errors, PostgreSQL's connection and shutdown classes, and a locked SQLite file.
+const OUTAGE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|53|57P|SQLITE_BUSY)/;
 const isOutage = (error) =>
   OUTAGE_CODE.test(error.code) || /connection (terminated|error)/i.test(error.message);
 
@@ -31,6 +32,10 @@ function toApiError(error) {
     const [code, message, status] = REFUSED_BY_FRAMEWORK[error.statusCode] ?? REFUSED_BY_FRAMEWORK[400];
     return new ApiError(status ?? error.statusCode, code, message);
   }
+  if (isDiskFull(error)) {
+    const message = 'The server’s disk is full, so it cannot save this yet. Tell whoever runs it.';
+    return new ApiError(503, 'unavailable', message, { cause: error });
+  }
   return isOutage(error)
     ? new ApiError(503, 'unavailable', 'The server is not ready. Try again in a moment.', { cause: error })
     : new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.', { cause: error });
@@ -38,7 +43,7 @@ function toApiError(error) {
 
 /** The one place where an error becomes an answer. */
 export function handleError(error, request, reply) {
-  const { status, code, message, fields, retryAfterS, cause } = toApiError(error);
+  const { status, code, reason, message, fields, retryAfterS, cause } = toApiError(error);
   if (status >= 500 && cause) {
     // The route's pattern, since the real address may name a map tile or an invite code.
     request.log.error({ err: cause, route: `${request.method} ${request.routeOptions.url}` }, code);
@@ -49,5 +54,5 @@ export function handleError(error, request, reply) {
     .code(status)
     .header('cache-control', 'no-store')
     .type('application/json')
-    .send({ error: { code, message, fields } });
+    .send({ error: { code, reason, message, fields } });
 }

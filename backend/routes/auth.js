@@ -1,6 +1,12 @@
 import { codeForm, codeRequestForm, signInForm, signUpForm } from '@convoy/core/schemas/account';
 import { bearerToken } from '../plugins/authentication.js';
-import { codeSentAnswer, codeSessionAnswer, sessionAnswer } from '../schemas/account.js';
+import {
+  codeSentAnswer,
+  codeSessionAnswer,
+  sessionAnswer,
+  statusAnswer,
+  statusQuestion,
+} from '../schemas/account.js';
 import { noContent } from '../schemas/common.js';
 import { createCodeSignIn } from '../services/code-sign-in.js';
 import { createPasswordSignIn } from '../services/password-sign-in.js';
@@ -33,6 +39,12 @@ export default async function authRoutes(app) {
     '/auth/code/verify',
     openToAll('Sign in, sign up or prove an address by code', codeForm, codeSessionAnswer),
     (request) => codes.verifyCode(request.body, request.network, bearerToken(request)),
+  );
+
+  app.post(
+    '/auth/status',
+    openToAll('Ask what became of an account whose session has ended', statusQuestion, statusAnswer),
+    async ({ body }) => ({ status: await app.accountRemoval.statusOf(body.userId) }),
   );
 
   app.post(

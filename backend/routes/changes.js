@@ -9,5 +9,5 @@ const schema = {
 };
 
 export default async function changeRoutes(app) {
-  app.get('/changes', { schema }, ({ user, query }) => readChanges(app.db, user.id, query.since));
+  app.get('/changes', { schema }, ({ user, query }) => readChanges(app.db, user.id, query));
 }

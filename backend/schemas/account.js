@@ -1,10 +1,12 @@
+import { fuelUnit, units } from '@convoy/core/schemas/account';
 import { z } from 'zod';
 
 export const userAnswer = z.object({
   id: z.uuid(),
   email: z.string(),
   displayName: z.string().nullable(),
-  units: z.enum(['km', 'mi']),
+  units,
+  fuelUnit,
   emailVerified: z.boolean(),
   hasPassword: z.boolean(),
   createdAt: z.iso.datetime(),
@@ -18,11 +20,20 @@ export const codeSessionAnswer = sessionAnswer.extend({
 
 export const codeSentAnswer = z.object({ delivery: z.enum(['mail', 'terminal']) });
 
+export const statusQuestion = z.object({ userId: z.uuid() });
+
+export const statusAnswer = z.object({
+  status: z
+    .enum(['exists', 'deleted', 'unknown'])
+    .describe('`unknown` follows a restore from a backup older than the account.'),
+});
+
 export const presentUser = (row) => ({
   id: row.id,
   email: row.email,
   displayName: row.displayName,
   units: row.units,
+  fuelUnit: row.fuelUnit,
   emailVerified: row.emailVerifiedAt !== null,
   hasPassword: row.passwordHash !== null,
   createdAt: new Date(row.createdAt).toISOString(),

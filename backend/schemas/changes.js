@@ -5,6 +5,7 @@ import { storedRefuel, storedVehicle } from './vehicles.js';
 
 export const changesQuery = z.object({
   since: z.coerce.number().int().min(0).default(0).describe('The `revision` of the previous answer.'),
+  until: z.coerce.number().int().min(0).optional().describe('Leaves out what changed after this revision.'),
 });
 
 const fuelEntry = storedRefuel.partial().extend({
@@ -23,4 +24,8 @@ export const changesAnswer = z.object({
   deletedDriveIds: z.array(z.uuid()),
   revision: z.int(),
   more: z.boolean(),
+  restoredTo: z
+    .int()
+    .optional()
+    .describe('The server has lost the changes from this revision to `since`, so the answer starts over.'),
 });

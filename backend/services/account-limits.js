@@ -10,6 +10,11 @@ const perBoth = ({ email, network }) => `${email} ${network}`;
 const RULES = {
   // A rally shares one venue's wifi, and a mobile carrier puts many phones behind one address.
   signUp: [{ key: perNetwork, max: 3000, windowMs: HOUR_MS }],
+  // Sign-up tells whether an address has an account, so that answer is rationed like a wrong password.
+  takenAddress: [
+    { key: perNetwork, max: 100, windowMs: HOUR_MS },
+    { key: perBoth, max: 10, windowMs: 15 * MINUTE_MS },
+  ],
   signIn: [
     { key: perNetwork, max: 300, windowMs: 15 * MINUTE_MS },
     { key: perBoth, max: 10, windowMs: 15 * MINUTE_MS },
@@ -22,7 +27,8 @@ const RULES = {
     { key: perEmail, max: 30, windowMs: 24 * HOUR_MS },
   ],
   verifyCode: [{ key: perNetwork, max: 300, windowMs: 15 * MINUTE_MS }],
-  setPassword: [{ key: perEmail, max: 10, windowMs: 15 * MINUTE_MS }],
+  confirmPassword: [{ key: perEmail, max: 10, windowMs: 15 * MINUTE_MS }],
+  exportAccount: [{ key: perEmail, max: 10, windowMs: HOUR_MS }],
 };
 
 async function forEachRule(action, caller, apply) {

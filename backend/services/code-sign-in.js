@@ -1,25 +1,13 @@
-import { CODE_LIFETIME_MINUTES } from '@convoy/core/schemas/account';
-import { ApiError } from '../errors.js';
-import { replaceCode, spendTry, takeCode } from '../models/one-time-codes.js';
 import { deleteSessionsOf, findSession, updateSession } from '../models/sessions.js';
 import { findUserByEmail, insertUser, lockUser, updateUser } from '../models/users.js';
 import { presentUser } from '../schemas/account.js';
-import { countAttempt, forgiveAttempt } from './account-limits.js';
-import { hashSecret, newCode, secretMatches } from './secrets.js';
+import { createOneTimeCodes } from './one-time-codes.js';
+import { createSignUpGate } from './sign-up-gate.js';
 
-const MAX_TRIES = 5;
-
-const refuse = (code, message) => new ApiError(401, code, message, { fields: { code: message } });
-const wrongCode = () => refuse('wrong_code', 'That code is wrong. Check the newest mail and try again.');
-const spentCode = () => refuse('code_expired', 'That code no longer works. Ask for a new one.');
-
-export function createCodeSignIn({ db, clock, limits, sessions, mailer }) {
-  async function checkCode(email, code) {
-    const stored = await spendTry(db, email, clock.now());
-    if (!stored) throw spentCode();
-    if (await secretMatches(stored.codeHash, code)) return stored.codeHash;
-    throw stored.triesLeft > 0 ? wrongCode() : spentCode();
-  }
+export function createCodeSignIn(app) {
+  const { db, clock, sessions } = app;
+  const codes = createOneTimeCodes(app);
+  const requireInvite = createSignUpGate(app);
 
   // Anyone can sign up with an address that is not theirs, so what they set up must not outlive its proof.
   async function dropUnprovenAccess(trx, user) {
@@ -30,7 +18,7 @@ export function createCodeSignIn({ db, clock, limits, sessions, mailer }) {
   async function admit(trx, email, caller) {
     const now = clock.now();
     await insertUser(trx, { email, createdAt: now });
-    const before = await lockUser(trx, email);
+    const before = await lockUser(trx, { email });
     const ownSession = caller?.user.id === before.id && (await findSession(trx, caller.sessionId));
     const takesOver = !before.emailVerifiedAt && !ownSession;
 
@@ -48,32 +36,20 @@ export function createCodeSignIn({ db, clock, limits, sessions, mailer }) {
   return {
     /** Does the same work, and gives the same answer, whether or not the address has an account. */
     async requestCode({ email }, network) {
-      await countAttempt(limits, 'requestCode', { email, network });
-      const code = newCode();
-      const codeHash = await hashSecret(code);
-      const expiresAt = clock.now() + CODE_LIFETIME_MINUTES * 60_000;
-      await replaceCode(db, { email, codeHash, triesLeft: MAX_TRIES, expiresAt });
       const user = await findUserByEmail(db, email);
       // Until the address is proved, the name may be a stranger's message to its owner.
       const name = user?.emailVerifiedAt ? user.displayName : null;
-      await mailer.sendCode({ to: email, code, name }).catch(async (error) => {
-        // Retrying through an outage costs no allowance, so the unsent code must leave no guesses behind.
-        if (error.status === 503 && (await takeCode(db, email, codeHash))?.triesLeft === MAX_TRIES) {
-          await forgiveAttempt(limits, 'requestCode', { email, network });
-        }
-        throw error;
-      });
-      return { delivery: mailer.delivery };
+      return codes.send({ key: email, email, name }, network);
     },
 
     /** `token` is the caller's present session, if any. A session of the same account is kept. */
-    async verifyCode({ email, code }, network, token) {
-      await countAttempt(limits, 'verifyCode', { network });
-      const codeHash = await checkCode(email, code);
-      await forgiveAttempt(limits, 'verifyCode', { network });
+    async verifyCode({ email, code, inviteCode }, network, token) {
+      const useUpCode = await codes.check({ key: email, email, code }, network);
+      // Only now, so that only its owner learns that an address has no account. The code stays good for a retry.
+      if (!(await findUserByEmail(db, email))) await requireInvite(inviteCode, network);
       const session = await sessions.verify(token);
       const { revokedIds, ...answer } = await db.transaction().execute(async (trx) => {
-        if (!(await takeCode(trx, email, codeHash))) throw spentCode();
+        await useUpCode(trx);
         return admit(trx, email, session && { ...session, token });
       });
       await sessions.announceRevoked(revokedIds);

@@ -1,18 +1,15 @@
-import { setImmediate as otherWork } from 'node:timers/promises';
-import { eraseDeleted } from '../db/erase.js';
 import { ApiError, unauthorized } from '../errors.js';
-import { deleteSomeDrives } from '../models/drives.js';
-import { deleteCode } from '../models/one-time-codes.js';
-import { revise } from '../models/revisions.js';
+import { addressChangeKey } from '../models/one-time-codes.js';
 import { deleteSessionsOf, findSession, updateSession } from '../models/sessions.js';
-import { deleteUser, findUserById, lockUser, updateUser } from '../models/users.js';
+import { findUserByEmail, findUserById, lockUser, updateUser } from '../models/users.js';
 import { presentUser } from '../schemas/account.js';
 import { countAttempt } from './account-limits.js';
+import { createOneTimeCodes } from './one-time-codes.js';
 import { hashSecret, secretMatches } from './secrets.js';
 
 const CODE_STANDS_FOR_PASSWORD_MS = 30 * 60 * 1000;
-const DRIVES_DELETED_AT_ONCE = 20;
-const FOREIGN_KEY_VIOLATIONS = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
+const TAKEN =
+  'Another account has this address. Sign in to that one and delete it, or choose another address.';
 
 function wrongPassword(currentPassword) {
   const problem = currentPassword ? 'That is not your current password.' : 'Enter your current password.';
@@ -26,36 +23,20 @@ function stillThere(row) {
   return row;
 }
 
+/** A `caller` is the request: `{user: {id}, sessionId, network}`. */
 export function createProfile(app) {
-  const { db, clock, cluster, limits, scrubber, sessions } = app;
+  const { db, clock, cluster, limits, sessions } = app;
+  const codes = createOneTimeCodes(app);
   const load = async (userId) => stillThere(await findUserById(db, userId));
 
-  async function mayReplacePassword(user, sessionId, currentPassword) {
-    if (!user.passwordHash) return true;
+  /** Someone who only holds a session must not be able to lock the owner out. */
+  async function requireOwner(user, { sessionId, network }, currentPassword) {
+    await countAttempt(limits, 'confirmPassword', user);
+    if (!user.passwordHash) return;
     const { codeUsedAt } = stillThere(await findSession(db, sessionId));
-    if (codeUsedAt !== null && clock.now() - codeUsedAt < CODE_STANDS_FOR_PASSWORD_MS) return true;
-    return Boolean(currentPassword) && secretMatches(user.passwordHash, currentPassword);
-  }
-
-  /** Resolves to the ids of the sessions that went with it. */
-  async function deleteAccount(userId) {
-    const { email } = await load(userId);
-    await app.trips.releaseUser(userId);
-    // SQLite overwrites what it deletes, on this thread: years of drives in one go would hold up the relay.
-    while (await deleteSomeDrives(db, userId, DRIVES_DELETED_AT_ONCE)) await otherWork();
-    // Under the owner's revision, so that an upload under way finishes first instead of deadlocking.
-    return revise(db, userId, async (trx) => {
-      await deleteCode(trx, email);
-      await lockUser(trx, email);
-      const sessionIds = await deleteSessionsOf(trx, userId);
-      await deleteUser(trx, userId);
-      await scrubber.markNeeded(trx);
-      return sessionIds;
-    }).catch((error) => {
-      // Another of the user's phones has made or joined a trip in the meantime.
-      if (FOREIGN_KEY_VIOLATIONS.includes(error.code)) return deleteAccount(userId);
-      throw error;
-    });
+    if (codeUsedAt !== null && clock.now() - codeUsedAt < CODE_STANDS_FOR_PASSWORD_MS) return;
+    if (!currentPassword || !(await secretMatches(user.passwordHash, currentPassword, network)))
+      throw wrongPassword(currentPassword);
   }
 
   return {
@@ -69,30 +50,43 @@ export function createProfile(app) {
     },
 
     /** Replacing a password signs out every other device. Setting the first one does not. */
-    async setPassword(userId, sessionId, { password, currentPassword }) {
-      const before = await load(userId);
-      await countAttempt(limits, 'setPassword', before);
-      if (!(await mayReplacePassword(before, sessionId, currentPassword)))
-        throw wrongPassword(currentPassword);
-      const passwordHash = await hashSecret(password);
+    async setPassword(caller, { password, currentPassword }) {
+      const { sessionId } = caller;
+      const before = await load(caller.user.id);
+      await requireOwner(before, caller, currentPassword);
+      const passwordHash = await hashSecret(password, caller.network);
       const { user, revokedIds } = await db.transaction().execute(async (trx) => {
-        const replaced = (await lockUser(trx, before.email))?.passwordHash;
+        const replaced = stillThere(await lockUser(trx, { id: before.id })).passwordHash;
         stillThere(await findSession(trx, sessionId));
         await updateSession(trx, sessionId, { codeUsedAt: null });
         return {
-          user: await updateUser(trx, userId, { passwordHash }),
-          revokedIds: replaced ? await deleteSessionsOf(trx, userId, { exceptId: sessionId }) : [],
+          user: await updateUser(trx, before.id, { passwordHash }),
+          revokedIds: replaced ? await deleteSessionsOf(trx, before.id, { exceptId: sessionId }) : [],
         };
       });
       await sessions.announceRevoked(revokedIds);
       return presentUser(user);
     },
 
-    async remove(userId) {
-      const revokedIds = await deleteAccount(userId);
-      await sessions.announceRevoked(revokedIds);
-      await eraseDeleted(app);
-      await scrubber.scrub();
+    /** Answers alike whether or not another account has the address. */
+    async requestAddressChange(caller, { email, currentPassword }) {
+      const user = await load(caller.user.id);
+      // An unproved address may be mistyped, and then no code could stand in for a forgotten password.
+      if (user.emailVerifiedAt) await requireOwner(user, caller, currentPassword);
+      return codes.send({ key: addressChangeKey(user.id), email, name: null }, caller.network);
+    },
+
+    async changeAddress({ user: { id }, sessionId, network }, { email, code }) {
+      const useUpCode = await codes.check({ key: addressChangeKey(id), email, code }, network);
+      return db.transaction().execute(async (trx) => {
+        await useUpCode(trx);
+        stillThere(await lockUser(trx, { id }));
+        stillThere(await findSession(trx, sessionId));
+        const holder = await findUserByEmail(trx, email);
+        if (holder && holder.id !== id)
+          throw new ApiError(409, 'email_taken', TAKEN, { fields: { email: TAKEN } });
+        return presentUser(await updateUser(trx, id, { email, emailVerifiedAt: clock.now() }));
+      });
     },
   };
 }

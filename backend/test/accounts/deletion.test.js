@@ -78,10 +78,13 @@ test('deleting an account leaves nothing of it in any table, and its trip goes o
 test('a trip made on another phone during the deletion is handed on too', async (t) => {
   const server = await startTestServer(t);
   const [leader, heir] = await addDrivers(server, 2);
+  const { db } = server.app;
   const { releaseUser } = server.app.trips;
   let trip;
   server.app.trips.releaseUser = async (userId) => {
     await releaseUser(userId);
+    // The account is closed by now, so this stands for calls that were let in just before.
+    await db.updateTable('users').set({ deletedAt: null }).execute();
     trip ??= await startTrip([leader, heir]);
   };
 
@@ -110,7 +113,7 @@ test('other work goes on while a long history is deleted', async (t) => {
   const driver = await addDriver(server, 'Red van');
   await addRecords(driver);
   const [drive] = await db.selectFrom('drives').selectAll().execute();
-  const copies = Array.from({ length: 499 }, () => ({ ...drive, id: randomUUID() }));
+  const copies = Array.from({ length: 1499 }, () => ({ ...drive, id: randomUUID() }));
   await db.insertInto('drives').values(copies).execute();
 
   let answer;
@@ -172,20 +175,91 @@ test('nor do copies stay in the free space of pages, in a crowded database', asy
   await server.call('DELETE', '/me', await server.signUp());
 
   assert.deepEqual(foundIn(filesIn(dataDir), gone), []);
+
+  await server.app.db.updateTable('vehicles').set({ capacity: 51 }).execute();
+  await eraseDeleted(server.app);
+  assert.deepEqual(foundIn(filesIn(dataDir), gone), [], 'nor does SQLite write them back from its cache');
+  const { rows } = await sql`pragma integrity_check`.execute(server.app.db);
+  assert.deepEqual(rows, [{ integrityCheck: 'ok' }]);
 });
 
-test('a rewrite of the file that a kill prevented happens at the next start', async (t) => {
+test('a clearing of the file that a kill prevented happens at the next start', async (t) => {
   const dataDir = scratchDir();
   const first = await startTestServer(t, { dataDir });
   const { user } = await first.signUp();
   await sql`pragma secure_delete = off`.execute(first.app.db);
   await deleteUser(first.app.db, user.id);
-  await first.app.scrubber.markNeeded(first.app.db);
   await first.close();
   assert.ok(filesIn(dataDir).includes(user.email));
 
   await startTestServer(t, { dataDir });
   assert.ok(!filesIn(dataDir).includes(user.email));
+});
+
+test('clearing free space changes no row, whatever is written in between', async (t) => {
+  const { app } = await startTestServer(t, { dataDir: scratchDir() });
+  await sql`create table notes (id integer primary key, text text unique)`.execute(app.db);
+  const expected = new Map();
+  const change = fc.tuple(fc.nat(400), fc.option(fc.oneof(fc.nat(200), fc.nat(9000)), { freq: 3 }));
+  for (const changes of fc.sample(fc.array(change, { minLength: 300, maxLength: 300 }), {
+    seed: 5,
+    numRuns: 12,
+    unbiased: true,
+  })) {
+    const scrubbing = app.scrubber.scrub();
+    await app.db.transaction().execute(async (trx) => {
+      for (const [id, length] of changes) {
+        await trx.deleteFrom('notes').where('id', '=', id).execute();
+        expected.delete(id);
+        if (length === null) continue;
+        expected.set(id, `${id} ${'x'.repeat(length)}`);
+        await trx
+          .insertInto('notes')
+          .values({ id, text: expected.get(id) })
+          .execute();
+      }
+    });
+    await scrubbing;
+    const rows = await app.db.selectFrom('notes').selectAll().execute();
+    assert.deepEqual(new Map(rows.map(({ id, text }) => [id, text])), expected);
+    assert.deepEqual((await sql`pragma integrity_check`.execute(app.db)).rows, [{ integrityCheck: 'ok' }]);
+  }
+});
+
+test("a deleted account's other phones are told why, from a record that names nobody", async (t) => {
+  const server = await startAccountServer(t);
+  const [{ token, user }, stays] = [await server.signUp(), await server.signUp()];
+  const other = (await server.signIn(user.email)).body.token;
+  await server.call('POST', '/auth/sign-out', stays);
+  const refusalOf = async (token) => (await server.call('GET', '/me', { token })).body.error;
+  const statusOf = async (userId) => (await server.post('/auth/status', { userId })).body.status;
+
+  await server.call('DELETE', '/me', { token });
+
+  const { code, reason } = await refusalOf(other);
+  assert.deepEqual([code, reason], ['unauthorized', 'account_deleted']);
+  assert.equal((await refusalOf(stays.token)).reason, undefined);
+  assert.deepEqual(await Promise.all([user.id, stays.user.id, randomUUID()].map(statusOf)), [
+    'deleted',
+    'exists',
+    'unknown',
+  ]);
+  const stored = JSON.stringify(await readAllTables(server.app.db));
+  assert.deepEqual(foundIn(stored, [user.id, user.email, digest(user.email), token, other]), []);
+});
+
+test('a deletion that fails halfway leaves no half account, and is finished later', async (t) => {
+  const server = await startAccountServer(t, { logLevel: 'silent' });
+  const { leader, traces } = await leaderWithEverything(server);
+  const { releaseUser } = server.app.trips;
+  server.app.trips.releaseUser = () => Promise.reject(new Error('The database went away.'));
+
+  assert.equal((await leader.call('DELETE', '/me')).status, 204);
+  assert.equal((await leader.call('GET', '/me')).body.error.reason, 'account_deleted');
+
+  server.app.trips.releaseUser = releaseUser;
+  await server.app.accountRemoval.eraseClosed();
+  assert.deepEqual(foundIn(JSON.stringify(await readAllTables(server.app.db)), traces), []);
 });
 
 test('the address of a deleted account starts afresh', async (t) => {

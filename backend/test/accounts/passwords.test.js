@@ -17,6 +17,7 @@ test('an address is the same whatever its case or surrounding spaces', async (t)
     email: 'leader@example.test',
     displayName: null,
     units: 'km',
+    fuelUnit: 'l',
     emailVerified: false,
     hasPassword: true,
   });

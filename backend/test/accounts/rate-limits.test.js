@@ -64,6 +64,32 @@ test('one network cannot work through many accounts', async (t) => {
   }
 });
 
+test('trying addresses at sign-up is limited like wrong passwords', async (t) => {
+  const server = await startAccountServer(t);
+  const { user } = await server.signUp();
+  const signUp = (email, how) => server.post('/auth/sign-up', { email, password: TEST_PASSWORD }, how);
+
+  const answers = await times(12, () => signUp(user.email, STRANGER));
+  assert.deepEqual([countOf(answers, 409), countOf(answers, 429)], [10, 2]);
+  await alreadyTried(server, 'takenAddress', 88, (index) => ({
+    email: `${index}@example.test`,
+    network: STRANGER.from,
+  }));
+  assert.equal((await signUp('free@example.test', STRANGER)).status, 429, 'or the 429 would tell');
+  assert.equal((await signUp('free@example.test', CAFE)).status, 200);
+});
+
+test('new addresses do not count as tries', async (t) => {
+  const server = await startAccountServer(t);
+  await alreadyTried(server, 'takenAddress', 99, (index) => ({
+    email: `${index}@example.test`,
+    network: CAFE.from,
+  }));
+  const signUp = (index) =>
+    server.post('/auth/sign-up', { email: `new${index}@example.test`, password: TEST_PASSWORD }, CAFE);
+  assert.equal(countOf(await times(5, signUp), 200), 5);
+});
+
 test('right passwords do not count, even when they come all at once', async (t) => {
   const server = await startAccountServer(t);
   const { user } = await server.signUp();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { text } from './common.js';
+import { inviteCode } from './trip.js';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
@@ -45,12 +46,24 @@ export const oneTimeCode = z
 
 export const units = z.enum(['km', 'mi'], 'Choose km or mi.');
 
-export const signUpForm = z.object({ email, password, displayName: displayName.nullish() });
+export const fuelUnit = z.enum(['l', 'usGal', 'ukGal'], 'Choose l, usGal or ukGal.');
+
+// A form sends a field that was left empty as an empty text.
+const unlessEmpty = (schema) =>
+  z.preprocess((value) => (value === '' ? null : value), schema.nullish()).optional();
+const currentPassword = unlessEmpty(typedPassword);
+const invite = unlessEmpty(inviteCode).describe('A live trip’s code, for a server with SIGN_UP=invite.');
+
+export const signUpForm = z.object({
+  email,
+  password,
+  displayName: displayName.nullish(),
+  inviteCode: invite,
+});
 export const signInForm = z.object({ email, password: typedPassword });
 export const codeRequestForm = z.object({ email });
-export const codeForm = z.object({ email, code: oneTimeCode });
-export const profileForm = z.object({ displayName, units }).partial();
-export const passwordForm = z.object({
-  password,
-  currentPassword: typedPassword.or(z.literal('')).nullish(),
-});
+export const codeForm = z.object({ email, code: oneTimeCode, inviteCode: invite });
+export const profileForm = z.object({ displayName, units, fuelUnit }).partial();
+export const passwordForm = z.object({ password, currentPassword });
+export const addressForm = z.object({ email, currentPassword });
+export const addressCodeForm = z.object({ email, code: oneTimeCode });
