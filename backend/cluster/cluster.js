@@ -8,6 +8,7 @@ export const LINK_RESTORED = 'cluster.restored';
 const NO_LINK = {
   ready: Promise.resolve(),
   send() {},
+  sendIfHeard() {},
   listen: async () => {},
   stopListening() {},
   countHit: async () => null,
@@ -62,7 +63,8 @@ export function createCluster({ redisUrl, log, clock = Date } = {}) {
       link.send(topic, message);
       deliver(topic, message);
     },
-    tellOthers: link.send,
+    /** For a topic that this node listens to as well, and on which a node that joins speaks first. */
+    tellOthers: link.sendIfHeard,
 
     /** A `step` of -1 takes a hit back. While Redis is away, each node counts for itself. */
     countHit: async (key, windowMs, step = 1) =>

@@ -4,6 +4,7 @@ import { createClient } from 'redis';
 const PREFIX = 'convoy:';
 const RECONNECT_MS = 250;
 const ANSWER_WITHIN_MS = 1000;
+const ALONE_FOR_MS = 5000;
 const MAX_WAITING_COMMANDS = 50_000;
 
 const COUNT_HIT = `
@@ -33,7 +34,8 @@ function answerOf(command) {
 /** The cluster's operations on Redis. None of them throws or waits long, and the link heals by itself. */
 export function createRedisLink({ redisUrl, log, onMessage, onRestored }) {
   const nodeId = randomUUID();
-  const topics = new Set();
+  /** By name, `{heard, aloneUntil}`: how many messages came from other nodes, and how long to assume there is none. */
+  const topics = new Map();
   const options = {
     url: redisUrl,
     socket: { reconnectStrategy: RECONNECT_MS },
@@ -46,8 +48,27 @@ export function createRedisLink({ redisUrl, log, onMessage, onRestored }) {
   let reportedDown = false;
 
   function hear(text, channel) {
-    if (!text.startsWith(nodeId))
-      onMessage(channel.slice(PREFIX.length), JSON.parse(text.slice(nodeId.length)));
+    const name = channel.slice(PREFIX.length);
+    const topic = topics.get(name);
+    if (!topic || text.startsWith(nodeId)) return;
+    topic.heard += 1;
+    topic.aloneUntil = 0;
+    onMessage(name, JSON.parse(text.slice(nodeId.length)));
+  }
+
+  /** Resolves to the number of nodes that got it, this one included, or to nothing. */
+  async function send(name, message) {
+    if (commands.isReady)
+      return commands.publish(PREFIX + name, nodeId + JSON.stringify(message)).catch(ignore);
+  }
+
+  /** The proxy keeps a trip on one node, so mostly nobody else listens. A node that starts to, says so. */
+  async function sendIfHeard(name, message) {
+    const topic = topics.get(name);
+    if (topic?.aloneUntil > performance.now()) return;
+    const heardBefore = topic?.heard;
+    const isAlone = (await send(name, message)) === 1 && topic && topic.heard === heardBefore;
+    if (isAlone) topic.aloneUntil = performance.now() + ALONE_FOR_MS;
   }
 
   async function subscribeTo(names) {
@@ -57,7 +78,7 @@ export function createRedisLink({ redisUrl, log, onMessage, onRestored }) {
   }
 
   async function onReady() {
-    await subscribeTo([...topics]);
+    await subscribeTo([...topics.keys()]);
     if (!clients.every((client) => client.isReady)) return;
     if (reportedDown) log.warn('Redis is back');
     reportedDown = false;
@@ -79,11 +100,10 @@ export function createRedisLink({ redisUrl, log, onMessage, onRestored }) {
   return {
     ready: Promise.all(firstAttempts),
 
-    send(topic, message) {
-      if (commands.isReady) commands.publish(PREFIX + topic, nodeId + JSON.stringify(message)).catch(ignore);
-    },
+    send,
+    sendIfHeard,
     listen(topic) {
-      topics.add(topic);
+      topics.set(topic, { heard: 0, aloneUntil: 0 });
       return subscribeTo([topic]);
     },
     stopListening(topic) {
