@@ -23,6 +23,8 @@ services:
       REDIS_URL: redis://redis
       SMTP_URL: ${SMTP_URL:-smtp://mailpit:1025}
       MAIL_FROM: ${MAIL_FROM:-}
+      SIGN_UP: ${SIGN_UP:-invite}
+      ACCOUNT_QUOTA_MB: ${ACCOUNT_QUOTA_MB:-}
       MAP: ${MAP:-}
       COUNTRY: ${COUNTRY:-}
       LOG_LEVEL: ${LOG_LEVEL:-}

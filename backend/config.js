@@ -50,6 +50,15 @@ const SETTINGS = {
     'MAIL_FROM',
     z.string().includes('@', 'must hold an address').default('Convoy <convoy@localhost>'),
   ],
+  signUp: [
+    'SIGN_UP',
+    z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['open', 'invite'], 'must be open or invite'))
+      .default('open'),
+  ],
+  accountQuotaMb: ['ACCOUNT_QUOTA_MB', wholeNumber(1, 1_000_000).default(200)],
   trustProxy: ['TRUST_PROXY', list(proxyAddress)],
   corsOrigins: [
     'CORS_ORIGINS',

@@ -27,11 +27,15 @@ const TABLE = {
   'POST /auth/sign-in': forAll('401 wrong_credentials'),
   'POST /auth/code': ANYONE,
   'POST /auth/code/verify': forAll('401 code_expired'),
+  'POST /auth/status': ANYONE,
   'POST /auth/sign-out': SIGNED_IN,
   'POST /auth/sign-out-everywhere': SIGNED_IN,
   'GET /me': SIGNED_IN,
   'PATCH /me': SIGNED_IN,
   'PUT /me/password': SIGNED_IN,
+  'POST /me/email/code': SIGNED_IN,
+  'PUT /me/email': [SIGN_IN, ...forAll('401 code_expired').slice(1)],
+  'GET /me/export': SIGNED_IN,
   'DELETE /me': SIGNED_IN,
 
   'GET /map': ANYONE,
@@ -105,7 +109,9 @@ function assertNoLeak(answer, scene, role, name) {
   const secrets = [];
   if (role !== 'leader') secrets.push(scene.refuelId, scene.driveId);
   if (['nobody', 'outsider', 'leaver'].includes(role) && !hasCode) {
-    secrets.push(scene.trip.id, scene.trip.inviteCode, scene.people.leader.id, scene.vehicleId);
+    secrets.push(scene.trip.inviteCode, scene.people.leader.id, scene.vehicleId);
+    // Having been in a trip is the leaver's own record.
+    if (role !== 'leaver' || name !== 'GET /me/export') secrets.push(scene.trip.id);
   }
   if (
     ['outsider', 'leaver', 'joined'].includes(role) &&
@@ -135,7 +141,7 @@ test('who may call each route', async (t) => {
     assertNoLeak(answer, scene, role, operation.name);
     if (answer.status < 300) {
       const mayHaveChangedScene =
-        operation.method !== 'GET' && !/places|routes|preview|code|sign-up/.test(operation.name);
+        operation.method !== 'GET' && !/places|routes|preview|auth\/code|sign-up/.test(operation.name);
       if (mayHaveChangedScene) scene = null;
       return YES;
     }
