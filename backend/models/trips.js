@@ -16,7 +16,7 @@ const TRIP_COLUMNS = [
   'dueAt',
   'dueReason',
 ];
-const MEMBER_COLUMNS = ['userId', 'vehicleId', 'state', 'slot', 'joinedAt', 'enteredAt', 'leftAt'];
+const MEMBER_COLUMNS = ['userId', 'vehicleId', 'state', 'slot', 'seat', 'joinedAt', 'enteredAt', 'leftAt'];
 const MEMBER_FLAGS = ['paused', 'removed', 'hasLed', 'hasDriven'];
 const STOP_COLUMNS = ['id', 'order', 'label', 'lat', 'lon', 'arriveRadiusM'];
 const NO_PLAN = { route: null, routeProblem: null };

@@ -4,7 +4,6 @@ import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
 import { positionMessage } from '@convoy/core/wire/position';
 import { z } from 'zod';
 import { backlogOf, cutOff } from './audience.js';
-import { divertPositions } from './inlet.js';
 import { CUT_LISTENER_AT, RATES, REFUSE_JOIN_AT } from './limits.js';
 import { leaveRoom } from './rooms.js';
 import { createTokenBucket } from './token-bucket.js';
@@ -20,6 +19,11 @@ const BAD_CHUNK = {
   code: 'invalid_message',
   message: `Send audio as one binary chunk of 1 to ${MAX_CHUNK_BYTES} bytes.`,
 };
+const BAD_BAND = { code: 'invalid_message', message: 'Send true for narrow band, or false for wide.' };
+
+const isChunk = (chunk) => Buffer.isBuffer(chunk) && chunk.length > 0 && chunk.length <= MAX_CHUNK_BYTES;
+const isAudio = (sent) =>
+  isChunk(sent) || (isChunk(sent?.narrow) && (sent.wide === undefined || isChunk(sent.wide)));
 
 function invalid(event, { issues: [{ path, message }] }) {
   return { code: 'invalid_message', message: `${[event, ...path].join('.')}: ${message}` };
@@ -34,7 +38,7 @@ function createHandlers({ rooms, log }) {
     const { data, error } = joinMessage.safeParse(payload);
     if (error) return invalid('join', error);
     if (backlogOf(socket.conn) > REFUSE_JOIN_AT) return RATE_LIMITED;
-    rooms.join(socket, data.tripId, answer).catch((err) => {
+    rooms.join(socket, data, answer).catch((err) => {
       log.warn({ err }, 'Could not read a trip for a socket');
       answer({ error: UNAVAILABLE });
     });
@@ -46,24 +50,31 @@ function createHandlers({ rooms, log }) {
   }
 
   function position(socket, payload) {
-    const { seat } = socket.data;
-    if (!seat) return outsideRoom(socket);
+    const { place } = socket.data;
+    if (!place) return outsideRoom(socket);
     const { data, error } = positionCheck.safeParse(payload);
     if (error) return invalid('position', error);
-    if (!(data.accuracyM > MAX_ACCURACY_M)) seat.room.positions.add(seat, data);
+    if (!(data.accuracyM > MAX_ACCURACY_M)) place.room.positions.add(place, data);
   }
 
   function audio(socket, chunk) {
-    const { seat } = socket.data;
-    if (!seat) return outsideRoom(socket);
-    if (!Buffer.isBuffer(chunk) || chunk.length === 0 || chunk.length > MAX_CHUNK_BYTES) return BAD_CHUNK;
-    seat.room.floor.speak(seat.userId, chunk);
+    const { place } = socket.data;
+    if (!place) return outsideRoom(socket);
+    if (!isAudio(chunk)) return BAD_CHUNK;
+    place.room.floor.speak(place.userId, chunk);
+  }
+
+  function chooseBand(socket, isNarrow) {
+    const { place } = socket.data;
+    if (!place) return outsideRoom(socket);
+    if (typeof isNarrow !== 'boolean') return BAD_BAND;
+    place.room.floor.chooseBand(place.userId, isNarrow);
   }
 
   const onFloor = (action) => (socket) => {
-    const { seat } = socket.data;
-    if (!seat) return outsideRoom(socket);
-    seat.room.floor[action](seat.userId);
+    const { place } = socket.data;
+    if (!place) return outsideRoom(socket);
+    place.room.floor[action](place.userId);
   };
 
   return new Map([
@@ -72,6 +83,7 @@ function createHandlers({ rooms, log }) {
     ['position', { rate: 'others', handle: position }],
     ['talk:start', { rate: 'others', handle: onFloor('request') }],
     ['talk:audio', { rate: 'audio', handle: audio }],
+    ['talk:narrow', { rate: 'others', handle: chooseBand }],
     ['talk:stop', { rate: 'others', handle: onFloor('release') }],
   ]);
 }
@@ -104,7 +116,6 @@ export function createMessageListener({ rooms, clock, log }) {
       else socket.emit('problem', problem);
     }
 
-    divertPositions(socket, (position) => receive('position', position));
     socket.onAny((event, ...values) => {
       const answer = typeof values.at(-1) === 'function' ? values.pop() : undefined;
       receive(event, values[0], answer);

@@ -43,8 +43,8 @@ export default fp(async (app) => {
     allowRequest: (request, decide) => decide('The server is shutting down.', !isClosing),
   });
   const store = createTripStore(app);
-  const rooms = createRooms({ io, cluster, clock, store });
   const connections = createConnections(app);
+  const rooms = createRooms({ io, cluster, clock, store, connections });
   const listenTo = createMessageListener({ rooms, clock, log });
 
   io.use(connections.authenticate);

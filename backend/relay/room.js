@@ -1,5 +1,5 @@
 import { memberEvent, tripEvents } from '@convoy/core/trip/events';
-import { findMember, whyNotSharing } from '@convoy/core/trip/members';
+import { findMember, holdsSeat, whyNotSharing } from '@convoy/core/trip/members';
 import { endView, tripView } from '@convoy/core/trip/view';
 import { tripTopic } from '../services/trip-store.js';
 import { createAudience } from './audience.js';
@@ -9,7 +9,8 @@ import { createPositionFeed } from './position-feed.js';
 
 /**
  * One trip on one node. It holds the trip's latest state, and lets through only what that state allows,
- * whether a message comes from a phone or from another node.
+ * whether a message comes from a phone or from another node. A socket that is in the room has
+ * `data.place`: `{room, userId, slot, seat}`, where `seat` is the number that its join named, if any.
  */
 export function createRoom(tripId, { io, cluster, clock, onVacated }) {
   const topic = tripTopic(tripId);
@@ -39,28 +40,38 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
     }
   }
 
-  function unseat(socket, reason) {
-    const { seat } = socket.data;
-    socket.data.seat = null;
-    audience.remove(seat.userId);
-    positions.forget(seat);
-    floor.takeFrom(seat.userId, reason);
+  function remove(socket, reason) {
+    const { place } = socket.data;
+    socket.data.place = null;
+    audience.remove(place.userId);
+    positions.forget(place);
+    floor.takeFrom(place.userId, reason);
   }
 
   function end() {
     positions.close();
     floor.close('ended');
     audience.announce('ended', endView(trip));
-    for (const socket of audience.sockets()) unseat(socket);
+    for (const socket of audience.sockets()) remove(socket);
   }
 
   /** Those who may no longer share hear only why, and in particular not the new invite code. */
   function showOut(before, isOut) {
     for (const socket of audience.sockets()) {
       const { userId } = socket.data;
-      if (!isOut(socket.data.seat)) continue;
-      unseat(socket, 'left');
+      if (!isOut(socket.data.place)) continue;
+      remove(socket, 'left');
       socket.emit('member', { ...memberEvent(before, trip, userId), inviteCode: null });
+    }
+  }
+
+  function dismissThoseWithoutSeat() {
+    for (const socket of audience.sockets()) {
+      const { userId, seat } = socket.data.place;
+      if (holdsSeat(findMember(trip, userId), seat)) continue;
+      remove(socket, 'disconnected');
+      socket.emit('replaced');
+      socket.disconnect(true);
     }
   }
 
@@ -74,7 +85,8 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
       showOut(before, ({ userId }) => whyNotSharing(trip, userId) === 'not_found');
       end();
     } else {
-      showOut(before, (seat) => !isCurrent(seat));
+      showOut(before, (place) => !isCurrent(place));
+      dismissThoseWithoutSeat();
       const speakerId = floor.speakerId();
       if (speakerId && !mayShare(speakerId)) floor.takeFrom(speakerId, 'left');
       for (const [event, payload] of tripEvents(before, trip)) audience.announce(event, payload);
@@ -92,20 +104,18 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
     isEmpty: audience.isEmpty,
 
     /** `answer` gets the state before any event that follows from it. */
-    seat(socket, answer) {
+    admit(socket, seat, answer) {
       const { userId } = socket.data;
-      if (!socket.data.seat) {
-        socket.data.seat = { room, userId, slot: findMember(trip, userId).slot };
-        socket.data.hasJoined = true;
-        audience.add(userId, socket);
-      }
-      answer({ state: { ...tripView(trip, userId), serverTime: clock.now(), speakerId: floor.speakerId() } });
+      if (!socket.data.place) audience.add(userId, socket);
+      socket.data.place = { room, userId, slot: findMember(trip, userId).slot, seat };
+      socket.data.hasJoined = true;
+      answer({ state: { ...tripView(trip, userId), ...floor.state() } });
       positions.sendMissed(userId);
       tellOthers({ type: 'newcomer', userId });
     },
 
-    unseat(socket) {
-      unseat(socket, 'disconnected');
+    remove(socket) {
+      remove(socket, 'disconnected');
       onVacated();
     },
 

@@ -1,19 +1,20 @@
-import { findMember, whyNotSharing } from '@convoy/core/trip/members';
+import { findMember, howMemberWent, whyNotSharing } from '@convoy/core/trip/members';
 import { TripRefusal } from '@convoy/core/trip/refusal';
 import { endView } from '@convoy/core/trip/view';
 import { createRoom } from './room.js';
 
 const SUPERSEDED = { code: 'superseded', message: 'A later join or leave took the place of this join.' };
 
-export const leaveRoom = (socket) => socket.data.seat?.room.unseat(socket);
+export const leaveRoom = (socket) => socket.data.place?.room.remove(socket);
 
-function refusal(code, trip) {
-  const error = { code, message: new TripRefusal(code).message };
+function refusal(code, trip, userId) {
+  const reason = howMemberWent(trip && findMember(trip, userId));
+  const error = { code, message: new TripRefusal(code).message, reason };
   return { error: code === 'trip_ended' ? { ...error, ...endView(trip) } : error };
 }
 
 /** The rooms that have a socket on this node. A room, and all it holds, goes with its last socket. */
-export function createRooms({ io, cluster, clock, store }) {
+export function createRooms({ io, cluster, clock, store, connections }) {
   const entries = new Map();
 
   function closeIfUnused(tripId) {
@@ -40,7 +41,8 @@ export function createRooms({ io, cluster, clock, store }) {
   const loaded = () => [...entries.values()].map(({ room }) => room).filter((room) => room.trip());
 
   return {
-    async join(socket, tripId, answer) {
+    async join(socket, { tripId, seat }, answer) {
+      const { userId } = socket.data;
       const entry = open(tripId);
       const { room } = entry;
       entry.joining += 1;
@@ -50,11 +52,12 @@ export function createRooms({ io, cluster, clock, store }) {
         await room.ready;
         await reload(room);
         if (!socket.connected) return;
-        const code = whyNotSharing(room.trip(), socket.data.userId);
-        if (code) return answer(refusal(code, room.trip()));
+        const code = whyNotSharing(room.trip(), userId, seat);
+        if (code) return answer(refusal(code, room.trip(), userId));
         if (socket.data.wantsTripId !== tripId) return answer({ error: SUPERSEDED });
-        if (socket.data.seat?.room !== room) leaveRoom(socket);
-        room.seat(socket, answer);
+        if (socket.data.place?.room !== room) leaveRoom(socket);
+        connections.makeCurrent(socket, seat);
+        room.admit(socket, seat, answer);
       } finally {
         entry.joining -= 1;
         closeIfUnused(tripId);

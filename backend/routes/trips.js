@@ -24,7 +24,9 @@ export default async function tripRoutes(app) {
   // What is thrown here goes on to the app's own error handler.
   app.setErrorHandler((error) => {
     if (!(error instanceof TripRefusal)) throw error;
-    throw new ApiError(STATUS_OF_REFUSAL[error.code] ?? CONFLICT, error.code, error.message);
+    throw new ApiError(STATUS_OF_REFUSAL[error.code] ?? CONFLICT, error.code, error.message, {
+      reason: error.reason,
+    });
   });
 
   const options = (summary, answer, schema) => ({

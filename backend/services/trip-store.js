@@ -1,4 +1,4 @@
-import { endIfDue } from '@convoy/core/trip/automatic-end';
+import { endedTrip, endIfDue } from '@convoy/core/trip/automatic-end';
 import { AUTOMATIC_END_AFTER_MS } from '@convoy/core/trip/limits';
 import { TripRefusal } from '@convoy/core/trip/refusal';
 import { eraseDeleted } from '../db/erase.js';
@@ -7,16 +7,26 @@ import { dueTripIds, postponeAbandonment, tripRevisions } from '../models/trip-l
 import { loadTrip, lockTrip, saveTrip } from '../models/trips.js';
 
 const POSTPONE_EVERY_MS = 60_000;
+const UNSTORED_END = 'trip.unstoredEnd';
 
 export const tripTopic = (tripId) => `trip:${tripId}`;
 
 /** The one way in which a trip is read or changed. */
 export function createTripStore({ db, config, clock, cluster, log }) {
+  // When each trip ended whose End the database could not take, as on a full disk.
+  const unstoredEnds = new Map();
+  cluster.subscribe(UNSTORED_END, ({ id, endedAt }) => unstoredEnds.set(id, endedAt));
+
+  const asItStands = (trip, now) =>
+    trip.status !== 'ended' && unstoredEnds.has(trip.id)
+      ? endedTrip(trip, 'leader', unstoredEnds.get(trip.id))
+      : endIfDue(trip, now);
+
   /** A trip whose time is up reads as ended, whether or not a node has got round to ending it. */
   async function read(tripId) {
     const snapshot = db.transaction().setIsolationLevel('repeatable read');
     const trip = await snapshot.execute((trx) => loadTrip(trx, tripId));
-    return trip && endIfDue(trip, clock.now());
+    return trip && asItStands(trip, clock.now());
   }
 
   /**
@@ -28,7 +38,7 @@ export function createTripStore({ db, config, clock, cluster, log }) {
       const before = await lockTrip(trx, tripId);
       if (!before) throw new TripRefusal('not_found');
       const now = clock.now();
-      const next = rule(endIfDue(before, now), now);
+      const next = rule(asItStands(before, now), now);
       return { before, after: next === before ? before : await saveTrip(trx, before, next) };
     });
     if (after !== before) cluster.publish(tripTopic(tripId), { type: 'state', trip: after });
@@ -36,6 +46,24 @@ export function createTripStore({ db, config, clock, cluster, log }) {
       await eraseDeleted({ db, config }).catch((err) => log.warn({ err }, 'Could not flush an erased route'));
     }
     return after;
+  }
+
+  /**
+   * As `change`, but an end that cannot be stored still closes the trip's rooms and keeps them shut. The call
+   * fails all the same, so that the phone repeats it and a restart cannot bring the trip back.
+   */
+  async function end(tripId, rule) {
+    try {
+      return await change(tripId, rule);
+    } catch (error) {
+      if (error instanceof TripRefusal) throw error;
+      const trip = rule(await read(tripId), clock.now());
+      if (trip.endReason === 'leader') {
+        cluster.publish(UNSTORED_END, { id: tripId, endedAt: trip.endedAt });
+        cluster.publish(tripTopic(tripId), { type: 'state', trip });
+      }
+      throw error;
+    }
   }
 
   /** For a trip that may have been deleted since it was looked up. */
@@ -47,6 +75,7 @@ export function createTripStore({ db, config, clock, cluster, log }) {
   return {
     read,
     change,
+    end,
     changeIfThere,
     create: (trip) => db.transaction().execute((trx) => saveTrip(trx, null, trip)),
 
@@ -64,7 +93,10 @@ export function createTripStore({ db, config, clock, cluster, log }) {
     },
 
     async endThoseDue() {
-      for (const tripId of await dueTripIds(db, clock.now())) await changeIfThere(tripId, (trip) => trip);
+      for (const tripId of [...unstoredEnds.keys(), ...(await dueTripIds(db, clock.now()))]) {
+        await changeIfThere(tripId, (trip) => trip);
+        unstoredEnds.delete(tripId);
+      }
     },
   };
 }

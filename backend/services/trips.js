@@ -14,6 +14,7 @@ import { planRoute } from './trip-planner.js';
 
 export const MAX_OPEN_TRIPS = 50;
 const NEW_TRIPS_PER_ACCOUNT = { max: 600, windowMs: 60 * 60_000 };
+const NEW_TRIPS_A_DAY = { max: 1000, windowMs: 24 * 60 * 60_000 };
 const REPLANS_PER_ACCOUNT = { max: 120, windowMs: 60_000 };
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
 
@@ -57,7 +58,15 @@ export function createTrips(app, store) {
     throw new ApiError(409, 'already_active', `You are still in ${name}. Leave or end it first.`);
   }
 
+  async function resume(tripId, userId, seat) {
+    return tripView(
+      await store.change(tripId, (trip, now) => life.resume(trip, { userId, seat, now })),
+      userId,
+    );
+  }
+
   async function start(tripId, userId, body) {
+    if (body.seat != null && !body.takeSeat) return resume(tripId, userId, body.seat);
     const seen = await readAsMember(tripId, userId);
     let plan;
     if (life.wouldActivate(seen, userId)) {
@@ -68,8 +77,11 @@ export function createTrips(app, store) {
     // Planning happens outside the lock, so the draft may have changed meanwhile.
     const isPlanOutdated = (trip) =>
       life.wouldActivate(trip, userId) && (!plan || trip.routeVersion !== seen.routeVersion);
+    // No revision comes twice, so neither does a seat number.
+    const started = (trip, now) =>
+      life.start(trip, { userId, newSeat: body.takeSeat ? trip.revision : 0, plan, now });
     const trip = await store
-      .change(tripId, (trip, now) => (isPlanOutdated(trip) ? trip : life.start(trip, { userId, plan, now })))
+      .change(tripId, (trip, now) => (isPlanOutdated(trip) ? trip : started(trip, now)))
       .catch((error) => explainSecondTrip(error, userId));
     return isPlanOutdated(trip) ? start(tripId, userId, body) : tripView(trip, userId);
   }
@@ -98,18 +110,23 @@ export function createTrips(app, store) {
   }
 
   /** Leave, End and Pause. The tap's age counts from when the call came in, not from when it got the lock. */
-  const lateCall = (rule) => async (tripId, userId, body) => {
-    const joinedAt = body.joinedAt ? Date.parse(body.joinedAt) : null;
-    const tappedAt = body.ageMs == null ? null : clock.now() - body.ageMs;
-    await store.change(tripId, (trip, now) => rule(trip, { userId, joinedAt, tappedAt, now }));
+  const lateCall = (rule, change) => async (tripId, userId, body) => {
+    const call = {
+      userId,
+      seat: body.seat,
+      joinedAt: body.joinedAt && Date.parse(body.joinedAt),
+      enteredAt: body.enteredAt && Date.parse(body.enteredAt),
+      tappedAt: body.ageMs == null ? null : clock.now() - body.ageMs,
+    };
+    await change(tripId, (trip, now) => rule(trip, { ...call, now }));
   };
 
   return {
     start,
     saveItinerary,
-    pause: lateCall(life.pause),
-    leave: lateCall(life.leave),
-    end: lateCall(life.end),
+    pause: lateCall(life.pause, store.change),
+    leave: lateCall(life.leave, store.change),
+    end: lateCall(life.end, store.end),
 
     get: async (tripId, userId) => tripView(await readAsMember(tripId, userId), userId),
 
@@ -123,6 +140,7 @@ export function createTrips(app, store) {
 
     async create(userId, { name, vehicleId, stops }) {
       await limits.hit('new-trip', userId, NEW_TRIPS_PER_ACCOUNT);
+      await limits.hit('new-trip-today', userId, NEW_TRIPS_A_DAY);
       await requireRoomForTrip(userId, vehicleId);
       const draft = life.draftTrip({
         id: randomUUID(),

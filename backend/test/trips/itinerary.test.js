@@ -112,7 +112,7 @@ test('off the map, with the router down or with no fix, the trip runs with a war
   assert.deepEqual(problemOf(blind), ['active', null, 'no_position']);
 });
 
-test('an arrival is recorded once, with its real time, also after leaving or the end', async (t) => {
+test('an arrival is recorded once, with its real time, also if it is sent after leaving or the end', async (t) => {
   const { leader, member, clock } = await setUp(t);
   const trip = await startTrip([leader, member]);
   const [lake, pass] = trip.stops;
@@ -128,11 +128,12 @@ test('an arrival is recorded once, with its real time, also after leaving or the
   bodyOf(await leader.on(trip, 'end'));
   await clock.advance(100_000);
   assert.equal(await arrive(member, pass, 110_000), 90);
-  assert.equal(await arrive(leader, pass, 20_000), 180, 'a phone that had not heard of the end');
+  const afterTheEnd = await leader.on(trip, 'arrivals', { stopId: pass.id, ageMs: 20_000 });
+  assert.equal(outcomeOf(afterTheEnd), '409 trip_ended', 'a phone that had not heard of the end');
   const ancient = await leader.on(trip, 'arrivals', { stopId: lake.id, ageMs: 1e12 });
   assert.equal(outcomeOf(ancient), '400 invalid_request');
   assert.equal(await arrive(leader, lake, 260_000), -60, 'the age is taken as it is given');
-  assert.equal((await leader.read(trip)).arrivals.length, 4);
+  assert.equal((await leader.read(trip)).arrivals.length, 3);
 });
 
 test('an arrival needs a stop of this trip and a member who has set off', async (t) => {

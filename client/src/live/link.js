@@ -1,3 +1,4 @@
+import { PROTOCOL } from '@convoy/core/wire/protocol';
 import { io } from 'socket.io-client';
 import { retryDelayMs } from '../api/backoff.js';
 
@@ -64,7 +65,8 @@ export function createLink({ device, tripId, credentials, events, on }) {
 
   function dial({ serverUrl, token }) {
     const attempt = openSocket(serverUrl, {
-      auth: { token },
+      auth: { token, protocol: PROTOCOL },
+      query: { trip: tripId },
       transports: ['websocket'],
       forceNew: true,
       reconnection: false,

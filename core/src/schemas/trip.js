@@ -11,6 +11,8 @@ const CODE_MESSAGE = `An invite code is ${INVITE_CODE_LENGTH} letters and digits
 export const tripName = text(1, 80);
 export const stopLabel = text(1, 120);
 
+export const seat = z.int().min(0);
+
 export const inviteCode = z
   .string(CODE_MESSAGE)
   .overwrite(normaliseInviteCode)
@@ -52,6 +54,8 @@ export const arrivalForm = z.object({
 export const startForm = z.object({
   ...callerPosition,
   noFix: z.boolean().nullish().describe('Lets a leader with no position start the trip, without a route'),
+  takeSeat: z.boolean().nullish().describe('Moves the seat to this phone, under a new number'),
+  seat: seat.nullish().describe('Resumes only if this seat number still holds, and moves nothing'),
 });
 
 export const itineraryForm = z.object({
@@ -72,4 +76,9 @@ export const lateCallForm = z.object({
   ageMs: ageMs
     .nullish()
     .describe('How long ago they tapped. After a later join or start, the call does nothing'),
+  enteredAt: z.iso
+    .datetime({ offset: true })
+    .nullish()
+    .describe("The trip's enteredAt when they tapped. While it is the same, ageMs is not looked at"),
+  seat: seat.nullish().describe('For a pause, which does nothing once the seat has moved'),
 });

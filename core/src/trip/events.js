@@ -1,5 +1,5 @@
 import { findArrival } from './itinerary.js';
-import { findMember, isPresent } from './members.js';
+import { findMember, howMemberWent, isPresent } from './members.js';
 import { arrivalView, itineraryView, memberView } from './view.js';
 
 const LABELS = ['displayName', 'vehicleId', 'vehicleName', 'fuelType'];
@@ -8,7 +8,7 @@ function memberChange(before, after) {
   if (!after) return 'deleted';
   if (!isPresent(after)) {
     if (before?.leftAt === after.leftAt && before.removed === after.removed) return null;
-    return after.removed ? 'removed' : 'left';
+    return howMemberWent(after);
   }
   if (before?.joinedAt !== after.joinedAt) return 'joined';
   if (before.state !== after.state || before.paused !== after.paused)

@@ -46,7 +46,7 @@ export function changeItinerary(trip, { userId, baseVersion, stops, reason, plan
   };
 }
 
-/** Arrivals count once, and may come in after the member has left or the trip has ended. */
+/** Arrivals count once, and may come in after the member has left or the trip has ended, if made before the end. */
 export function arrive(trip, { userId, stopId, ageMs, now }) {
   const member = requireKnown(trip, userId);
   if (trip.startedAt === null || !member.hasDriven) throw new TripRefusal('not_active');
@@ -54,5 +54,6 @@ export function arrive(trip, { userId, stopId, ageMs, now }) {
   if (findArrival(trip, stopId, userId)) return trip;
 
   const arrivedAt = now - Math.round(ageMs);
+  if (trip.status === 'ended' && arrivedAt > trip.endedAt) throw new TripRefusal('trip_ended');
   return { ...trip, arrivals: [...trip.arrivals, { stopId, userId, arrivedAt }] };
 }

@@ -4,6 +4,7 @@ import { MAX_MEMBERS } from './limits.js';
 import {
   findMember,
   handLeadTo,
+  holdsSeat,
   isPresent,
   presentMembers,
   requireInOpenTrip,
@@ -19,12 +20,19 @@ const settled = (trip, now) => withDeadline(withLeader(trip), now);
 
 const withoutUser = (records, userId) => records.filter((record) => record.userId !== userId);
 
-/** A phone sends Leave, End and Pause when it can. One from before the latest join or start is void. */
-const isOvertaken = (member, { joinedAt, tappedAt }) =>
-  (joinedAt != null && joinedAt !== member.joinedAt) || (tappedAt != null && tappedAt < member.enteredAt);
+/**
+ * A phone sends Leave, End and Pause when it can, and one from before the latest join or start is void.
+ * The phone's clock is asked only if there has been a join or start that the phone did not know of.
+ */
+function isOvertaken(member, { joinedAt, enteredAt, tappedAt }) {
+  if (joinedAt != null && joinedAt !== member.joinedAt) return true;
+  return enteredAt !== member.enteredAt && tappedAt != null && tappedAt < member.enteredAt;
+}
 
-const withMemberGone = (trip, userId, { now, removed }) =>
-  settled(updateMember(trip, userId, { state: 'left', paused: false, leftAt: now, removed }), now);
+function withMemberGone(trip, member, { now, removed }) {
+  const gone = { state: 'left', paused: false, leftAt: member.leftAt ?? now, removed };
+  return settled(updateMember(trip, member.userId, gone), now);
+}
 
 function lowestFreeSlot(members) {
   let slot = 0;
@@ -71,6 +79,7 @@ export function join(trip, { code, userId, vehicleId, now }) {
     paused: false,
     removed: false,
     slot: lowestFreeSlot(others),
+    seat: null,
     // Strictly increasing, so seniority has no ties and a rejoin is told apart from the stay before it.
     joinedAt: trip.members.reduce((latest, { joinedAt }) => Math.max(latest, joinedAt + 1), now),
     enteredAt: now,
@@ -81,22 +90,34 @@ export function join(trip, { code, userId, vehicleId, now }) {
 
 export const wouldActivate = (trip, userId) => trip.status === 'draft' && trip.leaderId === userId;
 
-/** `plan` is `{ route, routeProblem }`, and is needed only when this start activates the trip. */
-export function start(trip, { userId, plan, now }) {
+/**
+ * Moves the seat to `newSeat`, which is 0 for a caller that asked for no number. `plan` is
+ * `{ route, routeProblem }`, and is needed only when this start activates the trip.
+ */
+export function start(trip, { userId, newSeat = 0, plan, now }) {
   requireInOpenTrip(trip, userId);
   const entered = updateMember(trip, userId, {
     state: 'active',
     paused: false,
     hasDriven: true,
+    seat: newSeat,
     enteredAt: now,
   });
   const activation = wouldActivate(trip, userId) ? { ...plan, status: 'active', startedAt: now } : {};
   return settled({ ...entered, ...activation }, now);
 }
 
+/** Ends a pause for the phone that holds `seat`, and for no other. It is safe to send late, or twice. */
+export function resume(trip, { userId, seat, now }) {
+  const member = requireInOpenTrip(trip, userId);
+  if (!holdsSeat(member, seat)) throw new TripRefusal('seat_taken');
+  return member.paused ? settled(updateMember(trip, userId, { paused: false }), now) : trip;
+}
+
 export function pause(trip, call) {
   const member = requirePresent(trip, call.userId);
   if (trip.status === 'ended' || member.paused || isOvertaken(member, call)) return trip;
+  if (!holdsSeat(member, call.seat)) return trip;
   if (member.state !== 'active') throw new TripRefusal('not_active');
   return settled(updateMember(trip, call.userId, { paused: true }), call.now);
 }
@@ -104,7 +125,7 @@ export function pause(trip, call) {
 export function leave(trip, call) {
   const member = requireKnown(trip, call.userId);
   if (trip.status === 'ended' || !isPresent(member) || isOvertaken(member, call)) return trip;
-  return withMemberGone(trip, call.userId, { now: call.now, removed: false });
+  return withMemberGone(trip, member, { now: call.now, removed: false });
 }
 
 export function end(trip, call) {
@@ -136,7 +157,7 @@ export function removeMember(trip, { userId, targetId, inviteCode, now }) {
   const target = findMember(trip, targetId);
   if (!target) throw new TripRefusal('member_not_found');
   if (target.removed) return trip;
-  return withMemberGone({ ...trip, inviteCode }, targetId, { now, removed: true });
+  return withMemberGone({ ...trip, inviteCode }, target, { now, removed: true });
 }
 
 /** For a deleted account: no trace of the user stays in the trip. */

@@ -13,13 +13,22 @@ export const updateMember = (trip, userId, patch) => ({
   members: trip.members.map((member) => (member.userId === userId ? { ...member, ...patch } : member)),
 });
 
-/** Why this user may neither be seen nor heard, nor see or hear others; null when they may. */
-export function whyNotSharing(trip, userId) {
+/** A caller that names no seat number is never refused for it. */
+export const holdsSeat = (member, seat) => seat == null || seat === member.seat;
+
+/** Why this user's phone may neither be seen nor heard, nor see or hear others; null when it may. */
+export function whyNotSharing(trip, userId, seat) {
   const member = trip ? findMember(trip, userId) : undefined;
   if (!isPresent(member)) return 'not_found';
   if (trip.status === 'ended') return 'trip_ended';
   if (trip.status !== 'active' || member.state !== 'active') return 'not_active';
+  if (!holdsSeat(member, seat)) return 'seat_taken';
   return member.paused ? 'paused' : null;
+}
+
+/** `left` or `removed` for someone who was a member, and undefined for anyone else. */
+export function howMemberWent(member) {
+  if (member?.state === 'left') return member.removed ? 'removed' : 'left';
 }
 
 /** Also finds someone who has left, whose late calls still deserve an answer. */
@@ -31,7 +40,7 @@ export function requireKnown(trip, userId) {
 
 export function requirePresent(trip, userId) {
   const member = findMember(trip, userId);
-  if (!isPresent(member)) throw new TripRefusal('not_found');
+  if (!isPresent(member)) throw new TripRefusal('not_found', howMemberWent(member));
   return member;
 }
 
@@ -51,10 +60,15 @@ export const handLeadTo = (trip, userId) => ({
   leaderId: userId,
 });
 
-/** Fills a vacant lead with the earliest-joined active member or, failing that, the earliest joined. */
+/** Who leads after the leader: the earliest-joined who is driving, else who is paused, else who has joined. */
+export function nextLeader(trip) {
+  const others = presentMembers(trip).filter(({ userId }) => userId !== trip.leaderId);
+  const bySeniority = others.sort((a, b) => new Date(a.joinedAt) - new Date(b.joinedAt));
+  const active = bySeniority.filter(({ state }) => state === 'active');
+  return active.find(({ paused }) => !paused) ?? active[0] ?? bySeniority[0];
+}
+
 export function withLeader(trip) {
-  if (leads(trip, trip.leaderId)) return trip;
-  const bySeniority = presentMembers(trip).sort((a, b) => a.joinedAt - b.joinedAt);
-  const successor = bySeniority.find((member) => member.state === 'active') ?? bySeniority[0];
+  const successor = !leads(trip, trip.leaderId) && nextLeader(trip);
   return successor ? handLeadTo(trip, successor.userId) : trip;
 }

@@ -3,6 +3,7 @@ const MESSAGES = {
   not_leader: 'Only the leader of the trip can do this.',
   not_active: 'The trip has not started for you yet.',
   paused: 'You have paused this trip. Resume it first.',
+  seat_taken: 'This trip is open on another phone.',
   trip_ended: 'This trip has ended.',
   trip_full: 'This trip is full. Ask the leader to make room.',
   invalid_code: 'No trip has this code. Check it with the leader: codes expire when a trip ends.',
@@ -14,10 +15,11 @@ const MESSAGES = {
   position_needed: 'Send lat and lon: the route starts where the leader is.',
 };
 
-/** A rule of the trip says no. */
+/** A rule of the trip says no. With `not_found`, `reason` tells a former member how they went. */
 export class TripRefusal extends Error {
-  constructor(code) {
+  constructor(code, reason) {
     super(MESSAGES[code]);
     this.code = code;
+    this.reason = reason;
   }
 }

@@ -1,7 +1,8 @@
-// What members are told about a trip, over REST and over the socket alike.
+// What members are told about a trip, over REST and over the socket alike. backend/schemas/trip.js lists
+// the fields.
 import { findMember, leads } from './members.js';
 
-const iso = (ms) => (ms === null ? null : new Date(ms).toISOString());
+const iso = (ms) => (ms == null ? null : new Date(ms).toISOString());
 
 export const arrivalView = ({ stopId, userId, arrivedAt }) => ({ stopId, userId, arrivedAt: iso(arrivedAt) });
 
@@ -17,6 +18,8 @@ export const memberView = (trip, member) => ({
   role: leads(trip, member.userId) ? 'leader' : 'member',
   state: member.state,
   paused: member.paused,
+  removed: member.removed,
+  hasDriven: member.hasDriven,
   slot: member.slot,
   joinedAt: iso(member.joinedAt),
   leftAt: iso(member.leftAt),
@@ -28,6 +31,13 @@ export const itineraryView = (trip) => ({
   destinationStopId: trip.stops[trip.stops.length - 1].id,
   route: trip.route,
   routeProblem: trip.routeProblem,
+});
+
+const viewerView = (trip, viewer) => ({
+  seat: viewer?.seat ?? null,
+  enteredAt: viewer?.state === 'active' ? iso(viewer.enteredAt) : null,
+  // The line starts where the leader stood, so it is a location like any other.
+  route: viewer?.state === 'active' ? trip.route : null,
 });
 
 export const tripView = (trip, viewerId) => ({
@@ -43,8 +53,7 @@ export const tripView = (trip, viewerId) => ({
   members: trip.members.map((member) => memberView(trip, member)),
   arrivals: trip.arrivals.map(arrivalView),
   ...itineraryView(trip),
-  // The line starts where the leader stood, so it is a location like any other.
-  route: findMember(trip, viewerId)?.state === 'active' ? trip.route : null,
+  ...viewerView(trip, findMember(trip, viewerId)),
 });
 
 export const previewView = (trip) => ({

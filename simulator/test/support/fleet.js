@@ -3,7 +3,6 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { movePoint } from '@convoy/core/geo/distance';
-import { POSITION_OPENING } from '../../../backend/relay/inlet.js';
 import { startTestServer } from '../../../backend/test/support/server.js';
 import { straightRoads } from '../../../backend/test/support/straight-roads.js';
 import { createCar } from '../../src/car.js';
@@ -69,13 +68,6 @@ function countTraffic(socket, onSent) {
   });
 }
 
-/** The relay takes positions off the WebSocket, so Socket.IO's listeners never see them. */
-function countPositions(peer) {
-  peer.conn.transport.socket.on('message', (data) => {
-    if (data.toString().startsWith(POSITION_OPENING)) peer.traffic.received++;
-  });
-}
-
 /**
  * The real server and real clients on one clock that the test moves. Each phone reaches the server through
  * a signal of its own. Options go to the server; `onDisk` gives it a data folder, so that it can restart.
@@ -91,7 +83,6 @@ export async function startFleet(t, { onDisk = false, ...options } = {}) {
     const server = await startTestServer(null, { clock, dataDir, rateLimits: false, ...options });
     server.app.relay.io.on('connection', (socket) => {
       countTraffic(socket, (event) => relayed.push({ ...event, to: socket.data.userId }));
-      countPositions(socket);
     });
     return server;
   }
