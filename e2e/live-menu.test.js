@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addCar, CANILLO, chooseInMenu, ORDINO, showing } from './support/live-trip.js';
-import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
+import { addCar, chooseInMenu, showing } from './support/live-trip.js';
+import { HIGHMERE, MILLBECK } from './support/places.js';
+import { describeInBrowser, driveTogether } from './support/world.js';
 
-describeInBrowser('The Live Trip menu', { map: ANDORRA }, (world) => {
+describeInBrowser('The Live Trip menu', {}, (world) => {
   async function lead(t, others = []) {
-    const phone = await world.driver(t, 'Red van', { at: ORDINO });
-    const trip = await driveTogether([phone], [CANILLO]);
+    const phone = await world.driver(t, 'Red van', { at: MILLBECK });
+    const trip = await driveTogether([phone], [HIGHMERE]);
     for (const [i, name] of others.entries()) await addCar(t, world, trip, { name, atM: 400 * (i + 1) });
     await phone.testId('car-marker').nth(others.length).waitFor();
     return { phone, trip, onServer: async () => (await phone.call('GET', `/trips/${trip.id}`)).body };
