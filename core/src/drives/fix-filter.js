@@ -1,3 +1,5 @@
+// A raw fix is `{ts, lat, lon, accuracyM, speedKmh, headingDeg}`, with `ts` in epoch milliseconds by the
+// receiver's clock. An accepted fix has its speed and heading filled in, or null while nothing can tell them.
 import { distanceM } from '../geo/distance.js';
 import { LATEST_TIME } from '../schemas/drive.js';
 import { extendTrail, withMotion } from './motion.js';
@@ -5,6 +7,10 @@ import { extendTrail, withMotion } from './motion.js';
 export const MAX_ACCURACY_M = 50;
 
 export const MAX_CAR_M_PER_S = 90;
+const SPRINT_S = 10 * 60;
+const CRUISE_M_PER_S = 45;
+const ACCELERATION_M_PER_S2 = 5;
+const SPIKE_M = 30;
 const LONG_SILENCE_MS = 30 * 60_000;
 const CACHED_AFTER_MS = 15_000;
 const CLOCK_STEP_MS = 60_000;
@@ -32,9 +38,12 @@ const isUsable = ({ ts, lat, lon, accuracyM }) =>
   accuracyM >= 0 &&
   accuracyM <= MAX_ACCURACY_M;
 
+// No car holds its top speed in a straight line for long. What does is an aeroplane.
+const furthestM = (s) => MAX_CAR_M_PER_S * Math.min(s, SPRINT_S) + CRUISE_M_PER_S * Math.max(0, s - SPRINT_S);
+
 const canReach = (from, to) =>
   to.ts > from.ts &&
-  distanceM(from, to) <= (MAX_CAR_M_PER_S * (to.ts - from.ts)) / 1000 + from.accuracyM + to.accuracyM;
+  distanceM(from, to) <= furthestM((to.ts - from.ts) / 1000) + from.accuracyM + to.accuracyM;
 
 const follows = (from, to) => to.ts - from.ts <= LONG_SILENCE_MS && canReach(from, to);
 
@@ -47,6 +56,25 @@ function accept(state, raw, link) {
     fix,
     link,
   };
+}
+
+/** Whether the last fix lay off to one side of its neighbours, further than the car could have come back from. */
+function lastWasSpike({ previous, last }, raw) {
+  if (!previous || !follows(previous, raw)) return false;
+  const [directM, backM] = [distanceM(previous, raw), distanceM(last, raw)];
+  if (distanceM(previous, last) + backM - directM <= SPIKE_M) return false;
+  const mPerS = Math.max(
+    (directM * 1000) / (raw.ts - previous.ts),
+    ...[previous, raw].map(({ speedKmh }) => (speedKmh || 0) / 3.6),
+  );
+  const s = (raw.ts - last.ts) / 1000;
+  return backM > mPerS * s + (ACCELERATION_M_PER_S2 * s * s) / 2 + SPIKE_M + last.accuracyM + raw.accuracyM;
+}
+
+function acceptInPlaceOfLast(state, raw) {
+  const { previous } = state;
+  const earlier = state.trail.filter(({ ts }) => ts < previous.ts);
+  return accept({ ...state, last: previous, trail: extendTrail(earlier, previous) }, raw, 'replaces');
 }
 
 function acceptRun(state, run, link) {
@@ -114,7 +142,8 @@ function weighDoubt(state, raw) {
 export function acceptFix(state, raw) {
   if (!isUsable(raw)) return { state, fix: null };
   if (!state.last) return acceptFirst(state, raw);
-  if (follows(state.last, raw)) return accept(state, raw, 'continues');
+  if (follows(state.last, raw))
+    return lastWasSpike(state, raw) ? acceptInPlaceOfLast(state, raw) : accept(state, raw, 'continues');
   if (isRepeat(state, raw)) return { state, fix: null };
   return weighDoubt(state, raw);
 }

@@ -34,3 +34,16 @@ export function settleLegs(legs) {
     roundTo(metres, 1),
   ]);
 }
+
+export const metresOf = (legs) => legs.reduce((sum, [, , metres]) => sum + metres, 0);
+
+/** The legs up to `at`, and those after it. One that spans it is split in proportion. */
+export function splitLegs(legs, at) {
+  const [before, after] = [[], []];
+  for (const [from, to, metres] of legs) {
+    const share = to <= at ? 1 : Math.max(0, (at - from) / (to - from));
+    if (share > 0) before.push([from, Math.min(to, at), metres * share]);
+    if (share < 1) after.push([Math.max(from, at), to, metres * (1 - share)]);
+  }
+  return [before, after];
+}

@@ -1,7 +1,6 @@
 // A vehicle is in one place at a time, so what two phones recorded in it at once was driven once.
-import { compareLegs, MAX_LEG_MS } from '../drives/legs.js';
+import { compareLegs, MAX_LEG_MS, metresOf } from '../drives/legs.js';
 
-const metresOf = (legs) => legs.reduce((sum, [, , metres]) => sum + metres, 0);
 const endOf = (legs) => legs.reduce((latest, [, to]) => Math.max(latest, to), -Infinity);
 const startOf = (legs) => legs.reduce((earliest, [from]) => Math.min(earliest, from), Infinity);
 

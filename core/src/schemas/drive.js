@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { text } from './common.js';
 
+export const PIECE_POINTS = 1800;
 export const MAX_PIECE_POINTS = 7200;
 export const MAX_PIECES = 200;
 export const MAX_LEGS = 2000;

@@ -16,3 +16,6 @@ export function convertConsumption(figure, fuelType, units) {
 }
 
 export const roundTo = (figure, decimals) => Math.round(figure * 10 ** decimals) / 10 ** decimals;
+
+/** Petrol and diesel are both kept in litres, and electricity in kWh. */
+export const isSameUnit = (fuelType, other) => (fuelType === 'electric') === (other === 'electric');

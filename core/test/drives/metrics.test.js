@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { seededRandom } from '../../../test-support/random.js';
 import { measureDrive } from '../../src/drives/measure.js';
-import { reasonNotSaved } from '../../src/drives/metrics.js';
+import { averageSpeedKmh, reasonNotSaved } from '../../src/drives/metrics.js';
 import { recordFixes, startRecording } from '../../src/drives/recording.js';
 import { figuresOf } from '../../src/drives/track.js';
 import { movePoint } from '../../src/geo/distance.js';
@@ -169,4 +169,138 @@ test('stop-and-go driving measures true, and its legs add up to its distance', (
     ),
     { seed: 62, numRuns: 60 },
   );
+});
+
+/** Fixes a second apart through stretches of `[seconds, kmh]`, each speed reported or left unknown. */
+function through(stretches, reportsSpeed = true) {
+  let [s, m] = [0, 0];
+  const fixes = [fixAt(0, 0, { speedKmh: reportsSpeed ? 0 : null })];
+  for (const [seconds, kmh] of stretches) {
+    for (let i = 0; i < seconds; i += 1)
+      fixes.push(fixAt((s += 1), (m += kmh / 3.6), { speedKmh: reportsSpeed ? kmh : null }));
+  }
+  return fixes;
+}
+
+const queue = (rollM, rollS, standS) =>
+  Array.from({ length: 40 }, () => [
+    [rollS, (rollM / rollS) * 3.6],
+    [standS, 0],
+  ]).flat();
+
+test('a queue that rolls 29 m in 9 s and stands 20 s, 40 times: 6 minutes moving, below the top speed', () => {
+  for (const reportsSpeed of [true, false]) {
+    const { distanceKm, movingTimeS, topSpeedKmh } = figures(through(queue(29, 9, 20), reportsSpeed));
+    near(distanceKm, 1.16, 0.035);
+    near(movingTimeS, 360, 45);
+    assert.ok((distanceKm / movingTimeS) * 3600 <= topSpeedKmh + 0.1);
+  }
+});
+
+test('a queue keeps its moving time however short the rolls and long the waits', () => {
+  for (const [rollM, rollS, standS] of [
+    [8, 5, 60],
+    [15, 6, 120],
+    [60, 12, 30],
+  ])
+    near(figures(through(queue(rollM, rollS, standS))).movingTimeS, 40 * rollS, 60);
+});
+
+test('3 hours with no fix, then fixes 20 km on: only the time that 20 km take is moving', () => {
+  for (const speedKmh of [60, null]) {
+    const before = steady({ seconds: 300, kmh: 60, speedKmh });
+    const after = steady({ seconds: 10, kmh: 60, fromS: 11_100, fromM: 25_000, speedKmh });
+    const { distanceKm, movingTimeS } = figures([...before, ...after]);
+    near(distanceKm, 25.17, 0.01);
+    near(movingTimeS, 25 * 60 + 10, 1);
+  }
+});
+
+test('a tunnel in which the receiver repeats its position is moving time', () => {
+  const fixes = steady({ seconds: 180, kmh: 80 }).map((fix, s) => (s > 45 && s < 135 ? fixAt(s, 1000) : fix));
+  near(figures(fixes).movingTimeS, 180, 10);
+});
+
+test('five times the fixes pause for 6 s and one lands 150 m behind: 5.0 km', () => {
+  for (const [speedKmh, offM, bearing] of [
+    [60, 150, 180],
+    [null, 150, 180],
+    [60, 250, 180],
+    [60, 120, 90],
+    [60, 150, 0],
+  ]) {
+    const fixes = steady({ seconds: 300, kmh: 60, speedKmh })
+      .map((fix, s) => (s % 60 === 30 ? { ...fix, ...movePoint(fix, bearing, offM) } : fix))
+      .filter((_, s) => s % 60 < 25 || s % 60 >= 30);
+    near(figures(fixes).distanceKm, 5, 0.02);
+    near(recordSingly(fixes).distanceKm, 5, 0.02);
+  }
+});
+
+test('a 600 km flight in a gap of 2.5 hours is not distance, but 300 km of motorway are', () => {
+  const around = (gapKm) => [
+    ...steady({ seconds: 300, kmh: 60 }),
+    ...steady({ seconds: 300, kmh: 60, fromS: 9300, fromM: 5000 + gapKm * 1000 }),
+  ];
+  near(figures(around(600)).distanceKm, 10, 0.04);
+  near(figures(around(600)).movingTimeS, 600, 3);
+  near(figures(around(300)).distanceKm, 310, 0.01);
+});
+
+test('the average speed never passes the top speed, nor moving time the elapsed time', () => {
+  const stretch = fc.record({
+    seconds: fc.integer({ min: 1, max: 90 }),
+    kmh: fc.constantFrom(0, 0, 2, 4, 11, 50, 130),
+    everyS: fc.constantFrom(1, 1, 5, 15, 200),
+    strayM: fc.constantFrom(0, 0, 8, 60, 400),
+    reportsSpeed: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(fc.array(stretch, { minLength: 1, maxLength: 12 }), fc.integer(), (stretches, seed) => {
+      const random = seededRandom(seed);
+      let [s, m] = [0, 0];
+      const fixes = stretches.flatMap(({ seconds, kmh, everyS, strayM, reportsSpeed }) =>
+        Array.from({ length: Math.ceil(seconds / everyS) }, () => {
+          [s, m] = [s + everyS, m + (everyS * kmh) / 3.6];
+          return fixAt(s, m + random.between(-strayM, strayM), { speedKmh: reportsSpeed ? kmh : null });
+        }),
+      );
+      const drive = figures(fixes);
+      assert.ok(averageSpeedKmh(drive) <= drive.topSpeedKmh);
+      assert.ok(drive.movingTimeS <= (fixes[fixes.length - 1].ts - fixes[0].ts) / 1000);
+    }),
+    { seed: 19, numRuns: 400 },
+  );
+});
+
+test('in stop-and-go driving, distance over moving time stays under the top speed by itself', () => {
+  const stretch = fc.tuple(fc.integer({ min: 6, max: 60 }), fc.constantFrom(0, 0, 8, 12, 30));
+  fc.assert(
+    fc.property(fc.array(stretch, { minLength: 4, maxLength: 30 }), (stretches) => {
+      const { distanceKm, movingTimeS, topSpeedKmh } = figures(through(stretches));
+      assert.ok(distanceKm * 3600 <= (movingTimeS + 1) * topSpeedKmh * 1.02);
+    }),
+    { seed: 20, numRuns: 200 },
+  );
+});
+
+test('a receiver whose date is wrong, from the start or for a while, leaves no wrong date in the trace', () => {
+  const YEAR_MS = 365 * 86_400_000;
+  for (const [fromS, toS, offMs] of [
+    [0, 300, -19.6 * YEAR_MS],
+    [0, 300, 7_200_000],
+    [100, 110, YEAR_MS],
+    [100, 300, YEAR_MS],
+    [100, 200, -3_600_000],
+  ]) {
+    let recording = startRecording({}, T0);
+    steady({ seconds: 300, kmh: 60 }).forEach((fix, s) => {
+      const ts = fix.ts + (s >= fromS && s <= toS ? offMs : 0);
+      const step = recordFixes(recording, [{ ...fix, ts }], fix.ts);
+      recording = step.recording;
+      for (const { point } of step.writes) if (point) near(point.ts, fix.ts, 3000);
+    });
+    near(recording.track.metrics.distanceM, 5000, 110);
+    near(recording.track.metrics.movingTimeS, 300, 10);
+  }
 });

@@ -48,3 +48,16 @@ test('Munich’s top speed is the motorway stretch, not the jump of 1,693 km/h',
 test('an irregularly sampled handheld gives its 2.7 km', { skip }, () => {
   within(figures(readGpx(read('visnjan-etrex.gpx'))).distanceKm, 2.7, 0.02);
 });
+
+test('Rotterdam’s 20-minute break is not moving time', { skip }, () => {
+  for (const name of ['globalsat', 'p20', 's9']) {
+    const fixes = readGpx(read(`rotterdam-${name}.gpx`));
+    const { distanceKm, movingTimeS, topSpeedKmh } = figures(fixes);
+    const resumed = fixes.findIndex((fix, i) => i > 0 && fix.ts - fixes[i - 1].ts > 19 * 60_000);
+    const [before, after] = [fixes.slice(0, resumed), fixes.slice(resumed)].map(figures);
+    // The recording starts again 6.4 km further on, and only driving those counts.
+    const countedS = movingTimeS - before.movingTimeS - after.movingTimeS;
+    assert.ok(countedS < 8 * 60, `${name} counts ${countedS} s of the break`);
+    assert.ok((distanceKm / movingTimeS) * 3600 < topSpeedKmh);
+  }
+});
