@@ -71,6 +71,14 @@ export async function deleteDrive(sql, id) {
   await dropCallsFor(sql, 'drive', id);
 }
 
+export const driveCall = (id, method, body) => ({ kind: 'drive', id, method, path: `/drives/${id}`, body });
+
+/** Deletes a drive here, and on the server too unless it never left the phone. */
+export async function removeDrive(sql, { id, unreviewed }) {
+  await deleteDrive(sql, id);
+  if (!unreviewed) await queueCall(sql, driveCall(id, 'delete'));
+}
+
 export async function findPiece(sql, driveId, number) {
   const row = await sql.getFirstAsync('SELECT packed FROM pieces WHERE drive_id = ? AND number = ?', [
     driveId,

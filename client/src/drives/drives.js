@@ -1,13 +1,12 @@
+import { GPX_TAIL, gpxFileName, gpxHead, gpxPoints } from '@convoy/core/drives/gpx';
 import { unpackPoints } from '@convoy/core/drives/packing';
 import { thinTrace } from '@convoy/core/drives/thin';
 import { driveChanges } from '@convoy/core/schemas/drive';
-import { checkForm } from '../api/failure.js';
+import { ApiFailure, checkForm } from '../api/failure.js';
 import { queueCall } from '../sync/outbox-rows.js';
 import * as rows from './drive-rows.js';
 
 const DRAWN_POINTS = 2000;
-
-const driveCall = (id, method, body) => ({ kind: 'drive', id, method, path: `/drives/${id}`, body });
 
 /** Finished drives. Everything works offline, bar drawing a trace that only the server has. */
 export function createDrives({ api, database, driveList, sync }) {
@@ -23,18 +22,34 @@ export function createDrives({ api, database, driveList, sync }) {
   }
 
   async function fetchPiece(id, number) {
-    const { packed } = await api.get(`/drives/${id}/pieces/${number}?format=packed`);
+    const { packed } = await api
+      .get(`/drives/${id}/pieces/${number}?format=packed`)
+      .catch(async (failure) => {
+        if (failure.code !== 'not_found') throw failure;
+        // Another phone has deleted it, and the sync takes it off this one.
+        await sync.now();
+        throw new ApiFailure({
+          code: 'not_found',
+          message: 'This drive’s trace is no longer in your account.',
+        });
+      });
     await database.write(
       async (sql) => (await rows.findDrive(sql, id)) && rows.putPiece(sql, id, number, packed),
     );
     return packed;
   }
 
-  const remove = (id) =>
-    change(id, async (sql, { unreviewed }) => {
-      await rows.deleteDrive(sql, id);
-      if (!unreviewed) await queueCall(sql, driveCall(id, 'delete'));
-    });
+  /** What `read` makes of each piece's points, in order. */
+  async function mapPieces({ id, pieceCount }, read) {
+    const results = [];
+    for (let number = 0; number < pieceCount; number += 1) {
+      const stored = await database.read((sql) => rows.findPiece(sql, id, number));
+      results.push(read(unpackPoints(stored ?? (await fetchPiece(id, number)))));
+    }
+    return results;
+  }
+
+  const remove = (id) => change(id, rows.removeDrive);
 
   return {
     store: driveList.store,
@@ -44,13 +59,15 @@ export function createDrives({ api, database, driveList, sync }) {
 
     async trace(id) {
       const drive = await get(id);
-      const places = [];
-      for (let number = 0; number < (drive?.pieceCount ?? 0); number += 1) {
-        const stored = await database.read((sql) => rows.findPiece(sql, id, number));
-        const points = unpackPoints(stored ?? (await fetchPiece(id, number)));
-        places.push(...thinTrace(points, { lengthM: drive.distanceKm * 1000, count: DRAWN_POINTS }));
-      }
-      return places;
+      if (!drive) return [];
+      const spacing = { lengthM: drive.distanceKm * 1000, count: DRAWN_POINTS };
+      return (await mapPieces(drive, (points) => thinTrace(points, spacing))).flat();
+    },
+
+    /** The drive as a GPX file: `{fileName, text}`. */
+    async gpx(drive) {
+      const text = gpxHead(drive) + (await mapPieces(drive, gpxPoints)).join('') + GPX_TAIL;
+      return { fileName: gpxFileName(drive), text };
     },
 
     save: (id) => change(id, (sql, drive) => drive.unreviewed && rows.queueDrive(sql, drive)),
@@ -61,7 +78,7 @@ export function createDrives({ api, database, driveList, sync }) {
       change(id, async (sql, { unreviewed }) => {
         const changes = checkForm(driveChanges, { title });
         await rows.setDriveTitle(sql, id, changes.title);
-        if (!unreviewed) await queueCall(sql, driveCall(id, 'patch', changes));
+        if (!unreviewed) await queueCall(sql, rows.driveCall(id, 'patch', changes));
       }),
   };
 }

@@ -48,3 +48,9 @@ export async function addEntry(sql, entry) {
   await putEntry(sql, entry);
   await queueCall(sql, { kind, id, vehicleId, ...call });
 }
+
+/** Enters a drive's legs in its vehicle's log, in place of any that it has there. */
+export async function addDistance(sql, { id, vehicleId }, legs) {
+  const vehicle = await findVehicle(sql, vehicleId);
+  if (vehicle) await addEntry(sql, { kind: 'distance', id, vehicleId, legs });
+}

@@ -1,3 +1,4 @@
+import { drivenM } from '@convoy/core/drives/recording';
 import { readFuelLog } from '@convoy/core/fuel/log';
 import { gaugeOf, levelAfter } from '@convoy/core/fuel/range';
 import { createStore } from 'zustand/vanilla';
@@ -33,11 +34,12 @@ export function createTanks({ database }) {
   let read = { vehicles: [], recording: null };
   let shownM = 0;
 
-  function vehicleAfter({ drive, track }) {
+  function vehicleAfter(recording) {
+    const { drive } = recording;
     const vehicle = read.vehicles.find(({ id }) => id === drive.vehicleId);
     if (!vehicle) return null;
-    const readM = read.recording?.drive.id === drive.id ? read.recording.track.metrics.distanceM : 0;
-    const sinceM = Math.max(0, track.metrics.distanceM - readM);
+    const readM = read.recording?.drive.id === drive.id ? drivenM(read.recording) : 0;
+    const sinceM = Math.max(0, drivenM(recording) - readM);
     const currentLevel = levelAfter(vehicle.currentLevel, sinceM, vehicle.consumption);
     return { ...vehicle, currentLevel, ...gaugeOf(currentLevel, vehicle) };
   }

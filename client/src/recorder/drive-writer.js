@@ -1,42 +1,39 @@
 import { settleLegs } from '@convoy/core/drives/legs';
 import { reasonNotSaved } from '@convoy/core/drives/metrics';
+import { drivenM, spanOf } from '@convoy/core/drives/recording';
 import { figuresOf } from '@convoy/core/drives/track';
 import { fuelFor } from '@convoy/core/fuel/range';
 import { deletePieces, findDrive, putDrive, queueDrive } from '../drives/drive-rows.js';
-import { addEntry, findVehicle } from '../garage/garage-rows.js';
+import { cutAtTripEnd } from '../drives/trip-end.js';
+import { addDistance } from '../garage/garage-rows.js';
 import { createSerialQueue } from '../serial-queue.js';
 import * as rows from './recording-rows.js';
 
-const fuelFields = (vehicle, { distanceM }) => ({
-  fuelUsed: vehicle ? fuelFor(distanceM, vehicle.consumption) : null,
-  fuelType: vehicle?.fuelType ?? null,
-});
+// A point costs the disk one page, and a snapshot two more.
+const POINTS_PER_SNAPSHOT = 60;
 
-/** The fuel was used whatever becomes of the drive, so its distance is a record of its own. */
-async function logDistance(sql, recording) {
-  const { id, vehicleId } = recording.drive;
+async function fileDrive(sql, recording, { stoppedAt, ownerId, vehicle }) {
+  const { drive, track, carriedM } = recording;
+  // The fuel was used whatever becomes of the drive, so its distance is a record of its own.
   const legs = settleLegs(await rows.readLegs(sql, recording));
-  if (legs.length && (await findVehicle(sql, vehicleId)))
-    await addEntry(sql, { kind: 'distance', id, vehicleId, legs });
-}
+  if (legs.length || carriedM) await addDistance(sql, drive, legs);
 
-async function fileDrive(sql, { drive: opened, track: { metrics } }, { save, endedAt, ownerId, vehicle }) {
-  const message = reasonNotSaved(metrics);
-  if (message) {
-    await deletePieces(sql, opened.id);
-    return { drive: null, message };
+  const message = reasonNotSaved(track.metrics);
+  if (message) await deletePieces(sql, drive.id);
+  else {
+    const filed = {
+      ...drive,
+      ...figuresOf(track.metrics),
+      ...spanOf(recording, stoppedAt),
+      fuelUsed: vehicle ? fuelFor(drivenM(recording), vehicle.consumption) : null,
+      fuelType: vehicle?.fuelType ?? null,
+      ownerId,
+      pieceCount: await rows.packAllPoints(sql, drive.id),
+    };
+    await putDrive(sql, filed, 'unreviewed');
   }
-  const drive = {
-    ...opened,
-    ...figuresOf(metrics),
-    ...fuelFields(vehicle, metrics),
-    ownerId,
-    endedAt: Math.max(opened.startedAt, Math.round(endedAt)),
-    pieceCount: await rows.packAllPoints(sql, opened.id),
-  };
-  await putDrive(sql, drive, 'unreviewed');
-  if (save) await queueDrive(sql, drive);
-  return { drive: await findDrive(sql, drive.id) };
+  await rows.eraseRecording(sql);
+  return message;
 }
 
 /**
@@ -45,41 +42,53 @@ async function fileDrive(sql, { drive: opened, track: { metrics } }, { save, end
  */
 export function createDriveWriter(database, initial) {
   let recording = initial;
+  let snapshotDueIn = 0;
   const unsaved = [];
   const enqueue = createSerialQueue();
 
   const commit = (then) =>
     enqueue(async () => {
-      const [saved, writes] = [recording, [...unsaved]];
-      const result = await database.write(async (sql) => {
-        for (const write of writes) await rows.applyWrite(sql, write);
-        return then(sql, saved);
-      });
-      unsaved.splice(0, writes.length);
-      return result;
+      const [saved, writes, isSnapshotDue] = [recording, [...unsaved], snapshotDueIn <= 0];
+      if (isSnapshotDue) snapshotDueIn = POINTS_PER_SNAPSHOT;
+      try {
+        const result = await database.write(async (sql) => {
+          for (const write of writes) await rows.applyWrite(sql, write);
+          return then(sql, saved, isSnapshotDue);
+        });
+        unsaved.splice(0, writes.length);
+        return result;
+      } catch (error) {
+        snapshotDueIn = 0;
+        throw error;
+      }
     });
 
   return {
     recording: () => recording,
 
-    /** Takes the `{recording, writes}` that a rule of core/drives/recording gives. */
+    /** Takes the `{recording, writes, isReplayable}` that a rule of core/drives/recording gives. */
     advance(step) {
       recording = step.recording;
+      snapshotDueIn = step.isReplayable ? snapshotDueIn - step.writes.length : 0;
       for (const write of step.writes) unsaved.push(write);
     },
 
     flush: () =>
-      commit(async (sql, saved) => {
+      commit(async (sql, saved, isSnapshotDue) => {
+        if (!isSnapshotDue) return;
         await rows.writeRecording(sql, saved);
         await rows.packFullPieces(sql, saved.drive.id);
       }),
 
-    finish: (ending) =>
+    /** Files the drive. With a `tripEnd`, its trip's drives are cut there in the same transaction. */
+    finish: ({ save, tripEnd, ...ending }) =>
       commit(async (sql, saved) => {
-        await logDistance(sql, saved);
-        const outcome = await fileDrive(sql, saved, ending);
-        await rows.eraseRecording(sql);
-        return outcome;
+        const message = await fileDrive(sql, saved, ending);
+        const cut = tripEnd && (await cutAtTripEnd(sql, tripEnd));
+        const filed = await findDrive(sql, saved.drive.id);
+        if (save && filed?.unreviewed) await queueDrive(sql, filed);
+        const drive = await findDrive(sql, saved.drive.id);
+        return { drive, ...(message && { message }), ...cut };
       }),
   };
 }

@@ -3,14 +3,19 @@ import { defaultTitle } from '@convoy/core/drives/title';
 import { driveTitle } from '@convoy/core/schemas/drive';
 import { createStore } from 'zustand/vanilla';
 import { ApiFailure } from '../api/failure.js';
+import { cutAtTripEnd } from '../drives/trip-end.js';
 import { createListeners } from '../listeners.js';
 import { writeMark } from '../storage/rows.js';
 import { createSerialQueue } from '../serial-queue.js';
 import { eraseRecording, readRecording, writeRecording } from './recording-rows.js';
+import { createRunningMark } from './running-mark.js';
 import { watchSilence } from './silence-watch.js';
 import { createDriveWriter } from './drive-writer.js';
 
-const IDLE = { drive: null, fix: null, fuel: null, pausedBy: null, saveError: null };
+const NO_FIX_MS = 10_000;
+
+// `fix` is the last one accepted. Once it is old, `noFix` is true and its speed is null.
+const IDLE = { drive: null, fix: null, noFix: true, fuel: null, pausedBy: null, saveError: null };
 
 const noLocation = () =>
   new ApiFailure({
@@ -44,6 +49,7 @@ export function createRecorder({
   const store = createStore(() => IDLE);
   const [fixListeners, pulseListeners] = [createListeners(), createListeners()];
   const enqueue = createSerialQueue();
+  const runningMark = createRunningMark({ device, account });
   let writer = null;
   let silence = null;
   let fileLast = nothingToFile;
@@ -63,9 +69,15 @@ export function createRecorder({
   const show = (changes) =>
     store.setState({ ...progressOf(writer.recording(), tanks.vehicleAfter(writer.recording())), ...changes });
 
+  function onSilence(silentMs) {
+    const { fix, noFix } = store.getState();
+    if (silentMs >= NO_FIX_MS && !noFix) store.setState({ noFix: true, fix: { ...fix, speedKmh: null } });
+    return recheckAccess();
+  }
+
   function load(recording, access) {
     writer = createDriveWriter(database, recording);
-    silence = watchSilence(clock, recheckAccess);
+    silence = watchSilence(clock, onSilence);
     tryTo(() => device.keepAwake.hold());
     show({ pausedBy: access === 'granted' ? null : access });
   }
@@ -96,20 +108,20 @@ export function createRecorder({
     current.advance(step);
     if (step.fixes.length) {
       silence.heard();
-      show({ fix: step.fixes[step.fixes.length - 1] });
+      show({ fix: step.fixes[step.fixes.length - 1], noFix: false });
       tanks.follow(step.recording);
     }
     // A listener may end the drive, and the fixes up to then must be on their way to the disk before that.
     const saving = step.writes.length ? flush(current) : null;
     for (const fix of step.fixes) if (writer === current) fixListeners.tell(fix);
     pulseListeners.tell();
-    await Promise.all([saving, rawFixes.length ? silence.poke() : recheckAccess()]);
+    await Promise.all([saving, silence.poke() ?? (rawFixes.length || recheckAccess())]);
   }
 
   /** Files the drive once. If the disk refuses, the next `finish`, `start` or return to the app tries again. */
-  function fileOnce(finished, { save, endedAt }) {
+  function fileOnce(finished, how) {
     const { owner } = account.store.getState();
-    const ending = { save, endedAt, ownerId: owner.id, vehicle: tanks.vehicleAfter(finished.recording()) };
+    const ending = { ...how, ownerId: owner.id, vehicle: tanks.vehicleAfter(finished.recording()) };
     let outcome = null;
     return async () => {
       if (outcome) return outcome;
@@ -132,7 +144,7 @@ export function createRecorder({
       vehicleId,
       title: driveTitle.safeParse(title).data ?? defaultTitle({ tripId }),
     };
-    const recording = startRecording(drive, Math.round(clock.now()));
+    const recording = { ...startRecording(drive, Math.round(clock.now())), hasMark: await runningMark.set() };
     await database.write(async (sql) => {
       await writeRecording(sql, recording);
       if (vehicleId) await writeMark(sql, 'lastUsedId', vehicleId);
@@ -142,31 +154,53 @@ export function createRecorder({
       await device.location.start();
     } catch (error) {
       onError(error);
-      await Promise.all([stopDevice(), database.write(eraseRecording)]);
+      await Promise.all([stopDevice(), tryTo(runningMark.remove), database.write(eraseRecording)]);
       throw noLocation();
     }
     await tanks.refresh();
     load(recording, location.store.getState().access);
   }
 
-  function finish({ save = true } = {}) {
-    const finished = writer;
-    if (!finished)
-      return afterStepsUnderWay().then(() => (writer ? finish({ save }) : enqueue(() => fileLast())));
-    const stopped = stopDevice();
-    fileLast = fileOnce(finished, { save, endedAt: clock.now() });
+  function finishOpen(how) {
+    const stopped = Promise.all([stopDevice(), tryTo(runningMark.remove)]);
+    fileLast = fileOnce(writer, { ...how, stoppedAt: clock.now() });
     unload();
     return enqueue(() => Promise.all([fileLast(), stopped]).then(([outcome]) => outcome));
   }
 
+  function finish({ save = true } = {}) {
+    if (writer) return finishOpen({ save });
+    return afterStepsUnderWay().then(() => (writer ? finishOpen({ save }) : enqueue(() => fileLast())));
+  }
+
+  async function cutFiled(tripEnd) {
+    await fileLast();
+    if (!tripEnd) return null;
+    const cut = await database.write((sql) => cutAtTripEnd(sql, tripEnd));
+    await onFinished();
+    return cut;
+  }
+
+  /**
+   * Saves the open drive if it is this trip's. Given when the trip ended, by the phone's clock, what was
+   * driven since then becomes the solo `laterDrive`.
+   */
+  async function finishTrip(tripId, { endedAt } = {}) {
+    const tripEnd = endedAt != null && { tripId, endedAt: Math.round(endedAt), randomId: device.randomId };
+    const isOpen = () => writer?.recording().drive.tripId === tripId;
+    if (!isOpen()) await afterStepsUnderWay();
+    const outcome = await (isOpen() ? finishOpen({ save: true, tripEnd }) : enqueue(() => cutFiled(tripEnd)));
+    return { drive: null, message: null, laterDrive: null, ...outcome };
+  }
+
+  const wasStopped = async (recording) => recording.hasMark && runningMark.wasRemoved();
+
   async function resume() {
     const recording = await database.read(readRecording);
-    if (recording && isAbandoned(recording, clock.now())) {
-      fileLast = fileOnce(createDriveWriter(database, recording), {
-        save: true,
-        endedAt: recording.lastFixAt,
-      });
-      await tryTo(fileLast);
+    if (recording && (isAbandoned(recording, clock.now()) || (await wasStopped(recording)))) {
+      const how = { save: true, stoppedAt: recording.lastFixAt };
+      fileLast = fileOnce(createDriveWriter(database, recording), how);
+      await Promise.all([tryTo(runningMark.remove), tryTo(fileLast)]);
     } else if (recording) {
       const access = await location.check().catch(() => 'granted');
       load(recording, access);
@@ -192,6 +226,7 @@ export function createRecorder({
     onPulse: listenTo(pulseListeners),
     start: (drive = {}) => enqueue(() => begin(drive)),
     finish,
+    finishTrip,
 
     takeFixes: (rawFixes) =>
       writer ? takeFixes(rawFixes) : afterStepsUnderWay().then(() => takeFixes(rawFixes)),
@@ -201,6 +236,11 @@ export function createRecorder({
       if (!writer) return;
       writer.advance(splitRecording(writer.recording(), Math.round(clock.now())));
       await flush(writer);
+    },
+
+    /** Names the ferries and car trains on the route, on which the car uses no fuel. */
+    setCrossings(crossings) {
+      writer?.advance({ recording: { ...writer.recording(), crossings }, writes: [] });
     },
 
     /** The account is closing: an open drive is saved for it. */

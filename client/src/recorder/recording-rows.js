@@ -1,14 +1,24 @@
 import { packPoints } from '@convoy/core/drives/packing';
-import { MAX_PIECES } from '@convoy/core/schemas/drive';
+import { replayPoints, startRecording } from '@convoy/core/drives/recording';
+import { MAX_PIECES, PIECE_POINTS } from '@convoy/core/schemas/drive';
 import { countPieces, putPiece } from '../drives/drive-rows.js';
 import { readMark, readRecords, writeMark } from '../storage/rows.js';
 
 // The open drive's newest points are rows, so each is safe as soon as it comes. Older ones are packed
 // into pieces as the drive goes on, which keeps the table small and makes finishing quick.
-export const PIECE_POINTS = 1800;
 const POINTS_LEFT_OPEN = 10;
 
-export const readRecording = (sql) => readMark(sql, 'recording');
+const SELECT_POINTS = 'SELECT ts, lat, lon, speed_kmh AS speedKmh, accuracy_m AS accuracyM FROM open_points';
+
+/** The open drive: its last snapshot, and the points that came after it. */
+export async function readRecording(sql) {
+  const snapshot = await readMark(sql, 'recording');
+  if (!snapshot) return null;
+  const lastTs = snapshot.track.metrics.last?.ts ?? Number.MAX_SAFE_INTEGER;
+  const points = await sql.getAllAsync(`${SELECT_POINTS} WHERE ts > ? ORDER BY ts`, [lastTs]);
+  // A snapshot from an earlier release lacks the newer fields.
+  return replayPoints({ ...startRecording(snapshot.drive, snapshot.lastFixAt), ...snapshot }, points);
+}
 
 export const writeRecording = (sql, recording) => writeMark(sql, 'recording', recording);
 
@@ -35,10 +45,7 @@ const countOpenPoints = async (sql) =>
 
 // Past the limit the last piece is written over, so that the trace still ends where the drive does.
 async function packOldest(sql, driveId) {
-  const points = await sql.getAllAsync(
-    'SELECT ts, lat, lon, speed_kmh AS speedKmh, accuracy_m AS accuracyM FROM open_points ORDER BY ts LIMIT ?',
-    [PIECE_POINTS],
-  );
+  const points = await sql.getAllAsync(`${SELECT_POINTS} ORDER BY ts LIMIT ?`, [PIECE_POINTS]);
   await putPiece(sql, driveId, Math.min(MAX_PIECES - 1, await countPieces(sql, driveId)), packPoints(points));
   await sql.runAsync('DELETE FROM open_points WHERE ts <= ?', [points[points.length - 1].ts]);
 }

@@ -1,21 +1,26 @@
 const SILENCE_MS = 5000;
 
-/** Calls `onSilence` every few seconds in which no fix is `heard`. `poke` stands in for a frozen timer. */
+/** Calls `onSilence(silentMs)` every few seconds while no fix is `heard`. `poke` stands in for a frozen timer. */
 export function watchSilence(clock, onSilence) {
-  let quietSince = clock.monotonic();
+  let heardAt = clock.monotonic();
+  let dueAt = heardAt + SILENCE_MS;
   let timer = clock.setTimeout(tick, SILENCE_MS);
 
-  const heard = () => void (quietSince = clock.monotonic());
+  function heard() {
+    heardAt = clock.monotonic();
+    dueAt = heardAt + SILENCE_MS;
+  }
 
   function poke() {
-    if (clock.monotonic() - quietSince < SILENCE_MS) return null;
-    heard();
-    return onSilence();
+    const now = clock.monotonic();
+    if (now < dueAt) return null;
+    dueAt = now + SILENCE_MS;
+    return onSilence(now - heardAt);
   }
 
   function tick() {
-    timer = clock.setTimeout(tick, SILENCE_MS);
     poke();
+    timer = clock.setTimeout(tick, dueAt - clock.monotonic());
   }
 
   return { heard, poke, stop: () => clock.clearTimeout(timer) };

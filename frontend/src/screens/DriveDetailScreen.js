@@ -36,7 +36,7 @@ export default function DriveDetailScreen({ navigation, route }) {
       subtitle={`${formatDateAndClock(drive.startedAt)} · ${drive.tripId ? 'Group' : 'Solo'}`}
       action={{ icon: 'pen', label: 'Rename', onPress: () => setDialog('rename') }}
     >
-      <DriveReport drive={drive} />
+      <DriveReport drives={[drive]} />
       <Button kind="quietDanger" label="Delete drive" onPress={() => setDialog('delete')} />
       {dialog === 'rename' && <RenameDialog drive={drive} onClose={close} />}
       <ConfirmDialog

@@ -212,3 +212,65 @@ test('History pages newest first and filters, and Home has the last three', asyn
   assert.equal(titles(await phone.convoy.drives.ofTrip(tripId)), 'bd');
   assert.equal(titles(phone.convoy.drives.store.getState().recent), 'edc');
 });
+
+test('a kill at any fix loses none of them, though a snapshot is written only now and then', async (t) => {
+  const { phone } = await startPhones(t);
+  await phone.start();
+  for (const km of [0.05, 0.4, 1.05, 0.5]) {
+    await phone.drive(km);
+    const before = phone.recording();
+    await phone.relaunch();
+    assert.deepEqual(phone.recording().drive, before.drive);
+    assert.equal(phone.recording().fuel.level.toFixed(4), before.fuel.level.toFixed(4));
+  }
+  assert.deepEqual([countRows(phone, 'open_points'), (await stop(phone)).drive.distanceKm], [121, 2]);
+  assert.equal(phone.vehicle().currentLevel.toFixed(2), '49.84');
+});
+
+test('recording changes little more than one row a fix', async (t) => {
+  const { phone } = await startPhones(t);
+  const rowsChanged = () => databaseOf(phone).prepare('SELECT total_changes()').pluck().get();
+  await phone.start();
+  const before = rowsChanged();
+  await phone.drive(5);
+  assert.ok(rowsChanged() - before < 310, `${rowsChanged() - before} rows for 300 fixes`);
+});
+
+test('Stop on a full disk, then a kill: the drive stays stopped, and is saved once there is room', async (t) => {
+  const { phone } = await startPhones(t);
+  phone.mayCrash = true;
+  await phone.start();
+  await phone.drive(1);
+  databaseOf(phone).pragma('query_only = ON');
+  phone.device.disk.prefs.set = () => assert.fail('The disk is full.');
+  await assert.rejects(stop(phone), { code: 'not_saved' });
+  await phone.relaunch();
+  assert.deepEqual([phone.recording().drive, ...switches(phone)], [null, false, false]);
+
+  databaseOf(phone).pragma('query_only = OFF');
+  delete phone.device.disk.prefs.set;
+  await phone.relaunch();
+  assert.deepEqual([phone.recording().drive, (await phone.history())[0].distanceKm], [null, 1]);
+});
+
+test('with no fix for 10 s the store says so, and shows no old speed', async (t) => {
+  const { phone, clock } = await startPhones(t);
+  const shown = () => [phone.recording().noFix, phone.recording().fix?.speedKmh];
+  await phone.convoy.solo.start({ vehicleId: phone.vehicleId });
+  assert.deepEqual(shown(), [true, undefined]);
+  await phone.drive(0.05);
+  await clock.advance(9000);
+  assert.deepEqual(shown(), [false, 60]);
+  await clock.advance(1000);
+  assert.deepEqual(shown(), [true, null]);
+  await phone.drive(0.05);
+  assert.deepEqual(shown(), [false, 60]);
+});
+
+test('a solo drive with no vehicle is saved and backed up, and uses nobody’s fuel', async (t) => {
+  const { phone } = await startPhones(t);
+  const drive = await phone.record(5, { vehicleId: null });
+  await phone.convoy.sync.now();
+  const { distanceKm, vehicleId, fuelUsed } = await phone.onServer(`/drives/${drive.id}`);
+  assert.deepEqual([distanceKm, vehicleId, fuelUsed, phone.vehicle().currentLevel], [5, null, null, 50]);
+});

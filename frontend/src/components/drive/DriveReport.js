@@ -1,3 +1,4 @@
+import { totalOf } from '@convoy/core/drives/metrics';
 import { formatDistance, formatDuration, formatFuel, formatSpeed } from '@convoy/core/units/format';
 import { useCallback } from 'react';
 
@@ -9,10 +10,14 @@ import TaskError from '../base/TaskError';
 import LoadingState from '../base/LoadingState';
 import MapCard from '../trip/MapCard';
 
-/** A drive's trace and figures. */
-export default function DriveReport({ drive }) {
+const loadTraces = async (ids) => (await Promise.all(ids.map(convoy.drives.trace))).flat();
+
+/** The trace and figures of one drive, or of all the drives of one trip together. */
+export default function DriveReport({ drives }) {
   const units = useUnits();
-  const trace = useLoaded(useCallback(() => convoy.drives.trace(drive.id), [drive.id]));
+  const ids = drives.map(({ id }) => id).join();
+  const trace = useLoaded(useCallback(() => loadTraces(ids.split(',')), [ids]));
+  const total = totalOf(drives);
   return (
     <>
       {trace.pending && <LoadingState text="Loading the trace…" />}
@@ -20,11 +25,11 @@ export default function DriveReport({ drive }) {
       <TaskError task={trace} />
       <FigureCards
         figures={[
-          { label: 'Distance', value: formatDistance(drive.distanceKm * 1000, units) },
-          { label: 'Moving time', value: formatDuration(drive.movingTimeS) },
-          { label: 'Top speed', value: formatSpeed(drive.topSpeedKmh, units) },
-          { label: 'Average speed', value: formatSpeed(drive.averageSpeedKmh, units) },
-          drive.fuelUsed != null && { label: 'Fuel used', value: formatFuel(drive.fuelUsed, drive.fuelType) },
+          { label: 'Distance', value: formatDistance(total.distanceKm * 1000, units) },
+          { label: 'Moving time', value: formatDuration(total.movingTimeS) },
+          { label: 'Top speed', value: formatSpeed(total.topSpeedKmh, units) },
+          { label: 'Average speed', value: formatSpeed(total.averageSpeedKmh, units) },
+          total.fuelUsed != null && { label: 'Fuel used', value: formatFuel(total.fuelUsed, total.fuelType) },
         ]}
       />
     </>
