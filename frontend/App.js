@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashBoundary from './src/components/layout/CrashBoundary';
 import useLoaded from './src/hooks/useLoaded';
 import RootNavigator from './src/navigation/RootNavigator';
+import { prepareForOffline } from './src/offline/offline';
 import StoppedScreen from './src/screens/StoppedScreen';
 import { convoy } from './src/services/convoy';
 import { onUncaughtError } from './src/services/uncaught';
@@ -17,7 +18,7 @@ import { fontFiles } from './src/theme/fonts';
 SplashScreen.preventAutoHideAsync();
 onUncaughtError((error) => convoy.crashes.record(error));
 
-const whenReady = () => convoy.ready;
+const whenReady = () => convoy.ready.then(prepareForOffline);
 
 export default function App() {
   const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...FontAwesome6.font });

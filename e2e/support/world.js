@@ -36,17 +36,17 @@ export function describeInBrowser(
     });
 
     /** A phone with the app open. Test `t` fails if the page throws or contacts another host. */
-    async function phone(t, { path = '/', at, beforeOpening, ...options } = {}) {
+    async function phone(t, { url = world.server.url, path = '/', at, beforeOpening, ...options } = {}) {
       const opened = await openPhone(world.browser, options);
       t.after(async () => {
         if (process.env.SCREENSHOT_DIR) await opened.screenshot(process.env.SCREENSHOT_DIR, t.name);
         await opened.close();
         assert.deepEqual(opened.errors, []);
-        assert.deepEqual(opened.hosts(), [new URL(world.server.url).host]);
+        assert.deepEqual(opened.hosts(), [new URL(url).host]);
       });
       if (at) await opened.moveTo(at);
       await beforeOpening?.(opened);
-      await opened.page.goto(world.server.url + path);
+      await opened.page.goto(url + path);
       return opened;
     }
 
