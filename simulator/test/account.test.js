@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PASSWORD_REMOVED } from '@convoy/client/account/account';
-import { ACCOUNT_DELETED, SESSION_ENDED } from '@convoy/client/account/session';
+import {
+  ACCOUNT_DELETED,
+  PASSWORD_REMOVED,
+  SESSION_ENDED,
+  SIGNED_IN_BY_CODE,
+} from '@convoy/client/account/notices';
 import { createConvoy } from '@convoy/client/convoy';
 import { startAccountServer } from '../../backend/test/support/accounts.js';
+import { ApiError } from '../../backend/errors.js';
 import { TEST_PASSWORD } from '../../backend/test/support/server.js';
 import { createNodeDevice } from '../src/device/node-device.js';
 import { startSignal } from './support/signal.js';
@@ -244,6 +249,127 @@ test('a deletion whose answer is lost still wipes the phone', async (t) => {
   await phone.relaunch();
   await until(() => !phone.device.disk.prefs.has('account'));
   assertWiped(phone);
+});
+
+test('a deletion that failed, and then an ended session, erase nothing', async (t) => {
+  const failDeletion = async ({ method, url }) => {
+    if (method === 'DELETE' && url.endsWith('/me')) throw new ApiError(503, 'unavailable', 'Not now.');
+  };
+  const { server, phone, signal } = await signedUp(t, {
+    beforeListen: (app) => app.addHook('onRequest', failDeletion),
+  });
+  await assert.rejects(phone.account.deleteAccount(), { code: 'unavailable' });
+  signal.cut();
+  await phone.addVehicle('Unsynced');
+  await server.app.sessions.revokeAllOf(phone.state().user.id);
+
+  signal.restore();
+  await phone.relaunch();
+  await until(() => phone.state().notice === SESSION_ENDED);
+  await phone.account.signIn(VAN);
+  assert.deepEqual(phone.vehicleNames(), ['Unsynced']);
+});
+
+const OTHER_PHONES = {
+  async 'is recording'(phone) {
+    await phone.solo.start({ vehicleId: (await phone.addVehicle('Van')).id });
+  },
+  async 'lost its session earlier'(phone) {
+    await phone.api.post('/auth/sign-out');
+    await phone.account.refresh().catch(() => {});
+    await until(() => phone.state().notice === SESSION_ENDED);
+  },
+};
+
+for (const [what, prepare] of Object.entries(OTHER_PHONES)) {
+  test(`another phone that ${what} learns of the deletion, stops and erases`, async (t) => {
+    const { server, phone } = await signedUp(t);
+    const tablet = await openApp(t, server.url);
+    await tablet.account.signIn(VAN);
+    await prepare(tablet);
+
+    await phone.account.deleteAccount();
+    await tablet.device.lock().then(tablet.device.unlock);
+
+    await until(() => !tablet.device.disk.prefs.has('account'));
+    assertWiped(tablet);
+    assert.equal(tablet.device.location.isRunning(), false);
+  });
+}
+
+test('what a sign-out kept is erased once the account is deleted, and the next account is left alone', async (t) => {
+  const { server, phone, signal } = await signedUp(t);
+  signal.cut();
+  await phone.addVehicle('Unsynced');
+  await phone.account.signOut();
+  signal.restore();
+  await phone.account.signUp(CAMPER);
+  await phone.addVehicle('Camper');
+  assert.equal(phone.device.disk.databases.size, 2);
+
+  await server.call('DELETE', '/me', (await server.signIn(VAN.email)).body);
+  await phone.account.refresh();
+
+  assert.ok(![...phone.device.disk.prefs.values()].join().includes(VAN.email));
+  assert.deepEqual(
+    [phone.device.disk.databases.size, phone.vehicleNames(), phone.state().status],
+    [1, ['Camper'], 'signedIn'],
+  );
+});
+
+test('signing out with everything backed up leaves nothing, even if a kill interrupts it', async (t) => {
+  const { phone } = await signedUp(t);
+  await phone.addVehicle('Van');
+  await phone.sync.now();
+  await new Promise((killNow) => {
+    phone.account.on('closing', () => new Promise(killNow));
+    phone.account.signOut();
+  });
+
+  await phone.relaunch();
+  const { prefs, secrets, databases } = phone.device.disk;
+  assert.deepEqual([...prefs.keys(), ...secrets.keys(), ...databases.keys()], []);
+});
+
+test('an address that its account has given up does not open that account’s data', async (t) => {
+  const { server, phone, signal } = await signedUp(t);
+  signal.cut();
+  await phone.addVehicle('Unsynced');
+  await phone.account.signOut();
+  signal.restore();
+  const tablet = await openApp(t, server.url);
+  await tablet.account.signIn(VAN);
+  await tablet.account.codes.requestForNewAddress({ email: CAMPER.email });
+  await tablet.account.changeAddress({ email: CAMPER.email, code: server.lastCode(CAMPER.email) });
+
+  await phone.account.signUp(VAN);
+  assert.deepEqual(phone.vehicleNames(), []);
+  await phone.account.signOut();
+  await phone.account.signIn(CAMPER);
+  assert.deepEqual(phone.vehicleNames(), ['Unsynced']);
+});
+
+test('a code on its way is remembered through a restart, and so is the offer of a new password', async (t) => {
+  const { server, phone } = await signedUp(t);
+  await server.signInByCode(VAN.email, { token: phone.api.token() });
+  await phone.account.signOut();
+  await phone.account.codes.requestUnlessSent(VAN.email);
+  const code = server.lastCode(VAN.email);
+
+  await phone.relaunch();
+  assert.equal(phone.account.codes.store.getState().awaited.email, VAN.email);
+  await phone.account.codes.requestUnlessSent(VAN.email.toUpperCase());
+  assert.equal(server.codes.length, 2);
+  await phone.account.verifyCode({ email: VAN.email, code });
+
+  await phone.relaunch();
+  assert.deepEqual(
+    [phone.account.codes.store.getState().awaited, phone.state().notice],
+    [null, SIGNED_IN_BY_CODE],
+  );
+  await phone.account.dismissNotice();
+  await phone.relaunch();
+  assert.equal(phone.state().notice, null);
 });
 
 test('a wipe that a kill interrupts is finished at the next start', async (t) => {

@@ -5,8 +5,11 @@ function fingerprint(text) {
   return (hash >>> 0).toString(36);
 }
 
-/** Whose data is open. `key` differs per user and server, and is short enough for a database name on the web. */
-export const ownerOf = ({ user, serverUrl }) => ({
+/**
+ * Whose data it is. `key` names its files, and is short enough for a database name on the web. It differs per
+ * user and server, unless the account has taken over the data of one that the server lost.
+ */
+export const ownerOf = ({ user, serverUrl, key }) => ({
   id: user.id,
-  key: `${user.id.replace(/[^a-z\d]/gi, '').slice(0, 20)}_${fingerprint(serverUrl)}`,
+  key: key ?? `${user.id.replace(/[^a-z\d]/gi, '').slice(0, 20)}_${fingerprint(serverUrl)}`,
 });

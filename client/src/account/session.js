@@ -1,25 +1,22 @@
 import { createStore } from 'zustand/vanilla';
 import { savedValue } from '../storage/saved-value.js';
-import { createHooks } from './hooks.js';
+import { createHooks, throwFirstError } from './hooks.js';
+import { createKeptAccounts } from './kept-accounts.js';
+import { ACCOUNT_DELETED, accountLost, SESSION_ENDED, SESSION_REFUSED } from './notices.js';
 import { ownerOf } from './owner.js';
 
 const TOKEN_KEY = 'token';
 
-export const SESSION_ENDED = 'Your session has ended. Sign in again: nothing on this phone is lost.';
-export const ACCOUNT_DELETED = 'Your account and all its records are deleted.';
-
-function throwFirst(errors) {
-  if (errors.length > 0) throw errors[0];
-}
-
 /**
- * The session as the phone keeps it: the token in the keychain, and beside it a record
- * `{serverUrl, user, signedIn, deletion: null | 'asked' | 'done'}` that can be read while the keychain is locked.
+ * The session as the phone keeps it: the token in the keychain, and beside it a record that can be read while the
+ * keychain is locked. It is `{serverUrl, user, key, signedIn, notice, signOut, deletion}`, where the last two are
+ * 'done' from the moment that there is no way back until the phone has erased what it should.
  * Each step saves the record first, so a kill halfway is finished by the next `restore`. Steps must not overlap.
  */
 export function createSession({ device, api, settings }) {
   const store = createStore(() => ({ status: 'loading', user: null, owner: null, notice: null }));
   const saved = savedValue(device.prefs, 'account');
+  const kept = createKeptAccounts(device);
   const hooks = createHooks();
   let record = null;
 
@@ -44,32 +41,45 @@ export function createSession({ device, api, settings }) {
   }
 
   async function closeOwner(notice = null) {
+    await dropToken();
     store.setState({ status: 'signedOut', user: null, notice });
-    const errors = owner() ? await hooks.run('closing', owner()) : [];
+    const outcomes = owner() ? await hooks.run('closing', owner()) : [];
     store.setState({ owner: null });
-    return errors;
+    return outcomes;
   }
 
-  async function enter(notice = null) {
+  async function enter() {
     store.setState({ user: record.user });
-    const errors = await openOwner();
-    store.setState({ status: 'signedIn', notice });
-    throwFirst([...errors, ...(await hooks.run('signedIn', owner()))]);
+    const outcomes = await openOwner();
+    store.setState({ status: 'signedIn', notice: record.notice ?? null });
+    throwFirstError([...outcomes, ...(await hooks.run('signedIn', owner()))]);
   }
 
   async function wipe() {
     await save({ signedIn: false, deletion: 'done' });
-    await dropToken();
     await closeOwner(ACCOUNT_DELETED);
-    throwFirst(await hooks.run('deleted', ownerOf(record)));
+    throwFirstError(await hooks.run('deleted', ownerOf(record)));
     await save(null);
   }
 
-  async function end() {
+  async function signOut() {
+    await save({ signedIn: false, signOut: 'done' });
+    const closing = await closeOwner();
+    const erasing = await hooks.run('signedOut', ownerOf(record));
+    if (erasing.some(({ value, error }) => value === true || error)) await kept.add(record);
     await save(null);
-    await dropToken();
-    throwFirst(await closeOwner());
+    throwFirstError([...closing, ...erasing]);
   }
+
+  /** Closes an account that did not sign out, and erases nothing: its server may have lost what it had. */
+  async function setAside() {
+    if (record?.user) await kept.add(record);
+    await save(null);
+    throwFirstError(await closeOwner());
+  }
+
+  const unfinishedExit = () =>
+    (record?.deletion === 'done' && wipe) || (record?.signOut === 'done' && signOut);
 
   /** Gives false if the keychain has no token, as after restoring the phone from a backup. */
   async function findToken() {
@@ -78,50 +88,76 @@ export function createSession({ device, api, settings }) {
     return api.readToken().then(Boolean, () => true);
   }
 
+  /** The accounts of this server that have data on the phone and no session. */
+  const withoutSession = () => [...(record?.signedIn === false ? [record] : []), ...kept.on(serverUrl())];
+
   return {
     store,
     on: hooks.on,
     record: () => record,
-    markDeletion: (deletion) => save({ deletion }),
+    withoutSession,
     wipe,
-    end,
+    end: () => (record?.signedIn ? signOut() : setAside()),
 
     async restore() {
+      await kept.load();
       record = await saved.read();
-      if (record?.deletion === 'done') return wipe();
-      if (record?.serverUrl !== serverUrl() || !record?.user) return end();
+      if (unfinishedExit()) return unfinishedExit()();
+      if (record?.serverUrl !== serverUrl() || !record?.user) return setAside();
       if (record.signedIn && (await findToken())) return enter();
+      record = { ...record, signedIn: false };
       api.setToken(null);
-      const errors = await openOwner();
-      store.setState({ status: 'signedOut', notice: SESSION_ENDED });
-      throwFirst(errors);
+      const outcomes = await openOwner();
+      store.setState({ status: 'signedOut', notice: SESSION_REFUSED });
+      throwFirstError(outcomes);
     },
 
-    async begin({ token, user }, notice) {
-      if (record?.deletion === 'done') await wipe();
-      if (owner() && owner().id !== user.id) await end();
+    /** `lostId` is an earlier account of the same address that the server has lost, whose data becomes this one's. */
+    async begin({ token, user }, { notice, lostId }) {
+      if (unfinishedExit()) await unfinishedExit()();
+      if (record && record.user.id !== user.id) await setAside();
+      const withId = (id) => kept.on(serverUrl()).find((account) => account.user.id === id);
+      const { key } = record ?? withId(user.id) ?? withId(lostId) ?? {};
       await device.secrets.set(TOKEN_KEY, token);
-      await save({ serverUrl: serverUrl(), user, signedIn: true, deletion: null });
+      await save({ serverUrl: serverUrl(), user, key, signedIn: true, notice });
+      await kept.remove(record);
       api.setToken(token);
-      await enter(notice);
+      await enter();
     },
 
-    /** The server has just described the user, which also shows that the account was not deleted. */
-    async confirm(user) {
+    async updateUser(user) {
       if (!record?.signedIn || record.user.id !== user.id) return;
       store.setState({ user });
-      await save({ user, deletion: null });
+      await save({ user });
+    },
+
+    async dismissNotice() {
+      store.setState({ notice: null });
+      if (record?.notice) await save({ notice: null });
     },
 
     /** The owner's data stays open, so that a drive goes on recording. */
     async refuse() {
-      if (record.deletion === 'asked') return wipe();
       api.setToken(null);
-      store.setState({ status: 'signedOut', user: null, notice: SESSION_ENDED });
-      const errors = await hooks.run('refused', owner());
+      store.setState({ status: 'signedOut', user: null, notice: SESSION_REFUSED });
+      const outcomes = await hooks.run('refused', owner());
       await save({ signedIn: false });
       await dropToken();
-      throwFirst(errors);
+      throwFirstError(outcomes);
+    },
+
+    /** Acts on what the server says became of an account with no session. `status` is null if it did not say. */
+    async settle(userId, status) {
+      const account = withoutSession().find(({ user }) => user.id === userId);
+      if (!account) return;
+      if (account === record) {
+        if (status === 'deleted') await wipe();
+        else if (status === 'unknown') store.setState({ notice: accountLost(record.user.email) });
+        else if (store.getState().notice === SESSION_REFUSED) store.setState({ notice: SESSION_ENDED });
+      } else if (status === 'deleted') {
+        throwFirstError(await hooks.run('deleted', ownerOf(account)));
+        await kept.remove(account);
+      }
     },
   };
 }

@@ -49,6 +49,9 @@ export function createDatabase(device) {
         sql = opened;
       }),
 
+    /** Rewrites the file, since deleted rows stay in its log and can leave fragments in its pages. */
+    compact: () => read(() => sql.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+
     close: () =>
       enqueue(() => {
         const closing = sql;

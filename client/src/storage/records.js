@@ -5,6 +5,7 @@ import { createTanks } from '../garage/tanks.js';
 import { createLocation } from '../location/location.js';
 import { createRecorder } from '../recorder/recorder.js';
 import { createSync } from '../sync/sync.js';
+import { eraseBackedUp, hasUnsent } from '../sync/unsent.js';
 import { createDatabase } from './database.js';
 
 const whenRestored = ({ store }) =>
@@ -12,6 +13,14 @@ const whenRestored = ({ store }) =>
     if (store.getState().status !== 'loading') resolve();
     store.subscribe(({ status }) => status !== 'loading' && resolve());
   });
+
+/** Resolves to whether there is anything. If not, the caller removes the whole file. */
+async function keepOnlyUnsent(database) {
+  if (!(await database.read(hasUnsent))) return false;
+  await database.write(eraseBackedUp);
+  await database.compact();
+  return true;
+}
 
 /** The parts that keep an account's drives and vehicles, over that account's own database. */
 export function createRecords({ device, api, account, onError }) {
@@ -41,7 +50,7 @@ export function createRecords({ device, api, account, onError }) {
     await recorder.resume();
     // A full disk must not keep the app shut: the next drive or sync saves them.
     await driveList.saveUnreviewed().catch(onError);
-    sync.open();
+    await sync.open();
   });
   account.on('signedIn', sync.soon);
   account.on('closing', async () => {
@@ -50,6 +59,12 @@ export function createRecords({ device, api, account, onError }) {
     await database.close();
     tanks.clear();
     driveList.clear();
+  });
+  account.on('signedOut', async (owner) => {
+    await database.open(owner);
+    const isNeeded = await keepOnlyUnsent(database).finally(database.close);
+    if (!isNeeded) await database.remove(owner);
+    return isNeeded;
   });
   account.on('deleted', database.remove);
 

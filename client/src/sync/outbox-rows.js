@@ -3,6 +3,8 @@
 
 const toCall = ({ seq, record }) => ({ seq, ...JSON.parse(record) });
 
+export const isCreation = ({ method }) => method === 'post' || method === 'put';
+
 export const queueCall = (sql, call) =>
   sql.runAsync('INSERT INTO outbox (kind, id, vehicle_id, record) VALUES (?, ?, ?, ?)', [
     call.kind,

@@ -1,11 +1,11 @@
 import { ApiFailure } from '../api/failure.js';
 import { findDrive, findPiece, setDriveState } from '../drives/drive-rows.js';
-import { allCalls, dropCall, isQueued } from './outbox-rows.js';
+import { expectInPull, noteDeleted } from './marks.js';
+import { allCalls, dropCall, isCreation, isQueued } from './outbox-rows.js';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 const FAILURES_MEANING_OUTAGE = 3;
 
-export const isCreation = ({ method }) => method === 'post' || method === 'put';
 const isDriveUpload = (call) => call.kind === 'drive' && isCreation(call);
 const recordOf = ({ kind, id }) => `${kind}:${id}`;
 
@@ -25,6 +25,12 @@ async function uploadDrive({ database, request }, id) {
   await database.write((sql) => setDriveState(sql, id, 'synced'));
 }
 
+async function markSent(sql, call) {
+  if (call.method === 'delete') await noteDeleted(sql, call);
+  else if (isCreation(call) && (await isQueued(sql, call.seq))) await expectInPull(sql, call);
+  await dropCall(sql, call.seq);
+}
+
 export async function sendCall(link, call) {
   if (!(await link.database.read((sql) => isQueued(sql, call.seq)))) return;
   try {
@@ -34,7 +40,7 @@ export async function sendCall(link, call) {
   } catch (failure) {
     if (!isMoot(call, failure)) throw failure;
   }
-  await link.database.write((sql) => dropCall(sql, call.seq));
+  await link.database.write((sql) => markSent(sql, call));
   if (isDriveUpload(call)) await link.onUploaded();
 }
 

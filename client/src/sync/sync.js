@@ -1,17 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 import { retryDelayMs } from '../api/backoff.js';
 import { ApiFailure, offline } from '../api/failure.js';
-import { callsFor, hasQueuedCalls, isQueued } from './outbox-rows.js';
-import { hasPulled, pull } from './pull.js';
-import { isCreation, push, sendCall } from './push.js';
+import { hasPulledAll } from './marks.js';
+import { callsFor, hasQueuedCalls, isCreation, isQueued } from './outbox-rows.js';
+import { pull } from './pull.js';
+import { push, sendCall } from './push.js';
+import { describeUnsent } from './unsent.js';
 
 const REVIEW_MS = 60 * 60_000;
+
+// `restored` says whether this phone has ever fetched the whole account.
+const IDLE = { running: false, error: null, restored: false };
 
 /** Sends the outbox and fetches changes: after each change, on coming back, and with backoff until it works. */
 export function createSync({ device, api, account, database, tanks, driveList, onError }) {
   const { clock } = device;
-  const store = createStore(() => ({ running: false, error: null }));
+  const store = createStore(() => IDLE);
   let session = null;
+
+  const showRestored = async () => store.setState({ restored: await database.read(hasPulledAll) });
 
   // Closing aborts the session's requests, so that none can leave under the next account's token.
   function openSession() {
@@ -21,7 +28,10 @@ export function createSync({ device, api, account, database, tanks, driveList, o
       request: (method, path, body, options) =>
         api[method](path, body, { ...options, signal: aborter.signal }),
       onUploaded: driveList.refresh,
-      onPulled: () => Promise.all([tanks.refresh(), driveList.refresh()]),
+      async onPulled() {
+        await Promise.all([tanks.refresh(), driveList.refresh()]);
+        await showRestored();
+      },
     };
     return { aborter, link, failureCounts: new Map(), attempt: 0, retry: null, run: null, again: false };
   }
@@ -30,16 +40,19 @@ export function createSync({ device, api, account, database, tanks, driveList, o
   async function exchange({ link, failureCounts }) {
     await driveList.saveUnreviewed(clock.now() - REVIEW_MS);
     const tryToPull = () => pull(link).catch((failure) => failure);
-    // First too, since a push would hide that the server is behind this phone.
+    // First too, since it may show that the server lacks more, or needs less, than the outbox holds.
     let pullFailure = await tryToPull();
     const hasCalls = await database.read(hasQueuedCalls);
     if (hasCalls && !device.network.isOnline()) return { failure: offline(), matters: true };
     const failures = await push(link, failureCounts);
-    if (hasCalls) pullFailure = await tryToPull();
+    if (hasCalls) {
+      pullFailure = await tryToPull();
+      await tanks.refresh();
+    }
     for (const { seq, failure } of failures) {
       if (await database.read((sql) => isQueued(sql, seq))) return { failure, matters: true };
     }
-    return { failure: pullFailure, matters: !(await database.read(hasPulled)) };
+    return { failure: pullFailure, matters: !store.getState().restored };
   }
 
   function cancelRetry(current) {
@@ -87,7 +100,7 @@ export function createSync({ device, api, account, database, tanks, driveList, o
     cancelRetry(closing);
     closing.aborter.abort();
     await closing.run;
-    store.setState({ running: false, error: null });
+    store.setState(IDLE);
   }
 
   const subscriptions = [device.network, device.appState].map((source) =>
@@ -99,7 +112,15 @@ export function createSync({ device, api, account, database, tanks, driveList, o
     now,
     soon,
     close,
-    open: () => void (session = openSession()),
+    async open() {
+      await showRestored();
+      session = openSession();
+    },
+
+    /** Fetches what other phones have changed, the name and units too. It never fails: screens keep what they have. */
+    refresh: () => Promise.all([account.refresh().catch(() => {}), now().catch(onError)]),
+
+    unsent: () => database.read(describeUnsent),
 
     /** For a locked Android phone, whose timers stand still. */
     retryIfDue: () => session?.retry && clock.monotonic() >= session.retry.at && soon(),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { until } from '../support/until.js';
-import { countRows, startPhones, syncAll } from './phones.js';
+import { countRows, databaseOf, startPhones, syncAll } from './phones.js';
 
 const summary = async (phone) =>
   (await phone.history()).map(({ title, syncState }) => `${title} ${syncState}`);
@@ -213,6 +213,74 @@ test('unsynced drives wait for their own account, and the next one sees and send
   await phone.convoy.account.signIn(phone.credentials);
   await phone.convoy.sync.now();
   assert.deepEqual(await summary(phone), ['Solo drive synced']);
+});
+
+test('signing out keeps only what is not backed up, and can name it', async (t) => {
+  const { phone, addPhone } = await startPhones(t);
+  const { garage, account } = phone.convoy;
+  const addVehicle = (name) => garage.addVehicle({ name, fuelType: 'diesel', capacity: 60 });
+  await addVehicle('Telltale wagon');
+  await phone.refuel(33.125);
+  await phone.record(1, { title: 'Early commute' });
+  await phone.convoy.sync.now();
+  await phone.setOnline(false);
+  await addVehicle('Camper');
+  await phone.refuel(20);
+  await phone.record(2, { title: 'Unsent' });
+  assert.deepEqual(await phone.convoy.sync.unsent(), {
+    drives: 1,
+    vehicles: ['Camper'],
+    refuels: 1,
+    otherChanges: 0,
+  });
+
+  await account.signOut();
+
+  const file = databaseOf(phone).serialize();
+  assert.deepEqual(
+    ['Telltale wagon', 'Early commute', '33.125', 'Unsent'].filter((text) => file.includes(text)),
+    ['Unsent'],
+  );
+  assert.equal(countRows(phone, 'pieces'), 1);
+
+  await phone.setOnline(true);
+  await account.signIn(phone.credentials);
+  await phone.convoy.sync.now();
+  const tablet = await addPhone({ sameAs: phone });
+  for (const each of [phone, tablet]) {
+    assert.deepEqual(await summary(each), ['Unsent synced', 'Early commute synced']);
+    assert.equal(each.convoy.garage.store.getState().vehicles.length, 3);
+    assert.equal((await each.convoy.garage.refuels(phone.vehicleId)).length, 2);
+  }
+});
+
+test('past the quota a drive stays on the phone with the reason, and goes once there is room', async (t) => {
+  const { phone, server } = await startPhones(t);
+  const old = await phone.record(5, { title: 'Old' });
+  await phone.convoy.sync.now();
+  await server.app.db.updateTable('revisions').set({ storedBytes: 200_000_000 }).execute();
+
+  await phone.record(1, { title: 'New' });
+  await phone.convoy.sync.now();
+  assert.deepEqual(await summary(phone), ['New local', 'Old synced']);
+  assert.match(syncState(phone).error, /200 MB/);
+
+  await server.app.db.updateTable('revisions').set({ storedBytes: 100_000_000 }).execute();
+  await phone.convoy.drives.remove(old.id);
+  await phone.convoy.sync.now();
+  assert.deepEqual([await summary(phone), syncState(phone).error], [['New synced'], null]);
+});
+
+test('a new install says whether it has fetched the account yet', async (t) => {
+  const { phone, proxy, addPhone } = await startPhones(t);
+  proxy.fault = ({ call }) => call.startsWith('GET /changes') && 'fail';
+  const tablet = await addPhone({ sameAs: phone });
+  assert.deepEqual([syncState(tablet).restored, Boolean(syncState(tablet).error)], [false, true]);
+
+  proxy.fault = () => null;
+  await tablet.convoy.sync.now();
+  await tablet.relaunch({ online: false });
+  assert.equal(syncState(tablet).restored, true);
 });
 
 test('a token refused mid-drive loses nothing', async (t) => {
