@@ -1,4 +1,5 @@
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
   // The preset names no Babel preset of its own, and the app needs no Babel file.

@@ -49,6 +49,7 @@ export function resetPhone(changes = {}) {
     notifications: [],
     dialogs: [],
     cameras: [],
+    markerUpdates: 0,
     buzzes: 0,
     ...changes,
   });

@@ -5,7 +5,6 @@ import { useCarName } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
-import CarLabel from '../map/CarLabel';
 import CarMarker from '../map/CarMarker';
 import { isSilent, markDetail } from './car-words';
 
@@ -26,13 +25,7 @@ function TripCar({ scene, userId, found }) {
         : {},
     ),
   );
-  const car = { scene, userId, name, isMe, found };
-  return (
-    <>
-      <CarMarker {...car} faded={faded} />
-      <CarLabel {...car} place={place} detail={detail} />
-    </>
-  );
+  return <CarMarker {...{ scene, userId, name, place, detail, isMe, faded, found }} />;
 }
 
 export default memo(TripCar);

@@ -6,8 +6,10 @@ import { middleOf } from './viewport';
 /** Pins its children to `point`. `box` is the area they fill, in pixels from that point. */
 export default function MapAnchor({ point, box, level, children }) {
   const marker = useRef(null);
-  // Google's map shows a picture of the children, and stops retaking it once the marker has stood still.
-  useEffect(() => marker.current.redraw(), [children]);
+  // Google's map shows a picture of the children. Left to itself, it retakes that every 40 ms while the marker moves.
+  useEffect(() => {
+    if (Platform.OS === 'android') marker.current.redraw();
+  }, [children]);
   return (
     <Marker
       // Apple's marker grows with its children but never shrinks, which would shift them off the point.
@@ -19,6 +21,7 @@ export default function MapAnchor({ point, box, level, children }) {
       centerOffset={middleOf(box)}
       zIndex={level}
       tappable={false}
+      tracksViewChanges={false}
     >
       <View collapsable={false} style={{ width: box.width, height: box.height }}>
         {children}

@@ -26,6 +26,12 @@ export const squareAround = ({ x, y }, reach) => ({
   height: 2 * reach,
 });
 
+export function boxAround(a, b) {
+  const [x, y] = [Math.min(a.x, b.x), Math.min(a.y, b.y)];
+  const [right, bottom] = [Math.max(a.x + a.width, b.x + b.width), Math.max(a.y + a.height, b.y + b.height)];
+  return { x, y, width: right - x, height: bottom - y };
+}
+
 /** The point of a label, given as an offset and a size, that is nearest to its car at (0, 0). */
 export function nearestEdge({ x, y }, { width, height }) {
   const end = height / 2;

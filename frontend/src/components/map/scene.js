@@ -3,14 +3,15 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { aimAhead, aimAtAll, differs, easeView, viewOfAim } from './camera';
 import { glideTo, spotAt } from './glide';
-import { placeLabels, squareAround } from './label-layout';
+import { overlaps, placeLabels, squareAround } from './label-layout';
 import { markSizes, STOP_SIZE } from './mark-sizes';
+import { createMarkerBudget } from './marker-budget';
 import { metresPerPixel, shortestTurnDeg, toScreen } from './viewport';
 
 const FRAME_MS = 30;
 const LONGEST_STEP_MS = 250;
 const TIDY_EVERY_MS = 400;
-const TURN_STEP_DEG = 3;
+const TURN_STEP_DEG = 10;
 /** The paler part of the route ends under my marker, so it may lag by less than the marker's radius. */
 const DRIVEN_STEP_PX = 8;
 
@@ -24,11 +25,10 @@ const keepSame = (next, last) =>
  * It asks for frames only while something moves and `active` is set. Each marker reads its own part of `store`.
  * `focus` is `{kind: 'convoy' | 'me' | 'free'}` or `{kind: 'car', userId}`.
  */
-export function createScene() {
+export function createScene(budget = createMarkerBudget()) {
   const store = createStore(() => ({
     firstView: null,
-    spots: {},
-    turns: {},
+    poses: {},
     labels: {},
     sizes: null,
     drivenM: 0,
@@ -65,7 +65,26 @@ export function createScene() {
     return differs(view, goal, frame.size);
   }
 
-  function layOutLabels(spots, { dot, label, tight }, hurried) {
+  function poseOf({ lat, lon, headingDeg }) {
+    const turnDeg = Math.round(shortestTurnDeg(headingDeg - view.bearingDeg) / TURN_STEP_DEG) * TURN_STEP_DEG;
+    return { lat, lon, turnDeg: headingDeg === null ? null : turnDeg };
+  }
+
+  function moveMarkers(spots, shown, elapsedMs) {
+    const { frame, focus } = setting;
+    const screen = { x: 0, y: 0, ...frame.size };
+    return budget.choose({
+      shown,
+      wanted: Object.fromEntries(Object.entries(spots).map(([id, spot]) => [id, poseOf(spot)])),
+      // The camera follows this car, so any lag of its marker would show as a shake.
+      smoothId: spots[focus.userId] ? focus.userId : myRow()?.userId,
+      elapsedMs,
+      metresPerPx: metresPerPixel(view),
+      isOnScreen: (point) => overlaps(squareAround(toScreen(view, frame.size, point), STOP_SIZE), screen),
+    });
+  }
+
+  function layOutLabels(poses, { dot, label, tight }, hurried) {
     const { frame, focus, places } = setting;
     const onScreen = (point) => toScreen(view, frame.size, point);
     // When there is not room for all, the cars nearest to me in the order keep their labels.
@@ -77,7 +96,7 @@ export function createScene() {
       .sort((a, b) => rank(a) - rank(b))
       .map(({ userId: id }) => ({
         id,
-        ...onScreen(spots[id]),
+        ...onScreen(poses[id]),
         radius: dot / 2,
         height: label.height,
         width: Math.min(label.width, labelWidths[id] ?? Infinity),
@@ -104,19 +123,17 @@ export function createScene() {
     const last = store.getState();
     const spots = Object.fromEntries([...cars].map(([id, { glide }]) => [id, spotAt(glide, nowMs)]));
     const cameraMoves = moveCamera(spots, elapsedMs);
-    const moving = cameraMoves || [...cars.values()].some(({ glide }) => glide.endMs > nowMs);
+    const { poses, behind } = moveMarkers(spots, last.poses, elapsedMs);
+    const moving = cameraMoves || behind || [...cars.values()].some(({ glide }) => glide.endMs > nowMs);
     const hurried = moving && nowMs - tidiedMs < TIDY_EVERY_MS;
     if (!hurried) tidiedMs = nowMs;
     const sizes = markSizes(cars.size, setting.frame.area);
-    const turnOf = ({ headingDeg }) =>
-      headingDeg === null
-        ? null
-        : Math.round(shortestTurnDeg(headingDeg - view.bearingDeg) / TURN_STEP_DEG) * TURN_STEP_DEG;
+    const labels = keepSame(layOutLabels(poses, sizes, hurried), last.labels);
+    budget.payForLabels(Object.keys(poses).filter((id) => labels[id] !== last.labels[id]).length);
     store.setState({
       firstView: last.firstView ?? view,
-      spots: keepSame(spots, last.spots),
-      turns: Object.fromEntries(Object.entries(spots).map(([id, spot]) => [id, turnOf(spot)])),
-      labels: keepSame(layOutLabels(spots, sizes, hurried), last.labels),
+      poses,
+      labels,
       sizes,
       drivenM: drivenMetres(spots, last.drivenM),
     });

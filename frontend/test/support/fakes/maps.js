@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import { phone } from '../phone';
+import { isIos, phone } from '../phone';
 
 function checkCoordinate({ latitude, longitude }) {
   // The native views crash on these.
@@ -21,8 +21,17 @@ export default function MapView({ ref, ...props }) {
   return <View {...props} testID="native-map" />;
 }
 
-export function Marker({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ redraw() {} }));
+const countUpdate = () => void (phone.markerUpdates += 1);
+
+// After MapMarker.java, where a tracked marker's picture is retaken once for every change to it.
+export function Marker({ ref, tracksViewChanges = true, ...props }) {
+  const { coordinate, anchor, centerOffset, zIndex } = props;
+  const placement = JSON.stringify([coordinate, anchor, centerOffset, zIndex]);
+  useImperativeHandle(ref, () => ({ redraw: countUpdate }));
+  useEffect(() => {
+    countUpdate();
+    if (tracksViewChanges && !isIos) countUpdate();
+  }, [placement, tracksViewChanges]);
   checkCoordinate(props.coordinate);
   return <View {...props} testID="native-marker" />;
 }
