@@ -1,14 +1,22 @@
 import { INVITE_CODE_LENGTH, normaliseInviteCode } from '@convoy/core/trip/invite-code';
 import { readServerUrl } from '../settings/server-url.js';
 
-const LINK = /\b(?:(https?:\/\/\S+?)\/|convoy:\/\/\/?)join\/([a-z\d%-]+)\/?(?:\?([^\s#]*))?/i;
+const LINK = /\b(?:(https?:\/\/\S+?)\/|convoy:\/\/\/?)join\/([a-z\d%-]+)\/?(?:\?([^\s#]*))?/gi;
 const CODE = new RegExp(`^[A-Z\\d]{${INVITE_CODE_LENGTH}}$`);
 
 export const inviteLink = (serverUrl, code) => `${serverUrl}/join/${code}`;
 
+/** The same invite as a link that only the installed app opens. */
+export const appInviteLink = (serverUrl, code) =>
+  `convoy://join/${code}?server=${encodeURIComponent(serverUrl)}`;
+
+export const inviteMessage = (serverUrl, { name, inviteCode }) =>
+  `Join “${name}” on Convoy with the code ${inviteCode}: ${inviteLink(serverUrl, inviteCode)}`;
+
 /** Finds an invite link in `text`, which may be a whole pasted message. Null when it holds none. */
 export function parseInviteLink(text) {
-  const match = LINK.exec(text);
+  // The last one, since the trip's name comes before it and could look like a link.
+  const match = [...text.matchAll(LINK)].at(-1);
   if (!match) return null;
   const [, webServer, typedCode, query = ''] = match;
   try {

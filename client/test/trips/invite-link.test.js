@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inviteCodeFrom } from '@convoy/core/trip/invite-code';
 import fc from 'fast-check';
-import { inviteLink, parseInviteLink } from '../../src/trips/invite-link.js';
+import { appInviteLink, inviteLink, inviteMessage, parseInviteLink } from '../../src/trips/invite-link.js';
 
 const SERVER = 'https://convoy.example.test';
 
@@ -38,7 +38,15 @@ test('every link that is made can be read back', () => {
   fc.assert(
     fc.property(codes, servers, (code, serverUrl) => {
       assert.deepEqual(parseInviteLink(inviteLink(serverUrl, code)), { code, serverUrl });
+      assert.deepEqual(parseInviteLink(appInviteLink(serverUrl, code)), { code, serverUrl });
     }),
     { seed: 7 },
   );
+});
+
+test('the shared message names the trip, and a name that looks like a link is not followed', () => {
+  const name = 'https://other.example.test/join/AAAAAA';
+  const message = inviteMessage(SERVER, { name, inviteCode: 'K7M2QX' });
+  assert.ok(message.includes(name));
+  assert.deepEqual(parseInviteLink(message), { code: 'K7M2QX', serverUrl: SERVER });
 });

@@ -7,6 +7,7 @@ import Field from '../components/base/Field';
 import OfflineNotice from '../components/layout/OfflineNotice';
 import Page from '../components/layout/Page';
 import JoinForm from '../components/trip/JoinForm';
+import OpenInApp from '../components/trip/OpenInApp';
 import { openInvite } from '../services/invite';
 
 export default function JoinTripScreen({ route }) {
@@ -37,6 +38,7 @@ export default function JoinTripScreen({ route }) {
         onChange={change}
         onSubmitEditing={() => setSubmitted(true)}
       />
+      {code.success && <OpenInApp code={code.data} />}
       {code.success && <JoinForm key={code.data} code={code.data} />}
     </Page>
   );

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import Button from '../components/base/Button';
+import Notice from '../components/base/Notice';
 import Section from '../components/base/Section';
 import TaskError from '../components/base/TaskError';
 import { locationAdvice } from '../components/drive/location-advice';
@@ -52,7 +53,13 @@ export default function LocationGateScreen({ navigation, route }) {
   );
   return (
     <Page footer={footer} back title="Before you set off" subtitle={trip?.name ?? 'Solo drive'}>
-      {trip?.status === 'draft' && !blocked && <InviteCard code={trip.inviteCode} />}
+      {trip && device.platform === 'web' && (
+        <Notice
+          status="warning"
+          text="A browser shares your position only while this page is on screen. Sharing and voice stop when you lock the phone or change apps."
+        />
+      )}
+      {trip?.status === 'draft' && !blocked && <InviteCard trip={trip} />}
       <LocationCard
         access={access}
         audience={

@@ -1,4 +1,4 @@
-import { inviteLink } from '@convoy/client/trips/invite-link';
+import { inviteLink, inviteMessage } from '@convoy/client/trips/invite-link';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,18 +11,23 @@ import Notice from '../base/Notice';
 import Row, { GROW } from '../base/Row';
 import TaskError from '../base/TaskError';
 import AppText from '../base/AppText';
+import QrCode from './QrCode';
 
-export default function InviteCard({ code }) {
+export default function InviteCard({ trip }) {
+  const code = trip.inviteCode;
   const serverUrl = useStore(convoy.settings.store, (settings) => settings.serverUrl);
   const { copy, share, copied, task } = useShare();
-  const invitation = `Join my convoy with the code ${code}: ${inviteLink(serverUrl, code)}`;
   return (
     <Card>
+      <QrCode text={inviteLink(serverUrl, code)} label="QR code of the invite link" />
       <AppText variant="label" tone="inkSoft" centered>
         Invite code
       </AppText>
       <AppText testID="invite-code" variant="figure" centered selectable style={styles.code}>
         {code}
+      </AppText>
+      <AppText variant="meta" tone="inkSoft" centered>
+        Type it in Convoy, or scan with a camera.
       </AppText>
       <Row>
         <Button kind="outline" icon="copy" label="Copy" style={GROW} onPress={() => copy(code)} />
@@ -31,7 +36,7 @@ export default function InviteCard({ code }) {
           icon="share-nodes"
           label="Share"
           style={GROW}
-          onPress={() => share(invitation)}
+          onPress={() => share(inviteMessage(serverUrl, trip))}
         />
       </Row>
       {copied && <Notice status="success" text={copied === code ? 'Code copied.' : 'Invite link copied.'} />}

@@ -49,7 +49,7 @@ export default function TripPlan({ trip }) {
   return (
     <>
       <WayIn trip={trip} me={me} />
-      {trip.inviteCode && <InviteCard code={trip.inviteCode} />}
+      {trip.inviteCode && <InviteCard trip={trip} />}
       <Section title="Itinerary">
         <StopArrivals trip={trip} />
         {leads && (
