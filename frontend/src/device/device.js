@@ -5,6 +5,7 @@ import { appState } from './app-state';
 import { microphone } from './audio/microphone';
 import { player } from './audio/player';
 import { speech } from './audio/speech';
+import { background } from './background';
 import { clock } from './clock';
 import { database } from './database';
 import { keepAwake } from './keep-awake';
@@ -25,6 +26,7 @@ export const device = {
     remove: (key) => AsyncStorage.removeItem(key),
   },
   appState,
+  background,
   clock,
   database,
   haptics,
