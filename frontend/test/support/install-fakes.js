@@ -10,6 +10,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-audio', () => require('./fakes/expo-audio'));
+jest.mock('expo-background-task', () => require('./fakes/tasks').backgroundTask);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-haptics', () => require('./fakes/alerts').haptics);
 jest.mock('expo-keep-awake', () => require('./fakes/alerts').keepAwake);
@@ -18,7 +19,7 @@ jest.mock('expo-notifications', () => require('./fakes/alerts').notifications);
 jest.mock('expo-secure-store', () => require('./fakes/storage').secureStore);
 jest.mock('expo-speech', () => require('./fakes/alerts').speech);
 jest.mock('expo-sqlite', () => require('./fakes/storage').sqlite);
-jest.mock('expo-task-manager', () => require('./fakes/location').taskManager);
+jest.mock('expo-task-manager', () => require('./fakes/tasks').taskManager);
 jest.mock('react-native-audio-api', () => require('./fakes/audio-api'));
 jest.mock('react-native-maps', () => require('./fakes/maps'));
 jest.mock(

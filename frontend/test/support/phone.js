@@ -16,6 +16,8 @@ export function killApp() {
     tasks: new Map(),
     storage: mountDisk(phone.disk),
     awake: false,
+    hadScreen: phone.appState === 'active',
+    openTaskEvents: 0,
   };
   if (phone.locationTask) phone.locationTask.hasService = false;
   jest.resetModules();
@@ -37,6 +39,7 @@ export function resetPhone(changes = {}) {
     precise: true,
     locationServices: true,
     locationTask: null,
+    backgroundTask: null,
     lastPosition: null,
     microphone: 'granted',
     microphoneAnswer: 'granted',
@@ -64,6 +67,7 @@ export function subscribe(event, listener) {
 
 export function setAppState(appState) {
   phone.appState = appState;
+  phone.app.hadScreen ||= appState === 'active';
   phone.app.events.emit('change', appState);
   return settle();
 }

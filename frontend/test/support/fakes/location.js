@@ -1,4 +1,5 @@
 import { isIos, permission, phone } from '../phone';
+import { runTask } from './tasks';
 
 // After expo-location's LocationModule, permission requesters and task consumers, in Swift and Kotlin.
 
@@ -66,11 +67,6 @@ export const location = {
   getCurrentPositionAsync: () => new Promise(() => {}),
 };
 
-export const taskManager = {
-  defineTask: (name, executor) => phone.app.tasks.set(name, executor),
-  isTaskRegisteredAsync: async (name) => phone.locationTask?.name === name,
-};
-
 /** A position as the system reports it. What is left out is "unknown", in the platform's own way. */
 export const position = ({ ts = Date.now(), lat, lon, speedKmh, headingDeg = UNKNOWN, accuracyM = 5 }) => ({
   timestamp: ts,
@@ -83,9 +79,7 @@ export const position = ({ ts = Date.now(), lat, lon, speedKmh, headingDeg = UNK
   },
 });
 
-/** Runs the registered task and resolves when it has finished, after which the system may suspend the app. */
-export const runLocationTask = (body) =>
-  phone.app.tasks.get(phone.locationTask.name)({ data: null, error: null, ...body });
+export const runLocationTask = (body) => runTask(phone.locationTask.name, body);
 
 export function deliverFixes(fixes) {
   const locations = fixes.map(position);
