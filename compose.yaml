@@ -27,6 +27,9 @@ services:
       ACCOUNT_QUOTA_MB: ${ACCOUNT_QUOTA_MB:-}
       MAP: ${MAP:-}
       COUNTRY: ${COUNTRY:-}
+      APPLE_APP_ID: ${APPLE_APP_ID:-}
+      ANDROID_APP_ID: ${ANDROID_APP_ID:-}
+      ANDROID_CERT_SHA256: ${ANDROID_CERT_SHA256:-}
       LOG_LEVEL: ${LOG_LEVEL:-}
       # The server publishes no port, so only the containers here can reach it.
       TRUST_PROXY: uniquelocal
@@ -66,6 +69,11 @@ services:
       MP_DISABLE_VERSION_CHECK: 'true'
     ports:
       - 127.0.0.1:8025:8025
+
+# On an IPv4-only network every IPv6 client appears as the gateway, and all of them share its rate limits.
+networks:
+  default:
+    enable_ipv6: true
 
 volumes:
   certificates:

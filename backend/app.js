@@ -8,12 +8,14 @@ import { createScrubber } from './db/scrubber.js';
 import { createMailer } from './mail/mailer.js';
 import api from './plugins/api.js';
 import apiDocs from './plugins/api-docs.js';
+import appLinks from './plugins/app-links.js';
 import connectionLimits from './plugins/connection-limits.js';
 import { handleError } from './plugins/error-handler.js';
 import headers from './plugins/headers.js';
 import health from './plugins/health.js';
 import housekeeping from './plugins/housekeeping.js';
 import { loggerOptions } from './plugins/logging.js';
+import privacyPage from './plugins/privacy-page.js';
 import webApp from './plugins/web-app.js';
 import relay from './relay/plugin.js';
 import { createLimits } from './services/limits.js';
@@ -42,6 +44,8 @@ async function registerPlugins(app) {
   await app.register(relay);
   await app.register(health);
   await app.register(api, { prefix: '/api/v1' });
+  await app.register(appLinks);
+  await app.register(privacyPage);
   await app.register(webApp);
 }
 

@@ -27,6 +27,13 @@ const proxyAddress = z.union(
   'must list addresses, ranges such as 10.0.0.0/8, "loopback" or "uniquelocal"',
 );
 
+// keytool writes a fingerprint with colons, and apksigner without.
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:?){32}$/, 'must list SHA-256 fingerprints, each 32 pairs of hexadecimal digits')
+  .transform((text) => text.match(/\w\w/g).join(':'));
+
 /** Each setting: its environment variable and its rule. */
 const SETTINGS = {
   port: ['PORT', wholeNumber(0, 65535).default(8000)],
@@ -66,6 +73,24 @@ const SETTINGS = {
       z.url({ protocol: /^https?$/, error: 'must list web addresses' }).transform((to) => new URL(to).origin),
     ),
   ],
+  appleAppId: [
+    'APPLE_APP_ID',
+    z
+      .string()
+      .regex(
+        /^[A-Z\d]{10}\.[\w.-]+$/,
+        'must be the team id and the bundle id, such as AB12CD34EF.org.example.convoy',
+      )
+      .optional(),
+  ],
+  androidAppId: [
+    'ANDROID_APP_ID',
+    z
+      .string()
+      .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be a package name, such as org.example.convoy')
+      .optional(),
+  ],
+  androidCertSha256: ['ANDROID_CERT_SHA256', list(fingerprint)],
   maxConnections: ['MAX_CONNECTIONS', wholeNumber(1, 1_000_000).default(20_000)],
   maxConnectionsPerAddress: ['MAX_CONNECTIONS_PER_ADDRESS', wholeNumber(1, 1_000_000).default(500)],
   rateLimits: ['RATE_LIMITS', z.union([z.boolean(), z.stringbool()], 'must be on or off').default(true)],
@@ -91,6 +116,10 @@ const schema = z
   .refine((config) => !config.redisUrl || config.databaseUrl, {
     path: ['redisUrl'],
     error: 'joins several nodes, which must share a PostgreSQL database: set DATABASE_URL too',
+  })
+  .refine((config) => Boolean(config.androidAppId) === config.androidCertSha256.length > 0, {
+    path: ['androidAppId'],
+    error: 'and ANDROID_CERT_SHA256 must be set together',
   });
 
 /** The options that an environment sets. A blank variable counts as unset. */
