@@ -19,6 +19,7 @@ const MAY_SEND = {
   position: ACTIVE_ONLY,
   'talk:start': ACTIVE_ONLY,
   'talk:audio': ACTIVE_ONLY,
+  'talk:narrow': ACTIVE_ONLY,
   'talk:stop': ACTIVE_ONLY,
 };
 
@@ -37,7 +38,7 @@ const ROOM_EVENTS = [
 /** The scene with `role`'s phone asking to be in the room, and a member there as a witness. */
 async function stage(t, server, role) {
   const scene = await buildScene(server);
-  const witness = await joinedPhone(t, scene.other, scene.trip);
+  const witness = await joinedPhone(t, scene.other, scene.trip, { auth: { protocol: 2 } });
   const phone = openPhone(t, scene.people[role]);
   const refusal = await new Promise((resolve) =>
     phone.socket.on('connect', resolve).on('connect_error', resolve),
@@ -92,6 +93,14 @@ const TRY = {
     phone.say('hello');
     await flush();
     return witness.heard().length > 0;
+  },
+
+  async 'talk:narrow'({ phone, witness, flush }) {
+    phone.socket.emit('talk:narrow', true);
+    await flush();
+    witness.press();
+    await flush();
+    return witness.all('talk:narrow').length > 0;
   },
 
   async 'talk:stop'({ phone, witness, flush }) {
