@@ -13,7 +13,7 @@ Options:
   --port N            Port to listen on (8000)
   --host ADDRESS      Address to listen on (127.0.0.1); 0.0.0.0 lets phones connect
   --data DIR          Folder for the SQLite database and the map (./data)
-  --map FILE_OR_URL   Import an OpenStreetMap .osm.pbf, once, and remember it
+  --map FILE_OR_URL   Import an OpenStreetMap .osm.pbf, once, and remember it; several make one map
   --country CC        The map's country, which sets the driving side (found from the map)
   --traffic FILE      A file of slow and closed stretches
   --version, --help
@@ -32,7 +32,8 @@ const OPTION_OF_FLAG = {
 
 function readArguments(args) {
   const options = { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } };
-  for (const flag of Object.keys(OPTION_OF_FLAG)) options[flag] = { type: 'string' };
+  for (const flag of Object.keys(OPTION_OF_FLAG))
+    options[flag] = { type: 'string', multiple: flag === 'map' };
   try {
     return parseArgs({ args, options, allowPositionals: true });
   } catch (error) {

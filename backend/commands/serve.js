@@ -9,6 +9,11 @@ The map is a small invented sample region. For real roads, download an OpenStree
 To watch simulated cars drive a trip, run this in the source folder:
   npm run demo`;
 
+const olderMapAdvice = (gains) => `
+The map was imported by an earlier version of Convoy, and works as before. Importing it again, with
+--map FILE_OR_URL, would add:
+${gains.map((gain) => `  - ${gain}`).join('\n')}`;
+
 const lanUrls = (port) =>
   Object.values(os.networkInterfaces())
     .flat()
@@ -26,6 +31,7 @@ function describe({ url, app: { config, roads, server } }) {
     `  Codes:    ${config.smtpUrl ? 'sent by mail' : 'printed here, since SMTP_URL is not set'}`,
     !hasWebApp(config) && `  Web app:  not built in ${config.webDir}`,
     !config.rateLimits && '  Warning:  rate limits are off',
+    roads.importGains?.length > 0 && olderMapAdvice(roads.importGains),
     roads.info.sample && SAMPLE_MAP_ADVICE,
   ]
     .filter(Boolean)

@@ -9,12 +9,17 @@ import { createCar } from '../src/car.js';
 import { startDemoTrip } from '../src/demo/demo-trip.js';
 import { addVisitorRoutes } from '../src/demo/visitor-routes.js';
 
-const USAGE = 'Usage: npm run demo -- [--map FILE_OR_URL] [--country CC] [--port 8001]';
+const USAGE = 'Usage: npm run demo -- [--map FILE_OR_URL]… [--country CC] [--port 8001]';
 
 function readFlags() {
   const text = { type: 'string' };
   // Not the server's own port: a browser keeps one session per address, and the demo would replace it.
-  const options = { map: text, country: text, port: { ...text, default: '8001' }, help: { type: 'boolean' } };
+  const options = {
+    map: { ...text, multiple: true },
+    country: text,
+    port: { ...text, default: '8001' },
+    help: { type: 'boolean' },
+  };
   try {
     return parseArgs({ options }).values;
   } catch (error) {

@@ -48,8 +48,8 @@ function territoriesUnder(samples) {
  * The areas that tell the router which side to drive on, as `{code, drivingSide, rings}`, main one first.
  * One box covers the whole map, unless it spans countries that drive on different sides.
  */
-export function drivingAreas({ bounds, samples }, chosenCountry) {
-  const found = chosenCountry ? [chosenCountry] : territoriesUnder(samples);
+export function drivingAreas({ bounds, samples, spots }, chosenCountry) {
+  const found = chosenCountry ? [chosenCountry] : territoriesUnder([...samples, ...spots]);
   if (found.length === 0) {
     throw new SetupError('its roads lie in no known country. Name one with --country, such as --country FR.');
   }

@@ -1,41 +1,29 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { median } from '@convoy/core/route/sorted';
 import { SetupError } from '../../errors.js';
 import { loadValhalla } from '../routing/valhalla.js';
 import { SAMPLE, sampleRegion } from '../sample/region.js';
 import { workerCalls } from '../worker-calls.js';
 import { buildGraph } from './build-graph.js';
-import { download } from './download.js';
 import { mapStore } from './map-store.js';
 import { showProgress } from './show-progress.js';
+import { digestOfAll, fetchSource, nameOf, shown } from './sources.js';
 import { encodePbf } from './write-pbf.js';
 
-// Raise this when an import's output changes, so that older maps are imported again.
-const FORMAT = 2;
-const OSM_CREDIT = '© OpenStreetMap contributors';
-const FILE_PROBLEMS = {
-  ENOENT: 'there is no such file.',
-  EISDIR: 'it is a folder, not an .osm.pbf file.',
-  EACCES: 'this user may not read it.',
+// When an import's output changes, add a format and say what it gains. Older maps are still served.
+const GAINS_OF_FORMAT = {
+  2: [],
+  3: ['search by postcode, and by a place’s names in other languages and scripts'],
 };
+const FORMAT = Math.max(...Object.keys(GAINS_OF_FORMAT));
+const OSM_CREDIT = '© OpenStreetMap contributors';
 
-const isUrl = (map) => /^https?:\/\//i.test(map);
-// A download address may carry a key, so it is shown without its query and stored only as a digest.
-const shown = (map) => (isUrl(map) ? map.replace(/[?#].*/, '').replace(/\/\/[^/]*@/, '//') : map);
-const digestOfText = (text) => createHash('sha256').update(text).digest('hex');
 const loadCountries = () => import('./countries.js');
 
-async function digestOfFile(file) {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(file), hash).catch((error) => {
-    throw new SetupError(FILE_PROBLEMS[error.code] ?? error.message);
-  });
-  return hash.digest('hex');
-}
+/** What importing a map again would add, as phrases. */
+export const gainsOfImport = ({ format }) =>
+  Object.entries(GAINS_OF_FORMAT).flatMap(([later, gains]) => (Number(later) > format ? gains : []));
 
 function centerOf(samples) {
   const [lat, lon] = ['lat', 'lon'].map((axis) => median(samples.map((point) => point[axis])));
@@ -43,9 +31,16 @@ function centerOf(samples) {
   return samples.reduce((best, point) => (offset(point) < offset(best) ? point : best));
 }
 
-async function importFile({ file, mapDir, country }, onProgress) {
+async function importExtracts({ extracts, mapDir, sourceDir, country }, onProgress) {
+  const file = extracts.length > 1 ? path.join(sourceDir, 'joined.osm.pbf') : extracts[0].file;
   const extractor = workerCalls(new URL('./extract-worker.js', import.meta.url));
-  const survey = await extractor.call('extractMap', { file, mapDir }, onProgress).finally(extractor.close);
+  let survey;
+  try {
+    if (extracts.length > 1) await extractor.call('mergeExtracts', { extracts, file }, onProgress);
+    survey = await extractor.call('extractMap', { file, mapDir }, onProgress);
+  } finally {
+    await extractor.close();
+  }
   const areas = (await loadCountries()).drivingAreas(survey, country);
   await buildGraph({ file, mapDir, areas }, onProgress);
   const [{ drivingSide }] = areas;
@@ -57,68 +52,92 @@ async function importFile({ file, mapDir, country }, onProgress) {
   };
 }
 
-/** Gets the source as a local file: `{file, url?}`, or null when the remembered download is still good. */
-async function fetchSource({ map, newDir, reusable, onProgress, log }) {
-  if (map && !isUrl(map)) return { file: path.resolve(map) };
-  const file = path.join(newDir, 'source.osm.pbf');
-  if (!map) return writeFile(file, encodePbf(sampleRegion())).then(() => ({ file }));
-  const digest = digestOfText(map);
-  const earlier = reusable?.url?.digest === digest ? reusable.url : null;
-  try {
-    const unlessSame = await download(map, file, { unlessSame: earlier?.unlessSame, onProgress });
-    return unlessSame && { file, url: { digest, unlessSame } };
-  } catch (error) {
-    if (!earlier) throw error;
-    log?.warn(`Could not check ${shown(map)} for a newer map: ${error.message} Using the imported copy.`);
-    return null;
-  }
+async function buildSample({ mapDir, sourceDir, country, onProgress }) {
+  const file = path.join(sourceDir, 'sample.osm.pbf');
+  await writeFile(file, encodePbf(sampleRegion()));
+  const job = { extracts: [{ file }], mapDir, sourceDir, country: country ?? SAMPLE.country };
+  const info = { name: SAMPLE.name, sample: true, credit: SAMPLE.credit };
+  return { digest: 'sample', info: { ...info, ...(await importExtracts(job, onProgress)) }, country };
 }
 
-async function build({ map, country, newDir, reusable, onProgress, log }) {
-  const source = await fetchSource({ map, newDir, reusable, onProgress, log });
-  if (!source) return reusable;
-  const digest = await digestOfFile(source.file);
-  if (digest === reusable?.digest) return { ...reusable, url: source.url };
+/** Gives the record of a new import, or `reusable` itself if that holds the same extracts. */
+async function buildFromExtracts({ maps, mapDir, sourceDir, country, reusable, onProgress, log }) {
+  const fetchAt = (index, remembered) => {
+    const saveAs = path.join(sourceDir, `${index}.osm.pbf`);
+    return fetchSource(maps[index], { saveAs, remembered, onProgress, log }).catch((error) => {
+      if (maps.length > 1) error.message = `for ${nameOf(maps[index])}, ${error.message}`;
+      throw error;
+    });
+  };
+  const sources = [];
+  const remembered = () => ({
+    digest: digestOfAll(sources),
+    sources: sources.map(({ digest, url }) => ({ digest, url })),
+  });
+  // Format 2 had one source, whose fields lay in the record itself.
+  for (const index of maps.keys())
+    sources.push(await fetchAt(index, reusable && (reusable.sources ?? [reusable])));
 
-  const drivingCountry = country ?? (map ? null : SAMPLE.country);
-  const found = await importFile({ file: source.file, mapDir: newDir, country: drivingCountry }, onProgress);
-  await rm(path.join(newDir, 'source.osm.pbf'), { force: true });
-  const name = map ? path.basename(shown(map)).replace(/(\.osm)?\.pbf$/i, '') : SAMPLE.name;
-  const info = { name, ...found, sample: !map, credit: map ? OSM_CREDIT : SAMPLE.credit };
-  return { mapDir: newDir, format: FORMAT, digest, url: source.url, country: country?.code, info };
+  const isSame = digestOfAll(sources) === reusable?.digest;
+  if (isSame && (reusable.format === FORMAT || sources.some(({ isUnchecked }) => isUnchecked))) {
+    return { ...reusable, ...remembered() };
+  }
+  for (const index of maps.keys()) if (!sources[index].file) sources[index] = await fetchAt(index);
+
+  const name = [...new Set(maps.map(nameOf))].join(' + ');
+  const keptCode = isSame || name === reusable?.info.name ? reusable.country : null;
+  const chosen = country ?? (keptCode ? (await loadCountries()).countryNamed(keptCode) : null);
+  const extracts = sources.map(({ file }, index) => ({ file, name: nameOf(maps[index]) }));
+  const found = await importExtracts({ extracts, mapDir, sourceDir, country: chosen }, onProgress);
+  return { ...remembered(), info: { name, sample: false, credit: OSM_CREDIT, ...found }, country: chosen };
+}
+
+async function build(mapDir, options) {
+  const sourceDir = path.join(mapDir, 'sources');
+  await mkdir(sourceDir);
+  const builder = options.maps.length > 0 ? buildFromExtracts : buildSample;
+  const built = await builder({ ...options, mapDir, sourceDir });
+  await rm(sourceDir, { recursive: true });
+  return built.mapDir ? built : { ...built, mapDir, format: FORMAT, country: built.country?.code };
 }
 
 /**
- * Gives `{mapDir, info}` for the map in a data folder, first importing `map` (a path or URL) unless it is the one
- * already there. With no `map` and none remembered, it imports the sample region.
+ * Gives `{mapDir, format, info}` for the map in a data folder, first importing `map` (a path or URL, or a list of
+ * them) unless it is the one already there. With no `map` and none remembered, it imports the sample region.
  */
 export async function ensureMap({
   dataDir,
-  map,
+  map = [],
   country: code,
   onProgress = showProgress(process.stderr),
   log,
 }) {
   await loadValhalla();
+  const maps = [...new Set([map].flat())].filter(Boolean);
   const store = mapStore(dataDir);
   const current = await store.current();
   const country = code ? (await loadCountries()).countryNamed(code) : null;
-  const fits = current?.format === FORMAT && (!country || country.code === current.country);
-  if (!map && fits) return current;
-  if (!map && current && !current.info.sample) {
-    const reason = current.format === FORMAT ? 'to change its country' : 'for this version of Convoy';
-    throw new SetupError(
-      `The map "${current.info.name}" must be imported again ${reason}. Name it with --map.`,
-    );
+  const isServable = current?.format in GAINS_OF_FORMAT;
+  const fits = isServable && (!country || country.code === current.country);
+  if (maps.length === 0 && current) {
+    // The sample region needs no extract, so it is always brought up to date.
+    if (fits && (!current.info.sample || current.format === FORMAT)) return current;
+    if (!current.info.sample) {
+      const reason = isServable ? 'to change its country' : 'for this version of Convoy';
+      throw new SetupError(
+        `The map "${current.info.name}" must be imported again ${reason}. Name it with --map.`,
+      );
+    }
   }
   try {
     const reusable = fits ? current : null;
-    return await store.replace((newDir) => build({ map, country, newDir, reusable, onProgress, log }));
+    return await store.replace((mapDir) => build(mapDir, { maps, country, reusable, onProgress, log }));
   } catch (error) {
     if (!(error instanceof SetupError)) throw error;
     const kept = current
       ? ` The map "${current.info.name}" is still in place: start without --map to use it.`
       : '';
-    throw new SetupError(`Cannot import ${map ? shown(map) : 'the sample region'}: ${error.message}${kept}`);
+    const what = maps.map(shown).join(' and ') || 'the sample region';
+    throw new SetupError(`Cannot import ${what}: ${error.message}${kept}`);
   }
 }

@@ -1,4 +1,5 @@
 import { answerCalls } from '../worker-calls.js';
 import { extractMap } from './extract.js';
+import { mergeExtracts } from './merge-extracts.js';
 
-answerCalls({ extractMap });
+answerCalls({ extractMap, mergeExtracts });

@@ -1,4 +1,4 @@
-import { boxOf, createMapDatabase, packRings, toPoint, toPosition } from '../map-database.js';
+import { DEGREE, boxOf, createMapDatabase, packRings, toPoint, toPosition } from '../map-database.js';
 import { SetupError } from '../../errors.js';
 import { placesIn, streetIn } from '../search/kinds.js';
 import { placeIndexWriter } from '../search/place-index.js';
@@ -9,6 +9,7 @@ import { readPbf } from './read-pbf.js';
 import { isClosed, joinRings, toPolygons } from './rings.js';
 
 const MAX_ROAD_SAMPLES = 4000;
+const SURVEY_CELL = 0.1 * DEGREE;
 
 function shapeWriter(db) {
   const insertShape = db.prepare('INSERT INTO shapes (layer, type, properties, rings) VALUES (?, ?, ?, ?)');
@@ -22,12 +23,16 @@ function shapeWriter(db) {
   };
 }
 
-/** The box around all roads, and an even sample of points on them. */
+/**
+ * The box around all roads, an even sample of points on them, and `spots`: one point in each small cell that has a
+ * road, so that a small country beside a large one is not missed.
+ */
 function roadSurvey() {
   let corners = [];
   let samples = [];
   let count = 0;
   let every = 1;
+  const spots = new Map();
   return {
     add(box, position) {
       const all = boxOf([...corners, [box.west, box.south], [box.east, box.north]]);
@@ -35,6 +40,7 @@ function roadSurvey() {
         [all.west, all.south],
         [all.east, all.north],
       ];
+      spots.set(position.map((units) => Math.floor(units / SURVEY_CELL)).join(), position);
       if (count++ % every === 0 && samples.push(toPoint(position)) === MAX_ROAD_SAMPLES) {
         samples = samples.filter((_, index) => index % 2 === 0);
         every *= 2;
@@ -44,7 +50,7 @@ function roadSurvey() {
       if (count === 0) throw new SetupError('it holds no roads. It may be cut short, or not a road map.');
       const [southWest, northEast] = corners.map(toPoint);
       const bounds = { south: southWest.lat, west: southWest.lon, north: northEast.lat, east: northEast.lon };
-      return { bounds, samples };
+      return { bounds, samples, spots: [...spots.values()].map(toPoint) };
     },
   };
 }

@@ -1,5 +1,5 @@
-import { SetupError } from '../../errors.js';
 import { DEGREE } from '../map-database.js';
+import { unsorted } from './read-pbf.js';
 
 const CHUNK = 2 ** 18;
 
@@ -22,9 +22,7 @@ function sortedIds() {
   let lastIndex = 0;
   return {
     add(id) {
-      if (ids.size() > 0 && id <= ids.at(ids.size() - 1)) {
-        throw new SetupError('its elements are not in order of id. Rewrite it with "osmium sort".');
-      }
+      if (ids.size() > 0 && id <= ids.at(ids.size() - 1)) throw unsorted();
       ids.push(id);
     },
     indexOf(id) {

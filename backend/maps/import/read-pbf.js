@@ -11,6 +11,8 @@ const notPbf = () =>
   new SetupError('it is not an OpenStreetMap .osm.pbf file. Convert XML with "osmium cat -o map.osm.pbf".');
 const cutShort = () => new SetupError('the file is cut short. Download it again.');
 const damaged = () => new SetupError('the file is damaged. Download it again.');
+export const unsorted = () =>
+  new SetupError('its elements are not in order of id. Rewrite it with "osmium sort".');
 
 function readHeaderField(tag, header, pbf) {
   if (tag === 1) header.type = pbf.readString();

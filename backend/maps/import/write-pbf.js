@@ -2,6 +2,8 @@ import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
 
 const BLOCK_SIZE = 8000;
+// A block may hold 32 MB, which 8,000 large relations would pass.
+const MAX_BLOCK_PARTS = 500_000;
 const MEMBER_TYPES = { node: 0, way: 1, relation: 2 };
 
 const deltas = (values) => values.map((value, index) => value - (values[index - 1] ?? 0));
@@ -82,24 +84,27 @@ function dataBlock(elements, writeGroup) {
 
 function* dataBlocks(elements, writeGroup) {
   let batch = [];
+  let parts = 0;
   for (const element of elements) {
-    if (batch.push(element) < BLOCK_SIZE) continue;
+    parts += (element.refs ?? element.members)?.length ?? 0;
+    if (batch.push(element) < BLOCK_SIZE && parts < MAX_BLOCK_PARTS) continue;
     yield dataBlock(batch, writeGroup);
     batch = [];
+    parts = 0;
   }
   if (batch.length > 0) yield dataBlock(batch, writeGroup);
 }
 
-/** An .osm.pbf file's bytes. Each list is any iterable, in order of id. */
-export function encodePbf({ nodes, ways, relations = [] }) {
+/** An .osm.pbf file, block by block. Each list is any iterable, in order of id, and is read in its turn. */
+export function* pbfBlocks({ nodes, ways, relations = [] }) {
   const header = message((pbf) => {
     pbf.writeStringField(4, 'OsmSchema-V0.6');
     pbf.writeStringField(4, 'DenseNodes');
   });
-  return Buffer.concat([
-    frame('OSMHeader', header),
-    ...dataBlocks(nodes, writeNodes),
-    ...dataBlocks(ways, writeWays),
-    ...dataBlocks(relations, writeRelations),
-  ]);
+  yield frame('OSMHeader', header);
+  yield* dataBlocks(nodes, writeNodes);
+  yield* dataBlocks(ways, writeWays);
+  yield* dataBlocks(relations, writeRelations);
 }
+
+export const encodePbf = (elements) => Buffer.concat([...pbfBlocks(elements)]);

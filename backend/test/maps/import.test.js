@@ -123,16 +123,18 @@ test('a map that spans countries on both sides drives on the side of each', asyn
   const KENT = { lat: 51.15, lon: 0.6 };
   const [kent, france] = [leftHandRegion(KENT), sampleRegion(FRANCE)];
   const later = (id) => id + 1e6;
-  const both = encodePbf({
-    nodes: [...kent.nodes, ...france.nodes.map((node) => ({ ...node, id: later(node.id) }))],
-    ways: [
-      ...kent.ways,
-      ...france.ways.map((way) => ({ ...way, id: later(way.id), refs: way.refs.map(later) })),
-    ],
-  });
-  const roads = await shop.open({ map: await shop.file('both.osm.pbf', both) });
-  assert.deepEqual(await sidesAt(roads, KENT, NORTH_ARM), ['left', 3]);
-  assert.deepEqual(await sidesAt(roads, FRANCE), ['right', 3]);
+  const nodes = france.nodes.map((node) => ({ ...node, id: later(node.id) }));
+  const ways = france.ways.map((way) => ({ ...way, id: later(way.id), refs: way.refs.map(later) }));
+  const both = encodePbf({ nodes: [...kent.nodes, ...nodes], ways: [...kent.ways, ...ways] });
+  const apart = [
+    await shop.file('france.osm.pbf', encodePbf({ nodes, ways })),
+    await shop.file('kent.osm.pbf', encodePbf(kent)),
+  ];
+  for (const map of [await shop.file('both.osm.pbf', both), apart]) {
+    const roads = await shop.open({ map });
+    assert.deepEqual(await sidesAt(roads, KENT, NORTH_ARM), ['left', 3]);
+    assert.deepEqual(await sidesAt(roads, FRANCE), ['right', 3]);
+  }
 });
 
 test('a URL is downloaded once, and a failed download changes nothing', async (t) => {
