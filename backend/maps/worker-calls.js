@@ -39,7 +39,6 @@ export function workerCalls(file, workerData) {
 
   return {
     call,
-    backlog: () => pending.size,
     // Asked rather than terminated: ending a thread in the middle of a native SQLite call aborts the process.
     async close() {
       if (!worker) return;

@@ -24,8 +24,8 @@ export default async function tileRoutes(app) {
         response: noContent,
       },
     },
-    async ({ params: { z, x, y } }, reply) => {
-      const tile = await app.roads.tile(z, x, y);
+    async ({ params: { z, x, y }, network }, reply) => {
+      const tile = await app.roads.tile(z, x, y, { caller: network });
       reply.header('cache-control', TILE_CACHING);
       if (!tile) return reply.code(204).send();
       return reply.type('application/vnd.mapbox-vector-tile').header('content-encoding', 'gzip').send(tile);

@@ -23,9 +23,22 @@ export const routeAnswer = z.object({
   steps: z.array(step),
 });
 
-const place = z.object({ label: z.string(), detail: z.string().nullish(), kind: z.string(), ...coordinates });
+const place = z.object({
+  label: z.string(),
+  detail: z.string().nullish(),
+  kind: z.string(),
+  ...coordinates,
+  distanceM: z.number().optional().describe('In a straight line from `near`'),
+  offMap: z.literal(true).optional().describe('On a given point that has no road of this map within 1 km'),
+});
+
+const placeAhead = place.extend({
+  aheadM: z.number().describe('How far along the line it is passed'),
+  offM: z.number().describe('How far it is from the line there'),
+});
 
 export const placesAnswer = z.object({ places: z.array(place) });
+export const placesAheadAnswer = z.object({ places: z.array(placeAhead) });
 export const placeAnswer = z.object({ place });
 
 export const mapAnswer = z.object({

@@ -1,3 +1,5 @@
+import anyAscii from 'any-ascii';
+
 // `rank` says how unlikely a kind is to be what was meant, other things being equal. `words` find it by kind.
 // `unnamed` labels places that are worth finding without a name. `reachM` is how far a settlement lends its name.
 export const KINDS = {
@@ -24,6 +26,7 @@ export const KINDS = {
   repair: { rank: 0.55, words: 'garage repair mechanic tyres' },
   place: { rank: 0.6 },
   address: { rank: 0.7 },
+  postcode: { rank: 0.75 },
 };
 
 const KIND_BY_TAG = new Map(
@@ -54,7 +57,8 @@ const KIND_BY_TAG = new Map(
 
 const PLACE_KEYS = ['place', 'amenity', 'tourism', 'shop', 'leisure', 'historic', 'office'];
 const KIND_KEYS = [...PLACE_KEYS, 'mountain_pass', 'highway', 'railway', 'aeroway', 'natural'];
-const ALIAS_KEYS = ['name:en', 'alt_name', 'short_name', 'brand', 'ref'];
+const ALIAS_KEY = /^(brand|ref|((alt|short|int|loc|nat|reg|old|official)_)?name(:[a-z]{2,3}([-_]\w+)*)?)$/;
+const NOT_LATIN = /[^\P{L}\p{Script=Latin}]/u;
 
 function kindOf(tags) {
   for (const key of KIND_KEYS) {
@@ -65,22 +69,26 @@ function kindOf(tags) {
   return !isSignpost && PLACE_KEYS.some((key) => tags[key]) ? 'place' : null;
 }
 
-const aliasesOf = (tags, label) =>
-  ALIAS_KEYS.map((key) => tags[key])
-    .filter((alias) => alias && alias !== label)
-    .join(';');
+/** A place's other names, in every language, and its label in Latin letters for a visitor's keyboard. */
+function aliasesOf(tags, label) {
+  const names = Object.keys(tags).flatMap((key) => (ALIAS_KEY.test(key) ? tags[key] : []));
+  if (NOT_LATIN.test(label)) names.push(anyAscii(label));
+  return [...new Set(names)].filter((name) => name !== label).join(';');
+}
 
-/** The searchable places that an element's tags describe: a point of interest, an address, both or none. */
+/** The searchable places that an element's tags describe: a point of interest, an address, a postcode. */
 export function placesIn(tags) {
   const street = tags['addr:street'] ?? tags['addr:place'];
   const address = street && tags['addr:housenumber'] ? `${tags['addr:housenumber']} ${street}` : null;
   const town = tags['addr:city'] ?? null;
+  const postcode = tags['addr:postcode'];
   const kind = kindOf(tags);
   const isPublic = tags.access !== 'private';
   const label = kind && (tags.name ?? tags.brand ?? (isPublic ? KINDS[kind].unnamed : null));
   return [
     label && { label, kind, aliases: aliasesOf(tags, label), street: address ?? street ?? null, town },
-    address && { label: address, kind: 'address', aliases: '', street: null, town },
+    address && { label: address, kind: 'address', aliases: aliasesOf({}, address), street: null, town },
+    postcode && { label: postcode, kind: 'postcode', aliases: '', street: null, town },
   ].filter(Boolean);
 }
 

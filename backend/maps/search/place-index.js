@@ -31,15 +31,15 @@ function townFinder() {
   };
 }
 
-// A street is one place in each town that it runs through, at its longest piece. Other places that are mapped
+// A street or postcode is one place in each town that it runs through, at its longest piece. Other places that are mapped
 // twice, as a point and as an outline, become one. Ids follow rank and length, so likelier matches come first.
 const MERGE = `
   INSERT INTO places (label, detail, kind, aliases, lat, lon)
   SELECT label, nullif(concat_ws(', ', street, nullif(town, label)), ''), kind, aliases, lat, lon
   FROM (
     SELECT *, max(size) FROM found
-    GROUP BY kind, label, CASE WHEN kind = 'street' AND town IS NOT NULL THEN town
-      WHEN kind = 'street' THEN round(lat, 1) || round(lon, 1) ELSE round(lat, 3) || ' ' || round(lon, 3) END
+    GROUP BY kind, label, CASE WHEN kind IN ('street', 'postcode') THEN coalesce(town, round(lat, 1) || round(lon, 1))
+      ELSE round(lat, 3) || ' ' || round(lon, 3) END
   )
   ORDER BY rank, length(label), label;
 `;

@@ -1,5 +1,6 @@
 import { distanceM } from '@convoy/core/geo/distance';
 import { KINDS } from './kinds.js';
+import { KIND_WORDS } from './spellings.js';
 import { wordsOf } from './words.js';
 
 // Costs are in typos: a place that costs 1 more is as unlikely as one more mistyped letter.
@@ -25,7 +26,7 @@ function bestMatch(options, words, used) {
   return best;
 }
 
-function nameCost(terms, nameWords, { otherWords, isAddress }) {
+function nameCost(terms, nameWords, { otherWords, isAddress, mustBeWhole }) {
   const used = new Set();
   let total = 0;
   for (const options of terms) {
@@ -34,6 +35,7 @@ function nameCost(terms, nameWords, { otherWords, isAddress }) {
     if (inName.index >= 0 && inName.cost <= outsideCost) used.add(inName.index);
     total += Math.min(inName.cost, outsideCost);
   }
+  if (mustBeWhole && used.size < nameWords.length) return Infinity;
   const lacksNumber = isAddress && !used.has(0);
   return (
     total +
@@ -42,24 +44,28 @@ function nameCost(terms, nameWords, { otherWords, isAddress }) {
   );
 }
 
-const KIND_WORDS = new Map(Object.entries(KINDS).map(([kind, { words = '' }]) => [kind, wordsOf(words)]));
-
 const kindCost = (terms, kind) =>
   terms.reduce((total, options) => total + bestMatch(options, KIND_WORDS.get(kind)).cost, 0);
 
-/** Gives the cost of a place under one reading of the query; lower is better. */
-export function placeCoster({ terms, cost }, near) {
+/** The kinds of place that a reading asks for by their words alone, as "petrol station" does. */
+export const kindsAskedBy = ({ terms }) => Object.keys(KINDS).filter((kind) => kindCost(terms, kind) === 0);
+
+/** Gives the cost of a place under one reading of the query. Lower is better, and Infinity is no match. */
+export function placeCoster({ terms, cost, houses }, near) {
   const kindCosts = new Map(Object.keys(KINDS).map((kind) => [kind, kindCost(terms, kind)]));
   const asksForKind = [...kindCosts.values()].includes(0);
 
   function textCost({ label, detail, aliases, kind }) {
+    const isAddress = kind === 'address';
+    if (isAddress && houses === 'none') return Infinity;
     // Every fuel station answers "fuel" equally well, whatever its name, so the nearest comes first.
     if (kindCosts.get(kind) === 0) return BY_KIND;
     const names = [label, ...aliases.split(';')].map(wordsOf).filter(({ length }) => length > 0);
     const otherWords = [...wordsOf(detail ?? ''), ...KIND_WORDS.get(kind), ...names.flat()];
     const costs = names.map(
       (name, index) =>
-        nameCost(terms, name, { otherWords, isAddress: kind === 'address' }) + (index > 0 ? ALIAS : 0),
+        nameCost(terms, name, { otherWords, isAddress, mustBeWhole: houses === 'whole' }) +
+        (index > 0 ? ALIAS : 0),
     );
     const byKind = kindCosts.get(kind) + OUTSIDE_NAME;
     return Math.min(byKind, ...costs) + (asksForKind && !KINDS[kind].reachM ? OTHER_KIND : 0);

@@ -4,6 +4,8 @@ import { OVERLAPS_BOX, boxAround, unpackRings } from '../map-database.js';
 
 const AT_PLACE_M = 40;
 const ON_STREET_M = 150;
+// As far as the router looks for a road.
+const ON_MAP_M = 1000;
 const NEAR_TOWN_M = 10_000;
 // A named place wins over a house number that is up to this much nearer.
 const NAME_BONUS_M = 15;
@@ -13,15 +15,26 @@ function nearest(candidates, withinM) {
   return inReach.sort((a, b) => a.offM - b.offM)[0];
 }
 
-/** Gives a function that names a point: by the place or street there, a town near it, or its coordinates. */
+function distanceToShapeM(rings, point) {
+  const points = unpackRings(rings)[0].map(([lon, lat]) => ({ lat, lon }));
+  return nearestOnLine(prepareLine(points), point).offM;
+}
+
+/**
+ * Gives a function that names a point: by the place or street there, a town near it, or its coordinates. A point
+ * with no road in reach is marked `offMap`.
+ */
 export function reverseGeocoder(db) {
   const placesIn = db.prepare(
-    `SELECT * FROM place_boxes JOIN places USING (id) WHERE ${OVERLAPS_BOX} AND kind != 'street'`,
+    `SELECT * FROM place_boxes JOIN places USING (id) WHERE ${OVERLAPS_BOX} AND kind NOT IN ('street', 'postcode')`,
   );
   const shapesIn = db.prepare(
     `SELECT properties ->> 'name' AS label, rings FROM shape_boxes JOIN shapes USING (id)
      WHERE ${OVERLAPS_BOX} AND min_zoom <= @zoom AND layer = @layer AND label IS NOT NULL`,
   );
+  const roadsIn = db
+    .prepare(`SELECT rings FROM shape_boxes JOIN shapes USING (id) WHERE ${OVERLAPS_BOX} AND layer = 'roads'`)
+    .pluck();
 
   function nearestPlace(point) {
     const places = placesIn
@@ -35,12 +48,17 @@ export function reverseGeocoder(db) {
   }
 
   function nearestShape(point, withinM, filter) {
-    const shapes = shapesIn.all({ ...boxAround(point, withinM), ...filter }).map(({ label, rings }) => {
-      const points = unpackRings(rings)[0].map(([lon, lat]) => ({ lat, lon }));
-      const offM = points[1] ? nearestOnLine(prepareLine(points), point).offM : distanceM(points[0], point);
-      return { label, offM };
-    });
+    const shapes = shapesIn
+      .all({ ...boxAround(point, withinM), ...filter })
+      .map(({ label, rings }) => ({ label, offM: distanceToShapeM(rings, point) }));
     return nearest(shapes, withinM)?.label;
+  }
+
+  function hasRoadNear(point) {
+    for (const rings of roadsIn.iterate(boxAround(point, ON_MAP_M))) {
+      if (distanceToShapeM(rings, point) <= ON_MAP_M) return true;
+    }
+    return false;
   }
 
   function describe(point) {
@@ -53,5 +71,10 @@ export function reverseGeocoder(db) {
     return { label, detail: null, kind: 'point' };
   }
 
-  return ({ lat, lon }) => ({ ...describe({ lat, lon }), lat, lon });
+  return ({ lat, lon }) => ({
+    ...describe({ lat, lon }),
+    lat,
+    lon,
+    ...(!hasRoadNear({ lat, lon }) && { offMap: true }),
+  });
 }

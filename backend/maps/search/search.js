@@ -1,15 +1,15 @@
 import { distanceM } from '@convoy/core/geo/distance';
 import { MAX_PLACES } from '@convoy/core/schemas/places';
-import { placeCoster } from './ranking.js';
-import { likelyReadings, looseReadings } from './readings.js';
+import { countryNamesIn } from './address-forms.js';
+import { KINDS } from './kinds.js';
+import { kindsAskedBy, placeCoster } from './ranking.js';
+import { LEAST_LOOSE_COST, readingsOf } from './readings.js';
 import { vocabulary } from './vocabulary.js';
 import { cellsAround, wordsOf } from './words.js';
 
-const MAX_WORDS = 10;
 const MAX_COMPLETIONS = 20;
 const CANDIDATES_PER_AREA = 120;
 const SAME_PLACE_M = 150;
-const POOR_MATCH_COST = 1.2;
 const REPEATED_STREET_COST = 0.45;
 
 // Words hold letters and digits only, so quoting them is all that FTS5 needs.
@@ -18,7 +18,7 @@ const anyOf = (terms) => `(${[...new Set(terms)].join(' OR ')})`;
 
 /** FTS5 reads every place under a prefix before it answers, but only as many under a whole word as it must. */
 function indexTerms({ text, isPrefix }, known) {
-  if (!isPrefix) return [quoted(text)];
+  if (!isPrefix) return known.has(text) ? [quoted(text)] : [];
   return known.completions(text, MAX_COMPLETIONS)?.map(quoted) ?? [`${quoted(text)}*`];
 }
 
@@ -43,9 +43,13 @@ function withoutRepeats(places) {
   return kept;
 }
 
+const isNamed = ({ label, aliases }, words) =>
+  [label, ...aliases.split(';')].some((name) => wordsOf(name).join() === words.join());
+
 /** Gives a function from `{text, near}` to the best places, best first. */
-export function placeSearch(db) {
+export function placeSearch(db, { bounds, amenities }) {
   const known = vocabulary(db);
+  const countryNames = countryNamesIn(bounds);
   const matching = db.prepare(
     `SELECT * FROM places WHERE id IN
        (SELECT rowid FROM place_words WHERE place_words MATCH ? LIMIT ${CANDIDATES_PER_AREA})`,
@@ -54,7 +58,7 @@ export function placeSearch(db) {
   /** The likeliest matches anywhere and, while there are more than that, in ever smaller areas around `near`. */
   function candidates({ terms }, near) {
     const groups = terms.map((options) => options.flatMap((option) => indexTerms(option, known)));
-    if (groups.some(({ length }) => length === 0)) return [];
+    if (groups.length === 0 || groups.some(({ length }) => length === 0)) return [];
     const query = groups.map(anyOf).join(' AND ');
     const found = matching.all(query);
     let lastCount = found.length;
@@ -67,26 +71,35 @@ export function placeSearch(db) {
     return found;
   }
 
-  function ranked(readings, near, earlierBest = []) {
+  function townNamed(words, near) {
+    const terms = words.map((text) => [{ text, isPrefix: false }]);
+    const towns = candidates({ terms }).filter((place) => KINDS[place.kind].reachM && isNamed(place, words));
+    return near ? towns.sort((a, b) => distanceM(a, near) - distanceM(b, near))[0] : towns[0];
+  }
+
+  function ranked(readings, askedNear, earlierBest = []) {
     const best = new Map(earlierBest.map((entry) => [entry.place.id, entry]));
     for (const reading of readings) {
+      const near = reading.near ?? askedNear;
+      const found = candidates(reading, near);
+      if (found.length === 0) continue;
       const costOf = placeCoster(reading, near);
-      for (const place of candidates(reading, near)) {
+      // The index gives a sample of a common kind, which may lack the very nearest.
+      const nearest = near ? kindsAskedBy(reading).flatMap((kind) => amenities.nearest(kind, near)) : [];
+      for (const place of [...nearest, ...found]) {
         const earlier = best.get(place.id);
-        if (earlier?.reading === reading || (reading.skipsHouses && place.kind === 'address')) continue;
+        if (earlier?.reading === reading) continue;
         const cost = costOf(place);
-        if (!earlier || cost < earlier.cost) best.set(place.id, { place, cost, reading });
+        if (cost < (earlier?.cost ?? Infinity)) best.set(place.id, { place, cost, reading });
       }
     }
     return [...best.values()].sort((a, b) => a.cost - b.cost);
   }
 
   return ({ text, near }) => {
-    const words = wordsOf(text).slice(0, MAX_WORDS);
-    if (words.length === 0) return [];
-    const likely = ranked(likelyReadings(words, known), near);
-    const all =
-      likely[0]?.cost < POOR_MATCH_COST ? likely : ranked(looseReadings(words, known), near, likely);
+    const readings = readingsOf(text, { known, countryNames, townNamed: (words) => townNamed(words, near) });
+    const likely = ranked(readings.likely, near);
+    const all = likely[0]?.cost < LEAST_LOOSE_COST ? likely : ranked(readings.loose(), near, likely);
     const places = withStreetsSpread(all).map(({ place }) => place);
     return withoutRepeats(places).map(({ label, detail, kind, lat, lon }) => ({
       label,

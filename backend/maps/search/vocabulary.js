@@ -1,10 +1,12 @@
 import { lastAtOrBelow } from '@convoy/core/route/sorted';
+import { isUnspaced } from './words.js';
 
 const AFTER_EVERY_LETTER = '\uffff';
 
 /** The map's words, walked like a trie through one sorted list. */
 export function vocabulary(db) {
   const words = ['', ...db.prepare('SELECT word FROM words').pluck().all().sort()];
+  const unspaced = `${words.filter(isUnspaced).join(' ')} `;
   const wordAt = (index) => words[index];
   const firstFrom = (text) => words[indexFrom(text)];
   const has = (word) => firstFrom(word) === word;
@@ -19,6 +21,18 @@ export function vocabulary(db) {
   function completions(prefix, max) {
     const [first, end] = [indexFrom(prefix), indexFrom(prefix + AFTER_EVERY_LETTER)];
     return end - first > max ? null : words.slice(first, end);
+  }
+
+  /** The words of unspaced scripts that hold `part`, shortest first. */
+  function containing(part) {
+    const found = [];
+    let at = isUnspaced(part) ? unspaced.indexOf(part) : -1;
+    while (at >= 0) {
+      const end = unspaced.indexOf(' ', at);
+      found.push(unspaced.slice(unspaced.lastIndexOf(' ', at) + 1, end));
+      at = unspaced.indexOf(part, end);
+    }
+    return found.sort((a, b) => a.length - b.length);
   }
 
   function* lettersAfter(head) {
@@ -48,5 +62,5 @@ export function vocabulary(db) {
     return [...guesses].filter(isNew).filter(isPrefix ? begins : has);
   }
 
-  return { has, begins, completions, oneTypoFrom };
+  return { has, begins, completions, containing, oneTypoFrom };
 }

@@ -9,27 +9,11 @@ export const wordsOf = (text) =>
     .replace(/[ßæœøłđðþıς]/g, (letter) => PLAIN_LETTERS[letter])
     .match(/[\p{L}\p{N}]+/gu) ?? [];
 
-const ABBREVIATIONS = [
-  'st street saint sant',
-  'rd road',
-  'av ave avenue avinguda avenida',
-  'dr drive',
-  'ln lane',
-  'hwy highway',
-  'blvd bd boulevard',
-  'ct court',
-  'cres crescent',
-  'sq square',
-  'mt mount',
-  'str strasse',
-  'ctra carretera',
-].map((group) => group.split(' '));
+const UNSPACED_SCRIPT =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 
-/** Other ways to write a word: "st" for "street", and back. */
-export const spellingsOf = (word) =>
-  ABBREVIATIONS.filter((group) => group.includes(word)).flatMap((group) =>
-    group.slice(1).includes(word) && word.length > 4 ? group.filter(({ length }) => length <= 4) : group,
-  );
+/** Whether a word is in a script that runs words together, so that any part of it may be typed alone. */
+export const isUnspaced = (word) => UNSPACED_SCRIPT.test(word);
 
 // Each place is also indexed under the grid cells that hold it, so a search can ask for "near here" cheaply.
 const CELL_SIZES_DEG = [0.02, 0.16, 1.28];
