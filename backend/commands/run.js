@@ -8,6 +8,8 @@ const USAGE = `Usage:
   convoy [options]                  Serve the API and the web app
   convoy backup FILE [--data DIR]   Copy the database to FILE, also while the server runs
   convoy restore FILE [--data DIR]  Fill an empty database from FILE
+  convoy users list [--data DIR]    List the accounts
+  convoy users remove EMAIL         Delete an account and all its records
 
 Options:
   --port N            Port to listen on (8000)
@@ -56,10 +58,11 @@ export async function runCommand(args, env) {
   if (flags.version) return console.log(version);
 
   const options = readOptions(flags, env);
-  const [command, ...files] = positionals;
+  const [command, ...operands] = positionals;
   if (!command) return (await import('./serve.js')).serve(options);
+  if (command === 'users') return (await import('./users.js')).users(options, operands);
   if (!['backup', 'restore'].includes(command))
     throw new SetupError(`There is no command "${command}". See --help.`);
-  if (files.length !== 1) throw new SetupError(`Name one file: convoy ${command} FILE`);
-  return (await import('./backup.js'))[command](options, files[0]);
+  if (operands.length !== 1) throw new SetupError(`Name one file: convoy ${command} FILE`);
+  return (await import('./backup.js'))[command](options, operands[0]);
 }
