@@ -40,7 +40,14 @@ const SETTINGS = {
   host: ['CONVOY_HOST', z.string().default('127.0.0.1')],
   dataDir: ['DATA_DIR', folder('data')],
   webDir: ['WEB_DIR', folder(BUILT_WEB_APP)],
-  map: ['MAP', z.string().optional()],
+  map: [
+    'MAP',
+    // Split only after ".pbf" or before a URL, since a path may hold spaces and commas.
+    z.preprocess(
+      (value) => (typeof value === 'string' ? value.split(/(?<=\.pbf)[\s,;]+|[\s,;]+(?=https?:)/i) : value),
+      z.array(z.string()).optional(),
+    ),
+  ],
   country: [
     'COUNTRY',
     z

@@ -42,6 +42,7 @@ const TABLE = {
   'GET /tiles/{z}/{x}/{y}': ANYONE,
   'POST /routes': SIGNED_IN,
   'POST /places/search': SIGNED_IN,
+  'POST /places/along': SIGNED_IN,
   'POST /places/reverse': SIGNED_IN,
 
   'GET /changes': SIGNED_IN,

@@ -42,6 +42,7 @@ export function straightRoads({ bounds = WORLD, speedKmh = 60, places = [] } = {
     },
     search: async ({ text }) =>
       places.filter(({ label }) => label.toLowerCase().includes(text.toLowerCase())),
+    placesAlong: async () => [],
     reverse: async ({ lat, lon }) => ({ label: 'Straight Road', detail: null, kind: 'street', lat, lon }),
     tile: async () => null,
     close: async () => {},
