@@ -54,11 +54,13 @@ test('a replaced phone whose countdown runs out does not pause the one that keep
 test('two phones that record in one car use its fuel once', async (t) => {
   const fleet = await startFleet(t);
   const [first] = await fleet.startTrip([0]);
+  await first.goOffline();
   const spare = await moveToSpare(fleet, first);
   setOff([first, spare], [0, 0]);
   await fleet.run(5 * MINUTE_S);
 
   await first.convoy.live.pause();
+  await first.goOnline();
   await spare.convoy.live.end();
 
   const litresUsed = (car) => {

@@ -4,14 +4,16 @@ import { reduceConvoy, startConvoy } from '@convoy/core/order/convoy';
 import { runningOrder } from '@convoy/core/order/rows';
 import { restoreConvoy, saveConvoy } from '@convoy/core/order/saved';
 import { findMember } from '@convoy/core/trip/members';
+import { createCarsStore } from './cars-store.js';
 
 const SAVE_EVERY_MS = 10_000;
 
-/** Runs core's convoy reducer for one ride: publishes what it says is due, and shows and saves its cars. */
-export function startCars({ device, store, carsStore, held, cache, myId, onError }, { saved, publish }) {
+/** Runs core's convoy reducer from `start` until `stop`, and shows and saves its cars. */
+export function createCars({ device, disk, store, dispatch, onError }) {
   const { clock } = device;
+  const carsStore = createCarsStore();
   const trip = () => store.getState().trip;
-  let state = startConvoy({ tripId: trip().id, userId: myId() });
+  let state = null;
   let alerts = null;
   let savedAt;
 
@@ -20,7 +22,7 @@ export function startCars({ device, store, carsStore, held, cache, myId, onError
   function apply(event) {
     const next = reduceConvoy(state, event, clock.monotonic());
     state = next.state;
-    if (next.publish) publish(next.publish);
+    if (next.publish) dispatch({ type: 'positionFellDue', position: next.publish });
   }
 
   function show(options) {
@@ -34,30 +36,39 @@ export function startCars({ device, store, carsStore, held, cache, myId, onError
 
   function save() {
     savedAt = clock.monotonic();
-    return cache.cars.write(saveConvoy(state, savedAt, clock.now()));
+    return disk.writeCars(saveConvoy(state, savedAt, clock.now()));
   }
 
   function watch(order) {
-    const online = store.getState().connection === 'online';
+    const online = store.getState().link === 'online';
     const watched = watchConvoy(alerts, { rows: order, online, stops: trip().stops }, clock.monotonic());
     alerts = watched.alerts;
     if (!watched.alert) return;
     const text = alertText(watched.alert, (userId) => findMember(trip(), userId).displayName);
-    held.tell({ kind: 'alert', text });
+    dispatch({ type: 'alertRaised', text });
   }
 
-  followTrip();
-  if (saved) state = restoreConvoy(state, saved, clock.monotonic(), clock.now());
-  show();
-  save().catch(onError);
-
   return {
+    store: carsStore.store,
     apply,
     rows,
     show,
-    save,
     followTrip,
     progress: () => state.progress,
+
+    start(saved) {
+      state = startConvoy({ tripId: trip().id, userId: store.getState().userId });
+      followTrip();
+      if (saved) state = restoreConvoy(state, saved, clock.monotonic(), clock.now());
+      show();
+      return save();
+    },
+
+    stop() {
+      state = alerts = null;
+      carsStore.clear();
+    },
+
     /** Gives the running order that it worked out. */
     tick() {
       apply({ type: 'tick' });
@@ -67,12 +78,16 @@ export function startCars({ device, store, carsStore, held, cache, myId, onError
       if (clock.monotonic() - savedAt >= SAVE_EVERY_MS) save().catch(onError);
       return order;
     },
+
+    /** My own progress stays, since it tells a resumed drive which pass of a road driven twice it is on. */
     forgetOthers() {
       carsStore.clear();
       alerts = null;
       apply({ type: 'disconnected' });
-      apply({ type: 'members', members: [findMember(trip(), myId())] });
-      followTrip();
+      apply({ type: 'members', members: [findMember(trip(), store.getState().userId)] });
+      apply({ type: 'members', members: trip().members });
+      // Erased first, in case the disk is too full to write.
+      return Promise.all([disk.eraseCars(), store.getState().phase !== 'over' && save()]);
     },
   };
 }

@@ -7,21 +7,31 @@ const LONGEST_WAIT_MS = 10_000;
 // In a dead zone a socket looks open for a long time, while what is sent on it piles up to arrive late.
 // The server sends each position back to its sender too, so silence after one gives a dead link away.
 const ECHO_WITHIN_MS = 8000;
-const FINAL_REFUSALS = new Set(['trip_ended', 'not_active', 'not_found', 'paused']);
+const FINAL_REFUSALS = new Set(['trip_ended', 'not_active', 'not_found', 'paused', 'seat_taken']);
+
+/** The reducer's event for each of the room's. */
+const ROOM_EVENTS = {
+  position: (batch) => ({ type: 'positionsReceived', batch }),
+  route: (change) => ({ type: 'itineraryChanged', change }),
+  arrival: (change) => ({ type: 'memberArrived', change }),
+  leader: (change) => ({ type: 'leaderChanged', change }),
+  member: (change) => ({ type: 'memberChanged', change }),
+  ended: ({ endedAt }) => ({ type: 'tripEnded', endedAt }),
+};
 
 /**
- * Keeps the phone in one trip's room. Every attempt gets a new socket, so what socket.io buffered on a
- * dead one is thrown away with it. It has no timers: the owner calls `tick`, which a locked phone still can.
+ * Keeps the phone in its trip's room from `open` until `close`. Every attempt gets a new socket, so what
+ * socket.io buffered on a dead one is thrown away with it. It has no timers, which a locked phone lacks.
  */
-export function createLink({ device, tripId, credentials, events, on }) {
+export function createLink({ device, api, settings, outbox, store, dispatch }) {
   const { clock } = device;
   const openSocket = device.openSocket ?? io;
+  let isOpen = false;
   let socket = null;
   let joined = false;
-  let closed = false;
   let failures = 0;
   // When to dial, or to give up on the attempt or the echo that is awaited.
-  let dueAt = clock.monotonic();
+  let dueAt = 0;
 
   function hangUp() {
     joined = false;
@@ -29,44 +39,38 @@ export function createLink({ device, tripId, credentials, events, on }) {
     socket = null;
   }
 
-  function close() {
-    closed = true;
-    hangUp();
-  }
-
-  function lose() {
+  function lose(type = 'linkLost') {
     const waitMs = joined ? 0 : Math.min(retryDelayMs(failures++), LONGEST_WAIT_MS);
     dueAt = clock.monotonic() + waitMs;
     hangUp();
-    on.lost();
-  }
-
-  function closeAnd(tell) {
-    close();
-    tell();
+    dispatch({ type });
   }
 
   function hear() {
     dueAt = Infinity;
   }
 
-  function enterRoom(attempt) {
-    attempt.emit('join', { tripId }, ({ state, error }) => {
+  function enterRoom(attempt, { trip: { id: tripId }, seat }) {
+    attempt.emit('join', { tripId, seat }, ({ state, error }) => {
       if (attempt !== socket) return;
-      if (error) return FINAL_REFUSALS.has(error.code) ? closeAnd(() => on.refused(error)) : lose();
+      if (error)
+        return FINAL_REFUSALS.has(error.code) ? dispatch({ type: 'joinRefused', refusal: error }) : lose();
       joined = true;
       failures = 0;
       hear();
       attempt.onAny(hear);
-      for (const [name, handle] of Object.entries(events)) attempt.on(name, handle);
-      on.joined(state, attempt);
+      for (const [name, eventOf] of Object.entries(ROOM_EVENTS)) {
+        attempt.on(name, (message) => dispatch({ ...eventOf(message), tripId }));
+      }
+      const { speakerId, serverTime, ...trip } = state;
+      dispatch({ type: 'roomJoined', trip, speakerId, serverTime });
     });
   }
 
-  function dial({ serverUrl, token }) {
-    const attempt = openSocket(serverUrl, {
-      auth: { token, protocol: PROTOCOL },
-      query: { trip: tripId },
+  function dial(token) {
+    const attempt = openSocket(settings.store.getState().serverUrl, {
+      auth: { token, protocol: PROTOCOL, replaceOnJoin: true },
+      query: { trip: store.getState().trip.id },
       transports: ['websocket'],
       forceNew: true,
       reconnection: false,
@@ -75,41 +79,56 @@ export function createLink({ device, tripId, credentials, events, on }) {
     dueAt = clock.monotonic() + ATTEMPT_LIMIT_MS;
     const refuseToken = () => {
       lose();
-      on.tokenRefused(token);
+      api.reportRefused(token);
     };
-    attempt.on('connect', () => enterRoom(attempt));
-    attempt.on('connect_error', (error) => (error.data?.code === 'unauthorized' ? refuseToken() : lose()));
-    attempt.on('disconnect', lose);
+    attempt.on('connect', () => enterRoom(attempt, store.getState()));
+    attempt.on('connect_error', ({ data }) => {
+      if (data?.code === 'unauthorized') refuseToken();
+      else lose(data?.code === 'unsupported_protocol' ? 'protocolRefused' : 'linkLost');
+    });
+    attempt.on('disconnect', () => lose());
     attempt.on('revoked', refuseToken);
-    attempt.on('replaced', () => closeAnd(on.replaced));
+    attempt.on('replaced', () => dispatch({ type: 'seatLost' }));
   }
 
   function tick() {
-    if (closed || clock.monotonic() < dueAt) return;
+    if (!isOpen || clock.monotonic() < dueAt) return;
     if (socket) return lose();
-    const found = credentials();
-    if (found) dial(found);
+    // A resume made offline has to arrive first, or the room would refuse us as paused.
+    const token = device.network.isOnline() && !outbox.lastCall(store.getState().trip.id) && api.token();
+    if (token) dial(token);
+    else dispatch({ type: 'linkLost' });
+  }
+
+  /** Skips the rest of the wait. */
+  function hurry() {
+    if (socket) return;
+    dueAt = clock.monotonic();
+    tick();
   }
 
   return {
     tick,
-    close,
-    isWaiting: () => socket === null,
-    /** Sends now or never. */
-    publish(position) {
-      if (!joined) return;
-      dueAt = Math.min(dueAt, clock.monotonic() + ECHO_WITHIN_MS);
-      socket.emit('position', position);
+    hurry,
+    socket: () => socket,
+    open() {
+      isOpen = true;
+      failures = 0;
+      hurry();
+    },
+    close() {
+      isOpen = false;
+      hangUp();
     },
     /** Gives up on a connection that is known to be dead. */
     drop() {
       if (socket) lose();
     },
-    /** Skips the rest of the wait, when there is reason to think that the server can be reached. */
-    hurry() {
-      if (socket) return;
-      dueAt = clock.monotonic();
-      tick();
+    /** Sends now or never. */
+    publish(position) {
+      if (!joined) return;
+      dueAt = Math.min(dueAt, clock.monotonic() + ECHO_WITHIN_MS);
+      socket.emit('position', position);
     },
   };
 }

@@ -1,112 +1,131 @@
-import { createStore } from 'zustand/vanilla';
 import { ApiFailure } from '../api/failure.js';
-import { createBanners } from './banners.js';
-import { openCache } from './cache.js';
-import { createCarsStore } from './cars-store.js';
-import { createHeldTrip } from './held-trip.js';
+import { createCars } from './cars.js';
+import { createTripDisk } from './disk.js';
+import { createDriving } from './driving.js';
+import { createEffects } from './effects.js';
 import { createLeading } from './leading.js';
-import { IDLE, openSession } from './session.js';
+import { createLink } from './link.js';
+import { createRunner } from './runner.js';
+import { createSeat } from './seat.js';
+import { createTripDrive } from './trip-drive.js';
 
-/** Live Trip without its screen. See docs/live-trip.md for how its parts fit. */
-export function createLive(deps) {
-  const { device, api, account, recorder, guide, outbox, onError } = deps;
-  const store = createStore(() => IDLE);
-  const carsStore = createCarsStore();
-  const banners = createBanners({ device, store });
-  let owner = null;
-  let session = null;
+/** Live Trip without its screen: builds its parts, and turns taps and what the phone does into events. */
+export function createLive({
+  device,
+  api,
+  settings,
+  account,
+  recorder,
+  drives,
+  talk,
+  guide,
+  outbox,
+  onError,
+}) {
+  const perform = (effect) => effects[effect.type](effect);
+  const { store, dispatch } = createRunner({ clock: device.clock, perform, onError });
+  const disk = createTripDisk(device);
+  const seat = createSeat({ device, api, outbox, store, dispatch, whereAmI });
+  const link = createLink({ device, api, settings, outbox, store, dispatch });
+  const cars = createCars({ device, disk, store, dispatch, onError });
+  const driving = createDriving({ device, recorder, guide, cars, store, dispatch });
+  const tripDrive = createTripDrive({ recorder, drives, disk, store, dispatch, onError });
+  const leading = createLeading({ api, outbox, cars, disk, store, dispatch, whereAmI });
+  const effects = createEffects({
+    device,
+    store,
+    talk,
+    guide,
+    outbox,
+    seat,
+    link,
+    cars,
+    driving,
+    tripDrive,
+    leading,
+    disk,
+  });
   let starting = null;
-
-  const myId = () => owner.id;
-  const held = createHeldTrip({ device, store, myId, banners, guide, onError });
-  const leading = createLeading({ api, store, held, outbox, myId, session: () => session, whereAmI });
 
   async function whereAmI() {
     const fix = recorder.store.getState().fix ?? (await device.location.current());
     return fix && { lat: fix.lat, lon: fix.lon, headingDeg: fix.headingDeg ?? undefined };
   }
 
-  async function activate(given) {
-    // An unsent Leave would count as being active in another trip.
-    await outbox.flush();
-    const trip = given.status === 'draft' ? await api.get(`/trips/${given.id}`) : given;
-    if (trip.status !== 'draft') return api.post(`/trips/${trip.id}/start`, {});
-    if (trip.leaderId !== myId()) {
-      throw new ApiFailure({ code: 'not_started', message: 'The leader has not started this trip yet.' });
-    }
-    return api.post(`/trips/${trip.id}/start`, (await whereAmI()) ?? { noFix: true });
+  async function tapStart(trip) {
+    const { drive } = recorder.store.getState();
+    await dispatch({ type: 'startTapped', trip, isOnSoloDrive: Boolean(drive && !drive.tripId) });
+    const { startFailure } = store.getState();
+    if (startFailure) throw startFailure instanceof Error ? startFailure : new ApiFailure(startFailure);
   }
 
-  const afterStart = (action) => (starting ? starting.then(action, action) : action());
-  const exit = (how) => afterStart(() => session?.exit(how));
+  const start = (trip) => (starting ??= tapStart(trip).finally(() => (starting = null)));
 
-  async function recheck() {
-    const { phase, connection } = store.getState();
-    const isOutOfRoom = phase === 'paused' || connection === 'replaced';
-    if (isOutOfRoom && account.store.getState().status === 'signedIn') await session.recheck();
+  /** A way out that is tapped during a start waits for it, since the server may be about to give the seat. */
+  function afterStart(type) {
+    const send = () => dispatch({ type });
+    return starting ? starting.then(send, send) : send();
   }
 
-  account.on('opened', async (opened) => {
-    owner = opened;
-    await outbox.open(owner);
-    const reroute = leading.rerouteAll;
-    session = openSession({ ...deps, store, carsStore, banners, held, myId, reroute }, owner);
-    await session.restore();
+  const isSignedIn = ({ status }) => status === 'signedIn';
+
+  account.on('opened', async (owner) => {
+    disk.open(owner);
+    const [saved, savedCars] = await Promise.all([disk.readTrip(), disk.readCars(), outbox.open(owner)]);
+    await dispatch({
+      type: 'accountOpened',
+      userId: owner.id,
+      signedIn: isSignedIn(account.store.getState()),
+      saved,
+      lastCall: outbox.lastCall(saved?.trip?.id),
+      openDriveTripId: recorder.store.getState().drive?.tripId,
+      lastRanAtMs: savedCars?.savedAt,
+    });
   });
-  account.on('refused', () => afterStart(() => session?.stopSharing()));
-  account.on('deleted', (gone) =>
-    Promise.all([openCache({ device, owner: gone }).erase(), outbox.erase(gone)]),
-  );
-  // Also on deletion. The server is told nothing, since the token is already gone.
   account.on('closing', async () => {
     outbox.close();
-    await exit({ reason: 'paused' });
-    session?.close();
-    session = null;
-    store.setState(IDLE);
+    await afterStart('accountClosing');
+    await dispatch({ type: 'accountClosed' });
   });
+  account.on('deleted', (owner) => Promise.all([disk.eraseFor(owner), outbox.erase(owner)]));
 
-  function followAccount({ status }, before) {
-    if (status !== 'signedIn' || before.status === 'signedIn') return;
-    outbox.nudge();
-    if (store.getState().connection !== 'replaced') session?.share();
-    recheck();
-  }
-
+  dispatch({ type: 'appStateChanged', inFront: device.appState.isActive() });
   const unsubscribes = [
-    account.store.subscribe(followAccount),
-    device.appState.onChange((active) => void (active && recheck())),
-    device.network.onChange((online) => void (online && recheck())),
+    account.store.subscribe((now, before) => {
+      if (isSignedIn(now) !== isSignedIn(before))
+        dispatch({ type: isSignedIn(now) ? 'signedIn' : 'signedOut' });
+    }),
+    outbox.store.subscribe(({ entries }) => dispatch({ type: 'outboxChanged', entries })),
+    device.appState.onChange((inFront) => void dispatch({ type: 'appStateChanged', inFront })),
+    device.network.onChange((online) => void dispatch({ type: online ? 'networkReturned' : 'networkLost' })),
   ];
 
   return {
     ...leading,
     store,
-    cars: carsStore.store,
-    recheck,
-    start(trip) {
-      starting ??= session.start(trip, activate).finally(() => (starting = null));
-      return starting;
-    },
-    pause: () => exit({ reason: 'paused', tell: 'pause' }),
-    leave: () => exit({ reason: 'left', tell: 'leave' }),
+    cars: cars.store,
+    start,
+    takeOver: () => start(store.getState().trip),
+    pause: () => afterStart('pauseTapped'),
+    leave: () => afterStart('leaveTapped'),
     async end() {
-      if (store.getState().trip?.leaderId === myId()) return exit({ reason: 'ended', tell: 'end' });
+      const { trip, userId } = store.getState();
+      if (trip?.leaderId === userId) return afterStart('endTapped');
       throw new ApiFailure({ code: 'not_leader', message: 'Only the leader can end the trip.' });
     },
-    skipStop(stopId) {
-      const { skippedStopIds } = store.getState();
-      if (!skippedStopIds.includes(stopId)) store.setState({ skippedStopIds: [...skippedStopIds, stopId] });
-    },
-    keepSharing: () => store.setState({ pauseAt: null }),
-    takeOver: () => session.share(),
-    dismissBanner: banners.dismiss,
-    dismissOutcome() {
-      if (store.getState().phase === 'over') store.setState(IDLE);
-    },
+    recheck: () => dispatch({ type: 'recheckFellDue' }),
+    sendOutbox: outbox.flush,
+    skipStop: (stopId) => dispatch({ type: 'stopSkipped', stopId }),
+    keepSharing: () => dispatch({ type: 'keepSharingTapped' }),
+    dismissBanner: () => dispatch({ type: 'bannerDismissed' }),
+    dismissOutcome: () => dispatch({ type: 'outcomeDismissed' }),
+    /** Lets go of the device, and leaves the disk as it is. */
     dispose() {
       unsubscribes.forEach((off) => off());
-      session?.close();
+      link.close();
+      driving.stop();
+      seat.stopRechecks();
+      dispatch({ type: 'accountClosed' });
     },
   };
 }

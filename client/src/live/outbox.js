@@ -4,11 +4,13 @@ import { savedValue } from '../storage/saved-value.js';
 
 const savedOutbox = (device, owner) => savedValue(device.prefs, `trip-outbox.${owner.key}`);
 
-const isMove = (entry) => entry.action !== 'arrivals';
+/** A pause or resume that was saved before there were seat numbers is for seat 0. */
+const withSeat = (entry) =>
+  ['start', 'pause'].includes(entry.action) ? { ...entry, body: { seat: 0, ...entry.body } } : entry;
 
 /**
  * What the driver has done in a trip and the server has yet to hear, kept on disk and sent in order.
- * An entry is `{tripId, action, body, at}`, for `POST /trips/{tripId}/{action}`. None holds a position.
+ * An entry is `{tripId, tripName?, action, body, at}`, for `POST /trips/{tripId}/{action}`. None holds a position.
  */
 export function createOutbox({ device, api, account, onError }) {
   const { clock } = device;
@@ -20,13 +22,19 @@ export function createOutbox({ device, api, account, onError }) {
   let failures = 0;
   let retry = null;
 
-  const lastMove = (tripId) =>
+  const lastCall = (tripId) =>
     entries()
-      .filter((entry) => entry.tripId === tripId && isMove(entry))
+      .filter((entry) => entry.tripId === tripId && entry.action !== 'arrivals')
       .pop()?.action;
 
-  function keep(next) {
+  /** With location stopped the system may suspend the app, so it is asked to wake it while anything waits. */
+  function hold(next) {
     store.setState({ entries: next });
+    (next.length > 0 ? device.background.request() : device.background.cancel()).catch(onError);
+  }
+
+  function keep(next) {
+    hold(next);
     return next.length > 0 ? saved.write(next) : saved.erase();
   }
 
@@ -35,18 +43,12 @@ export function createOutbox({ device, api, account, onError }) {
     retry = null;
   }
 
-  function withoutSent(sent) {
-    // The server voids an exit that is older than the latest start, and dates a start by its delivery.
-    const redate = (entry) =>
-      sent.action === 'start' && isMove(entry) ? { ...entry, at: clock.now() } : entry;
-    return entries().slice(1).map(redate);
-  }
-
   async function sendAll() {
     while (entries().length > 0 && account.store.getState().status === 'signedIn') {
       const [entry] = entries();
       const { tripId, action, body, at } = entry;
-      const age = action === 'start' ? {} : { ageMs: Math.max(0, clock.now() - at) };
+      // The seat says whether a pause or resume still counts, so no clock has to.
+      const age = 'seat' in body ? {} : { ageMs: Math.max(0, clock.now() - at) };
       try {
         await api.post(`/trips/${tripId}/${action}`, { ...body, ...age });
       } catch (failure) {
@@ -54,7 +56,7 @@ export function createOutbox({ device, api, account, onError }) {
         if (failure.retryable) throw failure;
       }
       failures = 0;
-      if (entries()[0] === entry) keep(withoutSent(entry)).catch(onError);
+      if (entries()[0] === entry) keep(entries().slice(1)).catch(onError);
     }
   }
 
@@ -90,7 +92,19 @@ export function createOutbox({ device, api, account, onError }) {
     store.setState({ entries: [] });
   }
 
-  const unsubscribes = [device.network, device.appState].map((part) => part.onChange((up) => up && nudge()));
+  /** The system may have launched the app for this, before the account is back from the disk. */
+  async function sendInBackground() {
+    await new Promise((resolve) => {
+      if (account.store.getState().status !== 'loading') return resolve();
+      const off = account.store.subscribe(({ status }) => status !== 'loading' && resolve(off()));
+    });
+    await flush();
+  }
+
+  const unsubscribes = [
+    ...[device.network, device.appState].map((part) => part.onChange((up) => up && nudge())),
+    device.background.onRun(sendInBackground),
+  ];
 
   return {
     store,
@@ -98,10 +112,10 @@ export function createOutbox({ device, api, account, onError }) {
     nudge,
     close,
     /** The latest of start, pause, leave and end that waits for this trip, if any. */
-    lastMove,
-    holdsExit: (tripId) => ['leave', 'end'].includes(lastMove(tripId)),
-    add(tripId, action, body = {}, at = clock.now()) {
-      const written = keep([...entries(), { tripId, action, body, at }]);
+    lastCall,
+    holdsExit: (tripId) => ['leave', 'end'].includes(lastCall(tripId)),
+    add(call) {
+      const written = keep([...entries(), { ...call, at: clock.now() }]);
       nudge();
       return written;
     },
@@ -111,7 +125,7 @@ export function createOutbox({ device, api, account, onError }) {
     },
     async open(owner) {
       saved = savedOutbox(device, owner);
-      store.setState({ entries: (await saved.read()) ?? [] });
+      hold(((await saved.read()) ?? []).map(withSeat));
       nudge();
     },
     erase: (owner) => savedOutbox(device, owner).erase(),

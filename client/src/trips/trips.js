@@ -1,5 +1,5 @@
+import { exitCall } from '@convoy/core/live/exits';
 import { joinForm, newTripForm, previewForm } from '@convoy/core/schemas/trip';
-import { findMember } from '@convoy/core/trip/members';
 import { createStore } from 'zustand/vanilla';
 import { checkForm } from '../api/failure.js';
 import { savedValue } from '../storage/saved-value.js';
@@ -74,9 +74,9 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
 
   async function exit(id, action) {
     if (driven(id)) return live[action]();
-    const me = listed(id) && findMember(listed(id), account.store.getState().owner.id);
+    const call = exitCall(listed(id) ?? { id, members: [] }, account.store.getState().owner.id, action);
     forget(id);
-    await outbox.add(id, action, { joinedAt: me?.joinedAt });
+    await outbox.add(call);
   }
 
   account.on('opened', async (owner) => {

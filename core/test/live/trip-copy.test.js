@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { newsBetween } from '../../src/live/news.js';
+import { changeMessages } from '../../src/live/change-messages.js';
 import { withArrival, withItinerary, withServerState } from '../../src/live/trip-copy.js';
 
 const stop = (id, lat = 1) => ({ id, label: id, lat, lon: 2 });
@@ -27,7 +27,8 @@ const TRIP = {
   ...itinerary(1, [stop('Café'), stop('Lake')]),
 };
 
-const newsOf = (changes) => newsBetween(TRIP, { ...TRIP, ...changes }, 'Camper').map(({ text }) => text);
+const messagesOf = (changes) =>
+  changeMessages(TRIP, { ...TRIP, ...changes }, 'Camper').map(({ text }) => text);
 
 test('route messages in any order, and repeated, leave the newest itinerary', () => {
   fc.assert(
@@ -52,14 +53,16 @@ test('the server’s state keeps my unsent arrivals, and nobody else’s', () =>
 });
 
 test('a new line through the same stops is no news, and a moved destination is', () => {
-  assert.deepEqual(newsOf(itinerary(2, TRIP.stops)), []);
-  assert.deepEqual(newsOf(itinerary(2, [stop('Lake')])), ['The stops have changed']);
-  assert.deepEqual(newsOf(itinerary(2, [stop('Café'), stop('Lake', 5)])), ['Destination changed to Lake']);
+  assert.deepEqual(messagesOf(itinerary(2, TRIP.stops)), []);
+  assert.deepEqual(messagesOf(itinerary(2, [stop('Lake')])), ['The stops have changed']);
+  assert.deepEqual(messagesOf(itinerary(2, [stop('Café'), stop('Lake', 5)])), [
+    'Destination changed to Lake',
+  ]);
 });
 
 test('what happened while offline is told together, also a leave and rejoin', () => {
   const members = [member('Red van', { joinedAt: 'later' }), member('Camper'), member('Blue coupé')];
-  assert.deepEqual(newsOf({ members, leaderId: 'Camper' }), [
+  assert.deepEqual(messagesOf({ members, leaderId: 'Camper' }), [
     'Red van joined. Blue coupé joined',
     'You now lead the trip',
   ]);

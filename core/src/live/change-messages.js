@@ -1,8 +1,8 @@
-import { findMember, isPresent } from '@convoy/core/trip/members';
-import { isSameStop } from '@convoy/core/trip/same-stop';
+import { findMember, isPresent } from '../trip/members.js';
+import { isSameStop } from '../trip/same-stop.js';
 import { hasSameStops } from './trip-copy.js';
 
-function itineraryNews(before, after) {
+function itineraryMessages(before, after) {
   if (hasSameStops(before, after)) return [];
   const destination = after.stops[after.stops.length - 1];
   const text = isSameStop(destination, before.stops[before.stops.length - 1])
@@ -11,22 +11,22 @@ function itineraryNews(before, after) {
   return [{ kind: 'destination', text }];
 }
 
-function memberNews(was, is) {
+function memberSentence(was, is) {
   if (isPresent(is) && was?.joinedAt !== is.joinedAt) return `${is.displayName} joined`;
   if (!isPresent(was)) return null;
-  if (!isPresent(is)) return `${was.displayName} left`;
+  if (!isPresent(is)) return `${was.displayName} ${is?.removed ? 'was removed' : 'left'}`;
   return is.paused && !was.paused ? `${is.displayName} paused` : null;
 }
 
-function membersNews(before, after, userId) {
+function memberMessages(before, after, userId) {
   const others = new Set([...before.members, ...after.members].map((member) => member.userId));
   others.delete(userId);
-  const lines = [...others].map((id) => memberNews(findMember(before, id), findMember(after, id)));
+  const lines = [...others].map((id) => memberSentence(findMember(before, id), findMember(after, id)));
   const text = lines.filter(Boolean).join('. ');
   return text ? [{ kind: 'member', text }] : [];
 }
 
-function leaderNews(before, after, userId) {
+function leaderMessages(before, after, userId) {
   const leader = after.leaderId !== before.leaderId && findMember(after, after.leaderId);
   if (!leader) return [];
   const text =
@@ -36,10 +36,10 @@ function leaderNews(before, after, userId) {
 
 /**
  * What to tell the driver, as `{kind, text}`. It compares two copies of the trip instead of reading events,
- * so a phone that was offline hears the same, and a new line through the same stops is no news.
+ * so a phone that was offline hears the same, and a new line through the same stops is not announced.
  */
-export const newsBetween = (before, after, userId) => [
-  ...itineraryNews(before, after),
-  ...membersNews(before, after, userId),
-  ...leaderNews(before, after, userId),
+export const changeMessages = (before, after, userId) => [
+  ...itineraryMessages(before, after),
+  ...memberMessages(before, after, userId),
+  ...leaderMessages(before, after, userId),
 ];

@@ -1,7 +1,7 @@
 // The phone's copy of a trip. Each function returns the next copy, or the same one when nothing changes.
-import { findArrival } from '@convoy/core/trip/itinerary';
-import { findMember, updateMember } from '@convoy/core/trip/members';
-import { isSameStop } from '@convoy/core/trip/same-stop';
+import { findArrival } from '../trip/itinerary.js';
+import { findMember, updateMember } from '../trip/members.js';
+import { isSameStop } from '../trip/same-stop.js';
 
 export function withItinerary(trip, { routeVersion, stops, destinationStopId, route, routeProblem }) {
   if (routeVersion <= trip.routeVersion) return trip;
@@ -50,6 +50,14 @@ export const reachedStopIds = (trip, userId) =>
 /** What Trip Summary keeps. The line is left out: it starts where the leader stood. */
 export function forSummary(trip, { userId, reason, at }) {
   const kept = { ...trip, route: null };
-  if (reason === 'ended') return { ...kept, status: 'ended', endedAt: at };
-  return updateMember(kept, userId, { state: 'left', leftAt: at });
+  if (reason !== 'ended') {
+    return updateMember(kept, userId, {
+      state: 'left',
+      role: 'member',
+      leftAt: at,
+      removed: reason === 'removed',
+    });
+  }
+  const arrivals = trip.arrivals.filter(({ arrivedAt }) => Date.parse(arrivedAt) <= Date.parse(at));
+  return { ...kept, status: 'ended', endedAt: at, arrivals };
 }

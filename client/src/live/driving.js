@@ -1,0 +1,101 @@
+import { reachedStopIds } from '@convoy/core/live/trip-copy';
+import { watchDiversion } from '@convoy/core/order/diversion';
+
+const BEAT_MS = 1000;
+const EARLIEST_BEAT_MS = 900;
+const FIRST_ROUTE_RETRY_MS = 15_000;
+
+/** Calls `beat` about once a second: from a timer, or from the location task where timers stand still. */
+function startHeartbeat({ clock, recorder }, beat) {
+  let lastAt = clock.monotonic();
+  let timer = clock.setTimeout(fire, BEAT_MS);
+
+  function fire() {
+    lastAt = clock.monotonic();
+    clock.clearTimeout(timer);
+    timer = clock.setTimeout(fire, BEAT_MS);
+    beat();
+  }
+
+  const offPulse = recorder.onPulse(() => {
+    if (clock.monotonic() - lastAt >= EARLIEST_BEAT_MS) fire();
+  });
+
+  return function stop() {
+    offPulse();
+    clock.clearTimeout(timer);
+  };
+}
+
+/** This car on the road, from `start` until `stop`: takes its fixes to the running order and to guidance. */
+export function createDriving({ device, recorder, guide, cars, store, dispatch }) {
+  const { clock } = device;
+  let unsubscribes = [];
+  let guidedBy = null;
+  let diversion = null;
+  let firstRouteAt = 0;
+
+  function reportStatus() {
+    const { fuel } = recorder.store.getState();
+    const etaS = guide.store.getState().nextEtaS ?? null;
+    cars.apply({ type: 'status', fuelPct: fuel?.pct ?? null, rangeKm: fuel?.rangeKm ?? null, etaS });
+  }
+
+  function guideThroughStops() {
+    const { trip, line, userId, skippedStopIds } = store.getState();
+    const doneStopIds = [...reachedStopIds(trip, userId), ...skippedStopIds];
+    const plan = [trip.routeVersion, ...[...doneStopIds].sort()].join();
+    if (plan === guidedBy) return;
+    guidedBy = plan;
+    guide.follow({ route: trip.route, line, stops: trip.stops, doneStopIds });
+  }
+
+  /** A trip that was started with no fix gets its route from the first one. */
+  function needsFirstRoute() {
+    const { trip, link } = store.getState();
+    const isDue = trip.routeProblem?.code === 'no_position' && clock.monotonic() >= firstRouteAt;
+    if (!isDue || link !== 'online' || !recorder.store.getState().fix) return false;
+    firstRouteAt = clock.monotonic() + FIRST_ROUTE_RETRY_MS;
+    return true;
+  }
+
+  return {
+    start(savedCars) {
+      guidedBy = diversion = null;
+      unsubscribes = [
+        recorder.onFix((fix) => dispatch({ type: 'fixRecorded', fix })),
+        startHeartbeat({ clock, recorder }, () => dispatch({ type: 'secondPassed' })),
+      ];
+      return cars.start(savedCars);
+    },
+
+    stop() {
+      unsubscribes.splice(0).forEach((off) => off());
+      cars.stop();
+    },
+
+    followTrip() {
+      cars.followTrip();
+      guideThroughStops();
+      cars.show();
+    },
+
+    followFix(fix) {
+      reportStatus();
+      cars.apply({ type: 'fix', fix });
+      const { arrivedStopId } = guide.onFix(fix, cars.progress());
+      if (arrivedStopId) dispatch({ type: 'stopReached', stopId: arrivedStopId });
+      cars.show({ reportedOnly: true });
+    },
+
+    tick() {
+      reportStatus();
+      const rows = cars.tick();
+      guide.onTraffic(rows);
+      const watched = watchDiversion(diversion, { rows, progress: cars.progress() }, clock.monotonic());
+      diversion = watched.watch;
+      const needsRoute = watched.rerouteNow || needsFirstRoute();
+      dispatch({ type: 'routeChecked', isOffLine: watched.canReroute, needsRoute });
+    },
+  };
+}

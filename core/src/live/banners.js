@@ -1,0 +1,41 @@
+// One banner at a time. A newer one replaces its own kind, an urgent one goes first, and time counts only
+// while the app is in front.
+import { andThen, step, unchanged } from './state.js';
+
+const URGENT = new Set(['destination', 'alert']);
+const SHOWN_FOR_MS = { urgent: 15_000, other: 5_000 };
+
+const isUrgent = (banner) => URGENT.has(banner.kind);
+
+const withBanners = (state, banners, now) =>
+  step(state, { banners, ...(banners[0] !== state.banners[0] && { bannerShownAt: now.monotonicMs }) });
+
+function showBanner(state, { kind, text }, now) {
+  const banner = { id: state.lastBannerId + 1, kind, text };
+  // Every join is announced: in front by a banner each, and in the background by a notification.
+  const waitsItsTurn = kind === 'member' && state.inFront;
+  const others = state.banners.filter((other) => waitsItsTurn || other.kind !== kind);
+  const ahead = isUrgent(banner) ? [] : others.filter((other) => waitsItsTurn || isUrgent(other));
+  const banners = [...ahead, banner, ...others.filter((other) => !ahead.includes(other))];
+  return withBanners({ ...state, lastBannerId: banner.id }, banners, now);
+}
+
+/** Shows a message. An urgent one is also spoken, and one that the driver may miss is notified. */
+export const announce = (state, { kind, text }, now) =>
+  andThen(showBanner(state, { kind, text }, now), (shown) =>
+    step(
+      shown,
+      {},
+      URGENT.has(kind) && { type: 'speak', text },
+      (kind === 'alert' || !state.inFront) && { type: 'notify', text },
+    ),
+  );
+
+export const dismissBanner = (state, now) => withBanners(state, state.banners.slice(1), now);
+
+export function expireBanner(state, now) {
+  const [banner] = state.banners;
+  if (!banner || !state.inFront) return unchanged(state);
+  const isOld = now.monotonicMs - state.bannerShownAt >= SHOWN_FOR_MS[isUrgent(banner) ? 'urgent' : 'other'];
+  return isOld ? dismissBanner(state, now) : unchanged(state);
+}
