@@ -5,15 +5,26 @@ import { overHome } from './stack-state';
 /** Where the app opens: back in whatever drive is under way. */
 export function openingState() {
   const { phase, outcome } = convoy.live.store.getState();
+  if (convoy.solo.store.getState().active) return overHome('SoloDrive');
   if (outcome) return overHome('TripSummary', { outcome });
-  if (phase === 'live') return overHome('LiveTrip');
-  return overHome(convoy.solo.store.getState().active && 'SoloDrive');
+  return overHome(phase === 'live' && 'LiveTrip');
 }
 
 /** Moves between screens on what happens without a tap: a trip's end, a pause, an opened invite link. */
 export function followEvents(navigator) {
+  let shownOutcome = openingState().routes[1]?.params?.outcome;
+
+  /** A trip that ends during a solo drive waits until that drive has been stopped and reviewed. */
+  function showSummary() {
+    const { outcome } = convoy.live.store.getState();
+    const isBusy = convoy.solo.store.getState().active || isShowing('SoloDrive') || isShowing('DriveSummary');
+    if (!outcome || outcome === shownOutcome || isBusy) return;
+    shownOutcome = outcome;
+    navigator.reset(overHome('TripSummary', { outcome }));
+  }
+
   function followTrip({ phase, outcome }, before) {
-    if (outcome && outcome !== before.outcome) navigator.reset(overHome('TripSummary', { outcome }));
+    if (outcome !== before.outcome) showSummary();
     else if (phase === 'paused' && before.phase !== 'paused') leaveFinishedDrive();
   }
 
@@ -42,6 +53,7 @@ export function followEvents(navigator) {
     openedInvite.subscribe(followInvite),
     // A browser's Back and Forward bring back any screen that was ever open.
     navigator.addListener('state', leaveFinishedDrive),
+    navigator.addListener('state', showSummary),
   ];
   return () => stops.forEach((stop) => stop());
 }

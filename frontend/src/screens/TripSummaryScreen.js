@@ -1,45 +1,55 @@
+import { tripFigures } from '@convoy/core/trip/summary';
 import { formatDuration } from '@convoy/core/units/format';
 import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import FigureCards from '../components/base/FigureCards';
 import Section from '../components/base/Section';
-import DriveReview from '../components/drive/DriveReview';
+import TripDriveReview from '../components/drive/TripDriveReview';
+import UntoldNotice from '../components/home/UntoldNotice';
 import Page from '../components/layout/Page';
 import MemberList from '../components/trip/MemberList';
 import StopArrivals from '../components/trip/StopArrivals';
+import { useMyId } from '../hooks/live/useMember';
 import useLoaded from '../hooks/useLoaded';
 import { convoy } from '../services/convoy';
 
 const REASONS = { ended: 'Trip ended', left: 'You left the trip', removed: 'The leader removed you' };
-
-const secondsLong = ({ startedAt, createdAt, endedAt }) =>
-  (new Date(endedAt ?? Date.now()) - new Date(startedAt ?? createdAt)) / 1000;
 
 export default function TripSummaryScreen({ navigation, route }) {
   const { outcome } = route.params;
   // The server may know of arrivals that this phone missed; without it, the phone's copy serves.
   const fresh = useLoaded(useCallback(() => convoy.trips.get(outcome.tripId), [outcome.tripId]));
   const trip = fresh.data ?? outcome.trip;
+  const { durationS, carCount } = tripFigures(trip, useMyId());
+  const isUntold = useStore(convoy.live.store, ({ untold }) =>
+    untold.some(({ tripId }) => tripId === trip.id),
+  );
+  const subtitle = isUntold
+    ? 'Sharing and voice have stopped on this phone only.'
+    : `${REASONS[outcome.reason]}. Sharing and voice are off.`;
 
   useEffect(() => navigation.addListener('beforeRemove', () => convoy.live.dismissOutcome()), [navigation]);
 
   return (
-    <Page back title={trip.name} subtitle={`${REASONS[outcome.reason]}. Sharing and voice are off.`}>
+    <Page back title={trip.name} subtitle={subtitle}>
+      <UntoldNotice tripId={trip.id} />
       <FigureCards
         figures={[
-          { label: 'Trip duration', value: formatDuration(secondsLong(trip)) },
-          { label: 'Cars', value: String(trip.members.length) },
+          { label: 'Trip duration', value: formatDuration(durationS) },
+          { label: 'Cars', value: String(carCount) },
         ]}
       />
       <Section title="Stops">
         <StopArrivals trip={trip} unreached="Not reached" />
       </Section>
       <Section title="Members">
-        <MemberList members={trip.members} />
+        <MemberList members={trip.members} isSummary />
       </Section>
       <Section title="Your drive">
-        <DriveReview
-          driveId={outcome.driveId}
+        <TripDriveReview
+          tripId={trip.id}
+          laterDriveId={outcome.laterDriveId}
           message={outcome.driveMessage}
           onDone={() => navigation.popTo('Tabs')}
         />

@@ -9,7 +9,7 @@ import BannerStack from './BannerStack';
 
 const { live } = convoy;
 
-const NEWS = {
+const BANNER_LOOKS = {
   destination: { look: 'news', icon: 'flag-checkered' },
   alert: { look: 'warning', icon: 'triangle-exclamation' },
   member: { look: 'plain', icon: 'user-group' },
@@ -32,14 +32,18 @@ export default function TripBanners({ trip, task, most }) {
   const action = (label, job) => ({ label, onPress: () => task.run(job) });
   const banners = [
     ...driveBanners,
-    connection === 'replaced' && {
-      id: 'replaced',
+    connection === 'outdated' && {
+      id: 'outdated',
       look: 'danger',
-      icon: 'mobile-screen',
-      text: 'This trip is open on another phone.',
-      action: action('Use this one', live.takeOver),
+      icon: 'circle-arrow-up',
+      text: 'Update Convoy. This app and its server do not match, so nothing is shared.',
     },
-    banner && { id: banner.kind, ...NEWS[banner.kind], text: banner.text, onDismiss: live.dismissBanner },
+    banner && {
+      id: banner.kind,
+      ...BANNER_LOOKS[banner.kind],
+      text: banner.text,
+      onDismiss: live.dismissBanner,
+    },
     pauseAt && {
       id: 'pause',
       look: 'plain',

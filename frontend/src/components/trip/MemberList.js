@@ -1,3 +1,4 @@
+import { hasDriven } from '@convoy/core/trip/summary';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
@@ -7,10 +8,17 @@ import Pill from '../base/Pill';
 import Row, { GROW } from '../base/Row';
 import AppText from '../base/AppText';
 
-export default function MemberList({ members }) {
+function pillOf(member, isSummary) {
+  if (member.state === 'left') return { label: member.removed ? 'Removed' : 'Left' };
+  if (member.role === 'leader') return { status: 'warning', label: 'Leader' };
+  return isSummary && !hasDriven(member) ? { label: 'Did not start' } : null;
+}
+
+export default function MemberList({ members, isSummary }) {
+  const rows = members.map((member) => ({ ...member, pill: pillOf(member, isSummary) }));
   return (
     <ListCard>
-      {members.map(({ userId, displayName, vehicleName, role }) => (
+      {rows.map(({ userId, displayName, vehicleName, pill }) => (
         <Row key={userId} style={styles.member}>
           <Avatars names={[displayName]} ground="header" />
           <View style={GROW}>
@@ -21,7 +29,7 @@ export default function MemberList({ members }) {
               </AppText>
             )}
           </View>
-          {role === 'leader' && <Pill status="warning" label="Leader" />}
+          {pill && <Pill {...pill} />}
         </Row>
       ))}
     </ListCard>

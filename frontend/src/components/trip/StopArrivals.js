@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatClock } from '../../services/dates';
+import { formatClock, formatDay } from '../../services/dates';
 import { space } from '../../theme/tokens';
 import Icon from '../base/Icon';
 import ListCard from '../base/ListCard';
@@ -31,7 +31,7 @@ export default function StopArrivals({ trip: { stops, arrivals, members }, unrea
                 <AppText variant="meta" tone="inkSoft" style={GROW}>
                   {nameOf(userId)}
                 </AppText>
-                <AppText variant="meta">{formatClock(arrivedAt)}</AppText>
+                <AppText variant="meta">{`${formatClock(arrivedAt)} · ${formatDay(arrivedAt)}`}</AppText>
               </Row>
             ))}
             {reached.length === 0 && unreached && (
