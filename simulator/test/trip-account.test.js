@@ -80,7 +80,10 @@ test('signing out is blocked during a drive, and allowed during a pause', async 
   assert.deepEqual([stateOf(member).trip, member.convoy.trips.store.getState().list], [null, []]);
   await member.convoy.account.signOut();
   await member.convoy.account.signIn(member.credentials);
-  assert.equal(stateOf(member).phase, 'paused');
+  await member.convoy.trips.refresh();
+  const [{ members }] = member.convoy.trips.store.getState().list;
+  assert.equal(members.find(({ userId }) => userId === member.userId).paused, true);
+  assertAllOff(member);
 });
 
 test('an account deleted from another device stops the phone that is driving', async (t) => {

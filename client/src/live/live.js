@@ -87,6 +87,7 @@ export function createLive({
     await afterStart('accountClosing');
     await dispatch({ type: 'accountClosed' });
   });
+  account.on('signedOut', (owner) => disk.eraseFor(owner).then(() => outbox.holdsAnyFor(owner)));
   account.on('deleted', (owner) => Promise.all([disk.eraseFor(owner), outbox.erase(owner)]));
 
   dispatch({ type: 'appStateChanged', inFront: device.appState.isActive() });

@@ -128,6 +128,7 @@ export function createOutbox({ device, api, account, onError }) {
       hold(((await saved.read()) ?? []).map(withSeat));
       nudge();
     },
+    holdsAnyFor: async (owner) => (await savedOutbox(device, owner).read()) !== null,
     erase: (owner) => savedOutbox(device, owner).erase(),
     dispose() {
       close();

@@ -88,7 +88,7 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
     saved = null;
     store.setState(EMPTY);
   });
-  account.on('deleted', (owner) => savedList(device, owner).erase());
+  for (const hook of ['signedOut', 'deleted']) account.on(hook, (owner) => savedList(device, owner).erase());
 
   const unsubscribe = live.store.subscribe(({ phase, trip }, before) => {
     if (!trip || trip === before.trip) return;

@@ -84,7 +84,7 @@ export default function TripDialogs({ trip, shown, show, task }) {
     case 'invite':
       return (
         <MenuSheet title="Invite" items={[]} onClose={onClose}>
-          <InviteCard code={trip.inviteCode} />
+          <InviteCard trip={trip} />
         </MenuSheet>
       );
     case 'destination':
