@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 
-import AccountNotice from '../components/account/AccountNotice';
 import ProveAddress from '../components/account/ProveAddress';
 import Button from '../components/base/Button';
 import Card from '../components/base/Card';
@@ -40,7 +39,6 @@ export default function HomeScreen({ navigation }) {
         </Row>
       </Card>
       <OfflineNotice text="Drives are saved on this phone and backed up later." />
-      <AccountNotice />
       <ProveAddress />
       <Section title="Last drives">
         {recent.map((drive) => (

@@ -2,17 +2,19 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
-import { usePageEndRoom } from './Page';
+import { usePageEndRoom, useRefreshControl } from './Page';
 
 const Gap = () => <View style={styles.gap} />;
 
 /** A long list of cards under a `header`, for a Page with `scrolls={false}`. */
 export default function CardList({ header, ...list }) {
   const paddingBottom = usePageEndRoom();
+  const refreshControl = useRefreshControl();
   return (
     <FlashList
       // Touches in a dialog that the header opens pass through here, and the first would only close the keyboard.
       keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Gap}

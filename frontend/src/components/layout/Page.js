@@ -6,11 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '../../theme/ThemeContext';
 import { CONTENT_WIDTH, space, TAB_BAR_HEIGHT } from '../../theme/tokens';
+import PullToRefresh from '../refresh/PullToRefresh';
 import PageHeader from './PageHeader';
+
+const useIsTab = () => useContext(BottomTabBarHeightContext) !== undefined;
+
+/** Pulling down refreshes a tab. */
+export const useRefreshControl = () => (useIsTab() ? <PullToRefresh /> : undefined);
 
 /** The room to leave at the end of a page for the home bar and the floating tab bar. */
 export function usePageEndRoom() {
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = useIsTab();
   return useSafeAreaInsets().bottom + space.xxl + (hasTabBar ? TAB_BAR_HEIGHT : 0);
 }
 
@@ -24,6 +30,7 @@ export default function Page({ back, tall, scrolls = true, footer, children, ...
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const paddingBottom = usePageEndRoom();
+  const refreshControl = useRefreshControl();
   const header = (
     <PageHeader tall={tall} onBack={back ? () => navigation.goBack() : undefined} {...masthead} />
   );
@@ -33,7 +40,7 @@ export default function Page({ back, tall, scrolls = true, footer, children, ...
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {!tall && header}
       {scrolls ? (
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
           {tall && header}
           <View style={sides}>
             <View style={[styles.column, styles.spaced, tall && styles.overlapping, { paddingBottom }]}>
