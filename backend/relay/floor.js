@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PRESS_MS, MAX_SILENCE_MS } from '@convoy/core/trip/talk-limits';
+import { FIRST_PROTOCOL } from '@convoy/core/wire/protocol';
 import { steadyTime } from '../clock.js';
 
 const LEASE_MS = MAX_SILENCE_MS;
@@ -9,12 +10,19 @@ const MAX_CHUNKS_BEFORE_GRANT = 16;
 const holderOf = (userId) => `${userId} ${randomUUID()}`;
 const userOf = (holder) => holder?.split(' ')[0] ?? null;
 
+// Audio is `{wide?, narrow?}`: one stretch of speech as a chunk in either band, or in both.
+const mapBands = ({ wide, narrow }, change) => ({
+  wide: wide && change(wide),
+  narrow: narrow && change(narrow),
+});
+
 /**
  * Who may speak in one trip. The speaker's node holds a lease and renews it. Every node times the press for
  * itself, so the floor comes free also when the speaker's node dies.
  */
 export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) {
   const steadyNow = steadyTime(clock);
+  const narrowListeners = new Set();
   let claim = null;
   let press = null;
 
@@ -23,12 +31,30 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
     maxMs: press.endsAt - steadyNow(),
     serverTime: steadyNow(),
   });
-  const startForOthers = () => ({ type: 'talk:start', holder: press.holder, ...startMessage() });
+  const startForOthers = () => ({
+    type: 'talk:start',
+    holder: press.holder,
+    canNarrow: press.canNarrow,
+    ...startMessage(),
+  });
 
-  function begin({ userId, holder, maxMs, isLocal }) {
+  const isNarrowWanted = () => [...narrowListeners].some((userId) => userId !== press.userId);
+
+  /** The relay cannot make a narrow-band copy without decoding, so the speaker's phone does. */
+  function askForNarrow() {
+    if (press.isLocal) tellSpeaker('talk:narrow', true);
+    else tellOthers({ type: 'talk:narrow', holder: press.holder });
+  }
+
+  function tellSpeaker(event, payload) {
+    if (press.canNarrow) audience.tell(press.userId, event, payload);
+  }
+
+  function begin({ maxMs, ...speaker }) {
     const now = steadyNow();
-    press = { userId, holder, isLocal, endsAt: now + maxMs, heardAt: now, timer: null };
-    audience.announce('talk:start', { userId, maxMs, serverTime: now });
+    press = { ...speaker, beganAt: now, endsAt: now + maxMs, heardAt: now, timer: null };
+    if (isNarrowWanted()) askForNarrow();
+    audience.announce('talk:start', { userId: press.userId, maxMs, serverTime: now });
     scheduleCheck(now);
   }
 
@@ -57,13 +83,21 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
     if (press === checked) finish('interrupted');
   }
 
+  /** A phone repeats its request until the grant reaches it, which on a slow link outlasts the silence allowed. */
+  function grantAgain() {
+    audience.tell(press.userId, 'talk:start', startMessage());
+    if (!press.isLocal) return;
+    press.heardAt = steadyNow();
+    tellOthers(startForOthers());
+  }
+
   async function request(userId) {
-    if (press?.userId === userId) return audience.tell(userId, 'talk:start', startMessage());
+    if (press?.userId === userId) return grantAgain();
     if (claim?.userId === userId) return void (claim.isReleased = false);
     const busyWith = press ?? claim;
     if (busyWith) return audience.tell(userId, 'talk:busy', { userId: busyWith.userId });
 
-    const mine = { userId, holder: holderOf(userId), chunks: [], isReleased: false };
+    const mine = { userId, holder: holderOf(userId), audio: [], isReleased: false };
     claim = mine;
     const holder = await cluster.takeLease(leaseKey, mine.holder, LEASE_MS);
     if (claim !== mine) return cluster.dropLease(leaseKey, mine.holder);
@@ -72,28 +106,42 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
 
     // Holding the lease proves that any press heard of in the meantime is over.
     if (press) finish('released');
-    begin({ userId, holder, maxMs: MAX_PRESS_MS, isLocal: true });
+    const canNarrow = audience.protocolOf(userId) > FIRST_PROTOCOL;
+    begin({ userId, holder, maxMs: MAX_PRESS_MS, canNarrow, isLocal: true });
     tellOthers(startForOthers());
-    for (const chunk of mine.chunks) speak(userId, chunk);
+    for (const audio of mine.audio) speak(userId, audio);
     if (mine.isReleased) finish('released');
   }
 
-  function play(chunk) {
+  /** Each chunk is stamped with its time into the press, from which a phone tells how its own link is doing. */
+  function play({ wide, narrow }) {
     press.heardAt = steadyNow();
-    audience.stream('talk:audio', ({ userId }) => (userId === press.userId ? null : chunk));
+    const relayedMs = press.heardAt - press.beganAt;
+    const best = [wide ?? narrow, relayedMs];
+    // Wide band would only lengthen a weak link's queue, so it waits for the copy, if the speaker can make one.
+    const smallest = narrow ? [narrow, relayedMs] : press.canNarrow ? null : best;
+    audience.stream('talk:audio', ({ userId, protocol }) => {
+      if (userId === press.userId) return null;
+      if (protocol === FIRST_PROTOCOL) return best[0];
+      return narrowListeners.has(userId) ? smallest : best;
+    });
+    return relayedMs;
   }
 
-  function speak(userId, chunk) {
+  /** A bare chunk is wide band. */
+  function speak(userId, sent) {
+    const audio = Buffer.isBuffer(sent) ? { wide: sent } : sent;
     if (press?.isLocal && press.userId === userId) {
-      play(chunk);
-      if (cluster.isShared)
-        tellOthers({ type: 'talk:audio', holder: press.holder, chunk: chunk.toString('base64') });
+      tellSpeaker('talk:relayed', play(audio));
+      if (!cluster.isShared) return;
+      const texts = mapBands(audio, (chunk) => chunk.toString('base64'));
+      tellOthers({ type: 'talk:audio', holder: press.holder, audio: texts });
     } else if (
       claim?.userId === userId &&
       !claim.isReleased &&
-      claim.chunks.length < MAX_CHUNKS_BEFORE_GRANT
+      claim.audio.length < MAX_CHUNKS_BEFORE_GRANT
     ) {
-      claim.chunks.push(chunk);
+      claim.audio.push(audio);
     }
   }
 
@@ -102,19 +150,29 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
     if (press?.isLocal && press.userId === userId) finish('released');
   }
 
+  function chooseBand(userId, isNarrow) {
+    if (!isNarrow) return void narrowListeners.delete(userId);
+    const wasWanted = press && isNarrowWanted();
+    narrowListeners.add(userId);
+    if (press && !wasWanted && isNarrowWanted()) askForNarrow();
+  }
+
   /** Takes the floor from someone who is no longer in the room, on this node or another. */
   function takeFrom(userId, reason) {
+    narrowListeners.delete(userId);
     if (claim?.userId === userId) claim = null;
     if (press?.userId === userId) finish(reason);
   }
 
-  function hearOtherNode({ type, holder, userId, maxMs, chunk, reason }) {
+  function hearOtherNode({ type, holder, userId, maxMs, canNarrow, audio, reason }) {
     const isCurrent = press?.holder === holder;
-    if (type === 'talk:audio' && isCurrent) play(Buffer.from(chunk, 'base64'));
+    if (type === 'talk:audio' && isCurrent) play(mapBands(audio, (text) => Buffer.from(text, 'base64')));
+    if (type === 'talk:narrow' && isCurrent && press.isLocal) askForNarrow();
+    if (type === 'talk:start' && isCurrent) press.heardAt = steadyNow();
     if (type === 'talk:stop' && isCurrent) finish(reason);
     if (type === 'talk:start' && !isCurrent && !press?.isLocal) {
       if (press) finish('interrupted');
-      begin({ userId, holder, maxMs, isLocal: false });
+      begin({ userId, holder, maxMs, canNarrow, isLocal: false });
     }
   }
 
@@ -122,6 +180,7 @@ export function createFloor({ leaseKey, audience, cluster, clock, tellOthers }) 
     request,
     speak,
     release,
+    chooseBand,
     takeFrom,
     hearOtherNode,
     speakerId: () => press?.userId ?? null,

@@ -1,20 +1,19 @@
 import { ENCODER_START, encodeVoice, isPressFull } from '@convoy/core/audio/voice-encoder';
-
-const FLOOR_WAIT_MS = 2000;
+import { createSender } from './sender.js';
 
 /**
- * One press of the talk button. It opens the microphone, asks for the floor, keeps what is said meanwhile,
- * and streams once granted. `onEnd(outcome, microphoneClosed)` is called exactly once, with `sent`,
- * `unanswered`, `microphoneFailed` or whatever was passed to `abort`.
+ * One press of the talk button. It opens the microphone and hands what is said to a sender.
+ * `onEnd(outcome, microphoneClosed)` is called exactly once, with `sent`, `unanswered`, `microphoneFailed` or
+ * whatever was passed to `abort`.
  *
  * `prepare` resolves to whether the microphone may be opened.
  */
-export function startPress({ device, send, prepare, onEnd }) {
+export function startPress({ device, send, uplink, prepare, onChange, onEnd }) {
   const { clock } = device;
+  const sender = createSender({ clock, send, uplink, onChange, onEnd: end });
   let encoder = ENCODER_START;
-  let unsent = [];
   let microphone = null;
-  let timer;
+  let timeLimit;
   let [asked, granted, released, flushed, ended] = [false, false, false, false, false];
 
   const opened = open().catch(() => end('microphoneFailed'));
@@ -27,23 +26,16 @@ export function startPress({ device, send, prepare, onEnd }) {
     if (ended) return;
     // Asking only now means that a granted floor always has a live microphone behind it.
     asked = true;
-    timer = clock.setTimeout(() => end('unanswered'), FLOOR_WAIT_MS);
-    send('talk:start');
+    sender.ask();
   }
 
   function onSamples(samples, sampleRateHz) {
     if (ended || flushed) return;
-    const encoded = encodeVoice(encoder, samples, sampleRateHz);
+    const { chunks, durationsMs, ...encoded } = encodeVoice(encoder, samples, sampleRateHz);
     encoder = encoded.encoder;
-    unsent.push(...encoded.chunks);
-    sendWhatIsDue();
+    const spokenAtMs = clock.monotonic();
+    sender.add(chunks.map((chunk, index) => ({ chunk, durationMs: durationsMs[index], spokenAtMs })));
     if (isPressFull(encoder)) end('timeUp');
-  }
-
-  function sendWhatIsDue() {
-    if (!granted || ended) return;
-    for (const chunk of unsent.splice(0)) send('talk:audio', chunk);
-    if (flushed) end('sent');
   }
 
   async function closeMicrophone() {
@@ -54,24 +46,30 @@ export function startPress({ device, send, prepare, onEnd }) {
   function end(outcome) {
     if (ended) return;
     ended = true;
-    unsent = [];
-    clock.clearTimeout(timer);
+    clock.clearTimeout(timeLimit);
     const closed = closeMicrophone().catch(() => {});
-    if (asked) send('talk:stop');
+    sender.close();
     onEnd(outcome, closed);
   }
 
   return {
     abort: end,
-    isAsking: () => asked && !granted,
-    isGranted: () => granted,
+    isAsking: sender.isAsking,
+    relayed: sender.relayed,
+    addNarrowCopy: sender.addNarrowCopy,
+    wasGranted: () => granted,
     isReleased: () => released,
 
     grant(maxMs) {
+      if (!granted) timeLimit = clock.setTimeout(() => end('timeUp'), maxMs);
       granted = true;
-      clock.clearTimeout(timer);
-      timer = clock.setTimeout(() => end('timeUp'), maxMs);
-      sendWhatIsDue();
+      sender.grant();
+    },
+
+    loseFloor(reason) {
+      // My own release is not news, and may be that of the press before.
+      if (reason === 'released' || (reason === 'silence' && sender.askAgain())) return;
+      end('floorLost');
     },
 
     async release() {
@@ -84,7 +82,7 @@ export function startPress({ device, send, prepare, onEnd }) {
         return end('microphoneFailed');
       }
       flushed = true;
-      sendWhatIsDue();
+      if (!ended) sender.complete();
     },
   };
 }

@@ -1,3 +1,4 @@
+import { BAND_START } from '@convoy/core/audio/band';
 import { measureStall } from '@convoy/core/audio/stall';
 import { MAX_PRESS_MS } from '@convoy/core/trip/talk-limits';
 import { createStore } from 'zustand/vanilla';
@@ -10,16 +11,31 @@ const HOLD = 'Hold to talk';
 const NOTICES = {
   busy: BUSY,
   unanswered: OFFLINE,
+  unavailable: OFFLINE,
   microphoneFailed: 'Microphone unavailable',
   tooShort: HOLD,
 };
 // The driver is not looking at the screen, and would otherwise go on talking to nobody.
-const BUZZING_OUTCOMES = ['busy', 'unanswered', 'microphoneFailed', 'timeUp', 'floorLost', 'offline'];
+const BUZZING_OUTCOMES = [
+  'busy',
+  'unanswered',
+  'unavailable',
+  'microphoneFailed',
+  'timeUp',
+  'floorLost',
+  'offline',
+];
 const NOTICE_MS = 2500;
 const SPEAKER_GONE_MS = 2000;
-const NOBODY = { speakerId: null, endsAt: null };
+const NOBODY = { speakerId: null, endsAt: null, isWeak: false };
 
-/** The push-to-talk channel of one phone. The server decides who has the floor. */
+/**
+ * The push-to-talk channel of one phone. The server decides who has the floor.
+ *
+ * Its store has `status` (`closed`, `offline`, `idle`, `requesting`, `talking` or `listening`), `speakerId`,
+ * `endsAt`, `microphone` (the permission) and `notice`. `isWeak` says that my press is slowed or in narrow
+ * band, and `isUnanswered` that the server has not been heard from since a press got no answer.
+ */
 export function createTalk({ device }) {
   const { clock } = device;
   const store = createStore(() => ({
@@ -27,9 +43,12 @@ export function createTalk({ device }) {
     ...NOBODY,
     microphone: 'undetermined',
     notice: null,
+    isUnanswered: false,
   }));
   const { getState, setState } = store;
-  const listener = createListener(device);
+  const listener = createListener(device, (isNarrow) => room?.send('talk:narrow', isNarrow));
+  // What one press learns of the way up to the server is kept for the next. It is seldom faster than the way down.
+  const uplink = { band: BAND_START, isDownlinkNarrow: listener.isNarrow };
   let room = null;
   let press = null;
   let microphoneClosed = Promise.resolve();
@@ -66,20 +85,20 @@ export function createTalk({ device }) {
     const again = pressedAgain && outcome === 'sent';
     pressedAgain = false;
     if (!room) return;
-    setState({ status: 'idle', ...NOBODY });
+    setState({ status: 'idle', ...NOBODY, isUnanswered: outcome === 'unanswered' });
     showNotice(NOTICES[outcome] ?? null);
     if (again) beginPress();
   }
 
   function beginPress() {
-    const { socket } = room;
     clock.clearTimeout(speakerTimer);
     listener.cut();
     const started = startPress({
       device,
-      // socket.io would keep what is emitted offline and send it after reconnecting.
-      send: (...message) => socket.connected && socket.emit(...message),
+      uplink,
+      send: room.send,
       prepare: () => prepareMicrophone(() => press === started),
+      onChange: setState,
       onEnd: onPressEnd,
     });
     press = started;
@@ -88,7 +107,7 @@ export function createTalk({ device }) {
   }
 
   function listenTo(speakerId, beganAtMs, maxMs = MAX_PRESS_MS) {
-    press?.abort(press.isGranted() ? 'floorLost' : 'busy');
+    press?.abort(press.wasGranted() ? 'floorLost' : 'busy');
     listener.begin(beganAtMs);
     clock.clearTimeout(speakerTimer);
     speakerTimer = clock.setTimeout(stopListening, maxMs + SPEAKER_GONE_MS);
@@ -107,18 +126,24 @@ export function createTalk({ device }) {
       room.link = link;
       if (userId !== room.userId) return listenTo(userId, clock.monotonic() - stalledMs, maxMs);
       if (!press?.isAsking()) return;
-      setState({ status: 'talking', speakerId: userId, endsAt: clock.now() + maxMs });
+      setState({ status: 'talking', speakerId: userId, endsAt: getState().endsAt ?? clock.now() + maxMs });
       press?.grant(maxMs);
     },
-    'talk:stop'({ userId }) {
+    'talk:stop'({ userId, reason }) {
       if (userId !== getState().speakerId) return;
-      if (press) press.abort('floorLost');
+      if (press) press.loseFloor(reason);
       else stopListening();
     },
     // With no speaker named, the server could not reach whatever holds its floors.
-    'talk:busy': ({ userId }) => press?.isAsking() && press.abort(userId ? 'busy' : 'unanswered'),
+    'talk:busy': ({ userId }) => press?.isAsking() && press.abort(userId ? 'busy' : 'unavailable'),
     'talk:audio': listener.hear,
+    'talk:relayed': (relayedMs) => press?.relayed(relayedMs),
+    'talk:narrow': () => press?.addNarrowCopy(),
   };
+
+  function onAnyMessage() {
+    if (getState().isUnanswered) setState({ isUnanswered: false });
+  }
 
   function onAppState() {
     if (device.appState.isActive()) checkMicrophone();
@@ -130,6 +155,7 @@ export function createTalk({ device }) {
     const { socket, stopWatchingApp } = room;
     room = null;
     for (const [event, handler] of Object.entries(socketHandlers)) socket.off(event, handler);
+    socket.offAny(onAnyMessage);
     stopWatchingApp();
     clock.clearTimeout(speakerTimer);
     clock.clearTimeout(noticeTimer);
@@ -152,9 +178,13 @@ export function createTalk({ device }) {
     attach({ socket, userId, speakerId, serverTime }) {
       leaveRoom('offline');
       const { link } = measureStall(null, serverTime, clock.monotonic());
-      room = { socket, userId, link, stopWatchingApp: device.appState.onChange(onAppState) };
+      // socket.io would keep what is emitted offline and send it after reconnecting.
+      const send = (...message) => socket.connected && socket.emit(...message);
+      room = { socket, send, userId, link, stopWatchingApp: device.appState.onChange(onAppState) };
       for (const [event, handler] of Object.entries(socketHandlers)) socket.on(event, handler);
-      setState({ status: 'idle', ...NOBODY, notice: null });
+      socket.onAny(onAnyMessage);
+      if (listener.isNarrow()) send('talk:narrow', true);
+      setState({ status: 'idle', ...NOBODY, notice: null, isUnanswered: false });
       if (speakerId && speakerId !== userId) listenTo(speakerId, null);
       checkMicrophone();
     },

@@ -118,7 +118,7 @@ test('in any order of events, audio leaves only with the floor, and closing ends
           .events()
           .map((event) => event.slice(5))
           .join(''),
-        /^(start(audio)*stop)*$/,
+        /^((start)+(audio)*stop)*$/,
       );
     }),
     { seed: 4, numRuns: 200 },

@@ -15,16 +15,29 @@ export async function createRadio({ microphone = 'granted', speakerId = null } =
   const device = createNodeDevice({ clock });
   device.microphone.setAccess(microphone);
   const server = new EventEmitter();
+  const anyListeners = new Set();
+  const deliver = server.emit.bind(server);
+  server.emit = (...message) => {
+    for (const listener of anyListeners) listener(...message);
+    return deliver(...message);
+  };
   const sent = [];
   const socket = {
     connected: true,
     on: (...listener) => server.on(...listener),
     off: (...listener) => server.off(...listener),
-    emit: (event, data) => sent.push({ event, data }),
+    onAny: (listener) => anyListeners.add(listener),
+    offAny: (listener) => anyListeners.delete(listener),
+    emit(event, data) {
+      sent.push({ event, data });
+      if (event === 'talk:audio' && radio.confirms)
+        queueMicrotask(() => server.emit('talk:relayed', clock.monotonic()));
+    },
   };
   const talk = createTalk({ device });
   const settle = () => clock.advance(0);
   let camper = ENCODER_START;
+  let grantedAtMs = 0;
 
   const radio = {
     clock,
@@ -33,6 +46,9 @@ export async function createRadio({ microphone = 'granted', speakerId = null } =
     socket,
     talk,
     settle,
+    sent,
+    /** Whether the server confirms each chunk. */
+    confirms: true,
     state: talk.store.getState,
     events: () => sent.map(({ event }) => event),
     sentMs: () => sent.reduce((ms, { data }) => ms + (decodeChunk(data)?.samples.length ?? 0) / 16, 0),
@@ -48,6 +64,7 @@ export async function createRadio({ microphone = 'granted', speakerId = null } =
     },
     giveFloor(userId, serverTime = clock.now()) {
       camper = ENCODER_START;
+      grantedAtMs = clock.monotonic();
       server.emit('talk:start', { userId, maxMs: 30_000, serverTime });
       return settle();
     },
@@ -66,7 +83,7 @@ export async function createRadio({ microphone = 'granted', speakerId = null } =
         await clock.advance(paceMs);
         const { encoder, chunks } = encodeVoice(camper, tone(440, 100), 16_000);
         camper = encoder;
-        server.emit('talk:audio', chunks[0]);
+        server.emit('talk:audio', [chunks[0], clock.monotonic() - grantedAtMs]);
       }
     },
   };

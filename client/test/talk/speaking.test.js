@@ -118,9 +118,9 @@ test('the loser of a race for the floor sends nothing, and buzzes once the micro
 test('a request that gets no answer gives up, and a late grant sends nothing', async () => {
   const radio = await createRadio();
   await radio.press();
-  await radio.speak(2100);
+  await radio.speak(2800);
   await radio.giveFloor(ME);
-  assert.deepEqual(radio.events(), ['talk:start', 'talk:stop']);
+  assert.deepEqual(radio.events(), ['talk:start', 'talk:start', 'talk:start', 'talk:stop']);
   assert.deepEqual([radio.state().status, radio.state().notice], ['idle', 'No connection']);
 });
 

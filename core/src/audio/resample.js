@@ -47,3 +47,11 @@ export function resample(state, input) {
   const rest = source.slice(Math.floor(position / toHz));
   return { state: { ...state, unread: rest, position: position % toHz }, samples };
 }
+
+/** Resamples a piece by itself, to `count` samples. Its edge samples stand in for its neighbours. */
+export function resampleWhole(start, input, count) {
+  const unread = new Float32Array(start.unread.length).fill(input[0]);
+  const padded = new Float32Array(input.length + unread.length + 2).fill(input[input.length - 1]);
+  padded.set(input);
+  return resample({ ...start, unread }, padded).samples.slice(0, count);
+}

@@ -23,22 +23,21 @@ const BUBBLE_WIDTH = 124;
 export default function TalkButton() {
   const styles = useStyles();
   const palette = usePalette();
-  const { status, speakerId, endsAt, microphone, notice } = useShown(
+  const channel = useShown(
     talk.store,
     useShallow((state) => state),
   );
+  const { status, speakerId, endsAt } = channel;
   const isReplaced = useShown(convoy.live.store, ({ connection }) => connection === 'replaced');
   const speakerName = useCarName(speakerId);
   const secondsLeft = useSecondsLeft(status === 'talking' ? endsAt : null);
   useEffect(() => () => void talk.release(), []);
   if (status === 'closed') return null;
 
-  const { ground, ring, tone, icon, caption, label, disabled, link, aside } = talkLook({
-    status,
-    microphone,
+  const { ground, ring, tone, icon, caption, label, disabled, wordy, link, aside } = talkLook({
+    ...channel,
     speakerName,
     secondsLeft,
-    notice,
     isReplaced,
   });
   const held = status === 'talking' || status === 'requesting';
@@ -66,12 +65,12 @@ export default function TalkButton() {
         style={[styles.button, { backgroundColor: palette[ground], borderColor: palette[ring] }]}
       >
         <View style={[styles.face, link && styles.aboveLink]}>
-          <Icon name={icon} size={disabled ? 24 : 32} tone={tone} />
+          <Icon name={icon} size={wordy ? 24 : 32} tone={tone} />
           <AppText
             {...words}
-            variant={disabled ? 'tag' : 'mark'}
+            variant={wordy ? 'tag' : 'mark'}
             tone={tone}
-            numberOfLines={disabled ? 2 : 1}
+            numberOfLines={wordy ? 2 : 1}
             style={styles.caption}
           >
             {caption}

@@ -1,5 +1,6 @@
 const READY = { ground: 'accent', tone: 'onAccent', ring: 'onAccent', icon: 'microphone' };
 const HELD = { ground: 'dangerSolid', tone: 'onSolid', ring: 'onSolid', icon: 'microphone-lines' };
+const WAITING = { ...HELD, ground: 'mutedSolid' };
 const HEARING = { ground: 'successSolid', tone: 'onSolid', ring: 'onSolid', icon: 'volume-high' };
 const UNABLE = {
   ground: 'mutedSolid',
@@ -7,13 +8,35 @@ const UNABLE = {
   ring: 'onSolid',
   icon: 'microphone-slash',
   disabled: true,
+  wordy: true,
 };
 
 /** The talk button's colours, icon and words in each state of the voice channel. `aside` shows next to it. */
-export function talkLook({ status, microphone, notice, speakerName, secondsLeft, isReplaced }) {
-  const held = { ...HELD, caption: 'Talking', label: 'Talking. Release to stop' };
-  if (status === 'talking') return { ...held, aside: `${secondsLeft} s left` };
-  if (status === 'requesting') return held;
+export function talkLook({
+  status,
+  microphone,
+  notice,
+  isWeak,
+  isUnanswered,
+  speakerName,
+  secondsLeft,
+  isReplaced,
+}) {
+  const weak = isWeak ? 'Weak signal\n' : '';
+  if (status === 'talking')
+    return {
+      ...HELD,
+      caption: 'Talking',
+      label: 'Talking. Release to stop',
+      aside: `${weak}${secondsLeft} s left`,
+    };
+  if (status === 'requesting')
+    return {
+      ...WAITING,
+      caption: 'Calling',
+      label: 'Calling. Release to stop',
+      aside: weak && `${weak}Keep holding`,
+    };
   if (status === 'listening')
     return { ...HEARING, caption: speakerName, label: `${speakerName} is talking`, aside: notice };
   if (isReplaced) return { ...UNABLE, caption: 'On other phone', label: 'Talk: on your other phone' };
@@ -24,6 +47,15 @@ export function talkLook({ status, microphone, notice, speakerName, secondsLeft,
       caption: 'Mic is off',
       label: 'Talk: the microphone is not allowed',
       link: 'Settings',
+    };
+  // The link may be back before anything shows it, so the button still takes a press.
+  if (isUnanswered)
+    return {
+      ...UNABLE,
+      disabled: false,
+      caption: 'No connection',
+      label: 'No connection. Hold to try again',
+      aside: notice,
     };
   return { ...READY, caption: 'Talk', label: 'Hold to talk', aside: notice };
 }
