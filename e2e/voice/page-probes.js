@@ -66,7 +66,13 @@ export async function dumpStorage() {
   for (const [key, value] of Object.entries(localStorage)) await add(`local/${key}`, value);
   for (const [key, value] of Object.entries(sessionStorage)) await add(`session/${key}`, value);
   for (const { name } of await indexedDB.databases()) await add(`indexedDB/${name}`, '');
-  for (const name of await caches.keys()) await add(`cache/${name}`, '');
+  // Only the app's own files, which its service worker lists, and the map belong in a cache.
+  const worker = await (await fetch('/service-worker.js')).text();
+  const belongs = (path) => worker.includes(`"${path}"`) || /^\/api\/v1\/(map|tiles[/\d]+)$/.test(path);
+  for (const name of await caches.keys()) {
+    const paths = (await (await caches.open(name)).keys()).map(({ url }) => new URL(url).pathname);
+    for (const path of paths.filter((path) => !belongs(path))) await add(`cache/${name}${path}`, '');
+  }
   await add('cookies', document.cookie);
   return stored;
 }
