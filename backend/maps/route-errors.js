@@ -5,4 +5,6 @@ export const offMap = () =>
 
 export const noRoute = () => new ApiError(422, 'no_route', 'No open road connects those places.');
 
+export const isUnroutable = ({ code }) => code === 'off_map' || code === 'no_route';
+
 export const mapBusy = () => new ApiError(503, 'map_busy', 'The server is busy. Try again in a moment.');

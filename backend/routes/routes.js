@@ -1,5 +1,5 @@
-import { routeRequest } from '@convoy/core/schemas/places';
-import { routeAnswer } from '../schemas/maps.js';
+import { routeRequest } from '@convoy/core/schemas/route';
+import { routeAnswer } from '../schemas/route.js';
 
 const LIMIT = { max: 3000, windowMs: 60_000 };
 
@@ -13,6 +13,7 @@ export default async function routeRoutes(app) {
 
   app.post('/routes', { schema }, async (request) => {
     await app.limits.hit('routes', request.user.id, LIMIT);
-    return app.roads.route(request.body.points);
+    const { points, ...options } = request.body;
+    return app.roads.route(points, { ...options, caller: request.user.id });
   });
 }

@@ -11,16 +11,21 @@ const ROUTER_DOWN = {
 
 const without = (routeProblem) => ({ route: null, routeProblem });
 
-/** Resolves to `{ route, routeProblem }` and never fails: a trip runs without a route too. */
-export async function planRoute({ roads, log }, { from, stops, previous, version }) {
-  if (!from) return without(NO_POSITION);
+/**
+ * Resolves to `{ route, routeProblem }` and never fails: a trip runs without a route too. Beside `version`, it
+ * takes what planTripRoute takes.
+ */
+export async function planRoute({ roads, log }, { version, ...wanted }) {
+  if (wanted.stops.length === 0) return without(null);
+  if (!wanted.from) return without(NO_POSITION);
   try {
     return {
-      route: { ...(await planTripRoute(roads, { from, stops, previous })), version },
+      route: { ...(await planTripRoute(roads, wanted)), version },
       routeProblem: null,
     };
   } catch (err) {
-    if (err.status === 422) return without({ code: err.code, message: err.message });
+    const { status, code, message, stopId } = err;
+    if (status === 422) return without({ code, message, ...(stopId && { stopId }) });
     log.error({ err }, 'Could not plan a route');
     return without(ROUTER_DOWN);
   }

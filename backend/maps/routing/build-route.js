@@ -31,18 +31,28 @@ function addTime(times, atM, atS) {
 }
 
 /**
- * Joins legs into the API's Route. A leg is `{points, stretches: [{endIndex, seconds}], maneuvers}`, where a
- * maneuver has the `index` of its point. Distances are measured on the points, as a phone measures them.
+ * Joins legs into the API's Route. Distances are measured on the points, as a phone measures them. A leg is:
+ *
+ * - `points`, and by index into them `stretches: [{endIndex, seconds}]`, `maneuvers: [{index, turn, …}]` and
+ *   `ferries: [{index, endIndex}]`
+ * - `has`: the avoidable kinds of road that it uses
+ * - `passes: [{waypoint, index}]`: each requested point after its start, by its place in the request
  */
-export function buildRoute(legs, { drivingSide, traffic }) {
+export function buildRoute(legs, { drivingSide, traffic, unrouted = [] }) {
   const points = [legs[0].points[0]];
   const waypointsM = [0];
+  for (const { index } of unrouted) waypointsM[index] = null;
+  const summaries = [];
+  const ferries = [];
   const times = [[0, 0]];
   const steps = [];
   let totalM = 0;
   let totalS = 0;
 
-  legs.forEach((leg, legIndex) => {
+  legs.forEach((given, legIndex) => {
+    const passes = [{ waypoint: legIndex + 1, index: given.points.length - 1 }];
+    const leg = { passes, ferries: [], has: [], ...given };
+    const [startM, startS] = times.at(-1);
     const isUTurn = turnsBack(points, leg.points);
     const pointsM = leg.points.map((point) => {
       const stepM = distanceM(points.at(-1), point);
@@ -60,7 +70,15 @@ export function buildRoute(legs, { drivingSide, traffic }) {
       else if (isUTurn) steps.push(stepAt(atM, { turn: 'uturn', street: maneuver.street }));
     }
     steps.push(stepAt(pointsM.at(-1), { turn: 'arrive', isLast: legIndex === legs.length - 1 }));
-    waypointsM.push(pointsM.at(-1));
+    for (const { waypoint, index } of leg.passes) waypointsM[waypoint] = pointsM[index];
+    for (const { index, endIndex } of leg.ferries)
+      ferries.push({ fromM: pointsM[index], toM: pointsM[endIndex] });
+    summaries.push({
+      to: leg.passes.at(-1).waypoint,
+      distanceM: toTenth(pointsM.at(-1) - startM),
+      durationS: toTenth(totalS - startS),
+      has: leg.has,
+    });
   });
 
   if (points.length === 1) points.push(points[0]);
@@ -71,6 +89,9 @@ export function buildRoute(legs, { drivingSide, traffic }) {
     durationS,
     line: encodePolyline(points),
     waypointsM,
+    unrouted,
+    legs: summaries,
+    ferries,
     drivingSide,
     traffic,
     times,

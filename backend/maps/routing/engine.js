@@ -1,15 +1,18 @@
-import { createLimitedQueue } from '../../queues.js';
+import { distanceM } from '@convoy/core/geo/distance';
+import { createFairQueue } from '../../queues.js';
 import { mapBusy, noRoute, offMap } from '../route-errors.js';
 import { readAnswer } from './read-answer.js';
 import { valhallaConfig } from './valhalla-config.js';
 import { createActor } from './valhalla.js';
 
 const OFF_MAP = /No suitable edges|No data found for location|exceeds the max distance/i;
-const NO_ROUTE = /No path could be found|unconnected regions|unreachable|Exceeded max iterations/i;
+// The last is for via points that Valhalla cannot tell apart.
+const NO_ROUTE =
+  /No path could be found|unconnected regions|unreachable|Exceeded max iterations|leg_shape_index not set/i;
 const NO_MATCH = /Exact route match algorithm failed|Insufficient shape|Map Match algorithm failed/i;
 
 // Valhalla runs on Node's pool of four threads, one of which is left for passwords, files and compression.
-const QUEUE_LIMITS = { maxRunning: 3, maxWaiting: 500, whenFull: mapBusy };
+const QUEUE_LIMITS = { maxRunning: 3, maxRunningEach: 2, maxWaiting: 500, whenFull: mapBusy };
 
 export const WITHOUT_TRAFFIC = { ignore_closures: true, speed_types: ['freeflow'] };
 
@@ -21,7 +24,13 @@ const EDGE_FILTER = {
     'edge.length',
     'edge.speed',
     'edge.end_shape_index',
+    'edge.traversability',
+    'edge.road_class',
+    'edge.use',
+    'edge.tunnel',
+    'edge.bridge',
     'node.elapsed_time',
+    'node.intersecting_edge.driveability',
   ],
 };
 
@@ -34,13 +43,20 @@ const readEdge = (edge, index, edges) => ({
   seconds: edge.end_node.elapsed_time - (edges[index - 1]?.end_node.elapsed_time ?? 0),
   fromShare: edge.source_percent_along ?? 0,
   toShare: edge.target_percent_along ?? 1,
+  roadClass: edge.road_class,
+  use: edge.use,
+  isTwoWay: edge.traversability === 'both',
+  isOnGround: !edge.tunnel && !edge.bridge,
+  endsAtSideRoad: edge.end_node.intersecting_edges?.some(({ driveability }) => driveability === 'both'),
 });
 
-/** Valhalla, for cars, off the event loop. */
-export async function openEngine({ mapDir, trafficExtract }) {
-  const actor = await createActor(valhallaConfig({ mapDir, trafficExtract }));
-  const enqueue = createLimitedQueue(QUEUE_LIMITS);
+/** Valhalla lists the nearest road that leads anywhere, and any nearer ones that are cut off. */
+const connectedRoad = (edges, point) =>
+  edges
+    .map((edge) => ({ lat: edge.correlated_lat, lon: edge.correlated_lon }))
+    .sort((a, b) => distanceM(b, point) - distanceM(a, point))[0] ?? null;
 
+function callsTo(actor, enqueue) {
   /** For a leg within one edge, Valhalla may name the edge that runs the other way, with falling shares. */
   async function turnedRound(edge, points) {
     const query = {
@@ -69,8 +85,8 @@ export async function openEngine({ mapDir, trafficExtract }) {
   }
 
   return {
-    /** The legs of a route. */
-    async route(request) {
+    /** The way from the first of `request.locations` to the last. Any others must be via points. */
+    async path(request) {
       const query = { costing: 'auto', format: 'pbf', directions_type: 'maneuvers', ...request };
       try {
         return readAnswer(await enqueue(() => actor.route(query)));
@@ -79,6 +95,14 @@ export async function openEngine({ mapDir, trafficExtract }) {
         if (NO_ROUTE.test(error.message)) throw noRoute();
         throw error;
       }
+    },
+
+    /** For each location, the nearest point of a road, open or closed, or null where there is none in reach. */
+    async nearestRoads(locations) {
+      if (locations.length === 0) return [];
+      const query = { costing: 'auto', costing_options: { auto: WITHOUT_TRAFFIC }, locations };
+      const found = await enqueue(() => actor.locate(query));
+      return found.map(({ edges }, index) => connectedRoad(edges ?? [], locations[index]));
     },
 
     /** The graph edges under a leg, with their typical times. None for a leg that is too short to follow. */
@@ -100,4 +124,11 @@ export async function openEngine({ mapDir, trafficExtract }) {
       }
     },
   };
+}
+
+/** Valhalla, for cars, off the event loop. `callsFor(caller)` gives its calls, on that caller's share of time. */
+export async function openEngine({ mapDir, trafficExtract }) {
+  const actor = await createActor(valhallaConfig({ mapDir, trafficExtract }));
+  const enqueue = createFairQueue(QUEUE_LIMITS);
+  return { callsFor: (caller) => callsTo(actor, (job) => enqueue(job, caller)) };
 }

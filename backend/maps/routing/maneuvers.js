@@ -28,6 +28,22 @@ function streetOf({ firstNames, names, signedRoads }) {
   return (all.find(({ isNumber }) => isNumber) ?? all[0])?.text ?? null;
 }
 
+const isFerry = ({ type, hasShip }) => hasShip || TURNS.get(type) === 'ferry';
+
+const ROAD_KINDS = {
+  tolls: ({ hasToll }) => hasToll,
+  motorways: ({ hasMotorway }) => hasMotorway,
+  ferries: isFerry,
+  unpaved: ({ hasUnpaved }) => hasUnpaved,
+};
+
+/** Which kinds of road that can be avoided these maneuvers use. */
+export const roadKindsOf = (maneuvers) =>
+  Object.keys(ROAD_KINDS).filter((kind) => maneuvers.some(ROAD_KINDS[kind]));
+
+export const ferriesOf = (maneuvers) =>
+  maneuvers.filter(isFerry).map(({ index, endIndex }) => ({ index, endIndex }));
+
 /** One leg's maneuvers in Convoy's terms. Entering and leaving a roundabout is one maneuver. */
 export function readManeuvers(maneuvers) {
   return maneuvers.flatMap((maneuver, position) => {
@@ -41,6 +57,8 @@ export function readManeuvers(maneuvers) {
       turn,
       street: turn === 'roundabout' && !leaves ? null : streetOf(onto),
       exit: leaves ? maneuver.exit : undefined,
+      exitNumber: maneuver.exitNumbers?.[0].text,
+      isCarTrain: turn === 'ferry' && !maneuver.hasShip,
       toward: onto.signedPlaces?.[0].text,
       staysOnStreet: maneuver.staysOnStreet,
     };

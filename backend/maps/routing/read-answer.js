@@ -18,22 +18,40 @@ const list = (name, readers, defaults) => {
 };
 
 const NAME = { 1: text('text'), 2: flag('isNumber') };
+const SIGN = {
+  1: list('exitNumbers', NAME),
+  2: list('signedRoads', NAME),
+  3: list('signedPlaces', NAME),
+  6: list('signedPlaces', NAME),
+};
 const MANEUVER = {
   1: number('type'),
   3: list('names', NAME),
   5: double('seconds'),
   8: number('index'),
   9: number('endIndex'),
+  10: flag('hasToll'),
+  11: flag('hasUnpaved'),
   15: list('firstNames', NAME),
-  16: inside({ 2: list('signedRoads', NAME), 3: list('signedPlaces', NAME), 6: list('signedPlaces', NAME) }),
+  16: inside(SIGN),
   17: number('exit'),
   31: flag('staysOnStreet'),
+  39: flag('hasMotorway'),
+  40: flag('hasShip'),
 };
-const LEG = { 6: list('maneuvers', MANEUVER, { seconds: 0, index: 0, endIndex: 0 }), 7: text('shape') };
+const LEG = {
+  4: list('locations', { 90: inside({ 5: number('index') }) }, { index: 0 }),
+  6: list('maneuvers', MANEUVER, { seconds: 0, index: 0, endIndex: 0 }),
+  7: text('shape'),
+};
 const ANSWER = fields({ 3: inside({ 1: inside({ 1: list('legs', LEG) }) }) });
 
-/** Gives each leg as `{shape, points, maneuvers}`. A maneuver's `seconds` run until the next one. */
-export const readAnswer = (bytes) =>
-  new PbfReader(bytes)
-    .readFields(ANSWER, {})
-    .legs.map((leg) => ({ ...leg, points: decodePolyline(leg.shape) }));
+/**
+ * Gives the answer's one leg as `{shape, points, viaIndexes, maneuvers}`. Indexes are into `points`, and a
+ * maneuver's `seconds` run until the next one.
+ */
+export function readAnswer(bytes) {
+  const [{ shape, locations, maneuvers }] = new PbfReader(bytes).readFields(ANSWER, {}).legs;
+  const viaIndexes = locations.slice(1, -1).map(({ index }) => index);
+  return { shape, points: decodePolyline(shape), viaIndexes, maneuvers };
+}

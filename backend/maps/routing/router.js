@@ -1,47 +1,65 @@
-import { noRoute } from '../route-errors.js';
+import { closureAhead } from '../traffic/closure-ahead.js';
+import { openTraffic } from '../traffic/traffic.js';
 import { buildRoute } from './build-route.js';
-import { WITHOUT_TRAFFIC } from './engine.js';
-import { readManeuvers } from './maneuvers.js';
+import { openEngine } from './engine.js';
+import { pathFinder } from './find-path.js';
+import { stopLocation, viaLocation } from './locations.js';
+import { planLeg } from './plan-leg.js';
+import { planLegs } from './plan-legs.js';
+import { hasTimeZones } from './time-zones.js';
 
-// "Invariant" time holds live speeds for the whole route. A departure "now" would fade them out over an hour,
-// but roadworks are still there when the car arrives.
-const IN_TRAFFIC = { date_time: { type: 3, value: 'current' } };
+/** Routes on the map in `mapDir`, with the operator's `trafficFile` in force if there is one. */
+export async function openRouter({ mapDir, trafficFile, drivingSideAt, log }) {
+  const listeners = new Set();
+  const onClosuresChange = () => listeners.forEach((listener) => listener());
+  const traffic = trafficFile
+    ? await openTraffic({ file: trafficFile, mapDir, log, onClosuresChange })
+    : null;
+  const { callsFor } = traffic?.engine ?? (await openEngine({ mapDir }));
+  const knowsLocalTime = hasTimeZones(mapDir);
 
-const toLocation = ({ lat, lon, headingDeg }) => ({
-  lat,
-  lon,
-  ...(headingDeg != null && { heading: Math.round(headingDeg) % 360 }),
-});
+  return {
+    /**
+     * Plans a Route through `points`, each `{lat, lon, via?, headingDeg?, onRoad?}`. `caller` is the user whose
+     * share of the engine it takes. `departure` is a local time such as `2027-07-06T12:00`, now by default.
+     * `ignoreClosures` plans as if every road were open and clear.
+     */
+    async route(points, { avoid, skipUnroutable, caller, departure = 'current', ignoreClosures } = {}) {
+      const engine = callsFor(caller);
+      const isLive = !ignoreClosures && traffic?.speeds().size > 0;
+      const isTimed = isLive || (knowsLocalTime && !ignoreClosures);
+      const findPath = pathFinder(engine, { avoid, isLive, departure: isTimed && departure });
+      const planner = { engine, findPath, speeds: isLive && traffic.speeds() };
+      const { legs, unrouted } = await planLegs((ends) => planLeg(planner, ends), points, { skipUnroutable });
+      const drivingSide = drivingSideAt(points[0]);
+      return buildRoute(legs, { drivingSide, unrouted, traffic: isLive ? 'live' : 'typical' });
+    },
 
-/** Valhalla sees no road near a point that has only closed ones, which is not the same as being off the map. */
-async function legsInTraffic(engine, locations) {
-  try {
-    return await engine.route({ locations, ...IN_TRAFFIC });
-  } catch (error) {
-    if (error.code !== 'off_map') throw error;
-    await engine.route({ locations, costing_options: { auto: WITHOUT_TRAFFIC } });
-    throw noRoute();
-  }
+    /** For each point, the nearest point within `withinM` of a road that it could lie on, or null. */
+    nearestRoads(points, { withinM, caller }) {
+      const locate = (point) => ({
+        ...(point.via ? viaLocation : stopLocation)(point),
+        search_cutoff: withinM,
+      });
+      return callsFor(caller).nearestRoads(points.map(locate));
+    },
+
+    closureAhead: (route, fromM) => closureAhead(traffic?.closures() ?? [], route, fromM),
+
+    /** Calls `listener` whenever the operator's closures have changed, until the returned function is called. */
+    onClosuresChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close: async () => traffic?.close(),
+  };
 }
 
-/** Times a leg edge by edge, so that a car's ETA drops as it leaves a slow stretch, not at its next turn. */
-async function stretchesInTraffic(engine, leg, speeds) {
-  const edges = await engine.edgesUnder(leg);
-  if (edges.at(-1)?.endIndex !== leg.points.length - 1) return leg.maneuvers;
-  return edges.map(({ id, endIndex, seconds, lengthKm }) => ({
-    endIndex,
-    seconds: speeds.get(id) ? Math.max(seconds, (lengthKm / speeds.get(id)) * 3600) : seconds,
-  }));
-}
-
-/** Plans a Route through `points`. `speeds` holds the operator's slow and closed edges. */
-export async function planRoute({ engine, speeds, drivingSide }, points) {
-  const isLive = speeds?.size > 0;
-  const legs = [];
-  const locations = points.map(toLocation);
-  for (const leg of await (isLive ? legsInTraffic(engine, locations) : engine.route({ locations }))) {
-    const stretches = isLive ? await stretchesInTraffic(engine, leg, speeds) : leg.maneuvers;
-    legs.push({ points: leg.points, stretches, maneuvers: readManeuvers(leg.maneuvers) });
-  }
-  return buildRoute(legs, { drivingSide, traffic: isLive ? 'live' : 'typical' });
+export async function planRoute({ engine: { callsFor }, speeds, drivingSide }, points) {
+  const [engine, isLive] = [callsFor(), speeds?.size > 0];
+  const findPath = pathFinder(engine, { isLive, departure: isLive && 'current' });
+  const planner = { engine, findPath, speeds: isLive && speeds };
+  const { legs, unrouted } = await planLegs((ends) => planLeg(planner, ends), points, {});
+  return buildRoute(legs, { drivingSide, unrouted, traffic: isLive ? 'live' : 'typical' });
 }

@@ -35,13 +35,24 @@ export function spliceRoutes({ route, line, fromM, toM }, tail) {
     ...(turnsBack(headPoints, tailPoints) ? [stepAt(afterSeam(0), { turn: 'uturn' })] : []),
     ...tail.steps.slice(1).map((step) => ({ ...step, atM: afterSeam(step.atM) })),
   ];
+  const ferries = [
+    // A line that an earlier release stored has no list.
+    ...(route.ferries ?? [])
+      .filter((ferry) => ferry.toM > fromM && ferry.fromM < toM)
+      .map((ferry) => ({
+        fromM: toTenth(Math.max(ferry.fromM, fromM) - fromM),
+        toM: toTenth(Math.min(ferry.toM, toM) - fromM),
+      })),
+    ...tail.ferries.map((ferry) => ({ fromM: afterSeam(ferry.fromM), toM: afterSeam(ferry.toM) })),
+  ];
   const isSeamless = distanceM(headPoints.at(-1), tailPoints[0]) === 0;
   return {
     ...tail,
     distanceM: times.at(-1)[0],
     durationS: times.at(-1)[1],
     line: encodePolyline([...headPoints, ...tailPoints.slice(isSeamless ? 1 : 0)]),
-    waypointsM: tail.waypointsM.map(afterSeam),
+    waypointsM: tail.waypointsM.map((atM) => (atM === null ? null : afterSeam(atM))),
+    ferries,
     times,
     steps,
   };

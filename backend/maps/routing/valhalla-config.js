@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 const MAX_ROUTE_M = 5_000_000;
-const MAX_LOCATIONS = 100;
+const MAX_LOCATIONS = 250;
 
 export const graphDirIn = (mapDir) => path.join(mapDir, 'graph');
 
@@ -46,11 +46,12 @@ const unusedMapMatcher = {
 };
 
 /** The serving engine never logs, because its messages can hold coordinates. */
-export const valhallaConfig = ({ mapDir, admin, trafficExtract, isLogged = false }) => ({
+export const valhallaConfig = ({ mapDir, admin, timezone, trafficExtract, isLogged = false }) => ({
   logging: { type: isLogged ? 'std_out' : '', color: false },
   mjolnir: {
     tile_dir: graphDirIn(mapDir),
     admin,
+    timezone,
     traffic_extract: trafficExtract,
     // Each of Node's pool threads has an engine and a cache of its own.
     max_cache_size: 256 * 2 ** 20,
@@ -98,6 +99,7 @@ export const valhallaConfig = ({ mapDir, admin, trafficExtract, isLogged = false
       max_alternates: 1,
       max_alternates_shape: 1,
     },
+    allow_hard_exclusions: true,
     max_reachability: 100,
     max_radius: 200,
     max_timedep_distance: MAX_ROUTE_M,

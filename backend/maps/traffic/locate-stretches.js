@@ -20,8 +20,10 @@ function withoutOverhangs(edges) {
 async function edgesBetween(engine, { line }, ...ends) {
   const locations = ends.map((end) => ({ ...end, search_cutoff: ON_ROAD_M, minimum_reachability: 0 }));
   try {
-    const [leg] = await engine.route({ ...ALONG_THE_ROAD, locations });
-    return withoutOverhangs(await engine.edgesUnder(leg));
+    const path = await engine.path({ ...ALONG_THE_ROAD, locations });
+    const edges = await engine.edgesUnder(path);
+    const pointsOf = (edge, index) => path.points.slice(edges[index - 1]?.endIndex ?? 0, edge.endIndex + 1);
+    return withoutOverhangs(edges.map((edge, index) => ({ ...edge, points: pointsOf(edge, index) })));
   } catch (error) {
     if (error.code === 'off_map') throw rowProblem(line, `an end is more than ${ON_ROAD_M} m from any road.`);
     if (error.code === 'no_route') return [];
@@ -50,19 +52,22 @@ async function edgesOf(engine, stretch) {
 }
 
 /**
- * The speed of each graph edge under the stretches, by edge id. An edge runs from junction to junction, so one
- * that is partly slow gets the speed that takes the same time, and one that is partly closed is closed.
+ * Gives `{speeds, closures}`. `speeds` is the speed of each graph edge under the stretches, by edge id. An edge
+ * runs from junction to junction, so one that is partly slow gets the speed that takes the same time, and one
+ * that is partly closed is closed. `closures` lists the points of each closed piece, in the closed direction.
  */
 export async function locateStretches(engine, stretches) {
   const slowed = new Map();
+  const closures = [];
   for (const stretch of stretches) {
-    for (const { id, typicalKmh, fromShare, toShare } of await edgesOf(engine, stretch)) {
+    for (const { id, typicalKmh, fromShare, toShare, points } of await edgesOf(engine, stretch)) {
       if (stretch.speedKmh >= typicalKmh || toShare <= fromShare) continue;
+      if (stretch.speedKmh === 0) closures.push(points);
       const parts = slowed.get(id)?.parts ?? [];
       slowed.set(id, { typicalKmh, parts: [...parts, { fromShare, toShare, speedKmh: stretch.speedKmh }] });
     }
   }
-  return new Map([...slowed].map(([id, edge]) => [id, meanSpeedKmh(edge)]));
+  return { speeds: new Map([...slowed].map(([id, edge]) => [id, meanSpeedKmh(edge)])), closures };
 }
 
 /** Where stretches overlap, the slowest counts. */

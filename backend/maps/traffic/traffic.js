@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { unwatchFile, watchFile } from 'node:fs';
 import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { writeWhole } from '../../db/files.js';
 import { SetupError } from '../../errors.js';
 import { openEngine } from '../routing/engine.js';
@@ -12,6 +13,7 @@ import { createSpeedTable } from './speed-table.js';
 const MAX_FILE_BYTES = 2 ** 20;
 // Polled, because editors replace a file rather than write to it, and mounted folders send no events.
 const POLL_MS = 500;
+const OPERATOR = Symbol('operator');
 
 const digest = (text) => createHash('sha256').update(text).digest('hex').slice(0, 16);
 
@@ -21,10 +23,11 @@ async function readBytes(file) {
 }
 
 /** Keeps the operator's file of slow and closed stretches in force, for the `engine` that it gives. */
-export async function openTraffic({ file, mapDir, log }) {
+export async function openTraffic({ file, mapDir, log, onClosuresChange }) {
   const table = createSpeedTable(mapDir);
   const engine = await openEngine({ mapDir, trafficExtract: table.file });
   let speeds = new Map();
+  let closures = [];
   let hasLoaded = false;
   let loading = Promise.resolve();
 
@@ -33,10 +36,12 @@ export async function openTraffic({ file, mapDir, log }) {
 
   async function putInForce(bytes) {
     const stretches = readStretches(bytes);
-    const next = await locateStretches(engine, stretches);
-    for (const edgeId of new Set([...speeds.keys(), ...next.keys()])) table.set(edgeId, next.get(edgeId));
-    speeds = next;
+    const next = await locateStretches(engine.callsFor(OPERATOR), stretches);
+    for (const id of new Set([...speeds.keys(), ...next.speeds.keys()])) table.set(id, next.speeds.get(id));
+    const haveClosuresChanged = !isDeepStrictEqual(closures, next.closures);
+    ({ speeds, closures } = next);
     hasLoaded = true;
+    if (haveClosuresChanged) onClosuresChange?.();
     return stretches.length;
   }
 
@@ -70,6 +75,7 @@ export async function openTraffic({ file, mapDir, log }) {
   return {
     engine,
     speeds: () => speeds,
+    closures: () => closures,
     async close() {
       unwatchFile(file, onChange);
       await loading;

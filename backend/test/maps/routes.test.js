@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { distanceM } from '@convoy/core/geo/distance';
 import { pointAlong } from '@convoy/core/route/line';
-import { MAX_ROUTE_POINTS } from '@convoy/core/schemas/places';
+import { MAX_ROUTE_POINTS, MAX_VIA_POINTS } from '@convoy/core/schemas/route';
 import fc from 'fast-check';
 import { openTestRoads } from '../../../test-support/maps.js';
 import { needsShared, sharedPath } from '../../../test-support/needs.js';
@@ -137,4 +137,40 @@ test('the demo finds a drive on a map with no pass', { skip }, async () => {
   const roads = await openTestRoads('monaco');
   const { from, stops } = await pickDemoDrive(roads);
   assert.ok((await roads.route([from, ...stops])).distanceM > 1000);
+});
+
+test('200 via points are planned beside a full itinerary, and one more is refused', async (t) => {
+  const route = await routerOn(t);
+  const whole = (await route(ALDERFORD, sample.SUMMIT, HIGHMERE)).body;
+  const count = MAX_ROUTE_POINTS + MAX_VIA_POINTS;
+  const points = Array.from({ length: count }, (_, index) => {
+    const { lat, lon } = pointAlong(lineOf(whole), (whole.distanceM * index) / (count - 1));
+    return { lat, lon, via: index % 9 !== 0 };
+  });
+  const { body } = await route(...points);
+  assertWellFormed(body);
+  assert.deepEqual([body.waypointsM.length, body.legs.length], [count, MAX_ROUTE_POINTS - 1]);
+  assertNear(body.distanceM, whole.distanceM, 50);
+  assertNear(
+    body.legs.reduce((sum, leg) => sum + leg.durationS, 0),
+    body.durationS,
+    1,
+  );
+  assert.match((await route(...points.toSpliced(1, 0, points[1]))).body.error.message, /at most 200 via/);
+});
+
+test('via points that repeat, or fall on one junction, do no harm', async (t) => {
+  const route = await routerOn(t);
+  const via = { ...sample.SUMMIT, via: true };
+  const { status, body } = await route(
+    ALDERFORD,
+    { ...ALDERFORD, via: true },
+    via,
+    via,
+    { ...HIGHMERE, via: true },
+    HIGHMERE,
+  );
+  assert.equal(status, 200);
+  assertWellFormed(body);
+  assert.equal(sample.repeatedM(body), 0);
 });

@@ -171,3 +171,32 @@ test('no route in Andorra drives a closed stretch', { skip: needsShared() }, asy
     assert.match(outcome, /diverted|no_route/);
   }
 });
+
+test('a new closure is announced, and found on a stored line only ahead and in its direction', async (t) => {
+  const { roads, save } = await withTraffic(t, csv());
+  let changes = 0;
+  const stopListening = roads.onClosuresChange(() => (changes += 1));
+  const [north, south, overThePass, shortOfIt] = await Promise.all(
+    [
+      [ALDERFORD, HIGHMERE],
+      [HIGHMERE, ALDERFORD],
+      [ALDERFORD, SUMMIT, HIGHMERE],
+      [ALDERFORD, SOUTH_PORTAL],
+    ].map((points) => roads.route(points)),
+  );
+  await save(csv(row(SOUTH_PORTAL, NORTH_PORTAL, 20)));
+  assert.deepEqual([changes, roads.closureAhead(north, 0)], [0, null]);
+
+  await save(csv(row(SOUTH_PORTAL, NORTH_PORTAL, 'closed', 'forward')));
+  const closure = roads.closureAhead(north, 2000);
+  assertNear(closure.atM, nearestOnLine(lineOf(north), SOUTH_PORTAL).alongM, 25);
+  assert.ok(distanceM(closure, SOUTH_PORTAL) < 25);
+  assert.equal(roads.closureAhead(north, closure.atM + 3100), null);
+  for (const route of [south, overThePass, shortOfIt]) assert.equal(roads.closureAhead(route, 0), null);
+
+  await save(TUNNEL_CLOSED);
+  assert.ok(roads.closureAhead(south, 0));
+  stopListening();
+  await save(csv());
+  assert.deepEqual([changes, roads.closureAhead(north, 0)], [2, null]);
+});

@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { distanceM } from '@convoy/core/geo/distance';
 import { nearestOnLine, pointAlong } from '@convoy/core/route/line';
+import { plannedS } from '@convoy/core/route/times';
 import fc from 'fast-check';
 import { openTestRoads } from '../../../test-support/maps.js';
 import { needsShared } from '../../../test-support/needs.js';
 import { placesOf } from '../../../test-support/typos.js';
 import { noRoute } from '../../maps/route-errors.js';
 import { planTripRoute } from '../../maps/trip-route.js';
+import { planRoute } from '../../services/trip-planner.js';
 import * as sample from '../support/map-fixtures.js';
 import { straightRoads } from '../support/straight-roads.js';
 
@@ -185,3 +187,83 @@ for (const [name, open, skip] of [
     );
   });
 }
+
+test('a stop added behind the leader is 1.5 minutes ahead of a follower, who then drives straight on', async () => {
+  const straight = straightRoads({ speedKmh: 48 });
+  const [end, added] = [
+    { id: 'end', ...at(20_000, 0) },
+    { id: 'added', ...at(4200, 0) },
+  ];
+  const old = await planTripRoute(straight, { from: at(0, 0), stops: [end] });
+  const route = await replan(old, { stops: [added, end], rearM: 3000, leaderM: 6000 }, straight);
+  assertNear(plannedS(route.times, route.stopsM.added) - plannedS(route.times, 200), 90, 1);
+  assertNear(route.distanceM, old.distanceM - 2800, 1);
+
+  const stops = [{ id: 'added', ...carAt(overThePass, 4200) }, summit];
+  const real = await replan(overThePass, { stops, rearM: 3000, leaderM: 6000 });
+  assertNear(real.stopsM.added, 1400, 2);
+  assert.deepEqual([arrivalsOf(real), repeatedM(real)], [[real.stopsM.added, real.distanceM], 0]);
+});
+
+test('a stop added behind every car, or away from their road, is driven back to', async () => {
+  for (const [added, rearM] of [
+    [carAt(overThePass, 4200), 5000],
+    [sample.SOUTH_PORTAL, 500],
+  ]) {
+    const stops = [{ id: 'added', lat: added.lat, lon: added.lon }, summit];
+    const route = await replan(overThePass, { stops, rearM, leaderM: 6000 });
+    assert.ok(route.stopsM.added > 6200 - rearM);
+  }
+});
+
+test('a stop that no road leads to is named, and the line covers the others', async () => {
+  const peak = { id: 'peak', ...at(-4000, 9000) };
+  for (const stops of [
+    [millbeck, peak, highmere],
+    [millbeck, highmere, peak],
+  ]) {
+    const first = await planTripRoute(roads, { from: home, stops });
+    const later = await replan(overThePass, { stops, rearM: 500, leaderM: 2000 });
+    for (const { unrouted, stopsM, legs } of [first, later]) {
+      assert.deepEqual(unrouted, [{ stopId: 'peak', code: 'off_map' }]);
+      assert.deepEqual(Object.keys(stopsM), [millbeck.id, highmere.id]);
+      assert.deepEqual(
+        legs.map(({ stopId }) => stopId),
+        [millbeck.id, highmere.id],
+      );
+    }
+  }
+  const problemOf = async (from, stops) => (await planRoute({ roads }, { from, stops })).routeProblem;
+  assert.equal((await problemOf(home, [peak])).stopId, 'peak');
+  assert.deepEqual(Object.keys(await problemOf(peak, [home])), ['code', 'message']);
+});
+
+test('a trip avoids the same roads on every line', async () => {
+  const wanted = { from: westhaven, stops: [eastwick] };
+  const asked = [];
+  const watched = { route: (points, options) => (asked.push(options), roads.route(points, options)) };
+  const first = await planTripRoute(roads, wanted);
+  const previous = { route: first, rearM: 100, leaderM: 900 };
+  await planTripRoute(watched, { ...wanted, from: home, previous, avoid: ['tolls'], caller: 'leader' });
+  assert.ok(asked.length > 1);
+  for (const { avoid, caller } of asked) assert.deepEqual([avoid, caller], [['tolls'], 'leader']);
+});
+
+test('no later line goes back to a via point that the leader has passed or gone round', async () => {
+  const stops = [{ ...millbeck, via: true }, { ...summit, via: true }, highmere];
+  const first = await planTripRoute(roads, { from: home, stops });
+  assert.deepEqual([Object.keys(first.stopsM), arrivalsOf(first)], [[highmere.id], [first.distanceM]]);
+  assertNear(first.viasM[summit.id], overThePass.stopsM[summit.id], 100);
+
+  const pastM = first.viasM[millbeck.id] + 20;
+  const second = await replan(first, { stops, rearM: pastM - 1000, leaderM: pastM });
+  assertNear(second.viasM[millbeck.id], 1180, 1);
+  const third = await replan(second, { stops, rearM: 3000, leaderM: 4000 });
+  const fourth = await replan(third, { stops, rearM: 500, leaderM: 2000 });
+  assert.ok(fourth.viasM[millbeck.id] < 0 && fourth.viasM[summit.id] > 0);
+  for (const route of [second, third, fourth]) assert.equal(repeatedM(route), 0);
+
+  const from = carAt(viaTunnel, viaTunnel.distanceM - 1500);
+  const goneRound = await replan(first, { stops, rearM: 1000, leaderM: 1200, from });
+  assert.ok(nearestOnLine(lineOf(goneRound), summit).offM > 1000);
+});

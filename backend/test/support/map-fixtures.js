@@ -52,7 +52,10 @@ export function assertWellFormed(route) {
     route.steps.map(({ atM }) => atM),
     'steps',
   );
-  assertRising(route.waypointsM, 'waypoints');
+  assertRising(
+    route.waypointsM.filter((atM) => atM !== null),
+    'waypoints',
+  );
   assert.deepEqual(
     route.steps.filter(({ turn }) => turn === 'depart'),
     [route.steps[0]],
