@@ -2,6 +2,7 @@ import { bearingDeg, distanceM, movePoint } from '@convoy/core/geo/distance';
 import { decodePolyline, encodePolyline } from '@convoy/core/geo/polyline';
 import { offMap } from '../../maps/route-errors.js';
 import { buildRoute } from '../../maps/routing/build-route.js';
+import { planLegs } from '../../maps/routing/plan-legs.js';
 
 const STEP_M = 1000;
 const WORLD = { south: -80, west: -180, north: 80, east: 180 };
@@ -9,15 +10,24 @@ const WORLD = { south: -80, west: -180, north: 80, east: 180 };
 /** A point outside the default bounds. */
 export const OFF_MAP = { lat: 85, lon: 0 };
 
-function straightLeg(from, to, speedKmh) {
+function straightPath(from, to) {
   const path = [from];
   while (distanceM(path.at(-1), to) > STEP_M * 1.5) {
     path.push(movePoint(path.at(-1), bearingDeg(path.at(-1), to), STEP_M));
   }
-  const points = decodePolyline(encodePolyline([...path, to]));
+  return [...path.slice(1), to];
+}
+
+function straightLeg(points, speedKmh) {
+  const path = [points[0]];
+  const ends = points.slice(1).map((to, index) => path.push(...straightPath(points[index], to)) - 1);
+  const lengthM = points.slice(1).reduce((sum, to, index) => sum + distanceM(points[index], to), 0);
   return {
-    points,
-    stretches: [{ endIndex: points.length - 1, seconds: (distanceM(from, to) * 3.6) / speedKmh }],
+    points: decodePolyline(encodePolyline(path)),
+    viaIndexes: ends.slice(0, -1),
+    ferries: [],
+    has: [],
+    stretches: [{ endIndex: path.length - 1, seconds: (lengthM * 3.6) / speedKmh }],
     maneuvers: [{ index: 0, turn: 'depart', street: 'Straight Road' }],
   };
 }
@@ -26,6 +36,10 @@ function straightLeg(from, to, speedKmh) {
 export function straightRoads({ bounds = WORLD, speedKmh = 60, places = [] } = {}) {
   const { south, west, north, east } = bounds;
   const isOnMap = ({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east;
+  async function planLeg(points) {
+    if (!points.every(isOnMap)) throw offMap();
+    return straightLeg(points, speedKmh);
+  }
   return {
     info: {
       name: 'Straight lines',
@@ -35,11 +49,14 @@ export function straightRoads({ bounds = WORLD, speedKmh = 60, places = [] } = {
       sample: true,
       credit: 'Straight lines',
     },
-    async route(points) {
-      if (!points.every(isOnMap)) throw offMap();
-      const legs = points.slice(1).map((to, index) => straightLeg(points[index], to, speedKmh));
-      return buildRoute(legs, { drivingSide: 'right', traffic: 'typical' });
+    async route(points, { skipUnroutable } = {}) {
+      const { legs, unrouted } = await planLegs(planLeg, points, { skipUnroutable });
+      return buildRoute(legs, { drivingSide: 'right', traffic: 'typical', unrouted });
     },
+    nearestRoads: async (points) =>
+      points.map(({ lat, lon }) => (isOnMap({ lat, lon }) ? { lat, lon } : null)),
+    closureAhead: () => null,
+    onClosuresChange: () => () => {},
     search: async ({ text }) =>
       places.filter(({ label }) => label.toLowerCase().includes(text.toLowerCase())),
     placesAlong: async () => [],
