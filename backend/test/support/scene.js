@@ -91,6 +91,7 @@ export const EXAMPLE_CALLS = {
   'GET /tiles/{z}/{x}/{y}': () => ({ params: { z: 0, x: 0, y: 0 } }),
   'POST /routes': plain({ points: [HOME, { lat: LAKE.lat, lon: LAKE.lon }] }),
   'POST /places/search': plain({ text: 'lake', near: HOME }),
+  'POST /places/along': plain({ kind: 'fuel', line: '??o}@o}@', maxOffM: 500 }),
   'POST /places/reverse': plain(HOME),
 
   'GET /changes': () => ({ query: { since: 0 } }),
