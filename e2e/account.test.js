@@ -131,7 +131,7 @@ describeInBrowser('the account', { serverOptions }, (world) => {
 
     await first.tab('Settings').click();
     await first.tap('Sign out');
-    await first.sees('1 drive is not backed up yet');
+    await first.sees('Not backed up yet: 1 drive.');
     await first.tap('Cancel');
     await signOut(first);
     await first.context.unrouteAll();

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import OtherServerDialog from '../components/account/OtherServerDialog';
+import PasswordOffer from '../components/account/PasswordOffer';
 import ProfileScreen from '../screens/ProfileScreen';
 import SignInScreen from '../screens/SignInScreen';
 import { convoy } from '../services/convoy';
@@ -14,6 +15,7 @@ export default function RootNavigator() {
     <>
       {status === 'signedOut' && <SignInScreen />}
       {status === 'signedIn' && (named ? <SignedInStack /> : <ProfileScreen />)}
+      {status === 'signedIn' && named && <PasswordOffer />}
       <OtherServerDialog />
     </>
   );

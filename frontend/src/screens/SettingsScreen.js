@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import AddressDialog from '../components/account/AddressDialog';
+import PasswordDialog from '../components/account/PasswordDialog';
 import ServerDialog from '../components/account/ServerDialog';
 import ListCard from '../components/base/ListCard';
 import ListRow from '../components/base/ListRow';
+import { SharedLayer } from '../components/base/ModalLayer';
 import Section from '../components/base/Section';
 import Segmented from '../components/base/Segmented';
 import TaskError from '../components/base/TaskError';
@@ -12,8 +15,8 @@ import Page from '../components/layout/Page';
 import NightModeSwitch from '../components/live/NightModeSwitch';
 import CrashLogDialog from '../components/settings/CrashLogDialog';
 import DeleteAccountDialog from '../components/settings/DeleteAccountDialog';
+import ExportDialog from '../components/settings/ExportDialog';
 import NameDialog from '../components/settings/NameDialog';
-import PasswordDialog from '../components/settings/PasswordDialog';
 import SignOutDialog from '../components/settings/SignOutDialog';
 import { device } from '../device/device';
 import useTask from '../hooks/useTask';
@@ -22,6 +25,12 @@ import { convoy } from '../services/convoy';
 const UNITS = [
   { value: 'km', label: 'Kilometres' },
   { value: 'mi', label: 'Miles' },
+];
+
+const FUEL_UNITS = [
+  { value: 'l', label: 'Litres' },
+  { value: 'usGal', label: 'US gallons' },
+  { value: 'ukGal', label: 'UK gallons' },
 ];
 
 export default function SettingsScreen() {
@@ -36,7 +45,7 @@ export default function SettingsScreen() {
   const unlessDriving = driving ? { disabled: true, detail: 'Finish your drive first' } : {};
   const close = () => setDialog(null);
   return (
-    <Page title="Settings" subtitle={user.email}>
+    <Page title="Settings">
       <OfflineNotice text="Changing your account needs one." />
       <Section title="Units">
         <Segmented
@@ -44,6 +53,12 @@ export default function SettingsScreen() {
           options={UNITS}
           value={user.units}
           onChange={(units) => task.run(() => convoy.account.updateProfile({ units }))}
+        />
+        <Segmented
+          label="Fuel"
+          options={FUEL_UNITS}
+          value={user.fuelUnit ?? 'l'}
+          onChange={(fuelUnit) => task.run(() => convoy.account.updateProfile({ fuelUnit }))}
         />
         <TaskError task={task} />
       </Section>
@@ -54,10 +69,17 @@ export default function SettingsScreen() {
         <ListCard>
           <ListRow icon="user" label="Profile name" detail={user.displayName} {...opens('name')} />
           <ListRow
+            icon="envelope"
+            label="E-mail address"
+            detail={user.emailVerified ? user.email : `${user.email} (not confirmed)`}
+            {...opens('address')}
+          />
+          <ListRow
             icon="lock"
             label={user.hasPassword ? 'Change password' : 'Set a password'}
             {...opens('password')}
           />
+          <ListRow icon="file-export" label="Export my data" {...opens('export')} />
           <ListRow icon="right-from-bracket" label="Sign out" {...opens('signOut')} {...unlessDriving} />
           <ListRow
             icon="users-slash"
@@ -88,7 +110,17 @@ export default function SettingsScreen() {
         </ListCard>
       </Section>
       {dialog === 'name' && <NameDialog onClose={close} />}
-      {dialog === 'password' && <PasswordDialog user={user} onClose={close} />}
+      {dialog === 'address' && (
+        <SharedLayer>
+          <AddressDialog user={user} onClose={close} />
+        </SharedLayer>
+      )}
+      {dialog === 'password' && (
+        <SharedLayer>
+          <PasswordDialog user={user} onClose={close} />
+        </SharedLayer>
+      )}
+      {dialog === 'export' && <ExportDialog onClose={close} />}
       {dialog === 'signOut' && <SignOutDialog onClose={close} />}
       {dialog === 'signOutAll' && <SignOutDialog everywhere onClose={close} />}
       {dialog === 'delete' && <DeleteAccountDialog onClose={close} />}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import AccountNotice from '../components/account/AccountNotice';
-import CodeEntry from '../components/account/CodeEntry';
+import CodeSignIn from '../components/account/CodeSignIn';
 import PasswordSignIn from '../components/account/PasswordSignIn';
 import ServerDialog from '../components/account/ServerDialog';
 import StillRecording from '../components/account/StillRecording';
@@ -14,6 +14,7 @@ import AppText from '../components/base/AppText';
 import OfflineNotice from '../components/layout/OfflineNotice';
 import Page from '../components/layout/Page';
 import { device } from '../device/device';
+import useAwaitedCode from '../hooks/useAwaitedCode';
 import { convoy } from '../services/convoy';
 import { openedInvite } from '../services/invite';
 
@@ -26,7 +27,8 @@ export default function SignInScreen() {
   const invited = useStore(openedInvite, ({ invite }) => Boolean(invite));
   const serverUrl = useStore(convoy.settings.store, (settings) => settings.serverUrl);
   const [way, setWay] = useState(invited ? 'signUp' : 'signIn');
-  const [code, setCode] = useState({ email: '', awaited: false });
+  const awaited = useAwaitedCode('signIn');
+  const [wentBack, setWentBack] = useState(false);
   const [choosingServer, setChoosingServer] = useState(false);
 
   return (
@@ -37,19 +39,15 @@ export default function SignInScreen() {
         <OfflineNotice text="Signing in needs one." />
         {!serverUrl && <Notice text="First choose your server below, or open an invite link." />}
         {invited && <Notice icon="car" text="You are invited to a trip. Sign up or sign in to join it." />}
-        {code.awaited ? (
-          <>
-            <AppText variant="heading">Enter your code</AppText>
-            <CodeEntry {...code} />
-            <Button kind="quiet" label="Back" onPress={() => setCode({ ...code, awaited: false })} />
-          </>
+        {awaited && !wentBack ? (
+          <CodeSignIn awaited={awaited} onBack={() => setWentBack(true)} />
         ) : (
           <>
             <Segmented label="Sign in or sign up" options={WAYS} value={way} onChange={setWay} />
             <PasswordSignIn
               way={way}
-              initialEmail={code.email}
-              onCodeSent={(sent) => setCode({ ...sent, awaited: true })}
+              initialEmail={awaited?.email ?? ''}
+              onCodeSent={() => setWentBack(false)}
             />
             {way === 'signIn' && (
               <AppText variant="meta" tone="inkSoft" centered>

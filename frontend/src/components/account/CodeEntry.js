@@ -1,3 +1,4 @@
+import { CODE_LIFETIME_MINUTES } from '@convoy/core/schemas/account';
 import { useState } from 'react';
 
 import useTask from '../../hooks/useTask';
@@ -9,23 +10,26 @@ import AppText from '../base/AppText';
 import LoadingState from '../base/LoadingState';
 import CodeBoxes from './CodeBoxes';
 
-/** Takes the one-time code that was sent to `email`, by the `delivery` that the server named. */
-export default function CodeEntry({ email, delivery, onProved }) {
+/** Takes the `awaited` one-time code, and hands it to `verify`. */
+export default function CodeEntry({
+  awaited: { email, delivery, inviteCode },
+  verify,
+  resend = () => convoy.account.requestCode(email, inviteCode),
+}) {
   const task = useTask();
   const [round, setRound] = useState(0);
   const [resent, setResent] = useState(false);
   const emptyBoxes = () => setRound((count) => count + 1);
 
-  const verify = (code) =>
+  const submit = (code) =>
     task.run(async () => {
       setResent(false);
-      await convoy.account.verifyCode({ email, code }).finally(emptyBoxes);
-      onProved?.();
+      await verify({ email, code }).finally(emptyBoxes);
     });
 
-  const resend = () =>
+  const sendAgain = () =>
     task.run(async () => {
-      await convoy.account.requestCode(email);
+      await resend();
       emptyBoxes();
       setResent(true);
     });
@@ -36,13 +40,13 @@ export default function CodeEntry({ email, delivery, onProved }) {
         {delivery === 'terminal'
           ? `This server sends no mail. The six-digit code for ${email} is printed in its terminal.`
           : `Enter the six-digit code that was sent to ${email}.`}{' '}
-        It works for 10 minutes.
+        It works for {CODE_LIFETIME_MINUTES} minutes.
       </AppText>
-      <CodeBoxes key={round} onComplete={verify} />
+      <CodeBoxes key={round} onComplete={submit} />
       {task.pending && <LoadingState text="One moment…" />}
       <TaskError task={task} />
       {resent && !task.error && <Notice status="success" text="A new code is on its way." />}
-      <Button kind="outline" label="Send a new code" disabled={task.pending} onPress={resend} />
+      <Button kind="outline" label="Send a new code" disabled={task.pending} onPress={sendAgain} />
     </>
   );
 }

@@ -1,8 +1,12 @@
+import { useState } from 'react';
+
 import useForm from '../../hooks/useForm';
 import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
 import TaskError from '../base/TaskError';
 import EmailField from './EmailField';
+import InviteField from './InviteField';
+import { inviteCodeFor, withInvite } from './newcomer-invite';
 import PasswordField from './PasswordField';
 
 const WAYS = {
@@ -13,12 +17,22 @@ const WAYS = {
 /** `way` is signIn or signUp. Either can mail a one-time code instead, and then calls `onCodeSent`. */
 export default function PasswordSignIn({ way, initialEmail, onCodeSent }) {
   const { label, codeLabel } = WAYS[way];
+  const [needsInvite, setNeedsInvite] = useState(false);
+
+  const signUp = (values) =>
+    withInvite(values.inviteCode, (inviteCode) => convoy.account.signUp({ ...values, inviteCode })).catch(
+      (failure) => {
+        if (failure.fields?.inviteCode) setNeedsInvite(true);
+        throw failure;
+      },
+    );
+
   const form = useForm({
-    initial: { email: initialEmail, password: '' },
+    initial: { email: initialEmail, password: '', inviteCode: '' },
     async save(values, byCode) {
-      if (byCode)
-        onCodeSent({ email: values.email.trim(), ...(await convoy.account.requestCode(values.email)) });
-      else await convoy.account[way](values);
+      if (!byCode) return (way === 'signUp' ? signUp : convoy.account.signIn)(values);
+      await convoy.account.codes.requestUnlessSent(values.email, inviteCodeFor(values.inviteCode));
+      onCodeSent();
     },
   });
   return (
@@ -29,6 +43,9 @@ export default function PasswordSignIn({ way, initialEmail, onCodeSent }) {
         {...form.field('password')}
         onSubmitEditing={() => form.submit()}
       />
+      {needsInvite && way === 'signUp' && (
+        <InviteField {...form.field('inviteCode')} onSubmitEditing={() => form.submit()} />
+      )}
       <TaskError task={form.task} />
       <Button label={label} pending={form.task.pending} onPress={() => form.submit()} />
       <Button

@@ -1,33 +1,59 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import useAwaitedCode from '../../hooks/useAwaitedCode';
 import useTask from '../../hooks/useTask';
 import { convoy } from '../../services/convoy';
+import Button from '../base/Button';
 import Dialog from '../base/Dialog';
+import { SharedLayer } from '../base/ModalLayer';
 import Notice from '../base/Notice';
 import TaskError from '../base/TaskError';
+import AddressDialog from './AddressDialog';
 import CodeEntry from './CodeEntry';
 
 /** Asks for a mailed code until the address is proved, without blocking anything. */
 export default function ProveAddress() {
   const user = useStore(convoy.account.store, (account) => account.user);
+  const awaited = useAwaitedCode('signIn');
+  const awaitedElsewhere = useAwaitedCode('newAddress');
   const task = useTask();
-  const [sent, setSent] = useState(null);
-  if (!user || user.emailVerified) return null;
+  const [step, setStep] = useState(null);
+  if (!user) return null;
 
-  const send = () => task.run(async () => setSent(await convoy.account.requestCode(user.email)));
-  const close = () => setSent(null);
+  const open = () =>
+    task.run(async () => {
+      if (awaitedElsewhere) return setStep('address');
+      await convoy.account.codes.requestUnlessSent(user.email);
+      setStep('code');
+    });
+  const close = () => setStep(null);
+  const label = awaited || awaitedElsewhere ? 'Enter code' : 'Confirm';
   return (
     <>
-      <Notice
-        icon="envelope"
-        text="Confirm your e-mail address to keep this account yours."
-        action={{ label: task.pending ? 'Sending…' : 'Confirm', onPress: send }}
-      />
+      {!user.emailVerified && (
+        <Notice
+          icon="envelope"
+          text={`Confirm your e-mail address, ${(awaitedElsewhere ?? user).email}, to keep this account yours.`}
+          action={{ label: task.pending ? 'Sending…' : label, onPress: open }}
+        />
+      )}
       <TaskError task={task} />
-      <Dialog visible={Boolean(sent)} title="Confirm your address" closeLabel="Later" onClose={close}>
-        <CodeEntry email={user.email} delivery={sent?.delivery} onProved={close} />
-      </Dialog>
+      {(step === 'address' || (step === 'code' && awaited)) && (
+        <SharedLayer>
+          {step === 'address' ? (
+            <AddressDialog user={user} onClose={close} />
+          ) : (
+            <Dialog title="Confirm your address" closeLabel="Later" onClose={close}>
+              <CodeEntry
+                awaited={awaited}
+                verify={(values) => convoy.account.verifyCode(values).then(close)}
+              />
+              <Button kind="outline" label="Use another address" onPress={() => setStep('address')} />
+            </Dialog>
+          )}
+        </SharedLayer>
+      )}
     </>
   );
 }
