@@ -9,8 +9,12 @@ import { cellsAround, wordsOf } from './words.js';
 
 const MAX_COMPLETIONS = 20;
 const CANDIDATES_PER_AREA = 120;
+// Bounds one search, which others wait for. A whole address needs a fifth of this, and ten lone digits ten times it.
+const MAX_COMPARISONS = 150_000;
 const SAME_PLACE_M = 150;
 const REPEATED_STREET_COST = 0.45;
+
+const byCost = (a, b) => a.cost - b.cost;
 
 // Words hold letters and digits only, so quoting them is all that FTS5 needs.
 const quoted = (word) => `"${word}"`;
@@ -30,7 +34,7 @@ function withStreetsSpread(entries) {
     if (place.kind === 'street') seen.add(place.label);
     return { place, cost: cost + (isRepeat ? REPEATED_STREET_COST : 0) };
   });
-  return spread.sort((a, b) => a.cost - b.cost);
+  return spread.sort(byCost);
 }
 
 function withoutRepeats(places) {
@@ -77,12 +81,16 @@ export function placeSearch(db, { bounds, amenities }) {
     return near ? towns.sort((a, b) => distanceM(a, near) - distanceM(b, near))[0] : towns[0];
   }
 
-  function ranked(readings, askedNear, earlierBest = []) {
-    const best = new Map(earlierBest.map((entry) => [entry.place.id, entry]));
-    for (const reading of readings) {
+  /** Every place that fits a reading, as `{place, cost}` under the reading that it fits best. */
+  function matches({ likely, loose }, askedNear) {
+    const best = new Map();
+    let comparisons = 0;
+
+    function weigh(reading) {
       const near = reading.near ?? askedNear;
-      const found = candidates(reading, near);
-      if (found.length === 0) continue;
+      const found = comparisons < MAX_COMPARISONS ? candidates(reading, near) : [];
+      if (found.length === 0) return;
+      comparisons += found.length * reading.terms.flat().length;
       const costOf = placeCoster(reading, near);
       // The index gives a sample of a common kind, which may lack the very nearest.
       const nearest = near ? kindsAskedBy(reading).flatMap((kind) => amenities.nearest(kind, near)) : [];
@@ -93,14 +101,15 @@ export function placeSearch(db, { bounds, amenities }) {
         if (cost < (earlier?.cost ?? Infinity)) best.set(place.id, { place, cost, reading });
       }
     }
-    return [...best.values()].sort((a, b) => a.cost - b.cost);
+
+    likely.toSorted(byCost).forEach(weigh);
+    if (![...best.values()].some(({ cost }) => cost < LEAST_LOOSE_COST)) [...loose()].forEach(weigh);
+    return [...best.values()].sort(byCost);
   }
 
   return ({ text, near }) => {
     const readings = readingsOf(text, { known, countryNames, townNamed: (words) => townNamed(words, near) });
-    const likely = ranked(readings.likely, near);
-    const all = likely[0]?.cost < LEAST_LOOSE_COST ? likely : ranked(readings.loose(), near, likely);
-    const places = withStreetsSpread(all).map(({ place }) => place);
+    const places = withStreetsSpread(matches(readings, near)).map(({ place }) => place);
     return withoutRepeats(places).map(({ label, detail, kind, lat, lon }) => ({
       label,
       detail,
