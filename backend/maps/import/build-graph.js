@@ -5,6 +5,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import Database from 'better-sqlite3';
 import { SetupError } from '../../errors.js';
+import { writeTimeZones } from '../routing/time-zones.js';
 import { graphDirIn, valhallaConfig } from '../routing/valhalla-config.js';
 import { valhallaProgram } from '../routing/valhalla.js';
 import { encodePbf } from './write-pbf.js';
@@ -90,11 +91,13 @@ export async function buildGraph({ file, mapDir, areas }, onProgress) {
   const [configFile, bordersFile, admin] = ['valhalla.json', 'borders.osm.pbf', 'admins.sqlite'].map((name) =>
     path.join(scratch, name),
   );
+  const timezone = path.join(scratch, 'time-zones.sqlite');
   await mkdir(scratch);
-  await writeFile(configFile, JSON.stringify(valhallaConfig({ mapDir, admin, isLogged: true })));
+  await writeFile(configFile, JSON.stringify(valhallaConfig({ mapDir, admin, timezone, isLogged: true })));
   await writeFile(bordersFile, bordersPbf(areas));
   await runBuilder('valhalla_build_admins', ['-c', configFile, bordersFile]);
   setDrivingSides(admin, areas);
+  await writeTimeZones({ mapDir, admin, timezone }, areas, areaName);
 
   let reached = 0;
   await runBuilder('valhalla_build_tiles', ['-c', configFile, file], (line) => {

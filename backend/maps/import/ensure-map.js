@@ -14,7 +14,7 @@ import { encodePbf } from './write-pbf.js';
 // When an import's output changes, add a format and say what it gains. Older maps are still served.
 const GAINS_OF_FORMAT = {
   2: [],
-  3: ['search by postcode, and by a place’s names in other languages and scripts'],
+  3: ['search by postcode, and by a place’s names in other languages and scripts', 'seasonal road closures'],
 };
 const FORMAT = Math.max(...Object.keys(GAINS_OF_FORMAT));
 const OSM_CREDIT = '© OpenStreetMap contributors';
