@@ -4,25 +4,6 @@ import { MAX_ZOOM } from '../maps/tiles/features.js';
 const coordinates = { lat: z.number(), lon: z.number() };
 const drivingSide = z.enum(['left', 'right']);
 
-const step = z.object({
-  atM: z.number().describe('Where on the line the maneuver happens'),
-  turn: z.string(),
-  street: z.string().nullable(),
-  exit: z.int().optional().describe('Which exit of a roundabout to take'),
-  instruction: z.string(),
-});
-
-export const routeAnswer = z.object({
-  distanceM: z.number(),
-  durationS: z.number(),
-  line: z.string().describe('An encoded polyline with six decimals'),
-  waypointsM: z.array(z.number()).describe('Where the line passes each requested point'),
-  drivingSide,
-  traffic: z.enum(['typical', 'live']),
-  times: z.array(z.array(z.number())).describe('[metres, seconds] from the start, in order'),
-  steps: z.array(step),
-});
-
 const place = z.object({
   label: z.string(),
   detail: z.string().nullish(),

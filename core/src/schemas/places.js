@@ -1,11 +1,8 @@
 import { z } from 'zod';
 import { decodePolyline } from '../geo/polyline.js';
 import { prepareLine } from '../route/line.js';
-import { MAX_STOPS } from '../trip/limits.js';
 import { optional, point, text } from './common.js';
 
-/** A start and a full itinerary. */
-export const MAX_ROUTE_POINTS = MAX_STOPS + 1;
 export const MAX_SEARCH_LENGTH = 200;
 export const MAX_LINK_LENGTH = 2000;
 export const MAX_PLACES = 10;
@@ -14,13 +11,6 @@ export const MAX_AHEAD_M = 2_000_000;
 export const NEAR_LINE_M = 1500;
 export const MAX_OFF_LINE_M = 5000;
 const MAX_OUTLINE_LENGTH = 20_000;
-
-export const routeRequest = z.object({
-  points: z
-    .array(point.extend({ headingDeg: z.number().min(0).max(360).nullish() }))
-    .min(2, 'Give at least two points.')
-    .max(MAX_ROUTE_POINTS, `Give at most ${MAX_ROUTE_POINTS} points.`),
-});
 
 const LINK = /\bgeo:.*|\b[a-z][a-z.]{1,20}:\/\/\S+|(?<!\S)(?:[a-z\d-]+\.)+[a-z]{2,6}\/\S+/;
 
