@@ -1,26 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ownerOf } from '@convoy/client/account/owner';
 import { createConvoy } from '@convoy/client/convoy';
-import Database from 'better-sqlite3';
 import { startTestServer } from '../../../backend/test/support/server.js';
 import { assertKept, folderWithReleased, readReleased } from '../../../test-support/released/released.js';
 import { createManualClock } from '../../src/device/manual-clock.js';
 import { createNodeDevice } from '../../src/device/node-device.js';
+import { diskFor } from '../support/released-disk.js';
 import { until } from '../support/until.js';
-
-/** The released phone's disk, as if its server had always been at `serverUrl`. */
-function diskFor(phone, serverUrl) {
-  const { user } = JSON.parse(new Map(phone.prefs).get('account'));
-  const [oldKey, newKey] = [phone.serverUrl, serverUrl].map((url) => ownerOf({ user, serverUrl: url }).key);
-  const moved = (text) => text.replaceAll(phone.serverUrl, serverUrl).replaceAll(oldKey, newKey);
-  const opened = (base64) => new Database(Buffer.from(base64, 'base64'));
-  return {
-    prefs: new Map(phone.prefs.map((pair) => pair.map(moved))),
-    secrets: new Map(phone.secrets),
-    databases: new Map(phone.databases.map(([name, base64]) => [moved(name), opened(base64)])),
-  };
-}
 
 test('a phone of the first release opens whole with no signal, then backs up and shares again', async (t) => {
   const [phone, { savedAt, token, tripId, vehicleId }] = ['phone.json', 'sqlite.json'].map(readReleased);
