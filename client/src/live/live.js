@@ -23,7 +23,7 @@ export function createLive({
   onError,
 }) {
   const perform = (effect) => effects[effect.type](effect);
-  const { store, dispatch } = createRunner({ clock: device.clock, perform, onError });
+  const { store, dispatch, stop } = createRunner({ clock: device.clock, perform, onError });
   const disk = createTripDisk(device);
   const seat = createSeat({ device, api, outbox, store, dispatch, whereAmI });
   const link = createLink({ device, api, settings, outbox, store, dispatch });
@@ -122,11 +122,11 @@ export function createLive({
     dismissOutcome: () => dispatch({ type: 'outcomeDismissed' }),
     /** Lets go of the device, and leaves the disk as it is. */
     dispose() {
+      stop();
       unsubscribes.forEach((off) => off());
       link.close();
       driving.stop();
       seat.stopRechecks();
-      dispatch({ type: 'accountClosed' });
     },
   };
 }

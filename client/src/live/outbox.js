@@ -43,20 +43,29 @@ export function createOutbox({ device, api, account, onError }) {
     retry = null;
   }
 
+  async function send(entry) {
+    const { tripId, action, body, at } = entry;
+    // The seat says whether a pause or resume still counts, so no clock has to.
+    const age = 'seat' in body ? {} : { ageMs: Math.max(0, clock.now() - at) };
+    try {
+      await api.post(`/trips/${tripId}/${action}`, { ...body, ...age });
+    } catch (failure) {
+      // Any other refusal is final, and must not hold up the entries behind it.
+      if (failure.retryable) throw failure;
+    }
+    failures = 0;
+    if (entries().includes(entry)) keep(entries().filter((other) => other !== entry)).catch(onError);
+  }
+
   async function sendAll() {
     while (entries().length > 0 && account.store.getState().status === 'signedIn') {
-      const [entry] = entries();
-      const { tripId, action, body, at } = entry;
-      // The seat says whether a pause or resume still counts, so no clock has to.
-      const age = 'seat' in body ? {} : { ageMs: Math.max(0, clock.now() - at) };
-      try {
-        await api.post(`/trips/${tripId}/${action}`, { ...body, ...age });
-      } catch (failure) {
-        // Any other refusal is final, and must not hold up the entries behind it.
-        if (failure.retryable) throw failure;
-      }
-      failures = 0;
-      if (entries()[0] === entry) keep(entries().slice(1)).catch(onError);
+      const [first, ...rest] = entries();
+      await send(first).catch(async (failure) => {
+        // A server that can store nothing, as on a full disk, still closes the room for an End.
+        const end = failure.status >= 500 && rest.find(({ action }) => action === 'end');
+        if (end) await send(end);
+        throw failure;
+      });
     }
   }
 

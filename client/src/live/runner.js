@@ -25,6 +25,7 @@ export function createRunner({ clock, perform, onError }) {
   let state = CLOSED;
   const { setState, ...store } = createStore(() => viewOf(state));
   const waiting = [];
+  let isStopped = false;
 
   async function attempt(work) {
     try {
@@ -36,6 +37,7 @@ export function createRunner({ clock, perform, onError }) {
 
   /** Every effect starts at once and in order, so one that fails or hangs holds up no other. */
   async function handle(event) {
+    if (isStopped) return;
     const next = reduceLive(state, event, { wallMs: clock.now(), monotonicMs: clock.monotonic() });
     if (next.state !== state) {
       state = next.state;
@@ -55,5 +57,5 @@ export function createRunner({ clock, perform, onError }) {
       for (; waiting.length > 0; waiting.shift()) waiting[0]();
     });
 
-  return { store, dispatch };
+  return { store, dispatch, stop: () => void (isStopped = true) };
 }

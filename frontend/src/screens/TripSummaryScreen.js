@@ -16,18 +16,25 @@ import { convoy } from '../services/convoy';
 
 const REASONS = { ended: 'Trip ended', left: 'You left the trip', removed: 'The leader removed you' };
 
+/** An End or Leave that arrives late can count for less than it did on this phone, which the server then shows. */
+function headline(outcome, fresh) {
+  if (fresh.data?.status === 'active') return 'The trip goes on from your other phone. This one has stopped.';
+  return `${REASONS[fresh.error?.reason ?? outcome.reason]}. Sharing and voice are off.`;
+}
+
 export default function TripSummaryScreen({ navigation, route }) {
   const { outcome } = route.params;
-  // The server may know of arrivals that this phone missed; without it, the phone's copy serves.
-  const fresh = useLoaded(useCallback(() => convoy.trips.get(outcome.tripId), [outcome.tripId]));
-  const trip = fresh.data ?? outcome.trip;
-  const { durationS, carCount } = tripFigures(trip, useMyId());
   const isUntold = useStore(convoy.live.store, ({ untold }) =>
-    untold.some(({ tripId }) => tripId === trip.id),
+    untold.some(({ tripId }) => tripId === outcome.tripId),
   );
-  const subtitle = isUntold
-    ? 'Sharing and voice have stopped on this phone only.'
-    : `${REASONS[outcome.reason]}. Sharing and voice are off.`;
+  // The server may know of arrivals that this phone missed; without it, the phone's copy serves.
+  const fresh = useLoaded(
+    useCallback(() => convoy.trips.get(outcome.tripId), [outcome.tripId]),
+    isUntold,
+  );
+  const trip = fresh.data?.status === 'ended' ? fresh.data : outcome.trip;
+  const { durationS, carCount } = tripFigures(trip, useMyId());
+  const subtitle = isUntold ? 'Sharing and voice have stopped on this phone only.' : headline(outcome, fresh);
 
   useEffect(() => navigation.addListener('beforeRemove', () => convoy.live.dismissOutcome()), [navigation]);
 
