@@ -72,7 +72,7 @@ export function createTrips(app, store) {
     if (life.wouldActivate(seen, userId)) {
       const from = positionIn(body);
       if (!from && !body.noFix) throw new TripRefusal('position_needed');
-      plan = await planRoute(app, { from, stops: seen.stops, version: seen.routeVersion });
+      plan = await planRoute(app, { from, stops: seen.stops, version: seen.routeVersion, caller: userId });
     }
     // Planning happens outside the lock, so the draft may have changed meanwhile.
     const isPlanOutdated = (trip) =>
@@ -100,6 +100,7 @@ export function createTrips(app, store) {
             stops: itinerary.markReached(seen, stops, body.skippedStopIds),
             previous: seen.route ? { route: seen.route, rearM, leaderM } : undefined,
             version: baseVersion + 1,
+            caller: userId,
           });
     const trip = await store.change(tripId, (trip) =>
       trip.status === seen.status
