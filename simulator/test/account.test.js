@@ -319,7 +319,8 @@ test('what a sign-out kept is erased once the account is deleted, and the next a
 
 test('signing out with everything backed up leaves nothing, even if a kill interrupts it', async (t) => {
   const { phone } = await signedUp(t);
-  await phone.addVehicle('Van');
+  const { id: vehicleId } = await phone.addVehicle('Van');
+  await phone.trips.create({ name: 'Sunday', vehicleId, stops: [{ label: 'Lake', lat: 42.5, lon: 1.5 }] });
   await phone.sync.now();
   await new Promise((killNow) => {
     phone.account.on('closing', () => new Promise(killNow));
