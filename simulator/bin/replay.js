@@ -30,7 +30,7 @@ if (file === '--help') {
     const cars = rows.map(({ userId, gapM, status, stale }) => ({
       name: userId,
       gapM,
-      offRoute: status === 'offRoute',
+      offRoute: status === 'offRoute' || status === 'offTrail',
       stale,
     }));
     console.log(JSON.stringify({ t, cars }));

@@ -1,3 +1,5 @@
+import { formatShortDistance } from '../units/format.js';
+
 const NAMES_SAID = 3;
 
 const PHRASES = {
@@ -12,19 +14,29 @@ function listNames(names) {
   return said.length === 1 ? said[0] : `${said.slice(0, -1).join(', ')} and ${said[said.length - 1]}`;
 }
 
-/** One line for the banner, the voice and the notification: "Red van and Camper have stopped." */
-export function alertText({ lost, back, meId }, nameOf) {
-  const sentence = (userIds, one, several, rest) => {
-    if (userIds.length === 0) return [];
+/** Where the nearest of some cars is: ", 1.2 km behind". For my own car, where the others are. */
+function whereText(cars, meId, units) {
+  const mine = cars.find((car) => car.userId === meId);
+  const [nearest] = mine ? [mine] : [...cars].sort((a, b) => a.awayM - b.awayM);
+  if (!Number.isFinite(nearest.awayM)) return '';
+  const distance = formatShortDistance(nearest.awayM, units);
+  return mine ? `, ${distance} from the convoy` : `, ${distance} ${nearest.side ?? 'away'}`;
+}
+
+/** One line for the banner, the voice and the notification: "Red van and Camper have stopped, 1.2 km behind." */
+export function alertText({ lost, back, meId }, nameOf, units) {
+  const subject = (userIds, one, several) => {
     const others = userIds.filter((userId) => userId !== meId).map((userId) => nameOf(userId));
     const names = userIds.includes(meId) ? ['You', ...others] : others;
-    return [`${listNames(names)} ${userIds.length === 1 && others.length === 1 ? one : several} ${rest}.`];
+    return `${listNames(names)} ${userIds.length === 1 && others.length === 1 ? one : several}`;
   };
-  const lostFor = (reason) => lost.filter((car) => car.reason === reason).map((car) => car.userId);
-  return [
-    ...Object.entries(PHRASES).flatMap(([reason, phrase]) =>
-      sentence(lostFor(reason), 'has', 'have', phrase),
-    ),
-    ...sentence(back, 'is', 'are', 'back with the convoy'),
-  ].join(' ');
+  const sentences = Object.entries(PHRASES).flatMap(([reason, phrase]) => {
+    const cars = lost.filter((car) => car.reason === reason);
+    const userIds = cars.map((car) => car.userId);
+    return cars.length
+      ? [`${subject(userIds, 'has', 'have')} ${phrase}${whereText(cars, meId, units)}.`]
+      : [];
+  });
+  if (back.length) sentences.push(`${subject(back, 'is', 'are')} back with the convoy.`);
+  return sentences.join(' ');
 }

@@ -1,110 +1,200 @@
 // Losing a car: told once when it happens and once when the car is back, several cars in one alert.
 // Every phone works this out for itself from the rows that it shows.
+import { distanceM } from '../geo/distance.js';
 import { followReception, withDeadSpot } from './dead-spots.js';
 import { isStopped } from './publishing.js';
+import { isOnCourse } from './rows.js';
 import { STALE_MS } from './track.js';
-import { isHaltedAtStop, packsOf, troubleOf } from './troubles.js';
+import {
+  CREEPING_KMH,
+  isExcused,
+  isOnFastRoad,
+  liveMatesOf,
+  packsOf,
+  troubleOf,
+  wasLeft,
+} from './troubles.js';
 
 const LASTS_MS = { stale: 5000, offRoute: 10_000, stopped: 150_000, behind: 30_000, back: 10_000 };
+const STOPPED_ON_FAST_ROAD_MS = 75_000;
 const GATHER_MS = 5000;
 const BETWEEN_ALERTS_MS = 30_000;
+const TAKES_A_NEW_LINE_M = 300;
 
 const NO_ALERTS = { cars: {}, spots: [], hearingSince: null, dueSince: null, toldAt: null };
-const NEW_CAR = { joined: false, mates: [], lost: null, change: null, silence: null, stoppedSince: null };
 
-/** A car's mates are those it has driven with. Only they can leave it behind, and not at a stop. */
-function matesOf(row, car, { rows, packs, stops }) {
-  if (isHaltedAtStop(row, stops)) return [];
-  const beside = (other) =>
-    !row.silent &&
-    !other.silent &&
-    row.userId in packs.close &&
-    packs.close[other.userId] === packs.close[row.userId];
-  return rows
-    .filter((other) => other !== row && !isHaltedAtStop(other, stops))
-    .filter((other) => car.mates.includes(other.userId) || beside(other))
-    .map((other) => other.userId);
+// What is remembered of a car:
+// - `joined`: it has been on course. `mates`: the cars that it has driven with.
+// - `lost`: the troubles told since it was last with them, or null. `mark`: the one that it has now.
+// - `change`: `{kind, since, lastsMs}` while it differs from what was told.
+// - `halt`: `{since, drivenM}` while it stands, with what each car had driven by then.
+// - `newLine`: `{fromM}` after a change of line, until it has driven some way along the new one.
+const NEW_CAR = {
+  joined: false,
+  mates: [],
+  lost: null,
+  mark: null,
+  change: null,
+  halt: null,
+  newLine: null,
+  silence: null,
+  drivenM: 0,
+  seen: null,
+};
+
+/** Only its mates can leave a car behind. One that drives on while the convoy stays at a stop is none. */
+function matesOf(row, car, scene) {
+  const { rows, packs } = scene;
+  const inMyPack = (other) =>
+    row.userId in packs.close && packs.close[other.userId] === packs.close[row.userId];
+  const hasParted = (other) => isOnCourse(other) && !inMyPack(other) && isExcused(row, scene);
+  const isMate = (other) =>
+    car.mates.includes(other.userId) ? !hasParted(other) : !row.silent && !other.silent && inMyPack(other);
+  return rows.filter((other) => other !== row && isMate(other)).map((other) => other.userId);
+}
+
+/** A halt counts from when the car last had a reason for it: the convoy stood too, or was at the stop. */
+function haltOf(row, car, scene, now) {
+  if (!isStopped(row.speedKmh)) return null;
+  const allStand = liveMatesOf(car, scene.rows).every((mate) => isStopped(mate.speedKmh));
+  if (car.halt && (!allStand || wasLeft(row, car, scene))) {
+    return isExcused(row, scene) ? { ...car.halt, since: now } : car.halt;
+  }
+  const drivenM = Object.fromEntries(scene.rows.map(({ userId }) => [userId, scene.cars[userId].drivenM]));
+  return { since: now, drivenM };
+}
+
+// A new line may leave a car off it, or heading away from it, through no fault of its own.
+function newLineOf(row, car) {
+  const changed = car.seen && car.seen.routeVersion !== row.routeVersion;
+  const newLine = changed ? { fromM: null } : car.newLine;
+  if (!newLine || row.status !== 'onRoute') return newLine && { fromM: null };
+  const fromM = Math.min(newLine.fromM ?? Infinity, row.reportedAlongM);
+  return row.reportedAlongM - fromM < TAKES_A_NEW_LINE_M ? { fromM } : null;
 }
 
 function remember(row, car, scene, now) {
-  const onRoute = row.status === 'onRoute' && !row.stale;
+  const onCourse = isOnCourse(row) && !row.stale;
   return {
     ...car,
-    ...(onRoute && { joined: true, lastAlongM: row.reportedAlongM, lastOnRouteAt: now }),
+    ...(onCourse && { joined: true, lastAlongM: row.reportedAlongM, lastOnCourseAt: now }),
     mates: matesOf(row, car, scene),
-    stoppedSince: isStopped(row.speedKmh) ? (car.stoppedSince ?? now) : null,
+    halt: haltOf(row, car, scene, now),
   };
+}
+
+/** A lost car is named again only for something worse, or for what it turns out to be once it is heard. */
+function isNews(trouble, lost) {
+  if (!lost) return true;
+  if (lost.includes(trouble) || trouble === 'stale') return false;
+  return trouble !== 'behind' || lost.every((told) => told === 'stale');
 }
 
 /** Notes since when the car has differed from what the convoy was last told. */
 function noteChange(row, car, scene, now) {
   const trouble = troubleOf(row, car, scene, now);
-  const isBack = car.lost && !trouble && !row.silent;
-  const kind = isBack ? 'back' : car.lost ? null : trouble;
-  if (!kind || (kind === 'stale' && now - scene.hearingSince <= STALE_MS)) return { ...car, change: null };
-  if (car.change?.kind === kind) return car;
-  return { ...car, change: { kind, since: kind === 'stopped' ? car.stoppedSince : now } };
+  // With none of its mates to be seen, nothing shows that a car has caught up with them.
+  const isUnseen = car.mark !== 'stale' && car.mates.length > 0 && liveMatesOf(car, scene.rows).length === 0;
+  const isBack = car.lost && !trouble && !row.silent && !(car.mark && isUnseen);
+  const marked = { ...car, mark: car.lost && !isBack ? (trouble ?? car.mark) : null };
+  const kind = isBack ? 'back' : trouble && isNews(trouble, car.lost) && trouble;
+  if (!kind || (kind === 'stale' && now - scene.hearingSince <= STALE_MS)) return { ...marked, change: null };
+  const since = kind === 'stopped' ? car.halt.since : car.change?.kind === kind ? car.change.since : now;
+  const fast = kind === 'stopped' && isOnFastRoad(car, scene.rows);
+  return { ...marked, change: { kind, since, lastsMs: fast ? STOPPED_ON_FAST_ROAD_MS : LASTS_MS[kind] } };
 }
 
-function noteReception(alerts, rows, hearing, now) {
+/** What is followed of every car even while this phone hears nothing. */
+function observe(alerts, rows, hearing, now) {
   let { spots } = alerts;
   const cars = {};
   for (const row of rows) {
     const car = alerts.cars[row.userId] ?? NEW_CAR;
-    const reception = followReception(car, row, hearing, now);
+    const { lat, lon, routeVersion } = row;
+    const drivenM = car.drivenM + (car.seen && row.speedKmh >= CREEPING_KMH ? distanceM(car.seen, row) : 0);
+    const reception = followReception({ ...car, drivenM }, row, hearing, now);
     if (car.silence && !reception.silence && !car.lost) spots = withDeadSpot(spots, car.silence, now);
-    cars[row.userId] = { ...car, ...reception, change: hearing ? car.change : null };
+    cars[row.userId] = {
+      ...car,
+      ...reception,
+      drivenM,
+      seen: { lat, lon, routeVersion },
+      newLine: newLineOf(row, car),
+      change: hearing ? car.change : null,
+    };
   }
   return { ...alerts, spots, cars };
 }
 
-const lastedShare = ({ change }, now) => (change ? (now - change.since) / LASTS_MS[change.kind] : 0);
+const lastedShare = ({ change }, now) => (change ? (now - change.since) / change.lastsMs : 0);
 
-function tell(alerts, meId, now) {
-  const entries = Object.entries(alerts.cars);
-  const dueKinds = entries.filter(([, car]) => lastedShare(car, now) >= 1).map(([, car]) => car.change.kind);
+/** How far a car is from me, or for my own car from the nearest of the others. */
+function whereIs(row, rows) {
+  const [other] = row.isMe
+    ? rows.filter((car) => !car.isMe && isOnCourse(car)).sort((a, b) => a.fromMeM - b.fromMeM)
+    : [row];
+  if (!other || other.fromMeM === null) return { awayM: null, side: null };
+  const ahead = other.place < rows.find((car) => car.isMe).place;
+  return { awayM: other.fromMeM, side: other.fromMeStraight ? null : ahead ? 'ahead' : 'behind' };
+}
+
+function tell(alerts, rows, meId, now) {
+  const watched = rows.map((row) => [row, alerts.cars[row.userId]]);
+  const dueKinds = watched.filter(([, car]) => lastedShare(car, now) >= 1).map(([, car]) => car.change.kind);
   if (dueKinds.length === 0) return { alerts: { ...alerts, dueSince: null }, alert: null };
   const dueSince = alerts.dueSince ?? now;
   if (now - dueSince < GATHER_MS || now - (alerts.toldAt ?? -Infinity) < BETWEEN_ALERTS_MS) {
     return { alerts: { ...alerts, dueSince }, alert: null };
   }
   // A car that is well on the way to the same trouble goes into the same alert.
-  const told = entries.filter(
+  const told = watched.filter(
     ([, car]) => lastedShare(car, now) >= 0.5 && dueKinds.includes(car.change.kind),
   );
   const cars = { ...alerts.cars };
   const alert = { lost: [], back: [], meId };
-  for (const [userId, car] of told) {
+  for (const [row, car] of told) {
+    const { userId } = row;
     const { kind } = car.change;
     if (kind === 'back') alert.back.push(userId);
-    else alert.lost.push({ userId, reason: kind });
-    cars[userId] = { ...car, lost: kind === 'back' ? null : kind, change: null };
+    else alert.lost.push({ userId, reason: kind, ...whereIs(row, rows) });
+    const lost = kind === 'back' ? null : [...(car.lost ?? []), kind];
+    cars[userId] = { ...car, lost, mark: lost && kind, change: null };
   }
   return { alerts: { ...alerts, cars, dueSince: null, toldAt: now }, alert };
 }
 
-/** Call about once a second. `alert` is null, or `{lost: [{userId, reason}], back: [userId], meId}`. */
+/**
+ * Call about once a second. `alert` is null, or `{lost: [{userId, reason, awayM, side}], back: [userId], meId}`.
+ * `side` is 'ahead' or 'behind', or null when `awayM` is a straight line.
+ */
 export function watchConvoy(previous, { rows: all, online, stops = [] }, now) {
   const me = all.find((row) => row.isMe);
   const rows = all.filter((row) => row.lat !== null);
   const hearing = Boolean(online && me?.hearing);
-  const noted = noteReception(previous ?? NO_ALERTS, rows, hearing, now);
+  const noted = observe(previous ?? NO_ALERTS, rows, hearing, now);
   if (!hearing) return { alerts: { ...noted, hearingSince: null, dueSince: null }, alert: null };
 
   const hearingSince = noted.hearingSince ?? now;
-  const scene = {
-    rows,
-    stops,
-    hearingSince,
-    cars: noted.cars,
-    spots: noted.spots,
-    packs: packsOf(rows, noted.cars),
-  };
+  const { cars: known, spots } = noted;
+  const scene = { rows, stops, hearingSince, cars: known, spots, packs: packsOf(rows, known) };
   const cars = Object.fromEntries(
     rows.map((row) => [
       row.userId,
-      noteChange(row, remember(row, noted.cars[row.userId], scene, now), scene, now),
+      noteChange(row, remember(row, known[row.userId], scene, now), scene, now),
     ]),
   );
-  return tell({ ...noted, cars, hearingSince }, me.userId, now);
+  return tell({ ...noted, cars, hearingSince }, rows, me.userId, now);
 }
+
+/** What has to outlive the app, so that a lost car is neither named again nor forgotten. It holds no place. */
+export const lastingAlerts = (alerts) =>
+  Object.entries(alerts?.cars ?? {}).map(([userId, { joined, mates, lost, mark }]) => [
+    userId,
+    { joined, mates, lost, mark },
+  ]);
+
+/** The `previous` for `watchConvoy` after a restart, from what `saveConvoy` gave, if anything. */
+export const restoreAlerts = (saved) => ({
+  ...NO_ALERTS,
+  cars: Object.fromEntries((saved?.alerts ?? []).map(([userId, car]) => [userId, { ...NEW_CAR, ...car }])),
+});

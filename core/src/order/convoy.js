@@ -2,10 +2,23 @@
 // `now` is the phone's monotonic time in ms: no rule reads a wall clock, its own or another's.
 import { leanTowards, trackProgress } from '../route/progress.js';
 import { decodePositions } from '../wire/position.js';
+import { meetingsAmong } from './meetings.js';
+import { advanceOdometer } from './odometer.js';
 import { isSpike, sharedSpeedKmh } from './own-fix.js';
 import { isPublishDue } from './publishing.js';
 import { rankCars } from './ranking.js';
-import { alignClocks, isOnRoute, isOverdue, isStale, latestOf, OVERDUE_MS, withReport } from './track.js';
+import { followServerTime } from './server-time.js';
+import {
+  alignClocks,
+  isOnRoute,
+  isOverdue,
+  isStale,
+  latestOf,
+  OVERDUE_MS,
+  withoutReportsSince,
+  withReport,
+} from './track.js';
+import { layTrail, meetingsFromLine } from './trails.js';
 
 /** A report's way up to the server and back down on a mobile network, which no stamp shows. */
 const TRANSIT_MS = 160;
@@ -19,20 +32,27 @@ export const startConvoy = ({ tripId, userId }) => ({
   tripId,
   userId,
   members: [],
+  leaderId: null,
   routeVersion: null,
   line: null,
   connected: false,
   link: null,
+  serverTime: null,
   unansweredSince: null,
   fix: null,
   doubtedLastFix: false,
+  odometer: null,
   progress: null,
   earlierProgress: null,
   leanAt: null,
   status: { fuelPct: null, rangeKm: null, etaS: null },
   sent: null,
   tracks: {},
+  trails: {},
+  meetings: {},
+  pausedFuel: {},
   order: [],
+  offOrder: [],
 });
 
 const placeOf = (progress) => ({
@@ -60,6 +80,8 @@ export function placeTrack(state, track) {
 }
 
 const isSharing = (member) => member.state === 'active' && !member.paused;
+const only = (byUser, isKept) =>
+  Object.fromEntries(Object.entries(byUser).filter(([userId]) => isKept(userId)));
 
 function onMembers(state, { members: all }) {
   const members = all
@@ -67,20 +89,41 @@ function onMembers(state, { members: all }) {
     .map((member) => ({
       userId: member.userId,
       slot: member.slot,
+      started: member.state === 'active',
       paused: Boolean(member.paused),
       sharing: isSharing(member),
     }))
     .sort((a, b) => a.slot - b.slot);
-  const keeps = ([userId]) =>
-    userId === state.userId || members.some((member) => member.userId === userId && member.sharing);
-  return { ...state, members, tracks: Object.fromEntries(Object.entries(state.tracks).filter(keeps)) };
+  const shares = (userId) => members.some((member) => member.userId === userId && member.sharing);
+  const fuelOf = ({ userId }) => {
+    const { fuelPct, rangeKm } = state.tracks[userId]
+      ? latestOf(state.tracks[userId])
+      : (state.pausedFuel[userId] ?? {});
+    return [userId, { fuelPct, rangeKm }];
+  };
+  return {
+    ...state,
+    members,
+    leaderId: all.find((member) => member.role === 'leader')?.userId ?? null,
+    tracks: only(state.tracks, (userId) => userId === state.userId || shares(userId)),
+    trails: only(state.trails, shares),
+    meetings: meetingsAmong(state.meetings, shares),
+    pausedFuel: Object.fromEntries(members.filter((member) => member.paused).map(fuelOf)),
+  };
 }
 
-function onRoute(state, { routeVersion, line }) {
+function onRoute(state, { routeVersion, line }, now) {
   // A version whose planning failed at first may get its line later.
   const gainsLine = routeVersion === state.routeVersion && line && !state.line;
   if (state.routeVersion !== null && routeVersion <= state.routeVersion && !gainsLine) return state;
-  const next = { ...state, routeVersion, line, leanAt: null, sent: null };
+  const next = {
+    ...state,
+    routeVersion,
+    line,
+    leanAt: null,
+    sent: null,
+    meetings: meetingsFromLine(state, now),
+  };
   const tracks = Object.fromEntries(
     Object.entries(state.tracks).map(([userId, track]) => [userId, placeTrack(next, track)]),
   );
@@ -100,6 +143,12 @@ function followOwnFix(state, previous, fix, now) {
   return { progress: others.length ? leanTowards(progress, others) : progress, leanAt: null };
 }
 
+function fileReport(state, userId, report) {
+  const track = withReport(state.tracks[userId], report);
+  const next = { ...state, tracks: { ...state.tracks, [userId]: track } };
+  return track !== state.tracks[userId] && latestOf(track).ts === report.ts ? layTrail(next, userId) : next;
+}
+
 function onFix(state, { fix: given }, now) {
   if (!state.doubtedLastFix && isSpike(state.fix, given)) return { ...state, doubtedLastFix: true };
   const fix = { ...given, speedKmh: sharedSpeedKmh(state.fix, given), headingDeg: given.headingDeg ?? null };
@@ -109,6 +158,7 @@ function onFix(state, { fix: given }, now) {
   const own = state.tracks[state.userId];
   // Fixes handed over in one batch may all claim the same age, and the later must still be the latest.
   const ts = Math.max(now - (given.ageMs ?? 0), own && !own.restored ? latestOf(own).ts + 1 : -Infinity);
+  const odometer = advanceOdometer(state.odometer, state.fix, fix);
   const { lat, lon, speedKmh, headingDeg, accuracyM } = fix;
   const report = {
     ts,
@@ -118,32 +168,56 @@ function onFix(state, { fix: given }, now) {
     speedKmh,
     headingDeg,
     accuracyM,
+    odometerM: odometer.metres,
     ...placeOf(followed.progress),
   };
-  const tracks = { ...state.tracks, [state.userId]: withReport(own, report, now) };
-  return { ...state, ...followed, earlierProgress, fix, doubtedLastFix: false, tracks };
+  return fileReport(
+    { ...state, ...followed, earlierProgress, fix, doubtedLastFix: false, odometer },
+    state.userId,
+    report,
+  );
 }
 
-function onBatch(state, { payload }, now) {
+function withServerTime(state, stamp, now) {
+  const { time, misdatedSince } = followServerTime(state.serverTime, stamp, now);
+  if (misdatedSince === null) return { ...state, serverTime: time };
+  const kept = Object.entries(state.tracks)
+    .map(([userId, track]) => [userId, withoutReportsSince(track, misdatedSince)])
+    .filter(([, track]) => track);
+  const tracks = Object.fromEntries(kept);
+  const isKept = (userId) => userId in tracks;
+  return {
+    ...state,
+    serverTime: time,
+    tracks,
+    trails: only(state.trails, isKept),
+    meetings: meetingsAmong(state.meetings, isKept),
+  };
+}
+
+function onBatch(previous, { payload }, now) {
   const { sentAt, positions } = decodePositions(payload);
-  const tracks = { ...state.tracks };
+  let state = withServerTime(previous, sentAt, now);
+  const { shiftMs } = state.serverTime;
   for (const { slot, offRoute, accuracyM, ...position } of positions) {
     const member = state.members.find((candidate) => candidate.slot === slot);
     if (!member?.sharing || member.userId === state.userId) continue;
-    const track = tracks[member.userId];
+    const track = state.tracks[member.userId];
     const report = {
       ...position,
-      offsetMs: now - sentAt - TRANSIT_MS,
+      ts: position.ts + shiftMs,
+      offsetMs: now - sentAt - shiftMs - TRANSIT_MS,
+      receivedAt: now,
       accuracyM: accuracyM ?? UNKNOWN_ACCURACY_M,
       saysOffRoute: offRoute,
       sentLate: isOverdue(sentAt - position.ts, position.speedKmh),
     };
-    tracks[member.userId] = withReport(track, placeReport(state, report, track && latestOf(track)), now);
+    state = fileReport(state, member.userId, placeReport(state, report, track && latestOf(track)));
   }
   // My own position comes back in the batches too, so they show that the link works even with nobody else.
   const unbroken = state.link && now - state.link.heardAt <= LINK_BREAK_MS;
   const link = { heardAt: now, unbrokenSince: unbroken ? state.link.unbrokenSince : now };
-  return { ...state, tracks: alignClocks(tracks, state.userId, now), link, unansweredSince: null };
+  return { ...state, tracks: alignClocks(state.tracks, state.userId, now), link, unansweredSince: null };
 }
 
 /** Whether news from the others can be expected to get through, which a socket is slow to tell. */
@@ -177,6 +251,7 @@ function positionMessage(state, own, now) {
     alongRouteM: own.alongM === null ? null : Math.round(own.alongM),
     routeVersion: state.routeVersion,
     offRoute: own.offRoute,
+    odometerM: Math.round(own.odometerM),
     ...state.status,
     ts,
     fixClockMs: ts,
@@ -187,7 +262,7 @@ function positionMessage(state, own, now) {
 /** Gives the next state, and the `position` message to send if one is due. */
 export function reduceConvoy(previous, event, now) {
   const handled = HANDLERS[event.type](previous, event, now);
-  const state = event.type === 'status' ? handled : { ...handled, order: rankCars(handled, now) };
+  const state = event.type === 'status' ? handled : { ...handled, ...rankCars(handled, now) };
   const own = state.connected && state.fix && latestOf(state.tracks[state.userId]);
   // A fix that is about to be followed by a newer one is better not sent on a mere tick of the clock.
   const waitsForFix = own && state.sent && event.type !== 'fix' && now - own.ts < 1500;

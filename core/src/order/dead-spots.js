@@ -1,26 +1,50 @@
 // Tells a car that has gone missing from one that is in a tunnel or a valley without signal.
-import { distanceM } from '../geo/distance.js';
+import { angleBetweenDeg, distanceM } from '../geo/distance.js';
 import { isStopped } from './publishing.js';
+import { isOnCourse } from './rows.js';
 import { STALE_MS } from './track.js';
 
 const SAME_SPOT_M = 300;
+const SAME_WAY_DEG = 120;
+/** A car's last report comes up to 2 s before the portal, and another's may come just inside it. */
+const HEARD_BEYOND_M = 150;
 const SPOTS_KEPT = 24;
 const SHORTEST_SPOT_S = 15;
 const LONGEST_TUNNEL_S = 1200;
 const WAIT_FOR_FOLLOWER_S = 180;
 
+/** Where a car was last heard. Only along a line does `alongM` mean the same later on. */
+const spotOf = ({ userId, isMe, lat, lon, headingDeg, status, routeVersion, reportedAlongM }) => ({
+  userId,
+  isMe,
+  lat,
+  lon,
+  headingDeg,
+  routeVersion,
+  alongM: status === 'onRoute' ? reportedAlongM : null,
+});
+
+// The next leg of a hairpin road is a stone's throw away, and another place altogether.
+function isSameSpot(a, b) {
+  if (distanceM(a, b) > SAME_SPOT_M) return false;
+  if (a.alongM !== null && b.alongM !== null && a.routeVersion === b.routeVersion) {
+    return Math.abs(a.alongM - b.alongM) <= SAME_SPOT_M;
+  }
+  return (
+    a.headingDeg === null ||
+    b.headingDeg === null ||
+    angleBetweenDeg(a.headingDeg, b.headingDeg) <= SAME_WAY_DEG
+  );
+}
+
 /**
  * Follows one car's reception. `silence` is where and when it was last heard, while it is not, and
- * `heardFromM` is where along the line its present unbroken run of reports began.
+ * `heardFromM` is how far it had driven when its present unbroken run of reports began.
  */
 export function followReception(car, row, hearing, now) {
-  if (hearing && !row.silent) {
-    const alongM = row.reportedAlongM;
-    return { silence: null, heardFromM: alongM === null ? null : Math.min(car.heardFromM ?? alongM, alongM) };
-  }
-  const { userId, isMe, lat, lon } = row;
+  if (hearing && !row.silent) return { silence: null, heardFromM: car.heardFromM ?? car.drivenM };
   // While this phone is the one cut off, that says nothing about the road where the others are.
-  const begun = (hearing || isMe) && { userId, isMe, lat, lon, at: now - row.ageS * 1000 };
+  const begun = (hearing || row.isMe) && { ...spotOf(row), at: now - row.ageS * 1000 };
   return { silence: car.silence ?? (begun || null), heardFromM: null };
 }
 
@@ -37,20 +61,21 @@ export function isSilenceExplained(row, { rows, cars, spots }, now) {
     spot.isMe && Math.abs(now - row.ageS * 1000 - spot.at) <= SHORTEST_SPOT_S * 1000;
   if (spots.some((spot) => lostWithMine(spot) && row.ageS <= 2 * spot.lastedS + STALE_MS / 1000)) return true;
 
-  const isAnotherHere = (other) => other.userId !== row.userId && distanceM(other, row) <= SAME_SPOT_M;
+  const onOneRoad = row.reportedAlongM === null ? [] : rows.filter((other) => other.reportedAlongM !== null);
+  const wasHeardThrough = (other) => {
+    const { drivenM, heardFromM } = cars[other.userId];
+    const beyondM = other.reportedAlongM - row.reportedAlongM;
+    return heardFromM !== null && beyondM > HEARD_BEYOND_M && drivenM - heardFromM > beyondM;
+  };
+  if (onOneRoad.some(wasHeardThrough)) return false;
+
+  const isAnotherHere = (spot) => spot.userId !== row.userId && isSameSpot(spot, spotOf(row));
   const crossed = spots.filter(isAnotherHere);
   if (crossed.length) return crossed.some((spot) => row.ageS <= 1.5 * spot.lastedS + STALE_MS / 1000);
+  if (rows.some((other) => other.silent && isAnotherHere(spotOf(other)))) return row.ageS <= LONGEST_TUNNEL_S;
+  if (!isOnCourse(row) || isStopped(row.speedKmh)) return false;
 
-  const wasHeardThrough = (other) =>
-    (cars[other.userId].heardFromM ?? Infinity) < row.reportedAlongM &&
-    other.reportedAlongM > row.reportedAlongM + SAME_SPOT_M;
-  if (row.status === 'onRoute' && rows.some(wasHeardThrough)) return false;
-  if (rows.some((other) => other.silent && isAnotherHere(other))) return row.ageS <= LONGEST_TUNNEL_S;
-  if (row.status !== 'onRoute' || isStopped(row.speedKmh)) return false;
-
-  const follower = rows.find(
-    (other) => other.status === 'onRoute' && other.place > row.place && !other.stale,
-  );
+  const follower = onOneRoad.find((other) => other.place > row.place && !other.stale);
   if (!follower) return false;
   const arrivesInS = (row.reportedAlongM - follower.reportedAlongM) / ((follower.averageKmh ?? 0) / 3.6);
   return row.ageS + Math.max(0, arrivesInS) <= WAIT_FOR_FOLLOWER_S;

@@ -1,6 +1,8 @@
 // A track is one car's recent reports, oldest first. Each report's `ts` is on its sender's side of the
 // link (the server's clock, or my own for my car), and `offsetMs` turns that into this phone's time.
+// A report is a position as it was sent, with its `alongM` on my line (or null), `drivenM` and `driftM`.
 import { clamp, lastAtOrBelow } from '../route/sorted.js';
+import { withDistance } from './odometer.js';
 import { isStopped, reportIntervalMs } from './publishing.js';
 
 export const STALE_MS = 30_000;
@@ -80,38 +82,55 @@ export function alignClocks(tracks, myId, now) {
   return { ...tracks, ...Object.fromEntries(aligned) };
 }
 
+/** The time of a restored report on the clock of the first one to follow it, and no later than that. */
+const restoredTs = (track, next) => Math.min(next.ts, heardAt(track) - next.offsetMs);
+
 /** Files a report by its own time, so that neither repeats nor the order of arrival matter. */
-export function withReport(track, report, now) {
-  if (!track || track.restored) return trackOf([report]);
-  if (latestOf(track).ts - report.ts > LONG_AGO_MS) {
-    // Either an echo from long ago or, if nothing newer comes any more, a server whose clock was set back.
-    return isStale(track, now) ? trackOf([report]) : track;
-  }
-  if (track.reports.some(({ ts }) => ts === report.ts)) return track;
-  return trackOf([...track.reports, report].sort((a, b) => a.ts - b.ts));
+export function withReport(track, given) {
+  if (track?.restored)
+    return trackOf([withDistance({ ...latestOf(track), ts: restoredTs(track, given) }, given)]);
+  if (track?.reports.some(({ ts }) => ts === given.ts)) return track;
+  const report = withDistance(track && latestOf(track), given);
+  if (track && latestOf(track).ts - report.ts > LONG_AGO_MS) return track;
+  return trackOf([...(track?.reports ?? []), report].sort((a, b) => a.ts - b.ts));
 }
 
-const isPlaced = (report) => report !== undefined && report.alongM !== null && !report.offRoute;
+/** Drops what was filed since a moment under a wrong date. Gives null if nothing is left. */
+export function withoutReportsSince(track, since) {
+  const reports = track.reports.filter(({ receivedAt }) => !(receivedAt >= since));
+  if (reports.length === track.reports.length) return track;
+  return reports.length ? trackOf(reports) : null;
+}
+
+const isPlaced = (report) => report.alongM !== null && !report.offRoute;
+
+export const isOnRoute = (track) => track !== undefined && isPlaced(latestOf(track));
+
+// A scale is what cars are measured along: `read` gives a report's place on it or null, up to `lengthM`.
+const readAlong = (report) => (isPlaced(report) ? report.alongM : null);
+export const onLine = (line) => ({ read: readAlong, lengthM: line.lengthM });
+export const onTrail = (offsetM = 0) => ({ read: (report) => report.drivenM + offsetM, lengthM: Infinity });
 
 /** Dead reckoning from report `i`, forwards or backwards in time. */
-function reckon(reports, i, seconds) {
+function reckon(reports, i, seconds, { read }) {
   const report = reports[i];
-  if (isStopped(report.speedKmh)) return report.alongM;
+  const alongM = read(report);
+  if (isStopped(report.speedKmh)) return alongM;
   const before = reports[i - 1];
-  const stepS = isPlaced(before) ? (report.ts - before.ts) / 1000 : Infinity;
-  const gainedM = stepS < Infinity ? report.alongM - before.alongM : 0;
+  const stepS = before && read(before) !== null ? (report.ts - before.ts) / 1000 : Infinity;
+  const gainedM = stepS < Infinity ? alongM - read(before) : 0;
   const speed = report.speedKmh === null ? Math.abs(gainedM) / stepS : report.speedKmh / 3.6;
   const comparable = seconds > 0 && stepS >= 0.5 && stepS <= 5 && before.speedKmh !== null;
   const acceleration = comparable ? clamp((speed - before.speedKmh / 3.6) / stepS, -4, 3) / 2 : 0;
   const changingS = Math.min(seconds, ACCELERATION_HOLDS_S);
   const travelM = speed * seconds + acceleration * changingS * (seconds - changingS / 2);
-  return report.alongM + (gainedM < -REVERSING_M ? -1 : 1) * (seconds > 0 ? Math.max(0, travelM) : travelM);
+  return alongM + (gainedM < -REVERSING_M ? -1 : 1) * (seconds > 0 ? Math.max(0, travelM) : travelM);
 }
 
 /** Where the car probably is. The estimate stops advancing when the car goes stale. */
-export function estimateM(track, now, lengthM) {
+export function estimateM(track, now, scale) {
   const seconds = clamp(now - heardAt(track), 0, STALE_MS) / 1000;
-  return Math.min(lengthM, reckon(track.reports, track.reports.length - 1, seconds));
+  return Math.min(scale.lengthM, reckon(track.reports, track.reports.length - 1, seconds, scale));
 }
 
 /** The last moment at which the car's place is known. A stopped car would have said so, had it set off. */
@@ -125,24 +144,23 @@ export function knownUntil(track, now) {
 const doubtAfter = (ms) => 4 * Math.max(0, ms / 1000 - 2.5);
 
 /** `{alongM, doubtM}` at a moment up to `knownUntil`, or null if the track does not tell. */
-export function placeAt(track, at) {
+export function placeAt(track, at, scale) {
   const { reports } = track;
   const ts = at - track.offsetMs;
   const i = lastAtOrBelow(reports.length, (index) => reports[index].ts, ts);
   const [from, to] = [reports[i], reports[i + 1]];
+  const [fromM, toM] = [scale.read(from), to ? scale.read(to) : null];
   const sinceMs = ts - from.ts;
   const reckonFrom = (index) => {
     const ms = ts - reports[index].ts;
     if (Math.abs(ms) > BREAK_MS) return null;
-    return { alongM: reckon(reports, index, ms / 1000), doubtM: doubtAfter(Math.abs(ms)) };
+    return { alongM: reckon(reports, index, ms / 1000, scale), doubtM: doubtAfter(Math.abs(ms)) };
   };
-  if (!isPlaced(from)) return isPlaced(to) ? reckonFrom(i + 1) : null;
+  if (fromM === null) return toM === null ? null : reckonFrom(i + 1);
   if (sinceMs >= 0 && sinceMs <= reportIntervalMs(from.speedKmh) + 1 && isStopped(from.speedKmh)) {
-    return { alongM: from.alongM, doubtM: 0 };
+    return { alongM: fromM, doubtM: 0 };
   }
-  if (sinceMs <= 0 || !isPlaced(to)) return reckonFrom(i);
-  const alongM = from.alongM + ((to.alongM - from.alongM) * sinceMs) / (to.ts - from.ts);
+  if (sinceMs <= 0 || toM === null) return reckonFrom(i);
+  const alongM = fromM + ((toM - fromM) * sinceMs) / (to.ts - from.ts);
   return { alongM, doubtM: doubtAfter(Math.min(sinceMs, to.ts - ts)) };
 }
-
-export const isOnRoute = (track) => track !== undefined && isPlaced(latestOf(track));

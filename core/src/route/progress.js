@@ -5,8 +5,8 @@ import { nearestOnLine, passesNear } from './line.js';
 import { clamp } from './sorted.js';
 
 export const OFF_ROUTE_M = 300;
+export const BACK_ON_ROUTE_M = 280;
 
-const BACK_ON_ROUTE_M = 280;
 const OFF_LINE_M = 50;
 const BACK_ON_LINE_M = 30;
 const STRAY_FIXES = 3;

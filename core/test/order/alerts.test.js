@@ -3,11 +3,13 @@ import { test } from 'node:test';
 import { alertText } from '../../src/order/alert-text.js';
 import { watchDiversion } from '../../src/order/diversion.js';
 import { convoyOf } from '../support/convoy.js';
-import { assertNear, at } from '../support/lines.js';
+import { assertNear, at, lineThrough } from '../support/lines.js';
 
 const CARS = { me: { eastM: 1600 }, Bus: { eastM: 1900 }, Van: { eastM: 1300 }, Camper: { eastM: 1000 } };
 const underWay = (options, cars = CARS) => convoyOf(cars, options).run(60);
-const told = (convoy) => convoy.alerts.map((alert) => alertText(alert, (userId) => userId));
+const toldInFull = (convoy, units) =>
+  convoy.alerts.map((alert) => alertText(alert, (userId) => userId, units));
+const told = (convoy) => toldInFull(convoy).map((text) => text.replace(/, [\d.]+ k?m [a-z ]+\./g, '.'));
 const set = (convoy, names, change) => names.forEach((name) => Object.assign(convoy.cars[name], change));
 
 test('a car that drops far back is told once, and once when it has caught up', () => {
@@ -67,6 +69,115 @@ test('a car that does not come out of a tunnel after the others is told', () => 
   assert.deepEqual(told(convoy.run(90)), ['Camper has lost signal.']);
 });
 
+const EVERYONE = Object.keys(CARS);
+const FRONT_THREE = ['me', 'Bus', 'Van'];
+
+for (const [way, line] of [
+  ['on a line', undefined],
+  ['with no line', null],
+]) {
+  test(`${way}: a car that will not start after a stop is told once, and a slow starter is not`, () => {
+    const cars = Object.fromEntries(EVERYONE.map((name, i) => [name, { eastM: 1100 - 30 * i }]));
+    for (const [startsAfterS, texts] of [
+      [60, []],
+      [600, ['Camper has stopped.']],
+    ]) {
+      const convoy = underWay({ line, stops: [{ ...at(2250), arriveRadiusM: 150 }] }, cars);
+      set(convoy, EVERYONE, { kmh: 0 });
+      set(convoy.run(300), FRONT_THREE, { kmh: 52 });
+      convoy.run(startsAfterS).cars.Camper.kmh = 52;
+      assert.deepEqual(told(convoy.run(100)), texts);
+    }
+  });
+
+  test(`${way}: at 70 km/h a stopped car is told within 90 s, and marked for as long as it is true`, () => {
+    const convoy = underWay({ line });
+    set(convoy, EVERYONE, { kmh: 70 });
+    convoy.run(60).cars.Camper.kmh = 0;
+    assert.equal(convoy.run(70).row('Camper').trouble, null);
+    assert.deepEqual(toldInFull(convoy.run(20)), ['Camper has stopped, 2.2 km behind.']);
+    assert.match(toldInFull(convoy, 'mi')[0], /, 1\.[34] mi behind\.$/);
+    convoy.run(200, () => assert.equal(convoy.row('Camper').trouble, 'stopped'));
+    convoy.cars.Camper.kmh = 140;
+    assert.equal(convoy.run(10).row('Camper').trouble, 'behind');
+    assert.equal(convoy.run(260).row('Camper').trouble, null);
+    assert.deepEqual(told(convoy), ['Camper has stopped.', 'Camper is back with the convoy.']);
+  });
+
+  test(`${way}: a car that lost signal, and is then heard standing still, has stopped`, () => {
+    const convoy = underWay({ line });
+    Object.assign(convoy.cars.Camper, { signal: false, kmh: 0 });
+    convoy.run(120).cars.Camper.signal = true;
+    assert.deepEqual(told(convoy.run(300)), ['Camper has lost signal.', 'Camper has stopped.']);
+  });
+
+  test(`${way}: the last car stops and the others pull over 1 km on, which makes one alert`, () => {
+    const convoy = underWay({ line });
+    convoy.cars.Camper.kmh = 0;
+    convoy.run(300, () => {
+      for (const name of FRONT_THREE) if (convoy.cars[name].eastM >= 3200) convoy.cars[name].kmh = 0;
+    });
+    assert.deepEqual(told(convoy), ['Camper has stopped.']);
+  });
+
+  test(`${way}: a phone that restarts after "has stopped" keeps the mark, and hears "is back" once`, () => {
+    const convoy = underWay({ line });
+    convoy.cars.Camper.kmh = 0;
+    convoy.run(100).restart('me');
+    convoy.run(60, () => assert.equal(convoy.row('Camper').trouble, 'stopped'));
+    convoy.cars.Camper.kmh = 144;
+    assert.deepEqual(told(convoy.run(180)), ['Camper has stopped.', 'Camper is back with the convoy.']);
+  });
+
+  test(`${way}: a car silent for 70 s on hairpins is told, wherever another was silent on the next leg`, () => {
+    const road = lineThrough(
+      ...Array.from({ length: 60 }, (_, i) => [[0, 250, 250, 0][i % 4], 30 * (i >> 1)]),
+    );
+    const starts = { me: 600, Bus: 900, Van: 300, Camper: 0 };
+    const cars = Object.fromEntries(EVERYONE.map((name) => [name, { road, alongM: starts[name], kmh: 40 }]));
+    for (const name of ['Bus', 'Van', 'Camper']) {
+      const convoy = underWay({ line: line === null ? null : road }, cars);
+      const dips = convoy.cars[name === 'Van' ? 'Camper' : 'Van'];
+      dips.signal = false;
+      convoy.run(20);
+      dips.signal = true;
+      convoy.run(70).cars[name].signal = false;
+      assert.deepEqual(told(convoy.run(70)), [`${name} has lost signal.`]);
+    }
+  });
+
+  test(`${way}, quiet: a red light, a stop-and-go jam and a shared tunnel`, () => {
+    const convoy = underWay({ line, tunnel: [12_000, 15_000] });
+    set(convoy, EVERYONE, { kmh: 50 });
+    convoy.run(60).cars.Camper.kmh = 0;
+    convoy.run(120).cars.Camper.kmh = 100;
+    convoy.run(120);
+    for (let wave = 0; wave < 2; wave++) {
+      for (const name of ['Bus', 'me', 'Van', 'Camper']) convoy.run(10).cars[name].kmh = 0;
+      convoy.run(200);
+      for (const name of ['Bus', 'me', 'Van', 'Camper']) convoy.run(15).cars[name].kmh = 30;
+    }
+    set(convoy, EVERYONE, { kmh: 72 });
+    assert.ok(convoy.run(480).cars.Camper.eastM > 15_000);
+    assert.deepEqual(told(convoy), []);
+  });
+}
+
+test('a leader who is third picks a destination behind: the front cars keep their gap, with no alert', () => {
+  const convoy = underWay({ leader: 'Van' }, { ...CARS, Bus: { eastM: 2100 } });
+  const line = lineThrough([2100], [2600], [2600, 20], [-20_000, 20]);
+  convoy.tellAll({ type: 'route', routeVersion: 2, line });
+  Object.assign(convoy.cars.Van, { road: line, alongM: 400 });
+  Object.assign(convoy.cars.Camper, { road: line, alongM: 100 });
+  assert.equal(convoy.run(150).order('Van'), 'Van Camper Bus me');
+  const [, , bus, me] = convoy.rows('Van');
+  assert.deepEqual([bus.status, me.status, me.gapStraight], ['offRoute', 'offRoute', false]);
+  assertNear(me.gapM, 500, 5);
+  assertNear(me.fromMeM, 6080, 50);
+  assertNear(bus.fromMeM, 6580, 50);
+  assert.deepEqual(told(convoy), []);
+});
+
 test('quiet: a two-minute red light that splits the convoy', () => {
   const convoy = underWay();
   set(convoy, ['Van', 'Camper'], { kmh: 0 });
@@ -122,10 +233,10 @@ test('quiet: a valley without signal that everyone drives through', () => {
   }
 });
 
-test('quiet: a halt at a stop while the others go on, and the chase after it', () => {
-  const convoy = underWay({ stops: [{ ...at(2200), arriveRadiusM: 150 }] });
-  convoy.cars.Camper.kmh = 0;
-  convoy.run(600).cars.Camper.kmh = 90;
+test('quiet: most cars halt at a stop while the first goes on, and the chase after it', () => {
+  const convoy = underWay({ stops: [{ ...at(2500), arriveRadiusM: 150 }] });
+  set(convoy, ['me', 'Van', 'Camper'], { kmh: 0 });
+  set(convoy.run(600), ['me', 'Van', 'Camper'], { kmh: 90 });
   assert.deepEqual(told(convoy.run(300)), []);
 });
 

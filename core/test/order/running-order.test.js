@@ -209,14 +209,34 @@ test('a route with an older version is ignored', () => {
   assert.deepEqual(convoy.rows(), rows);
 });
 
-test('with no route there are positions but no places', () => {
+test('with no route there are places, but nothing for a new line to reach back to', () => {
   const rows = three({ line: null }).rows();
-  assert.ok(
-    rows.every(
-      ({ status, place, gapM, lat }) => status === 'noRoute' && place === null && gapM === null && lat > 0,
-    ),
-  );
-  assert.deepEqual([glanceAt(rows).place, rearmostAlongM(rows)], [null, null]);
+  assert.ok(rows.every(({ status, lat }) => status === 'onTrail' && lat > 0));
+  assert.deepEqual([glanceAt(rows).place, rearmostAlongM(rows)], [2, null]);
+});
+
+test('a member who has not started is not waiting for GPS', () => {
+  const convoy = three();
+  const members = membersNamed(['me', 'van', 'camper', 'bus', 'truck']);
+  members[3].state = 'joined';
+  convoy.tellAll({ type: 'members', members });
+  assert.deepEqual([convoy.row('truck').status, convoy.row('bus').status], ['waiting', 'notStarted']);
+});
+
+test('a paused car keeps its fuel and range, also across a restart, until it leaves', () => {
+  const convoy = three();
+  convoy.cars.van.phone.send({ type: 'status', fuelPct: 9, rangeKm: 60 }, convoy.now);
+  const [me, van, camper] = membersNamed(['me', 'van', 'camper']);
+  const pausing = { type: 'members', members: [me, { ...van, paused: true }, camper] };
+  convoy.run(3).tellAll(pausing);
+  convoy.tellAll(pausing);
+  const fuel = () => [convoy.row('van').fuelPct, convoy.row('van').rangeKm];
+  assert.deepEqual(fuel(), [9, 60]);
+  convoy.restart('me', [pausing]);
+  assert.deepEqual(fuel(), [9, 60]);
+  convoy.tellAll({ type: 'members', members: [me, camper] });
+  convoy.tellAll(pausing);
+  assert.deepEqual(fuel(), [null, null]);
 });
 
 test('a member who pauses or leaves has no position any more, and a reused slot starts empty', () => {
@@ -247,6 +267,22 @@ test('a restart on the return leg keeps the leg, the order and the ages, on a ne
   assert.equal(message.alongRouteM, 17_000);
   const [van] = runningOrder(phone.state, 10);
   assert.deepEqual([van.userId, van.stale, Math.round(van.ageS)], ['van', true, 60]);
+});
+
+test("setting the server's clock back has no effect beyond a few seconds", () => {
+  for (const stepMs of [5000, 60_000, 3_600_000]) {
+    for (const line of [undefined, null]) {
+      const convoy = three({ line }).run(40);
+      convoy.serverAheadMs -= stepMs;
+      convoy.run(4, holds(convoy, 'van me camper'));
+      convoy.run(100, () => {
+        holds(convoy, 'van me camper')();
+        assert.ok(convoy.rows().every((row) => !row.silent));
+        assertNear(convoy.row('me').gapM, 300, 5);
+      });
+      assert.deepEqual(convoy.alerts, []);
+    }
+  }
 });
 
 test("a car stays live, or soon is again, when the server's clock is set forwards or back", () => {

@@ -18,8 +18,8 @@ function carProblem(car) {
 export function checkScenario(scenario) {
   if (!(isNumber(scenario?.durationS) && scenario.durationS >= 0))
     throw new Error('durationS must be a number of seconds.');
-  if (!isListOf(scenario.route, isPair) || scenario.route.length < 2) {
-    throw new Error('route must be two or more [lat, lon] pairs.');
+  if (scenario.route !== null && !(isListOf(scenario.route, isPair) && scenario.route.length >= 2)) {
+    throw new Error('route must be two or more [lat, lon] pairs, or null.');
   }
   if (!Array.isArray(scenario.cars) || scenario.cars.length === 0)
     throw new Error('cars must list at least one car.');

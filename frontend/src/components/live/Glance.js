@@ -10,12 +10,11 @@ import Neighbour from './Neighbour';
 
 const HEIGHT = 84;
 
-function whyNoPlace(trip, { count, status }) {
+function whyNoPlace(trip, { place, count, status }) {
   if (count <= 1) return { title: 'Just you so far', text: `Others join with the code ${trip.inviteCode}` };
-  if (!trip.route) return { title: 'No running order', text: 'Cars, fuel and talk still work.' };
-  if (status === 'offRoute')
+  if (status === 'offRoute' || status === 'offTrail')
     return { title: 'You are off the route', text: 'Your place returns when you rejoin it.' };
-  if (status !== 'onRoute') return { title: 'Waiting for GPS', text: 'Your place shows with your position.' };
+  if (place === null) return { title: 'Waiting for GPS', text: 'Your place shows with your position.' };
   return null;
 }
 

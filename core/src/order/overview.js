@@ -1,0 +1,54 @@
+// The convoy as a whole, from the rows of the running order.
+import { distanceM } from '../geo/distance.js';
+import { plannedS } from '../route/times.js';
+import { carsWithMe, gapFromMe } from './rows.js';
+
+/** Cars drive together when each is this near to another of them. */
+const TOGETHER_WITHIN_M = 5000;
+
+/** A car's own ETA is to its own next stop, which may come before the one asked for. */
+function etaToStopS(row, route, stopId) {
+  if (row.etaS === null || row.stale) return null;
+  const toOwnStopS = Math.max(0, row.etaS - row.ageS);
+  const stopM = route?.stopsM?.[stopId];
+  if (row.status !== 'onRoute' || stopM === undefined) return toOwnStopS;
+  if (row.alongRouteM >= stopM) return 0;
+  const ownStopM = Math.min(...Object.values(route.stopsM).filter((atM) => atM > row.alongRouteM));
+  return toOwnStopS + plannedS(route.times, stopM) - plannedS(route.times, ownStopM);
+}
+
+/**
+ * `{first, last}`: the two ends of the convoy, each as a gap from me like those of the closed sheet, or null if
+ * that end is me. `last.etaS` is when it reaches `stopId`, my next stop on the trip's `route`, or null.
+ */
+export function endsOf(rows, { route, stopId } = {}) {
+  const me = carsWithMe(rows).find((row) => row.isMe);
+  // A car that has long been silent is still the last, and the one that matters most.
+  const cars = rows.filter((row) => row.status === me?.status);
+  const [first, last] = [cars[0], cars[cars.length - 1]];
+  return {
+    first: first === me ? null : gapFromMe(me, first),
+    last: last === me ? null : { ...gapFromMe(me, last), etaS: etaToStopS(last, route, stopId) },
+  };
+}
+
+/**
+ * `{together, apart}`: the ids of the cars for the map to fit, and of those to point to from its edge. They are
+ * the cars around me, or the largest group while I have no position.
+ */
+export function drivingTogether(rows) {
+  const cars = rows.filter((row) => row.lat !== null);
+  const groupAround = (car) => {
+    const group = [car];
+    for (const member of group) {
+      group.push(
+        ...cars.filter((other) => !group.includes(other) && distanceM(member, other) <= TOGETHER_WITHIN_M),
+      );
+    }
+    return group;
+  };
+  const me = cars.find((row) => row.isMe);
+  const [group = []] = (me ? [me] : cars).map(groupAround).sort((a, b) => b.length - a.length);
+  const idsOf = (isIn) => cars.filter((car) => group.includes(car) === isIn).map((car) => car.userId);
+  return { together: idsOf(true), apart: idsOf(false) };
+}

@@ -1,0 +1,120 @@
+// A trail is where one car has lately driven: a list of runs, oldest first, each `{points, centre, radiusM}`.
+// A point is `{lat, lon, x, y, z, accuracyM, drivenM, driftM}`, and each run begins with the last of the run
+// before. Trails are never saved.
+import { toSpace } from '../geo/distance.js';
+import { spanM } from '../route/segment-tree.js';
+import { clamp, lastAtOrBelow } from '../route/sorted.js';
+
+const POINT_EVERY_M = 15;
+const RUN_POINTS = 32;
+/** About an hour of driving. */
+const RUNS_KEPT = 60;
+const LONGEST_STEP_M = 120;
+const STRAIGHT_WITHIN_M = 15;
+const SAME_WAY_COSINE = 0.5;
+
+const lastOf = (list) => list[list.length - 1];
+
+export const headOf = (trail) => lastOf(lastOf(trail).points);
+export const hasMoved = (trail) => trail[0].points.length > 1;
+export const lastStepOf = (trail) => lastOf(trail).points.slice(-2);
+
+/** How far the way between two points may have strayed from the straight line. */
+const slackM = (from, to) => Math.max(0, to.drivenM - from.drivenM - spanM(from, to)) / 2;
+
+/** Whether the car was unheard between two points, on a way that is not known. */
+export const isHole = (from, to) => to.drivenM - from.drivenM > LONGEST_STEP_M;
+
+export function trailPoint({ lat, lon, accuracyM, drivenM, driftM }) {
+  const { x, y, z } = toSpace({ lat, lon });
+  return { lat, lon, x, y, z, accuracyM, drivenM, driftM };
+}
+
+function runOf(points) {
+  const centre = points[points.length >> 1];
+  return { points, centre, radiusM: Math.max(...points.map((point) => spanM(centre, point))) };
+}
+
+/** The same trail, unless the car has come far enough for another point. */
+export function extendTrail(trail, report) {
+  if (!trail) return [runOf([trailPoint(report)])];
+  if (report.drivenM - headOf(trail).drivenM < POINT_EVERY_M) return trail;
+  const { points } = lastOf(trail);
+  return points.length < RUN_POINTS
+    ? [...trail.slice(0, -1), runOf([...points, trailPoint(report)])]
+    : [...trail.slice(1 - RUNS_KEPT), runOf([lastOf(points), trailPoint(report)])];
+}
+
+/** The point a `share` of the way between two others. */
+export function pointBetween(from, to, share) {
+  const mix = (field) => from[field] + share * (to[field] - from[field]);
+  const accuracyM = Math.max(from.accuracyM, to.accuracyM);
+  return { x: mix('x'), y: mix('y'), z: mix('z'), accuracyM, drivenM: mix('drivenM'), driftM: mix('driftM') };
+}
+
+const dot = (a, b, c, d) => (b.x - a.x) * (d.x - c.x) + (b.y - a.y) * (d.y - c.y) + (b.z - a.z) * (d.z - c.z);
+
+/** Calls `visit(from, to, share, offM)` for each step within `reachM`. `share` may lie beyond the step's ends. */
+function visitSteps(trail, spot, reachM, visit) {
+  for (const { points, centre, radiusM } of trail) {
+    if (spanM(centre, spot) > radiusM + reachM) continue;
+    for (let i = 1; i < points.length; i++) {
+      const [from, to] = [points[i - 1], points[i]];
+      const squared = dot(from, to, from, to);
+      const reach = dot(from, to, from, spot);
+      const share = squared > 0 ? reach / squared : 0;
+      const held = clamp(share, 0, 1);
+      const offM2 = dot(from, spot, from, spot) - 2 * held * reach + held * held * squared;
+      if (offM2 <= reachM * reachM) visit(from, to, share, Math.sqrt(Math.max(0, offM2)));
+    }
+  }
+}
+
+export function isNearTrail(trail, spot, withinM) {
+  let near = spanM(headOf(trail), spot) <= withinM;
+  visitSteps(trail, spot, withinM, () => {
+    near = true;
+  });
+  return near;
+}
+
+/**
+ * Each time that the trail came within `reachM` of a spot, oldest first, as the nearest point with its `offM`.
+ * With a `step` of two points, only where it went the same way as that.
+ */
+export function passesOf(trail, spot, reachM, step) {
+  const [start, head] = [trail[0].points[0], headOf(trail)];
+  const passes = [];
+  visitSteps(trail, spot, reachM, (from, to, share, offM) => {
+    if (slackM(from, to) > STRAIGHT_WITHIN_M) return;
+    if (step && dot(from, to, ...step) < SAME_WAY_COSINE * spanM(from, to) * spanM(...step)) return;
+    const beyond = (to === head && share > 1) || (Boolean(step) && from === start && share < 0);
+    const pass = { ...pointBetween(from, to, clamp(share, 0, 1)), offM, beyond };
+    const before = lastOf(passes);
+    if (!before || pass.drivenM - before.drivenM > 2 * reachM) passes.push(pass);
+    else if (offM < before.offM) passes[passes.length - 1] = pass;
+  });
+  return passes.filter((pass) => !pass.beyond);
+}
+
+/** Whether the trail shows where the car was from `fromM` to `toM` of its distance driven. */
+export function covers(trail, fromM, toM) {
+  if (fromM < trail[0].points[0].drivenM || toM > headOf(trail).drivenM) return false;
+  const runAt = (drivenM) => lastAtOrBelow(trail.length, (i) => trail[i].points[0].drivenM, drivenM);
+  const hides = (from, to) => to.drivenM > fromM && from.drivenM < toM && isHole(from, to);
+  return !trail
+    .slice(runAt(fromM), runAt(toM) + 1)
+    .some(({ points }) => points.some((to, i) => i > 0 && hides(points[i - 1], to)));
+}
+
+/** The trail from `fromM` on, as lists of `{lat, lon}`. A hole parts one list from the next. */
+export function piecesOf(trail, fromM) {
+  const points = trail.flatMap((run, i) => run.points.slice(i > 0 ? 1 : 0));
+  const first = lastAtOrBelow(points.length, (i) => points[i].drivenM, fromM);
+  const pieces = [[]];
+  for (let i = first; i < points.length; i++) {
+    if (i > first && isHole(points[i - 1], points[i])) pieces.push([]);
+    lastOf(pieces).push({ lat: points[i].lat, lon: points[i].lon });
+  }
+  return pieces.filter((piece) => piece.length > 1);
+}
