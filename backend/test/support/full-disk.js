@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { onPostgres } from './server.js';
 
-const GROWING = ['sessions', 'revisions'];
+const GROWING = ['sessions', 'revisions', 'trips'];
 
 /** Makes each write fail as the database fails it on a full disk. Gives the function that makes room. */
 export async function fillDisk(db) {
