@@ -51,8 +51,6 @@ export function createFairQueue({
   };
 }
 
-export const createLimitedQueue = createFairQueue;
-
 /** Returns `enqueue(key, job)`, which runs the jobs of one key one after another. */
 export function createKeyedQueue() {
   const lastOf = new Map();

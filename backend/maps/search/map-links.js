@@ -1,6 +1,6 @@
 // Links are only read, never opened: opening one would tell its site where a driver is going.
 import { unescape } from 'node:querystring';
-import { findLink } from '@convoy/core/schemas/places';
+import { MAX_SEARCH_LENGTH, findLink } from '@convoy/core/schemas/places';
 import { ApiError } from '../../errors.js';
 import { checkedPoint, readCoordinates } from './coordinates.js';
 
@@ -69,7 +69,7 @@ export function readSearchText(text) {
   const point =
     pointIn(link, MARKS) ?? readCoordinates(words ?? '') ?? (searched ? null : pointIn(link, VIEWS));
   if (point) return { point };
-  if (words) return { words };
+  if (words) return { words: words.slice(0, MAX_SEARCH_LENGTH) };
   throw new ApiError(
     422,
     'link_without_place',

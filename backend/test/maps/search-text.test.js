@@ -148,7 +148,7 @@ test('addresses and names are not taken for coordinates or links', () => {
     '42,5425',
     'N 22',
     '1.5 Mile Road',
-    'St.Anton/Arlberg',
+    'st.anton/arlberg',
     'Sees',
     '',
   ]) {

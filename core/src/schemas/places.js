@@ -12,7 +12,7 @@ export const NEAR_LINE_M = 1500;
 export const MAX_OFF_LINE_M = 5000;
 const MAX_OUTLINE_LENGTH = 20_000;
 
-const LINK = /\bgeo:.*|\b[a-z][a-z.]{1,20}:\/\/\S+|(?<!\S)(?:[a-z\d-]+\.)+[a-z]{2,6}\/\S+/;
+const LINK = /\bgeo:.*|\b[a-z][a-z.]{1,20}:\/\/\S+|(?<!\S)(?:[a-z\d-]+\.)+(?:[a-z]{2,3}|apple|google)\/\S+/;
 
 /** The first link in a text, with or without its "https://", or undefined. */
 export const findLink = (typed) =>
