@@ -1,14 +1,28 @@
+import { distanceM } from '@convoy/core/geo/distance';
 import { decodePolyline } from '@convoy/core/geo/polyline';
 import { aheadOnLine } from '@convoy/core/places/ahead';
 import { prepareLine } from '@convoy/core/route/line';
 import { MAX_PLACES, MAX_PLACES_AHEAD } from '@convoy/core/schemas/places';
+import { KINDS } from './kinds.js';
 import { KIND_WORDS } from './spellings.js';
 
 // Twice a list's worth, since places that are mapped twice are dropped later.
 const NEAREST_COUNT = 2 * MAX_PLACES;
 // A station this near the road is on the way. A further one is offered only where there is room in the list.
 const ON_THE_WAY_M = 300;
+const SAME_STATION_M = 30;
 const FIRST_KEPT = MAX_PLACES_AHEAD / 2;
+
+/** A station is often mapped twice: by its name, and again as pumps or a roof with none. */
+function withoutTwins(stations) {
+  const isUnnamed = ({ label, kind }) => label === KINDS[kind].unnamed;
+  const namedBeside = (index) =>
+    stations.slice(Math.max(index - 2, 0), index + 3).filter((other) => !isUnnamed(other));
+  return stations.filter(
+    (station, index) =>
+      !isUnnamed(station) || !namedBeside(index).some((other) => distanceM(station, other) < SAME_STATION_M),
+  );
+}
 
 /** The first few, then the one nearest the road in each equal stretch, so that a city does not fill the list. */
 function spreadAlong(stations) {
@@ -58,12 +72,18 @@ export function amenityFinder(db) {
       const line = prepareLine(decodePolyline(encoded));
       const passed = spotsOf(kind).flatMap((spot) => {
         const ahead = aheadOnLine(line, spot, { maxOffM });
-        return ahead ? { id: spot.id, ...ahead } : [];
+        return ahead ? { ...placeWithId.get(spot.id), ...ahead } : [];
       });
-      return spreadAlong(passed.sort((a, b) => a.aheadM - b.aheadM)).map(({ id, aheadM, offM }) => {
-        const { label, detail, lat, lon } = placeWithId.get(id);
-        return { label, detail, kind, lat, lon, aheadM: Math.round(aheadM), offM: Math.round(offM) };
-      });
+      const stations = withoutTwins(passed.sort((a, b) => a.aheadM - b.aheadM));
+      return spreadAlong(stations).map(({ label, detail, lat, lon, aheadM, offM }) => ({
+        label,
+        detail,
+        kind,
+        lat,
+        lon,
+        aheadM: Math.round(aheadM),
+        offM: Math.round(offM),
+      }));
     },
   };
 }

@@ -21,6 +21,7 @@ const roads = await roadsWithPlaces(
   [
     station('Behind', 1000, 20),
     station('Roadside', 5000, 20),
+    { ...spot(5010, 25), tags: { amenity: 'fuel' } },
     station('Village', 8000, -900),
     station('Next valley', 9000, 2500),
     station('Plug', 6000, 40, 'charging_station'),

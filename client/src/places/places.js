@@ -3,11 +3,14 @@
 import { encodePolyline } from '@convoy/core/geo/polyline';
 import { aheadOnLine } from '@convoy/core/places/ahead';
 import { outlineOf } from '@convoy/core/places/outline';
-import { sliceLine } from '@convoy/core/route/line';
+import { pointAlong } from '@convoy/core/route/line';
+import { clamp } from '@convoy/core/route/sorted';
 import { MAX_AHEAD_M, MAX_OFF_LINE_M, NEAR_LINE_M } from '@convoy/core/schemas/places';
 
 // About 2 kB, whatever the range.
 const OUTLINE_POINTS = 250;
+// The outline is chosen from this many points, which bounds the phone's work on a long route.
+const SAMPLED_POINTS = 2000;
 
 const pointOf = ({ lat, lon }) => ({ lat, lon });
 
@@ -31,12 +34,15 @@ export function createPlaces({ api }) {
     /** The stations for a `fuelType` along the `route` that `rangeM` reaches, in order, with `aheadM` and `offM`. */
     async fuelAhead({ route, rangeM, fuelType, signal }) {
       const fromM = Math.max(route.alongM, 0);
-      const stretch = sliceLine(route.line, fromM, fromM + Math.min(rangeM, MAX_AHEAD_M));
+      const stepM = clamp(route.line.lengthM - fromM, 0, Math.min(rangeM, MAX_AHEAD_M)) / SAMPLED_POINTS;
+      const stretch = Array.from({ length: SAMPLED_POINTS + 1 }, (_, step) =>
+        pointAlong(route.line, fromM + step * stepM),
+      );
       const { points, errorM } = outlineOf(stretch, OUTLINE_POINTS);
       const body = {
         kind: fuelType === 'electric' ? 'charging' : 'fuel',
         line: encodePolyline(points),
-        maxOffM: Math.min(Math.ceil(NEAR_LINE_M + errorM), MAX_OFF_LINE_M),
+        maxOffM: Math.min(Math.ceil(NEAR_LINE_M + errorM + stepM / 2), MAX_OFF_LINE_M),
       };
       const { places } = await api.post('/places/along', body, { signal });
       // The server measured along the outline, which cuts corners.
