@@ -28,17 +28,6 @@ export async function deleteDrive(db, ownerId, id, revision) {
   await db.insertInto('deletedDrives').values({ ownerId, id, revision }).execute();
 }
 
-/** Resolves to whether there were any. It leaves no note for the phones, so it is for a departing account. */
-export async function deleteSomeDrives(db, ownerId, count) {
-  const some = db.selectFrom('drives').select('id').where(matching({ ownerId })).limit(count);
-  const { numDeletedRows } = await db
-    .deleteFrom('drives')
-    .where(matching({ ownerId }))
-    .where('id', 'in', some)
-    .executeTakeFirst();
-  return numDeletedRows > 0;
-}
-
 export const wasDeleted = async (db, ownerId, id) =>
   Boolean(
     await db.selectFrom('deletedDrives').select('id').where(matching({ ownerId, id })).executeTakeFirst(),

@@ -2,7 +2,7 @@ import { unpackPoints } from '@convoy/core/drives/packing';
 import { MAX_DRIVES } from '@convoy/core/schemas/drive';
 import { eraseDeleted } from '../db/erase.js';
 import { deleteDrive, findDrive, findPiece, listDrives, updateDrive, wasDeleted } from '../models/drives.js';
-import { countOwned, revise } from '../models/revisions.js';
+import { countOwned, deleteInSlices, revise } from '../models/revisions.js';
 import { presentDrive } from '../schemas/drives.js';
 import { toIso } from '../schemas/times.js';
 import { missing } from './record-errors.js';
@@ -37,6 +37,9 @@ export function createDrives(app) {
 
     /** Remembers the id even of a drive that is not here: its upload may still be on the way. */
     async remove(ownerId, id) {
+      // Hidden first, so that no phone is offered a drive with part of its points.
+      await revise(db, ownerId, (trx) => updateDrive(trx, ownerId, id, { complete: 0 }));
+      await deleteInSlices(db, 'drivePieces', ownerId, { driveId: id });
       const existed = await revise(db, ownerId, async (trx, revision) => {
         if (await wasDeleted(trx, ownerId, id)) return false;
         const drive = await findDrive(trx, ownerId, id);
