@@ -18,24 +18,26 @@ export async function findEntry(db, ownerId, kind, id) {
   return row && toEntry(row);
 }
 
-export async function listEntries(db, ownerId, vehicleId) {
-  const rows = await db
+/** Some of a vehicle's rows, continuing after the row `after`. */
+export const pageOfEntries = (db, ownerId, vehicleId, { after, limit }) =>
+  db
     .selectFrom('fuelEntries')
-    .select(['kind', 'id', 'vehicleId', 'details'])
+    .select(['kind', 'id', 'details'])
     .where(matching({ ownerId, vehicleId }))
-    .where('details', 'is not', null)
+    .$if(Boolean(after), (query) =>
+      query.where((row) => row(row.refTuple('kind', 'id'), '>', row.tuple(after.kind, after.id))),
+    )
+    .orderBy('kind')
+    .orderBy('id')
+    .limit(limit)
     .execute();
-  return rows.map(toEntry);
-}
 
-export async function logBytes(db, ownerId, vehicleId) {
-  const { bytes } = await db
+export const sizeOfLog = (db, ownerId, vehicleId) =>
+  db
     .selectFrom('fuelEntries')
-    .select(({ fn }) => fn.sum(fn('length', ['details'])).as('bytes'))
+    .select(({ fn }) => [fn.sum(fn('length', ['details'])).as('bytes'), fn.countAll().as('count')])
     .where(matching({ ownerId, vehicleId }))
     .executeTakeFirstOrThrow();
-  return bytes ?? 0;
-}
 
 export function saveEntry(db, ownerId, revision, { kind, id, vehicleId, deleted, ...fields }) {
   const details = deleted ? null : JSON.stringify(fields);
@@ -45,6 +47,3 @@ export function saveEntry(db, ownerId, revision, { kind, id, vehicleId, deleted,
     .onConflict((conflict) => conflict.columns(['ownerId', 'kind', 'id']).doUpdateSet({ details, revision }))
     .execute();
 }
-
-export const deleteEntriesOf = (db, ownerId, vehicleId) =>
-  db.deleteFrom('fuelEntries').where(matching({ ownerId, vehicleId })).execute();

@@ -1,3 +1,4 @@
+import { GPX_TYPE } from '@convoy/core/drives/gpx';
 import { driveChanges } from '@convoy/core/schemas/drive';
 import { z } from 'zod';
 import { noContent } from '../schemas/common.js';
@@ -52,6 +53,21 @@ export default async function driveRoutes(app) {
 
   app.get('/drives/:id', documented('Read a drive', driveAnswer, { params: idParams }), ({ user, params }) =>
     drives.read(user.id, params.id),
+  );
+
+  app.get(
+    '/drives/:id/gpx',
+    documented('Export a drive as a GPX file', null, {
+      params: idParams,
+      response: { 200: { content: { [GPX_TYPE]: { schema: z.string() } } } },
+    }),
+    async ({ user, params }, reply) => {
+      const { fileName, stream } = await drives.gpx(user.id, params.id);
+      return reply
+        .type(GPX_TYPE)
+        .header('content-disposition', `attachment; filename="${fileName}"`)
+        .send(stream);
+    },
   );
 
   app.patch(

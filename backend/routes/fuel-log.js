@@ -18,7 +18,8 @@ export default async function fuelLogRoutes(app) {
     documented('List refuels, newest first', {
       response: { 200: z.object({ refuels: z.array(refuelAnswer) }) },
     }),
-    ({ user, params }) => log.listRefuels(user.id, params.id),
+    async ({ user, params }, reply) =>
+      reply.type('application/json').send(await log.refuelsAsJson(user.id, params.id)),
   );
 
   app.post(
@@ -58,7 +59,7 @@ export default async function fuelLogRoutes(app) {
       body: schemas.newDistance,
     }),
     async ({ user, params, body }, reply) => {
-      await log.setDistance(user.id, params.id, params.entryId, body.legs);
+      await log.setDistance(user.id, params.id, params.entryId, body);
       return reply.code(204).send();
     },
   );

@@ -11,17 +11,29 @@ export const entryParams = z.object({ id, entryId: id });
 export const newVehicle = rules.vehicleFields.extend({ id: newId });
 export const vehicleChanges = rules.vehicleFields.partial();
 
+const entryFuelType = optional(rules.fuelType).describe(
+  'What the vehicle ran on then. By default, its fuel now.',
+);
+
 const refuelFields = rules.refuelFields.extend({ at: instant });
 export const newRefuel = refuelFields.extend({
   id: newId,
   odometerKm: rules.odometerKm.default(null),
   price: rules.price.default(null),
   missedPrevious: optional(z.boolean(), false),
+  levelAfter: refuelFields.shape.levelAfter.default(null),
+  drivenUnrecorded: refuelFields.shape.drivenUnrecorded.default(null),
+  fuelType: entryFuelType,
 });
 export const refuelChanges = refuelFields.partial();
 
-export const newCorrection = z.object({ id: newId, at: instant, level: rules.fuelLevel });
-export const newDistance = z.object({ legs });
+export const newCorrection = z.object({
+  id: newId,
+  at: instant,
+  level: rules.fuelLevel,
+  fuelType: entryFuelType,
+});
+export const newDistance = z.object({ legs, fuelType: entryFuelType });
 
 export const storedVehicle = z.object({
   id: z.uuid(),
@@ -51,10 +63,13 @@ export const storedRefuel = z.object({
   odometerKm: z.number().nullable(),
   price: z.number().nullable(),
   missedPrevious: z.boolean(),
+  levelAfter: z.number().nullish(),
+  drivenUnrecorded: z.boolean().nullish(),
+  fuelType: rules.fuelType,
 });
 
 export const refuelAnswer = storedRefuel.extend({
-  distanceSincePrevKm: z.number().describe('Recorded driving since the previous full tank.'),
+  distanceSincePrevKm: z.number().describe('Recorded driving since the previous full tank or known level.'),
   sample: z.object({ value: z.number().nullable(), rejected: z.string().nullable() }).nullable(),
 });
 

@@ -1,6 +1,10 @@
+import { Readable } from 'node:stream';
+import { setImmediate as otherWork } from 'node:timers/promises';
+import { GPX_TAIL, gpxFileName, gpxHead, gpxPoints } from '@convoy/core/drives/gpx';
 import { unpackPoints } from '@convoy/core/drives/packing';
 import { MAX_DRIVES } from '@convoy/core/schemas/drive';
 import { eraseDeleted } from '../db/erase.js';
+import { ApiError } from '../errors.js';
 import { deleteDrive, findDrive, findPiece, listDrives, updateDrive, wasDeleted } from '../models/drives.js';
 import { countOwned, deleteInSlices, revise } from '../models/revisions.js';
 import { presentDrive } from '../schemas/drives.js';
@@ -15,6 +19,16 @@ function found(drive) {
 export function createDrives(app) {
   const { db } = app;
 
+  async function* gpxParts(drive) {
+    yield gpxHead(drive);
+    for (let number = 0; number < drive.pieceCount; number += 1) {
+      const piece = found(await findPiece(db, drive.ownerId, drive.id, number));
+      yield gpxPoints(unpackPoints(piece.packed));
+      await otherWork();
+    }
+    yield GPX_TAIL;
+  }
+
   return {
     async list(ownerId, { before: beforeId, limit }) {
       const before = beforeId && found(await findDrive(db, ownerId, beforeId));
@@ -28,6 +42,13 @@ export function createDrives(app) {
       if (!piece) throw missing('piece');
       if (format === 'packed') return piece;
       return { points: unpackPoints(piece.packed).map((point) => ({ ...point, ts: toIso(point.ts) })) };
+    },
+
+    async gpx(ownerId, id) {
+      const drive = found(await findDrive(db, ownerId, id));
+      if (!drive.complete)
+        throw new ApiError(409, 'incomplete', 'This drive has not been uploaded whole yet.');
+      return { fileName: gpxFileName(drive), stream: Readable.from(gpxParts(drive), { objectMode: false }) };
     },
 
     rename: (ownerId, id, title) =>

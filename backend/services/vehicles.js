@@ -1,10 +1,10 @@
-import { readFuelLog } from '@convoy/core/fuel/log';
+import { withSeedReset } from '@convoy/core/fuel/consumption';
 import { MAX_VEHICLES } from '@convoy/core/schemas/vehicle';
 import { eraseDeleted } from '../db/erase.js';
-import { deleteEntriesOf, listEntries } from '../models/fuel-entries.js';
-import { revise } from '../models/revisions.js';
+import { deleteInSlices, revise } from '../models/revisions.js';
 import { findVehicle, insertVehicle, listVehicles, updateVehicle } from '../models/vehicles.js';
 import { presentVehicle } from '../schemas/vehicles.js';
+import { askFuelLog } from './fuel-reader.js';
 import { alreadyDeleted, limitReached, missing } from './record-errors.js';
 
 export async function ownVehicle(db, ownerId, id) {
@@ -13,8 +13,7 @@ export async function ownVehicle(db, ownerId, id) {
   return vehicle;
 }
 
-export const fuelOf = async (db, vehicle) =>
-  readFuelLog(vehicle, await listEntries(db, vehicle.ownerId, vehicle.id));
+export const fuelOf = (db, vehicle) => askFuelLog(db, vehicle, 'figures');
 
 export function createVehicles(app) {
   const { db, clock } = app;
@@ -46,8 +45,8 @@ export function createVehicles(app) {
 
     async update(ownerId, id, changes) {
       const vehicle = await revise(db, ownerId, async (trx, revision) => {
-        await ownVehicle(trx, ownerId, id);
-        return updateVehicle(trx, ownerId, id, { ...changes, revision });
+        const before = await ownVehicle(trx, ownerId, id);
+        return updateVehicle(trx, ownerId, id, { ...withSeedReset(before, changes), revision });
       });
       return withFuel(vehicle);
     },
@@ -57,8 +56,8 @@ export function createVehicles(app) {
         const vehicle = await findVehicle(trx, ownerId, id);
         if (!vehicle) throw missing('vehicle');
         await updateVehicle(trx, ownerId, id, { deletedAt: vehicle.deletedAt ?? clock.now(), revision });
-        await deleteEntriesOf(trx, ownerId, id);
       });
+      await deleteInSlices(db, 'fuelEntries', ownerId, { vehicleId: id });
       await eraseDeleted(app);
     },
   };

@@ -1,4 +1,4 @@
-import { GPX_TAIL, gpxFileName, gpxHead, gpxPoints } from '@convoy/core/drives/gpx';
+import { GPX_TYPE, gpxFileName } from '@convoy/core/drives/gpx';
 import { unpackPoints } from '@convoy/core/drives/packing';
 import { thinTrace } from '@convoy/core/drives/thin';
 import { driveChanges } from '@convoy/core/schemas/drive';
@@ -39,16 +39,7 @@ export function createDrives({ api, database, driveList, sync }) {
     return packed;
   }
 
-  /** What `read` makes of each piece's points, in order. */
-  async function mapPieces({ id, pieceCount }, read) {
-    const results = [];
-    for (let number = 0; number < pieceCount; number += 1) {
-      const stored = await database.read((sql) => rows.findPiece(sql, id, number));
-      results.push(read(unpackPoints(stored ?? (await fetchPiece(id, number)))));
-    }
-    return results;
-  }
-
+  const save = (id) => change(id, (sql, drive) => drive.unreviewed && rows.queueDrive(sql, drive));
   const remove = (id) => change(id, rows.removeDrive);
 
   return {
@@ -59,18 +50,28 @@ export function createDrives({ api, database, driveList, sync }) {
 
     async trace(id) {
       const drive = await get(id);
-      if (!drive) return [];
-      const spacing = { lengthM: drive.distanceKm * 1000, count: DRAWN_POINTS };
-      return (await mapPieces(drive, (points) => thinTrace(points, spacing))).flat();
+      const places = [];
+      for (let number = 0; number < (drive?.pieceCount ?? 0); number += 1) {
+        const stored = await database.read((sql) => rows.findPiece(sql, id, number));
+        const points = unpackPoints(stored ?? (await fetchPiece(id, number)));
+        places.push(...thinTrace(points, { lengthM: drive.distanceKm * 1000, count: DRAWN_POINTS }));
+      }
+      return places;
     },
 
-    /** The drive as a GPX file: `{fileName, text}`. */
-    async gpx(drive) {
-      const text = gpxHead(drive) + (await mapPieces(drive, gpxPoints)).join('') + GPX_TAIL;
-      return { fileName: gpxFileName(drive), text };
+    /** Makes sure that the server has the drive under its current title, and gives its GPX file's download. */
+    async gpxDownload(id) {
+      await save(id);
+      await sync.now();
+      const drive = await get(id);
+      if (drive?.syncState !== 'synced') {
+        const message = 'A drive can be exported once it is backed up. Check your signal and try again.';
+        throw new ApiFailure({ code: 'not_backed_up', message, retryable: true });
+      }
+      return { path: `/drives/${id}/gpx`, fileName: gpxFileName(drive), mimeType: GPX_TYPE };
     },
 
-    save: (id) => change(id, (sql, drive) => drive.unreviewed && rows.queueDrive(sql, drive)),
+    save,
     discard: remove,
     remove,
 

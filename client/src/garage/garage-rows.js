@@ -23,6 +23,10 @@ export async function deleteVehicle(sql, id) {
 export const entriesOf = (sql, vehicleId) =>
   readRecords(sql, 'SELECT record FROM fuel_entries WHERE vehicle_id = ?', [vehicleId]);
 
+/** The calls about vehicles and their logs that the server has yet to get, as `{kind, id, vehicleId}`. */
+export const unsentRecords = (sql) =>
+  sql.getAllAsync("SELECT DISTINCT kind, id, vehicle_id AS vehicleId FROM outbox WHERE kind != 'drive'");
+
 export const findEntry = (sql, kind, id) =>
   readRecord(sql, 'SELECT record FROM fuel_entries WHERE kind = ? AND id = ?', [kind, id]);
 
@@ -52,5 +56,5 @@ export async function addEntry(sql, entry) {
 /** Enters a drive's legs in its vehicle's log, in place of any that it has there. */
 export async function addDistance(sql, { id, vehicleId }, legs) {
   const vehicle = await findVehicle(sql, vehicleId);
-  if (vehicle) await addEntry(sql, { kind: 'distance', id, vehicleId, legs });
+  if (vehicle) await addEntry(sql, { kind: 'distance', id, vehicleId, fuelType: vehicle.fuelType, legs });
 }

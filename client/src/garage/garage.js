@@ -1,22 +1,25 @@
+import { withSeedReset } from '@convoy/core/fuel/consumption';
+import { readFuelLog, suggestsUnrecordedDriving } from '@convoy/core/fuel/log';
+import { changedFields } from '@convoy/core/input/forms';
 import { MAX_VEHICLES, fuelLevel, refuelFields, vehicleFields } from '@convoy/core/schemas/vehicle';
 import { ApiFailure, checkForm } from '../api/failure.js';
 import { queueCall } from '../sync/outbox-rows.js';
 import * as rows from './garage-rows.js';
-import { readTank } from './tanks.js';
+import { readLog, syncStateOf } from './tanks.js';
 
-const DAY_MS = 24 * 60 * 60_000;
+const BLANK_REFUEL = {
+  odometerKm: null,
+  price: null,
+  levelAfter: null,
+  missedPrevious: false,
+  drivenUnrecorded: null,
+};
 
 async function existing(lookup, thing) {
   const record = await lookup;
   if (!record) throw new ApiFailure({ code: 'not_found', message: `This ${thing} has been deleted.` });
   return record;
 }
-
-// Only what changed is sent, so that edits to different fields on two phones both hold.
-const changedFields = (record, values) =>
-  Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== undefined && value !== record[name]),
-  );
 
 const vehicleCall = (id, method, body) => ({ kind: 'vehicle', id, method, path: `/vehicles/${id}`, body });
 
@@ -36,19 +39,26 @@ export function createGarage({ device, account, database, tanks, recorder, sync 
   }
 
   // A later hour of today means now: a refuel still to come would hold the level at full until then.
-  function pastTime(at) {
+  function withPastTime(values) {
     const now = Math.round(device.clock.now());
+    if (!(values.at > now)) return values;
+    if (values.at <= new Date(now).setHours(23, 59, 59, 999)) return { ...values, at: now };
     const message = 'Choose today or an earlier date.';
-    if (at > now + DAY_MS)
-      throw new ApiFailure({ code: 'invalid_request', message, fields: { at: message } });
-    return Math.min(at, now);
+    throw new ApiFailure({ code: 'invalid_request', message, fields: { at: message } });
   }
 
-  async function addEntry(entry) {
+  const newRefuel = (values) => ({
+    kind: 'refuel',
+    ...BLANK_REFUEL,
+    ...checkForm(refuelFields, withPastTime(values)),
+  });
+
+  async function addEntry(vehicleId, fields) {
+    const entry = { id: device.randomId(), vehicleId, ...fields };
     await recorder.splitLeg();
     await change(async (sql) => {
-      await vehicleOf(sql, entry.vehicleId);
-      await rows.addEntry(sql, entry);
+      const { fuelType } = await vehicleOf(sql, vehicleId);
+      await rows.addEntry(sql, { ...entry, fuelType });
     });
     return entry;
   }
@@ -73,7 +83,10 @@ export function createGarage({ device, account, database, tanks, recorder, sync 
     editVehicle: (id, values) =>
       change(async (sql) => {
         const vehicle = await vehicleOf(sql, id);
-        const changes = changedFields(vehicle, checkForm(vehicleFields.partial(), values));
+        const changes = changedFields(
+          vehicle,
+          withSeedReset(vehicle, checkForm(vehicleFields.partial(), values)),
+        );
         await rows.putVehicle(sql, { ...vehicle, ...changes });
         await queueCall(sql, vehicleCall(id, 'patch', changes));
       }),
@@ -94,30 +107,30 @@ export function createGarage({ device, account, database, tanks, recorder, sync 
     refuels: (vehicleId) =>
       database.read(async (sql) => {
         const vehicle = await rows.findVehicle(sql, vehicleId);
-        return vehicle ? (await readTank(sql, vehicle)).refuels.reverse() : [];
+        if (!vehicle) return [];
+        const unsentIds = new Set((await rows.unsentRecords(sql)).map(({ id }) => id));
+        const { refuels } = readFuelLog(vehicle, await readLog(sql, vehicleId));
+        return refuels
+          .reverse()
+          .map((refuel) => ({ ...refuel, syncState: syncStateOf(unsentIds.has(refuel.id)) }));
       }),
 
-    async addRefuel(vehicleId, values) {
-      const fields = {
-        odometerKm: null,
-        price: null,
-        missedPrevious: false,
-        ...checkForm(refuelFields, values),
-      };
-      return addEntry({
-        kind: 'refuel',
-        id: device.randomId(),
-        vehicleId,
-        ...fields,
-        at: pastTime(fields.at),
-      });
-    },
+    /** Whether this refuel, new or in place of the one with `id`, is far more than the recorded driving explains. */
+    suggestsUnrecordedDriving: (vehicleId, values, id = '') =>
+      database.read(async (sql) => {
+        const others = (await readLog(sql, vehicleId)).filter((entry) => entry.id !== id);
+        return suggestsUnrecordedDriving(await vehicleOf(sql, vehicleId), others, {
+          ...newRefuel(values),
+          id,
+        });
+      }),
+
+    addRefuel: async (vehicleId, values) => addEntry(vehicleId, newRefuel(values)),
 
     editRefuel: (id, values) =>
       change(async (sql) => {
         const refuel = await refuelOf(sql, id);
-        const changes = changedFields(refuel, checkForm(refuelFields.partial(), values));
-        if ('at' in changes) changes.at = pastTime(changes.at);
+        const changes = changedFields(refuel, checkForm(refuelFields.partial(), withPastTime(values)));
         await rows.putEntry(sql, { ...refuel, ...changes });
         await queueCall(sql, refuelCall(refuel, 'patch', changes));
       }),
@@ -132,13 +145,7 @@ export function createGarage({ device, account, database, tanks, recorder, sync 
 
     async correctLevel(vehicleId, level) {
       const at = Math.round(device.clock.now());
-      await addEntry({
-        kind: 'correction',
-        id: device.randomId(),
-        vehicleId,
-        at,
-        level: checkForm(fuelLevel, level),
-      });
+      await addEntry(vehicleId, { kind: 'correction', at, level: checkForm(fuelLevel, level) });
     },
   };
 }

@@ -4,25 +4,28 @@ import { gaugeOf, levelAfter } from '@convoy/core/fuel/range';
 import { createStore } from 'zustand/vanilla';
 import { readLegs, readRecording } from '../recorder/recording-rows.js';
 import { readMark } from '../storage/rows.js';
-import { allVehicles, entriesOf } from './garage-rows.js';
+import { allVehicles, entriesOf, unsentRecords } from './garage-rows.js';
 
 const EMPTY = { loaded: false, vehicles: [], lastUsedId: null };
 const SHOW_EVERY_M = 1000;
 
-/** A vehicle's log, with what the open drive has covered so far. */
-export async function readTank(sql, vehicle) {
-  const entries = await entriesOf(sql, vehicle.id);
+/** A vehicle's entries, with what the open drive has covered so far. */
+export async function readLog(sql, vehicleId) {
+  const entries = await entriesOf(sql, vehicleId);
   const recording = await readRecording(sql);
-  if (recording?.drive.vehicleId === vehicle.id)
+  if (recording?.drive.vehicleId === vehicleId)
     entries.push({ kind: 'distance', legs: await readLegs(sql, recording) });
-  return readFuelLog(vehicle, entries);
+  return entries;
 }
 
+export const syncStateOf = (isUnsent) => (isUnsent ? 'local' : 'synced');
+
 async function readGarage(sql) {
+  const unsentIds = new Set((await unsentRecords(sql)).map(({ id, vehicleId }) => vehicleId ?? id));
   const vehicles = [];
   for (const vehicle of await allVehicles(sql)) {
-    const { refuels, ...fuel } = await readTank(sql, vehicle);
-    vehicles.push({ ...vehicle, ...fuel });
+    const { refuels, ...fuel } = readFuelLog(vehicle, await readLog(sql, vehicle.id));
+    vehicles.push({ ...vehicle, ...fuel, syncState: syncStateOf(unsentIds.has(vehicle.id)) });
   }
   vehicles.sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
   return { vehicles, lastUsedId: await readMark(sql, 'lastUsedId'), recording: await readRecording(sql) };

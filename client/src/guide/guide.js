@@ -1,3 +1,4 @@
+import { crossingsOf } from '@convoy/core/drives/crossings';
 import {
   advise,
   NO_GUIDANCE,
@@ -13,7 +14,7 @@ import { createRouteAsker } from './route-asker.js';
 import { createVoice } from './voice.js';
 
 /** Turn-by-turn for a trip or a solo drive: runs core's guidance, and does its speaking and asking. */
-export function createGuide({ device, api, settings, account, talk }) {
+export function createGuide({ device, api, settings, account, talk, onCrossings = () => {} }) {
   const store = createStore(() => NO_GUIDANCE);
   const voice = createVoice({ device, settings, talk });
   const asker = createRouteAsker({ device, api }, (route, request) =>
@@ -29,11 +30,18 @@ export function createGuide({ device, api, settings, account, talk }) {
     if (!shallow(shown, next)) store.setState(next, true);
   }
 
+  function tellOfCrossings() {
+    const courses = [state.plan, state.own].filter((course) => course?.route);
+    const crossings = courses.flatMap(({ route, line }) => crossingsOf(route, line));
+    if (crossings.length) onCrossings(crossings);
+  }
+
   function update(next) {
     voice.carryOn();
     const units = account.store.getState().user?.units ?? 'km';
     const advice = advise(next, { traffic, units, mayChat: voice.isFree() }, device.clock.monotonic());
     state = advice.state;
+    tellOfCrossings();
     if (advice.prompt) voice.say(advice.prompt.text, { imminent: advice.prompt.imminent });
     asker.want(advice.request);
     show(advice.view);

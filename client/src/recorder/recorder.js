@@ -240,7 +240,8 @@ export function createRecorder({
 
     /** Names the ferries and car trains on the route, on which the car uses no fuel. */
     setCrossings(crossings) {
-      writer?.advance({ recording: { ...writer.recording(), crossings }, writes: [] });
+      if (!writer || JSON.stringify(crossings) === JSON.stringify(writer.recording().crossings)) return;
+      writer.advance({ recording: { ...writer.recording(), crossings }, writes: [] });
     },
 
     /** The account is closing: an open drive is saved for it. */

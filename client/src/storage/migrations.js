@@ -30,6 +30,9 @@ export const MIGRATIONS = [
      seq INTEGER PRIMARY KEY AUTOINCREMENT, kind TEXT NOT NULL, id TEXT NOT NULL, vehicle_id TEXT,
      record TEXT NOT NULL);
    CREATE INDEX outbox_by_record ON outbox (kind, id);`,
+
+  `UPDATE fuel_entries SET record = json_set(record, '$.fuelType',
+     (SELECT json_extract(record, '$.fuelType') FROM vehicles WHERE id = fuel_entries.vehicle_id))`,
 ];
 
 export async function migrate(sql, steps = MIGRATIONS) {

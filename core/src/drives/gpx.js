@@ -1,5 +1,7 @@
 // A drive as GPX 1.1 is its head, each piece's points and the tail, so that a long one can be streamed.
 
+export const GPX_TYPE = 'application/gpx+xml';
+
 // U+FFFE and U+FFFF are not allowed in XML even when escaped.
 const asXmlText = (text) =>
   text.replace(/[\ufffe\uffff]/g, '').replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);

@@ -12,7 +12,8 @@ export const LATEST_TIME = Date.UTC(2200, 0);
 export const driveTitle = text(1, 80);
 export const driveChanges = z.object({ title: driveTitle });
 
-export const epochMs = z.number().int().min(0).max(LATEST_TIME);
+const TIME_RANGE = 'Use a time from 1970 to 2200.';
+export const epochMs = z.number().int().min(0, TIME_RANGE).max(LATEST_TIME, TIME_RANGE);
 
 const legM = z
   .number()

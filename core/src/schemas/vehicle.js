@@ -9,6 +9,7 @@ export const MAX_REFUEL_AMOUNT = 1000;
 export const MAX_ODOMETER_KM = 5_000_000;
 export const MAX_PRICE = 1e9;
 export const MAX_VEHICLES = 100;
+export const MAX_FUEL_LOG_ENTRIES = 50_000;
 export const MAX_FUEL_LOG_BYTES = 4 * 1024 * 1024;
 
 const between = (min, max, message) => z.number(message).min(min, message).max(max, message);
@@ -53,4 +54,6 @@ export const refuelFields = z.object({
   odometerKm: odometerKm.optional(),
   price: price.optional(),
   missedPrevious: z.boolean().optional(),
+  levelAfter: fuelLevel.nullish().describe('The level that a partial refuel ended at, in L or kWh.'),
+  drivenUnrecorded: z.boolean().nullish().describe('Some driving before this refuel was not recorded.'),
 });

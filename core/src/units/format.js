@@ -1,6 +1,16 @@
-import { M_PER_FOOT, convertConsumption, fromKm, roundTo } from './convert.js';
+import {
+  M_PER_FOOT,
+  amountUnitOf,
+  convertConsumption,
+  fromKm,
+  milesPerUnitOf,
+  roundTo,
+  toAmountUnit,
+} from './convert.js';
 
 const UNKNOWN = '—';
+const AMOUNT_LABELS = { l: 'L', usGal: 'US gal', ukGal: 'UK gal', kWh: 'kWh' };
+const MILES_PER_LABELS = { usGal: 'US mpg', ukGal: 'UK mpg', kWh: 'mi/kWh' };
 
 const orUnknown =
   (format) =>
@@ -12,12 +22,10 @@ const twoDigits = (figure) => String(figure).padStart(2, '0');
 
 export const distanceUnit = (units) => (units === 'mi' ? 'mi' : 'km');
 export const speedUnit = (units) => (units === 'mi' ? 'mph' : 'km/h');
-export const fuelUnit = (fuelType) => (fuelType === 'electric' ? 'kWh' : 'L');
+export const amountLabel = (fuelType, fuelUnit) => AMOUNT_LABELS[amountUnitOf(fuelType, fuelUnit)];
 
-export function consumptionUnit(fuelType, units) {
-  if (units !== 'mi') return `${fuelUnit(fuelType)}/100 km`;
-  return fuelType === 'electric' ? 'mi/kWh' : 'US mpg';
-}
+export const consumptionUnit = (fuelType, units, fuelUnit) =>
+  MILES_PER_LABELS[milesPerUnitOf(fuelType, units, fuelUnit)] ?? `${amountLabel(fuelType)}/100 km`;
 
 /** "84.2 km" */
 export const formatDistance = orUnknown(
@@ -69,13 +77,19 @@ export const formatRange = orUnknown(
   (km, units) => `${Math.round(fromKm(km, units))} ${distanceUnit(units)}`,
 );
 
-export const formatFuel = orUnknown((amount, fuelType) => `${amount.toFixed(1)} ${fuelUnit(fuelType)}`);
+/** "35.0 L", "9.2 US gal" */
+export const formatFuel = orUnknown((amount, fuelType, fuelUnit) => {
+  const figure = toAmountUnit(amount, amountUnitOf(fuelType, fuelUnit));
+  return `${figure.toFixed(1)} ${amountLabel(fuelType, fuelUnit)}`;
+});
 
-/** "7.0 L/100 km". Gallons differ between countries, so an mpg figure keeps the metric one beside it. */
-export const formatConsumption = orUnknown((per100Km, fuelType, units) => {
+/** "7.0 L/100 km", "40.4 UK mpg". With miles and litres no gallon was chosen, so the metric figure stays too. */
+export const formatConsumption = orUnknown((per100Km, fuelType, units, fuelUnit) => {
   const show = (as) =>
-    `${convertConsumption(per100Km, fuelType, as).toFixed(1)} ${consumptionUnit(fuelType, as)}`;
-  return units === 'mi' && fuelType !== 'electric' ? `${show('mi')} (${show('km')})` : show(units);
+    `${convertConsumption(per100Km, fuelType, as, fuelUnit).toFixed(1)} ${consumptionUnit(fuelType, as, fuelUnit)}`;
+  return units === 'mi' && amountUnitOf(fuelType, fuelUnit) === 'l'
+    ? `${show('mi')} (${show('km')})`
+    : show(units);
 });
 
 const MILE_FRACTIONS = ['a quarter of a mile', 'half a mile', 'three quarters of a mile'];

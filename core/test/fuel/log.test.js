@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { readFuelLog } from '../../src/fuel/log.js';
+import { readFuelLog, suggestsUnrecordedDriving } from '../../src/fuel/log.js';
 import { isLowRange } from '../../src/fuel/range.js';
 
 const CAR = { fuelType: 'petrol', capacity: 50, seedConsumption: null };
@@ -151,4 +151,72 @@ test('the order in which entries were made changes nothing, to the last digit', 
     ),
     { seed: 82, numRuns: 500 },
   );
+});
+
+test('a full tank with no reading, between two that have one, joins their sample: 7.0 L/100 km', () => {
+  const log = read(
+    refuel(0, 40, { odometerKm: 80_000 }),
+    driven(1, 2, 150),
+    refuel(3, 35, { drivenUnrecorded: true }),
+    driven(4, 5, 150),
+    refuel(6, 35, { odometerKm: 81_000 }),
+  );
+  assert.deepEqual([log.learnedConsumption, log.sampleCount, log.refuels[1].sample], [7, 1, null]);
+});
+
+const EV = { fuelType: 'electric', capacity: 60, seedConsumption: null };
+const charge = (at, amount, levelAfter) => refuel(at, amount, { full: false, levelAfter });
+
+test('a 60 kWh car charged to 80% five times, 36 kWh every 240 km: 15.0 kWh/100 km and 320 km', () => {
+  const entries = [0, 10, 20, 30, 40].flatMap((at) => [driven(at, at + 1, 240), charge(at + 2, 36, 48)]);
+  const { learnedConsumption, sampleCount, rangeKm } = readFuelLog(EV, entries);
+  assert.deepEqual([learnedConsumption, sampleCount, rangeKm], [15, 4, 320]);
+});
+
+test('charges that end at any level, some not given, and odometer readings now and then, learn the truth', () => {
+  const stop = fc.record({
+    km: fc.integer({ min: 20, max: 150 }),
+    to: fc.integer({ min: 50, max: 60 }),
+    givesLevel: fc.boolean(),
+    readsOdometer: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(fc.array(stop, { maxLength: 12 }), (stops) => {
+      let [level, totalKm] = [60, 0];
+      const entries = stops.flatMap(({ km, to, givesLevel, readsOdometer }, i) => {
+        const left = level - km * 0.15;
+        [level, totalKm] = [Math.max(to, left + 1), totalKm + km];
+        const odometerKm = readsOdometer ? totalKm : null;
+        return [
+          driven(i * 3, i * 3 + 1, km),
+          { ...charge(i * 3 + 2, level - left, givesLevel ? level : null), odometerKm },
+        ];
+      });
+      for (const { sample } of readFuelLog(EV, entries).refuels)
+        if (sample) assert.equal(sample.value.toFixed(6), '15.000000');
+    }),
+    { seed: 85, numRuns: 300 },
+  );
+});
+
+test('a fill far above the recorded driving is asked about, and teaches nothing after a Yes', () => {
+  const log = [refuel(0, 40, { odometerKm: 1000 }), driven(1, 2, 150)];
+  const asks = (...rest) => suggestsUnrecordedDriving(CAR, log, refuel(3, ...rest));
+  assert.deepEqual(
+    [asks(35), asks(14), asks(35, { odometerKm: 1500 }), asks(35, { full: false })],
+    [true, false, false, false],
+  );
+  const answered = (drivenUnrecorded) => read(...log, refuel(3, 35, { drivenUnrecorded }));
+  assert.deepEqual([answered(true).learnedConsumption, answered(false).sampleCount], [null, 1]);
+  assert.match(lastSample(answered(true)).rejected, /not recorded/);
+});
+
+test('litres say nothing about kWh, but diesel and petrol share a log', () => {
+  const log = [refuel(0, 40), driven(1, 2, 500), refuel(3, 35), driven(4, 5, 100)].map((entry) => ({
+    ...entry,
+    fuelType: 'diesel',
+  }));
+  const { learnedConsumption, currentLevel, refuels } = readFuelLog(EV, log);
+  assert.deepEqual([learnedConsumption, currentLevel, refuels.length], [null, 60, 2]);
+  assert.equal(read(...log).learnedConsumption, 7);
 });

@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { z } from 'zod';
 import { readFuelLog } from '../../src/fuel/log.js';
 import * as forms from '../../src/input/forms.js';
 import { numberToText, parseNumber } from '../../src/input/number.js';
-import { formatConsumption } from '../../src/units/format.js';
+import { plainMessage } from '../../src/schemas/plain-messages.js';
+import { formatConsumption, formatFuel } from '../../src/units/format.js';
 
 const vehicle = { name: 'Camper', fuelType: 'petrol', capacity: 50, seedConsumption: null };
 
-const readRefuel = (typed, units = 'km') =>
+const readRefuel = (typed, units = 'km', fuelUnit) =>
   forms.readRefuelForm(
     { at: new Date(0), amount: '35', full: true, odometer: '', price: '', ...typed },
-    { vehicle, units },
+    { vehicle, units, fuelUnit },
   );
 
 function consumptionShown(typed, units) {
@@ -118,9 +120,11 @@ test('a saved record opens in its form and is saved again unchanged', () => {
     full: false,
     odometerKm: 123_456,
     price: 1.859,
+    levelAfter: 40,
     missedPrevious: true,
+    drivenUnrecorded: false,
   };
-  assert.deepEqual(readRefuel(forms.refuelToForm(refuel, 'km')).values, refuel);
+  assert.deepEqual(readRefuel(forms.refuelToForm(refuel, { vehicle, units: 'km' })).values, refuel);
   const seeded = { ...vehicle, seedConsumption: 6.5 };
   assert.deepEqual(forms.readVehicleForm(forms.vehicleToForm(seeded, 'km'), 'km').values, seeded);
 });
@@ -140,4 +144,63 @@ test('any number reads back from its own text, and any text gives a number or a 
     ),
     { seed: 83, numRuns: 1000 },
   );
+});
+
+test('amounts are typed and shown in the chosen gallon, with the matching mpg', () => {
+  const litres = (amount, fuelUnit) => readRefuel({ amount }, 'mi', fuelUnit).values?.amount.toFixed(2);
+  assert.deepEqual(
+    [
+      litres('10', 'usGal'),
+      litres('10 gal', 'usGal'),
+      litres('10 Gallons', 'ukGal'),
+      litres('35 L', 'ukGal'),
+      litres('10 US gal', 'l'),
+      litres('10 imp gal', 'usGal'),
+    ],
+    ['37.85', '37.85', '45.46', '35.00', '37.85', '45.46'],
+  );
+  assert.match(readRefuel({ amount: '10 gal' }).errors.amount, /“US gal” or “UK gal”/);
+  assert.match(readRefuel({ amount: '35' }, 'mi', 'usGal').errors.amount, /holds \(13\.2 US gal\)/);
+  assert.deepEqual(
+    ['usGal', 'ukGal'].flatMap((unit) => [
+      formatFuel(35, 'diesel', unit),
+      formatConsumption(7, 'diesel', 'mi', unit),
+    ]),
+    ['9.2 US gal', '33.6 US mpg', '7.7 UK gal', '40.4 UK mpg'],
+  );
+  assert.deepEqual(
+    [formatFuel(35, 'electric', 'ukGal'), formatConsumption(15, 'electric', 'km', 'ukGal')],
+    ['35.0 kWh', '15.0 kWh/100 km'],
+  );
+  const typed = { name: 'Van', fuelType: 'petrol', capacity: '11', seedConsumption: '40.4 mpg' };
+  const { capacity, seedConsumption } = forms.readVehicleForm(typed, 'mi', 'ukGal').values;
+  assert.deepEqual([capacity.toFixed(1), seedConsumption.toFixed(1)], ['50.0', '7.0']);
+});
+
+test('the level after a partial refuel is a percentage that can hold the amount', () => {
+  const partial = (percentAfter) => readRefuel({ full: false, percentAfter });
+  assert.deepEqual([partial('80 %').values.levelAfter, partial('').values.levelAfter], [40, null]);
+  assert.ok(partial('8').errors.percentAfter && partial('120').errors.percentAfter);
+  assert.equal(readRefuel({ percentAfter: '80' }).values.levelAfter, null);
+});
+
+test('a rule with no message of its own is still refused in plain words', () => {
+  const refusals = [
+    [z.number().max(5), 6],
+    [z.number().positive(), 0],
+    [z.int(), 1.5],
+    [z.string(), undefined],
+    [z.array(z.string()).max(2), ['a', 'b', 'c']],
+    [z.enum(['km', 'mi']), 'm'],
+    [z.email(), 'x'],
+  ].map(([rule, value]) => rule.safeParse(value, { error: plainMessage }).error.issues[0].message);
+  assert.deepEqual(refusals, [
+    'Use a number that is at most 5.',
+    'Use a number that is above 0.',
+    'This has to be a whole number.',
+    'Fill this in.',
+    'Use at most 2 items.',
+    'Choose one of: km, mi.',
+    'This is not in the expected form.',
+  ]);
 });

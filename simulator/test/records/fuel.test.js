@@ -151,3 +151,50 @@ test('two phones and the server end up alike, whatever the order of entry and of
     { seed: 84, numRuns: 15, endOnFailure: true },
   );
 });
+
+test('a refuel dated early tomorrow, or in 2300, is refused in plain words, new or edited', async (t) => {
+  const { phone, clock } = await startPhones(t);
+  const { id } = await phone.refuel(30);
+  const fields = { at: 'Choose today or an earlier date.' };
+  for (const at of [new Date(clock.now()).setHours(24, 1), Date.UTC(2300, 0)]) {
+    await assert.rejects(phone.refuel(30, { at }), { fields });
+    await assert.rejects(phone.convoy.garage.editRefuel(id, { at }), { fields });
+  }
+});
+
+test('a refuel and its vehicle are marked until the server has it', async (t) => {
+  const { phone, proxy } = await startPhones(t);
+  const marks = async () =>
+    [phone.vehicle(), ...(await phone.convoy.garage.refuels(phone.vehicleId))].map(
+      ({ syncState }) => syncState,
+    );
+  proxy.fault = () => 'fail';
+  await phone.refuel(30);
+  await phone.convoy.sync.now();
+  assert.deepEqual(await marks(), ['local', 'local']);
+  proxy.fault = () => null;
+  await phone.convoy.sync.now();
+  assert.deepEqual(await marks(), ['synced', 'synced']);
+});
+
+test('changed to electric offline, a car starts afresh on phone and server, and learns from charges to 80%', async (t) => {
+  const { phone, clock } = await startPhones(t);
+  const { garage } = phone.convoy;
+  await garage.editVehicle(phone.vehicleId, { seedConsumption: 6 });
+  await phone.convoy.sync.now();
+  await phone.setOnline(false);
+  await phone.refuel(40, { odometerKm: 0 });
+  await phone.refuel(35, { odometerKm: 500 });
+  await phone.record(10);
+  await garage.editVehicle(phone.vehicleId, { fuelType: 'electric', capacity: 60 });
+  assert.deepEqual([phone.vehicle().consumption, phone.vehicle().pct], [18, 100]);
+
+  for (const odometerKm of [1000, 1240]) {
+    clock.jump(60_000);
+    await phone.refuel(36, { full: false, levelAfter: 48, odometerKm });
+  }
+  await phone.setOnline(true);
+  await phone.convoy.sync.now();
+  const expected = { currentLevel: 48, learnedConsumption: 15, sampleCount: 1 };
+  assert.deepEqual([fuelOf(phone.vehicle()), await fuelOnServer(phone)], [expected, expected]);
+});

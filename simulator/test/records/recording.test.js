@@ -274,3 +274,14 @@ test('a solo drive with no vehicle is saved and backed up, and uses nobody’s f
   const { distanceKm, vehicleId, fuelUsed } = await phone.onServer(`/drives/${drive.id}`);
   assert.deepEqual([distanceKm, vehicleId, fuelUsed, phone.vehicle().currentLevel], [5, null, null, 50]);
 });
+
+test('a drive that another phone has deleted goes when its trace is asked for', async (t) => {
+  const { phone, addPhone } = await startPhones(t);
+  const { id } = await phone.record(1);
+  await phone.convoy.sync.now();
+  const tablet = await addPhone({ sameAs: phone });
+  await phone.convoy.drives.remove(id);
+  await phone.convoy.sync.now();
+  await assert.rejects(tablet.convoy.drives.trace(id), { message: /no longer in your account/ });
+  assert.equal(await tablet.convoy.drives.get(id), null);
+});

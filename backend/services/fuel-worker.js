@@ -1,0 +1,4 @@
+import { answerCalls } from '../maps/worker-calls.js';
+import { fuelAnswers } from './fuel-answers.js';
+
+answerCalls(fuelAnswers);
