@@ -9,6 +9,7 @@ import DriveReport from '../components/drive/DriveReport';
 import RenameDialog from '../components/drive/RenameDialog';
 import Page from '../components/layout/Page';
 import useDrive from '../hooks/useDrive';
+import useVehicle from '../hooks/useVehicle';
 import { convoy } from '../services/convoy';
 import { formatDateAndClock } from '../services/dates';
 
@@ -17,6 +18,7 @@ export default function DriveDetailScreen({ navigation, route }) {
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
   const drive = loaded.data;
+  const vehicle = useVehicle(drive?.vehicleId);
 
   if (!drive) {
     return (
@@ -29,11 +31,16 @@ export default function DriveDetailScreen({ navigation, route }) {
       </Page>
     );
   }
+  const facts = [
+    formatDateAndClock(drive.startedAt),
+    drive.tripId ? 'Group' : 'Solo',
+    vehicle?.name ?? (drive.vehicleId ? 'A deleted vehicle' : 'No vehicle'),
+  ];
   return (
     <Page
       back
       title={drive.title}
-      subtitle={`${formatDateAndClock(drive.startedAt)} · ${drive.tripId ? 'Group' : 'Solo'}`}
+      subtitle={facts.join(' · ')}
       action={{ icon: 'pen', label: 'Rename', onPress: () => setDialog('rename') }}
     >
       <DriveReport drives={[drive]} />

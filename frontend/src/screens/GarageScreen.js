@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import EmptyState from '../components/base/EmptyState';
 import Button from '../components/base/Button';
 import LoadingState from '../components/base/LoadingState';
+import OnceRestored from '../components/drive/OnceRestored';
 import VehicleCard from '../components/garage/VehicleCard';
 import VehicleDialog from '../components/garage/VehicleDialog';
 import OfflineNotice from '../components/layout/OfflineNotice';
@@ -18,11 +19,13 @@ export default function GarageScreen({ navigation }) {
       <OfflineNotice text="Changes are kept on this phone and backed up later." />
       {!loaded && <LoadingState />}
       {loaded && vehicles.length === 0 && (
-        <EmptyState
-          icon="car"
-          title="No vehicles yet"
-          text="Add yours, and Convoy keeps track of its fuel and range."
-        />
+        <OnceRestored things="vehicles">
+          <EmptyState
+            icon="car"
+            title="No vehicles yet"
+            text="Add yours, and Convoy keeps track of its fuel and range."
+          />
+        </OnceRestored>
       )}
       {vehicles.map((vehicle) => (
         <VehicleCard

@@ -23,7 +23,7 @@ const renderDrive = ({ item }) => <DriveCard drive={item} />;
 export default function HistoryScreen() {
   const [filter, setFilter] = useState('all');
   const pages = useDrivePages(filter);
-  const syncError = useStore(convoy.sync.store, ({ error }) => error);
+  const syncError = useStore(convoy.sync.store, ({ restored, error }) => (restored ? error : null));
   return (
     <Page scrolls={false} title="History">
       <CardList

@@ -58,7 +58,7 @@ export default function RefuelLogScreen({ navigation, route }) {
         renderItem={({ item: refuel }) => (
           <RefuelCard
             refuel={refuel}
-            fuelType={vehicle.fuelType}
+            vehicle={vehicle}
             onEdit={() => setOpen({ dialog: 'refuel', refuel })}
             onDelete={() => setOpen({ dialog: 'deleteRefuel', refuel })}
           />
@@ -104,7 +104,7 @@ export default function RefuelLogScreen({ navigation, route }) {
           {open.dialog === 'deleteVehicle' && (
             <ConfirmDialog
               title="Delete this vehicle?"
-              text="The drives that you recorded with it are kept."
+              text="Its refuel log and learned consumption are erased. The drives that you recorded with it are kept."
               label="Delete"
               onConfirm={() => convoy.garage.removeVehicle(vehicleId).then(() => navigation.goBack())}
               onClose={close}

@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import useUnits from '../../hooks/useUnits';
-import { formatDay } from '../../services/dates';
+import { formatClock, formatDay } from '../../services/dates';
 import { space } from '../../theme/tokens';
 import Card from '../base/Card';
-import Pill from '../base/Pill';
 import AppText from '../base/AppText';
+import NotBackedUp from './NotBackedUp';
 
 export default function DriveCard({ drive }) {
   const navigation = useNavigation();
   const units = useUnits();
   const facts = [
-    formatDay(drive.startedAt),
+    `${formatDay(drive.startedAt)}, ${formatClock(drive.startedAt)}`,
     formatDistance(drive.distanceKm * 1000, units),
     formatDuration(drive.movingTimeS),
     drive.tripId ? 'Group' : 'Solo',
@@ -30,14 +30,11 @@ export default function DriveCard({ drive }) {
       <AppText variant="meta" tone="inkSoft">
         {facts.join(' · ')}
       </AppText>
-      {drive.syncState === 'local' && (
-        <Pill status="warning" icon="cloud-arrow-up" label="Not backed up yet" style={styles.pill} />
-      )}
+      <NotBackedUp record={drive} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.hair },
-  pill: { alignSelf: 'flex-start', marginTop: space.xs },
 });

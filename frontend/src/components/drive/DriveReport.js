@@ -2,6 +2,7 @@ import { totalOf } from '@convoy/core/drives/metrics';
 import { formatDistance, formatDuration, formatFuel, formatSpeed } from '@convoy/core/units/format';
 import { useCallback } from 'react';
 
+import useFuelUnit from '../../hooks/useFuelUnit';
 import useLoaded from '../../hooks/useLoaded';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
@@ -15,6 +16,7 @@ const loadTraces = async (ids) => (await Promise.all(ids.map(convoy.drives.trace
 /** The trace and figures of one drive, or of all the drives of one trip together. */
 export default function DriveReport({ drives }) {
   const units = useUnits();
+  const fuelUnit = useFuelUnit();
   const ids = drives.map(({ id }) => id).join();
   const trace = useLoaded(useCallback(() => loadTraces(ids.split(',')), [ids]));
   const total = totalOf(drives);
@@ -29,7 +31,10 @@ export default function DriveReport({ drives }) {
           { label: 'Moving time', value: formatDuration(total.movingTimeS) },
           { label: 'Top speed', value: formatSpeed(total.topSpeedKmh, units) },
           { label: 'Average speed', value: formatSpeed(total.averageSpeedKmh, units) },
-          total.fuelUsed != null && { label: 'Fuel used', value: formatFuel(total.fuelUsed, total.fuelType) },
+          total.fuelUsed != null && {
+            label: 'Fuel used',
+            value: formatFuel(total.fuelUsed, total.fuelType, fuelUnit),
+          },
         ]}
       />
     </>

@@ -1,8 +1,10 @@
-import { readRefuelForm, refuelToForm } from '@convoy/core/input/forms';
-import { fuelUnit } from '@convoy/core/units/format';
+import { changedFields, readRefuelForm, refuelToForm } from '@convoy/core/input/forms';
+import { amountLabel } from '@convoy/core/units/format';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import useForm from '../../hooks/useForm';
+import useFuelUnit from '../../hooks/useFuelUnit';
 import useUnits from '../../hooks/useUnits';
 import useVehicle from '../../hooks/useVehicle';
 import { convoy } from '../../services/convoy';
@@ -11,16 +13,33 @@ import DateField from '../base/DateField';
 import Dialog from '../base/Dialog';
 import Field from '../base/Field';
 import FormDialog from '../base/FormDialog';
+import Labelled from '../base/Labelled';
+import Segmented from '../base/Segmented';
 import { FUEL_TYPES } from './fuel-types';
 
 const newRefuel = () => ({
   at: new Date(),
   amount: '',
   full: true,
+  percentAfter: '',
   odometer: '',
   price: '',
   missedPrevious: false,
+  drivenUnrecorded: null,
 });
+
+const UNRECORDED = 'Was the car driven without Convoy?';
+const NO_OR_YES = [
+  { value: false, label: 'No' },
+  { value: true, label: 'Yes' },
+];
+
+const unanswered = () =>
+  Object.assign(new Error('Unanswered'), {
+    fields: {
+      drivenUnrecorded: 'This is far more than the recorded driving explains. Choose one, then save.',
+    },
+  });
 
 /** Edits `refuel`, or logs a new one. */
 export default function RefuelDialog({ vehicleId, ...rest }) {
@@ -38,16 +57,28 @@ export default function RefuelDialog({ vehicleId, ...rest }) {
 
 function RefuelForm({ vehicle, refuel, onClose }) {
   const units = useUnits();
+  const fuelUnit = useFuelUnit();
+  const read = (typed) => readRefuelForm(typed, { vehicle, units, fuelUnit });
+  const [initial] = useState(() =>
+    refuel ? refuelToForm(refuel, { vehicle, units, fuelUnit }) : newRefuel(),
+  );
   const form = useForm({
-    initial: refuel ? refuelToForm(refuel, units) : newRefuel(),
-    read: (typed) => readRefuelForm(typed, { vehicle, units }),
+    initial,
+    read,
     async save(values) {
+      const { garage } = convoy;
+      if (
+        values.drivenUnrecorded === null &&
+        (await garage.suggestsUnrecordedDriving(vehicle.id, values, refuel?.id))
+      )
+        throw unanswered();
       await (refuel
-        ? convoy.garage.editRefuel(refuel.id, values)
-        : convoy.garage.addRefuel(vehicle.id, values));
+        ? garage.editRefuel(refuel.id, changedFields(read(initial).values ?? {}, values))
+        : garage.addRefuel(vehicle.id, values));
       onClose();
     },
   });
+  const unrecorded = form.field('drivenUnrecorded');
   return (
     <FormDialog
       title={refuel ? 'Edit refuel' : 'New refuel'}
@@ -55,11 +86,34 @@ function RefuelForm({ vehicle, refuel, onClose }) {
       saveLabel="Save refuel"
       onClose={onClose}
     >
-      <Field label="Amount" unit={fuelUnit(vehicle.fuelType)} inputMode="decimal" {...form.field('amount')} />
+      {(unrecorded.error || unrecorded.value !== null) && (
+        <Labelled
+          label={UNRECORDED}
+          error={unrecorded.error}
+          hint="If it was, Convoy learns nothing from this refuel without odometer readings."
+        >
+          <Segmented label={UNRECORDED} options={NO_OR_YES} {...unrecorded} />
+        </Labelled>
+      )}
+      <Field
+        label="Amount"
+        unit={amountLabel(vehicle.fuelType, fuelUnit)}
+        inputMode="decimal"
+        {...form.field('amount')}
+      />
       <View>
         <Choice label={FUEL_TYPES[vehicle.fuelType].full} {...form.field('full')} />
         <Choice label="Missed one before this" {...form.field('missedPrevious')} />
       </View>
+      {!form.typed.full && (
+        <Field
+          label="Level after (optional)"
+          hint="With it, Convoy learns from this refuel too."
+          unit="%"
+          inputMode="decimal"
+          {...form.field('percentAfter')}
+        />
+      )}
       <DateField label="Date" {...form.field('at')} />
       <Field label="Odometer (optional)" unit={units} inputMode="decimal" {...form.field('odometer')} />
       <Field label="Price (optional)" inputMode="decimal" {...form.field('price')} />

@@ -9,7 +9,8 @@ import ListRow from '../base/ListRow';
 import { FUEL_TYPES } from './fuel-types';
 import VehicleDialog from './VehicleDialog';
 
-export default function VehiclePicker({ label = 'Vehicle', value, error, onChange }) {
+/** With `allowNone`, a drive may be in none of the user's vehicles, which is the value null. */
+export default function VehiclePicker({ label = 'Vehicle', allowNone, value, error, onChange }) {
   const vehicles = useStore(convoy.garage.store, (garage) => garage.vehicles);
   const [adding, setAdding] = useState(false);
   return (
@@ -25,6 +26,16 @@ export default function VehiclePicker({ label = 'Vehicle', value, error, onChang
             onChange={() => onChange(id)}
           />
         ))}
+        {allowNone && (
+          <Choice
+            role="radio"
+            icon="user"
+            label="No vehicle"
+            detail="A ride in someone else’s car"
+            value={!value}
+            onChange={() => onChange(null)}
+          />
+        )}
         <ListRow icon="plus" label="Add a vehicle" onPress={() => setAdding(true)} />
       </ListCard>
       {adding && <VehicleDialog onAdded={({ id }) => onChange(id)} onClose={() => setAdding(false)} />}
