@@ -8,6 +8,32 @@ import { wrapLon } from '@convoy/core/geo/distance';
 import zoneAt from '@photostructure/tz-lookup';
 import Database from 'better-sqlite3';
 
+// Valhalla aborts on a name that is only another zone's alias, such as Europe/Vaduz. So a map gets whichever of
+// these, all of which it knows, keeps the same time.
+const KNOWN_ZONES = [
+  ...Array.from({ length: 27 }, (_, index) => index - 14).map((west) =>
+    west === 0 ? 'Etc/GMT' : `Etc/GMT${west > 0 ? '+' : ''}${west}`,
+  ),
+  ...`Europe/London Europe/Paris Europe/Athens Atlantic/Azores Africa/Cairo Africa/Casablanca Asia/Jerusalem
+    Asia/Tehran Asia/Kabul Asia/Kolkata Asia/Kathmandu Asia/Yangon Australia/Darwin Australia/Adelaide
+    Australia/Sydney Pacific/Auckland America/Anchorage America/Los_Angeles America/Denver America/Chicago
+    America/New_York America/Halifax America/St_Johns America/Nuuk America/Santiago`.split(/\s+/),
+];
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+function weeklyOffsets(timeZone) {
+  const format = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset', year: 'numeric' });
+  return Array.from({ length: 52 }, (_, week) => format.format(Date.now() + week * WEEK_MS));
+}
+
+export function knownZoneAt({ lat, lon }) {
+  const wanted = weeklyOffsets(zoneAt(lat, lon));
+  const weeksAlike = KNOWN_ZONES.map(
+    (zone) => weeklyOffsets(zone).filter((offset, week) => offset === wanted[week]).length,
+  );
+  return KNOWN_ZONES[weeksAlike.indexOf(Math.max(...weeksAlike))];
+}
+
 const listIn = (mapDir) => path.join(mapDir, 'time-zones.json');
 
 export const hasTimeZones = (mapDir) => existsSync(listIn(mapDir));
@@ -15,7 +41,7 @@ export const hasTimeZones = (mapDir) => existsSync(listIn(mapDir));
 function zoneOf({ rings }) {
   const outline = rings.reduce((longest, ring) => (ring.length > longest.length ? ring : longest));
   const { south, west, north, east } = boundsOf(outline.map(([lon, lat]) => ({ lat, lon })));
-  return zoneAt((south + north) / 2, wrapLon((west + east) / 2));
+  return knownZoneAt({ lat: (south + north) / 2, lon: wrapLon((west + east) / 2) });
 }
 
 /**

@@ -4,6 +4,7 @@ import { distanceM } from '@convoy/core/geo/distance';
 import { nearestOnLine, pointAlong } from '@convoy/core/route/line';
 import { openTestRoads } from '../../../test-support/maps.js';
 import { needsShared } from '../../../test-support/needs.js';
+import { knownZoneAt } from '../../maps/routing/time-zones.js';
 import { shifted } from '../../maps/sample/sketch.js';
 import { planTripRoute } from '../../maps/trip-route.js';
 import { drawnAt, drawnRoads } from '../support/drawn-roads.js';
@@ -119,6 +120,17 @@ test('field case: a pass that closes for the winter is driven in July, and the v
   ]) {
     assert.equal(await takesShortcut(scene, { departure: closed }), false, `${scene} at ${closed}`);
     assert.equal(await takesShortcut(scene, { departure: open }), true, `${scene} at ${open}`);
+  }
+});
+
+test('a map gets a time zone that the builder knows, with its own country’s hours', () => {
+  for (const [lat, lon, zone] of [
+    [47.14, 9.52, 'Europe/Paris'],
+    [45.07, -64.5, 'America/Halifax'],
+    [35.7, 139.7, 'Etc/GMT-9'],
+    [27.7, 85.3, 'Asia/Kathmandu'],
+  ]) {
+    assert.equal(knownZoneAt({ lat, lon }), zone);
   }
 });
 
