@@ -4,6 +4,8 @@
 //   behind has a negative distance, so that no later line goes back to it.
 // - `legs: [{stopId, distanceM, durationS, has}]`: the way to each stop that the leader has yet to drive to
 // - `unrouted: [{stopId, code}]`: the stops and via points that no road leads to
+// - `addedBehindIds`: stops that were added where the leader had already driven. The line passes them for the
+//   cars behind, and those beyond go back on routes of their own.
 import { angleBetweenDeg } from '@convoy/core/geo/distance';
 import { pointAlong } from '@convoy/core/route/line';
 import { OFF_ROUTE_M } from '@convoy/core/route/progress';
@@ -43,7 +45,7 @@ async function splitStops(stops, hasPassed = () => false) {
 }
 
 /** `route` was planned through some points and then the stops `ahead`. `behindM` places others, by id. */
-function withStops(route, { ahead, behind }, behindM = {}) {
+function withStops(route, { ahead, behind }, behindM = {}, addedBehindIds = []) {
   const idAt = (index) => ahead.at(index - route.waypointsM.length).id;
   const aheadM = route.waypointsM.slice(-ahead.length);
   const placed = [
@@ -55,6 +57,7 @@ function withStops(route, { ahead, behind }, behindM = {}) {
   return {
     ...route,
     stopsM: byId(placed.filter((entry) => !isVia(entry))),
+    addedBehindIds,
     viasM: byId(placed.filter(isVia)),
     legs: route.legs.map(({ to, ...leg }) => ({ stopId: idAt(to), ...leg })),
     unrouted: route.unrouted.map(({ index, code }) => ({ stopId: idAt(index), code })),
@@ -105,6 +108,7 @@ async function planFromOldLine(plan, { from, stops, previous }) {
   const bypassedM = isOnLine ? alongM : progressBesideLineM(old, drivenM, from);
 
   const oldM = new Map(stops.map((stop) => [stop, servedAtM(old, stop)]));
+  const isNew = (stop) => servedAtM(old, stop) === undefined || old.route.addedBehindIds?.includes(stop.id);
   const split = await splitStops(stops, async (stop) => {
     if (stop.via) return oldM.get(stop) <= bypassedM;
     // A new stop on the road between the last car and the leader is for the cars that have yet to pass it.
@@ -127,6 +131,7 @@ async function planFromOldLine(plan, { from, stops, previous }) {
     withArrivals(route, kept.filter(({ via }) => !via).map(keptM)),
     split,
     Object.fromEntries(kept.map((stop) => [stop.id, keptM(stop)])),
+    kept.filter(isNew).map(({ id }) => id),
   );
 }
 

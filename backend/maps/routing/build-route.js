@@ -38,7 +38,7 @@ function addTime(times, atM, atS) {
  * - `has`: the avoidable kinds of road that it uses
  * - `passes: [{waypoint, index}]`: each requested point after its start, by its place in the request
  */
-export function buildRoute(legs, { drivingSide, traffic, unrouted = [] }) {
+export function buildRoute(legs, { drivingSide, traffic, unrouted }) {
   const points = [legs[0].points[0]];
   const waypointsM = [0];
   for (const { index } of unrouted) waypointsM[index] = null;
@@ -49,9 +49,7 @@ export function buildRoute(legs, { drivingSide, traffic, unrouted = [] }) {
   let totalM = 0;
   let totalS = 0;
 
-  legs.forEach((given, legIndex) => {
-    const passes = [{ waypoint: legIndex + 1, index: given.points.length - 1 }];
-    const leg = { passes, ferries: [], has: [], ...given };
+  legs.forEach((leg, legIndex) => {
     const [startM, startS] = times.at(-1);
     const isUTurn = turnsBack(points, leg.points);
     const pointsM = leg.points.map((point) => {

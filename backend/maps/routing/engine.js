@@ -50,11 +50,13 @@ const readEdge = (edge, index, edges) => ({
   endsAtSideRoad: edge.end_node.intersecting_edges?.some(({ driveability }) => driveability === 'both'),
 });
 
-/** Valhalla lists the nearest road that leads anywhere, and any nearer ones that are cut off. */
-const connectedRoad = (edges, point) =>
-  edges
+/** Valhalla lists all roads within a radius. With none, the nearest that leads anywhere and any nearer that do not. */
+function bestRoad(edges, location) {
+  const roads = edges
     .map((edge) => ({ lat: edge.correlated_lat, lon: edge.correlated_lon }))
-    .sort((a, b) => distanceM(b, point) - distanceM(a, point))[0] ?? null;
+    .sort((a, b) => distanceM(a, location) - distanceM(b, location));
+  return roads.at(location.radius ? 0 : -1) ?? null;
+}
 
 function callsTo(actor, enqueue) {
   /** For a leg within one edge, Valhalla may name the edge that runs the other way, with falling shares. */
@@ -102,7 +104,7 @@ function callsTo(actor, enqueue) {
       if (locations.length === 0) return [];
       const query = { costing: 'auto', costing_options: { auto: WITHOUT_TRAFFIC }, locations };
       const found = await enqueue(() => actor.locate(query));
-      return found.map(({ edges }, index) => connectedRoad(edges ?? [], locations[index]));
+      return found.map(({ edges }, index) => bestRoad(edges ?? [], locations[index]));
     },
 
     /** The graph edges under a leg, with their typical times. None for a leg that is too short to follow. */

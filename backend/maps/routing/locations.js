@@ -6,7 +6,8 @@ const ON_THE_ROAD_M = 12;
 // A place is reached from a road that a car can stop on, at the place's own level.
 const STOPPABLE = { exclude_tunnel: true, exclude_bridge: true, exclude_ramp: true, exclude_ferry: true };
 
-const isCar = ({ headingDeg, onRoad }) => headingDeg != null || onRoad;
+/** How far a car's fix may be from its own carriageway, and nearer to the other. */
+const GPS_ERROR_M = 30;
 
 const toLocation = ({ lat, lon, headingDeg }) => ({
   lat,
@@ -16,13 +17,18 @@ const toLocation = ({ lat, lon, headingDeg }) => ({
 
 export const viaLocation = (point) => ({ ...toLocation(point), type: 'via' });
 
-export const stopLocation = (point) => ({ ...toLocation(point), search_filter: STOPPABLE });
+/** The search for a point's road, which must run the way the point faces if any near it does. */
+export const roadSearch = (point, { isStop }) => ({
+  ...toLocation(point),
+  ...(point.headingDeg != null && { radius: GPS_ERROR_M }),
+  ...(isStop && { search_filter: STOPPABLE }),
+});
 
-/** Where to look for a point's road, in order of preference. A car is on whatever road it is nearest to. */
+/** Where to look for a point's road, in order of preference. A car may be on any kind. */
 function searchesFor(point, role) {
   const location = toLocation(point);
-  if (role === 'via') return point.headingDeg == null ? [location] : [];
-  if (isCar(point)) return [];
+  if (role === 'via' || point.headingDeg != null) return [roadSearch(point, { isStop: false })];
+  if (point.onRoad) return [];
   // A phone that has a fix and no heading is under the sky, not in a tunnel that passes near.
   if (role === 'start') {
     return [
@@ -31,7 +37,7 @@ function searchesFor(point, role) {
     ];
   }
   return [
-    { ...stopLocation(point), search_cutoff: ON_THE_ROAD_M },
+    { ...roadSearch(point, { isStop: true }), search_cutoff: ON_THE_ROAD_M },
     { ...location, search_filter: { ...STOPPABLE, max_road_class: 'trunk' } },
   ];
 }
@@ -50,6 +56,6 @@ export async function locationsOf(engine, points) {
     throw anyRoad ? noRoute() : offMap();
   }
   return points.map((point, index) =>
-    (roles[index] === 'via' ? viaLocation : toLocation)(roads[index] ?? point),
+    (roles[index] === 'via' ? viaLocation : toLocation)({ ...point, ...roads[index] }),
   );
 }

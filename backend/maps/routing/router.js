@@ -3,7 +3,7 @@ import { openTraffic } from '../traffic/traffic.js';
 import { buildRoute } from './build-route.js';
 import { openEngine } from './engine.js';
 import { pathFinder } from './find-path.js';
-import { stopLocation, viaLocation } from './locations.js';
+import { roadSearch } from './locations.js';
 import { planLeg } from './plan-leg.js';
 import { planLegs } from './plan-legs.js';
 import { hasTimeZones } from './time-zones.js';
@@ -38,7 +38,7 @@ export async function openRouter({ mapDir, trafficFile, drivingSideAt, log }) {
     /** For each point, the nearest point within `withinM` of a road that it could lie on, or null. */
     nearestRoads(points, { withinM, caller }) {
       const locate = (point) => ({
-        ...(point.via ? viaLocation : stopLocation)(point),
+        ...roadSearch(point, { isStop: !point.via }),
         search_cutoff: withinM,
       });
       return callsFor(caller).nearestRoads(points.map(locate));
@@ -54,12 +54,4 @@ export async function openRouter({ mapDir, trafficFile, drivingSideAt, log }) {
 
     close: async () => traffic?.close(),
   };
-}
-
-export async function planRoute({ engine: { callsFor }, speeds, drivingSide }, points) {
-  const [engine, isLive] = [callsFor(), speeds?.size > 0];
-  const findPath = pathFinder(engine, { isLive, departure: isLive && 'current' });
-  const planner = { engine, findPath, speeds: isLive && speeds };
-  const { legs, unrouted } = await planLegs((ends) => planLeg(planner, ends), points, {});
-  return buildRoute(legs, { drivingSide, unrouted, traffic: isLive ? 'live' : 'typical' });
 }

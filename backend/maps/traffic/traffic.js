@@ -41,7 +41,7 @@ export async function openTraffic({ file, mapDir, log, onClosuresChange }) {
     const haveClosuresChanged = !isDeepStrictEqual(closures, next.closures);
     ({ speeds, closures } = next);
     hasLoaded = true;
-    if (haveClosuresChanged) onClosuresChange?.();
+    if (haveClosuresChanged) onClosuresChange();
     return stretches.length;
   }
 

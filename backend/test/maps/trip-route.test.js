@@ -202,6 +202,7 @@ test('a stop added behind the leader is 1.5 minutes ahead of a follower, who the
   const stops = [{ id: 'added', ...carAt(overThePass, 4200) }, summit];
   const real = await replan(overThePass, { stops, rearM: 3000, leaderM: 6000 });
   assertNear(real.stopsM.added, 1400, 2);
+  assert.deepEqual(real.addedBehindIds, ['added']);
   assert.deepEqual([arrivalsOf(real), repeatedM(real)], [[real.stopsM.added, real.distanceM], 0]);
 });
 
