@@ -6,10 +6,15 @@ const BETWEEN_ROUTES_MS = 4000;
 const LONGEST_WAIT_MS = 30_000;
 const HEADING_FROM_KMH = 5;
 
-function pointsOf({ from, stops }) {
+function bodyOf({ from, vias, stops, avoid }) {
   const facing = from.headingDeg !== null &&
     from.speedKmh >= HEADING_FROM_KMH && { headingDeg: from.headingDeg };
-  return [{ lat: from.lat, lon: from.lon, ...facing }, ...stops.map(({ lat, lon }) => ({ lat, lon }))];
+  const onward = [...vias, ...stops].map(({ lat, lon, via }) => ({ lat, lon, ...(via && { via }) }));
+  return {
+    points: [{ lat: from.lat, lon: from.lon, ...facing }, ...onward],
+    ...(avoid?.length > 0 && { avoid }),
+    ...(onward.length > 1 && { skipUnroutable: true }),
+  };
 }
 
 const targetOf = (request) =>
@@ -37,7 +42,7 @@ export function createRouteAsker({ device, api }, onRoute) {
     call = mine;
     try {
       const options = { timeoutMs: TIMEOUT_MS, signal: mine.controller.signal };
-      const route = await api.post('/routes', { points: pointsOf(request) }, options);
+      const route = await api.post('/routes', bodyOf(request), options);
       if (call !== mine) return;
       call = null;
       nextAt = clock.monotonic() + BETWEEN_ROUTES_MS;

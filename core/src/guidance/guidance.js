@@ -1,15 +1,34 @@
 // Turn-by-turn as `(state, fix) → state`. The network, the voice and the clock stay outside.
-// A `plan` is `{route, line, stops, doneStopIds}`, with `route` and `line` null where there is no shared line.
+// A `plan` is `{route, line, stops, doneStopIds, avoid}`, with `route` and `line` null where there is no shared
+// line. Its via points are kept apart in `vias`, since they only shape a route.
+import { bearingDeg, distanceM } from '../geo/distance.js';
 import { trackProgress } from '../route/progress.js';
 import { etasTo } from './eta.js';
 import { nextManeuver, nextPrompt, NOTHING_TOLD, stepsToTell } from './maneuvers.js';
-import { isFollowing, isWorthReplacing, ownRouteOf, serves, stopsToRoute, wayBack } from './own-route.js';
-import { approachTo, hasDrivenPast, stayedAt, stopReached, stopsToDo } from './stops.js';
+import {
+  isFollowing,
+  isWorthReplacing,
+  ownRouteOf,
+  serves,
+  stopsToRoute,
+  viasAhead,
+  wayBack,
+} from './own-route.js';
+import {
+  approachTo,
+  haltAt,
+  hasDrivenPast,
+  stayedAt,
+  stopReached,
+  stopsToDo,
+  wasAddedBehind,
+} from './stops.js';
 
 export const NO_GUIDANCE = {
   mode: 'idle',
   maneuver: null,
   back: null,
+  leftOut: null,
   drivingSide: 'right',
   ownLine: null,
   nextStopId: null,
@@ -25,16 +44,24 @@ export const startGuidance = () => ({
   fix: null,
   progress: null,
   startedAt: undefined,
+  halt: null,
   reachedIds: [],
   approach: null,
   own: null,
   spoken: { line: null, steps: [], stopIds: '', told: NOTHING_TOLD },
 });
 
-export function withPlan(state, { route, line, stops, doneStopIds }) {
+export function withPlan(state, { route, line, stops: points, doneStopIds, avoid }) {
   const shared = route && line ? { ...route, stopsM: route.stopsM ?? {} } : null;
   const sameLine = shared?.line === state.plan?.route?.line;
-  const plan = { route: shared, line: shared && (sameLine ? state.plan.line : line), stops, doneStopIds };
+  const plan = {
+    route: shared,
+    line: shared && (sameLine ? state.plan.line : line),
+    stops: points.filter(({ via }) => !via),
+    vias: points.filter(({ via }) => via),
+    doneStopIds,
+    avoid,
+  };
   if (sameLine) return { ...state, plan };
   // The new ETA shows at once, without waiting for the next fix.
   return { ...state, plan, progress: shared && state.fix && trackProgress(line, null, state.fix) };
@@ -55,9 +82,12 @@ export function withFix(previous, fix, progress) {
     fix,
     progress: plan?.line ? (progress ?? trackProgress(plan.line, previous.progress, fix)) : null,
     startedAt: stayedAt(previous.startedAt, fix),
+    halt: haltAt(previous.halt, fix),
     own: own && { ...own, progress: trackProgress(own.line, own.progress, fix) },
   };
-  const visit = plan && { stops: plan.stops, doneStopIds: doneIdsOf(state), fix, startedAt: state.startedAt };
+  const courses = [plan?.route && { ...plan, progress: state.progress }, state.own].filter(Boolean);
+  const { startedAt, halt } = state;
+  const visit = plan && { stops: plan.stops, doneStopIds: doneIdsOf(state), fix, startedAt, halt, courses };
   const arrivedAt = visit && stopReached(visit, placeOf(state));
   return {
     state: arrivedAt ? { ...state, reachedIds: [...state.reachedIds, arrivedAt.id] } : state,
@@ -72,15 +102,18 @@ export const withOwnRoute = (state, route, request) => ({
 });
 
 /** Which route to guide along, if any, and whether one of its own has to be asked for. */
-function chooseCourse({ plan, progress, own: held, fix }, toDo) {
+function chooseCourse({ plan, progress, own: held, fix }, toDo, isBehind) {
   const shared = plan.route && { route: plan.route, line: plan.line, progress };
   const onLine = shared && isFollowing(progress);
-  if (onLine && plan.route.stopsM[toDo[0].id] !== undefined)
+  if (onLine && !isBehind && plan.route.stopsM[toDo[0].id] !== undefined)
     return { mode: 'onLine', course: shared, own: null };
 
   const stops = stopsToRoute(toDo, plan.route);
   const own = held && serves(held, stops) ? held : null;
-  const request = !own || isWorthReplacing(own, fix) ? { from: fix, stops } : null;
+  const request =
+    !own || isWorthReplacing(own, fix)
+      ? { from: fix, vias: viasAhead(plan, progress, stops[0]), stops, avoid: plan.avoid }
+      : null;
   if (own && isFollowing(own.progress)) return { mode: 'ownRoute', course: own, own };
   if (onLine) return { mode: 'onLine', course: shared, own, request };
   const lines = [shared, own].filter(Boolean);
@@ -100,28 +133,38 @@ function scriptFor(spoken, { route, line }, toDo) {
   return { line, stopIds, steps, told: spoken.line === line ? spoken.told : NOTHING_TOLD };
 }
 
+const pointerTo = (stop, fix) =>
+  stop ? { stopId: stop.id, bearingDeg: bearingDeg(fix, stop), distanceM: distanceM(fix, stop) } : null;
+
 /**
- * What to show, say and ask for: `{state, view, prompt, request}`. `request` is `{from, stops}` for as long as
- * the car needs a route of its own.
+ * What to show, say and ask for: `{state, view, prompt, request}`. `request` is `{from, vias, stops, avoid}` for
+ * as long as the car needs a route of its own. `view.leftOut` points to the next stop that no road leads to.
  */
 export function advise(state, { traffic, units, mayChat }, now) {
   const { plan, fix } = state;
   const idle = { state, view: NO_GUIDANCE, prompt: null, request: null };
   if (!plan?.stops.length) return idle;
   const place = placeOf(state);
-  const toDo = stopsToDo(plan.stops, doneIdsOf(state), place);
-  if (toDo.length === 0) return { ...idle, view: { ...NO_GUIDANCE, mode: 'arrived' } };
-  const [next] = toDo;
+  const remaining = stopsToDo(plan.stops, doneIdsOf(state), place);
+  if (remaining.length === 0) return { ...idle, view: { ...NO_GUIDANCE, mode: 'arrived' } };
+  const isLeftOut = ({ id }) => plan.route?.unrouted?.some(({ stopId }) => stopId === id);
+  const toDo = remaining.filter((stop) => !isLeftOut(stop));
+  const next = toDo[0] ?? remaining[0];
   if (!fix) return { ...idle, view: { ...NO_GUIDANCE, nextStopId: next.id } };
+  const leftOut = pointerTo(remaining.find(isLeftOut), fix);
+  if (toDo.length === 0)
+    return { ...idle, view: { ...NO_GUIDANCE, mode: 'noRoute', nextStopId: next.id, leftOut } };
 
-  const { mode, course, own, back = null, request = null } = chooseCourse(state, toDo);
   const approach = approachTo(state.approach, next, fix);
+  const isBehind = wasAddedBehind(next, approach, place, plan.route);
+  const { mode, course, own, back = null, request = null } = chooseCourse(state, toDo, isBehind);
   const destination = plan.stops[plan.stops.length - 1];
   const skippable = next !== destination && hasDrivenPast(next, approach, place, mode === 'onLine');
   const view = {
     ...NO_GUIDANCE,
     mode,
     back,
+    leftOut,
     drivingSide: (own?.route ?? plan.route ?? NO_GUIDANCE).drivingSide,
     ownLine: own?.line.points ?? null,
     nextStopId: next.id,

@@ -9,6 +9,7 @@ const ASK_AGAIN_AFTER_M = 50;
 const LOOK_BACK_M = 500;
 const ON_THE_ROAD_M = 30;
 const POINT_AHEAD_M = 100;
+const VIA_WELL_AHEAD_M = 500;
 
 export const isFollowing = (progress) => Boolean(progress) && !progress.offLine && !progress.wrongWay;
 
@@ -18,10 +19,22 @@ export function stopsToRoute(toDo, shared) {
   return served < 0 ? toDo : toDo.slice(0, served + 1);
 }
 
-/** `route` is the server's answer for the points `[from, ...stops]`, and `fix` where the car is by now. */
-export function ownRouteOf(route, { from, stops }, fix) {
+/**
+ * The via points that bring a car back onto the shared way to `stop`. It is taken to have got as far along the
+ * line as it has come since leaving it, so that it is never sent back to one.
+ */
+export function viasAhead({ route, line, vias }, progress, stop) {
+  if (!route?.viasM || !progress) return [];
+  const leftAtM = progress.alongRouteM;
+  const fromM = leftAtM + distanceM(pointAlong(line, leftAtM), progress) + VIA_WELL_AHEAD_M;
+  return vias.filter(({ id }) => route.viasM[id] > fromM && route.viasM[id] < route.stopsM[stop.id]);
+}
+
+/** `route` is the server's answer for the points `[from, ...vias, ...stops]`, and `fix` where the car is by now. */
+export function ownRouteOf(route, { from, vias, stops }, fix) {
   const line = prepareLine(decodePolyline(route.line));
-  const stopsM = Object.fromEntries(stops.map((stop, i) => [stop.id, route.waypointsM[i + 1]]));
+  const placed = stops.map((stop, i) => [stop.id, route.waypointsM[1 + vias.length + i]]);
+  const stopsM = Object.fromEntries(placed.filter(([, atM]) => atM !== null));
   const progress = trackProgress(line, null, from);
   return {
     route: { ...route, stopsM },

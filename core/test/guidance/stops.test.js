@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { withOwnRoute } from '../../src/guidance/guidance.js';
 import { guidedOn } from '../support/guided.js';
 import { assertNear, at, lineThrough } from '../support/lines.js';
+import { routeAlong } from '../support/routes.js';
 
 const ROAD = lineThrough([0], [6000]);
 const OUT_AND_BACK = lineThrough([0], [3000], [0]);
+/** The way back is 70 m from the way out, and ends 2 km before the place to turn. */
+const DIVIDED = lineThrough([0], [4000], [4000, 70], [2000, 70]);
 const TWO_STOPS = { cafe: 2000, lake: 6000 };
 
 test('check 6: stopping within 100 m of stop 1 reaches it once, and guidance moves to stop 2', () => {
@@ -70,4 +74,56 @@ test('reaching a later stop leaves a missed one behind, while a stop added above
   assert.deepEqual([car.arrivals, car.view.nextStopId], [['farm'], 'lake']);
   const added = guidedOn(ROAD, { fuel: 4000, farm: 2000, lake: 6000 }).follow(['farm']).drive(2100, 2200);
   assert.equal(added.view.nextStopId, 'fuel');
+});
+
+/** A car with one stop, on a shared line or on a route of its own that ends as near as the road gets. */
+function drivingTo(place, line, { shared, steps }) {
+  const car = guidedOn(line, { end: line.lengthM }, { shared, steps });
+  car.follow([], { stops: [{ ...car.stops[0], ...place }] }).drive(0, 0);
+  if (!shared) car.state = withOwnRoute(car.state, routeAlong(line, { steps }), car.request);
+  return car;
+}
+
+test('field case: a car that parks where the route ends, 231 m from the lake, has arrived', () => {
+  for (const shared of [true, false]) {
+    const car = drivingTo(at(6000, 231), ROAD, { shared });
+    assert.deepEqual(car.drive(0, 5830).halt(5840).arrivals, []);
+    assert.deepEqual(car.drive(5840, 5990).halt(6000).arrivals, ['end']);
+  }
+});
+
+test('field case: a queue that passes the destination on the other carriageway is told to turn round', () => {
+  const steps = [[4000, 'uturn', 'Make a U-turn']];
+  for (const shared of [true, false]) {
+    for (const queueKmh of [10, 2]) {
+      const car = drivingTo(at(2000, 70), DIVIDED, { shared, steps });
+      car.drive(0, 1700).drive(1700, 2300, queueKmh);
+      assert.deepEqual([car.arrivals, car.view.maneuver.turn], [[], 'uturn']);
+      assert.deepEqual(car.drive(2300, 6050).halt(6060).arrivals, ['end']);
+    }
+  }
+});
+
+test('a car that stays across the road for 3 minutes has arrived, unless it has yet to set off', () => {
+  const stay = (car, alongM, seconds) => Array.from({ length: seconds }, () => car.halt(alongM)).at(-1);
+  const car = guidedOn(DIVIDED, { end: DIVIDED.lengthM }).drive(0, 1990);
+  assert.deepEqual(stay(car, 2000, 170).arrivals, []);
+  assert.deepEqual(stay(car, 2000, 15).arrivals, ['end']);
+
+  const opposite = lineThrough([0], [2000], [2000, 70], [0, 70], [-3000, 70]);
+  assert.deepEqual(stay(guidedOn(opposite, { cafe: 4070, end: 7070 }), 0, 400).arrivals, []);
+});
+
+test('the next stop counts at once from its own road, and from a street round the corner', () => {
+  assert.deepEqual(guidedOn(OUT_AND_BACK, { end: 5000 }).drive(0, 990).halt(1000).arrivals, ['end']);
+  const oneWayBlock = lineThrough([0], [1400], [1400, -400], [1000, -400], [1000, -100]);
+  const car = guidedOn(oneWayBlock, { end: oneWayBlock.lengthM });
+  assert.deepEqual(car.drive(0, 990).halt(1000).arrivals, ['end']);
+});
+
+test('a loop that via points shape does not finish when it passes the destination on the way', () => {
+  const car = guidedOn(OUT_AND_BACK, { end: 5000 });
+  car.follow([], { route: { ...car.route, viasM: { far: 3000 } } });
+  assert.deepEqual(car.drive(0, 990).halt(1000).arrivals, []);
+  assert.deepEqual(car.drive(1000, 4990).halt(5000).arrivals, ['end']);
 });
