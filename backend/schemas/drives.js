@@ -44,6 +44,7 @@ export const newDrive = z
     tripId: id.nullish(),
     title: driveTitle.nullish(),
     fuelUsed: upTo(1e6).nullish(),
+    fuelType: fuelType.nullish().describe('What `fuelUsed` is an amount of. By default, the vehicle’s fuel.'),
     points: optional(plainPoints),
   })
   .superRefine((drive, context) => {

@@ -9,13 +9,16 @@ import DriveReport from '../components/drive/DriveReport';
 import RenameDialog from '../components/drive/RenameDialog';
 import Page from '../components/layout/Page';
 import useDrive from '../hooks/useDrive';
+import useTask from '../hooks/useTask';
 import useVehicle from '../hooks/useVehicle';
 import { convoy } from '../services/convoy';
 import { formatDateAndClock } from '../services/dates';
+import { saveDownload } from '../services/download';
 
 export default function DriveDetailScreen({ navigation, route }) {
   const loaded = useDrive(route.params.driveId);
   const [dialog, setDialog] = useState(null);
+  const exporting = useTask();
   const close = () => setDialog(null);
   const drive = loaded.data;
   const vehicle = useVehicle(drive?.vehicleId);
@@ -44,6 +47,14 @@ export default function DriveDetailScreen({ navigation, route }) {
       action={{ icon: 'pen', label: 'Rename', onPress: () => setDialog('rename') }}
     >
       <DriveReport drives={[drive]} />
+      <TaskError task={exporting} />
+      <Button
+        kind="outline"
+        icon="file-export"
+        label="Export GPX"
+        pending={exporting.pending}
+        onPress={() => exporting.run(() => convoy.drives.gpxDownload(drive.id).then(saveDownload))}
+      />
       <Button kind="quietDanger" label="Delete drive" onPress={() => setDialog('delete')} />
       {dialog === 'rename' && <RenameDialog drive={drive} onClose={close} />}
       <ConfirmDialog
