@@ -24,7 +24,7 @@ export function createConvoy({ device }) {
   const records = createRecords({ device, api, account, onError });
   const { recorder, drives, garage } = records;
   const talk = createTalk({ device });
-  const guide = createGuide({ device, api, settings, account, talk });
+  const guide = createGuide({ device, api, settings, account, talk, onCrossings: recorder.setCrossings });
   const outbox = createOutbox({ device, api, account, onError });
   const live = createLive({ device, api, settings, account, recorder, drives, talk, guide, outbox, onError });
   const trips = createTrips({ device, api, account, garage, live, outbox, onError });

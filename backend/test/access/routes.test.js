@@ -61,6 +61,7 @@ const TABLE = {
   'GET /drives': SIGNED_IN,
   'POST /drives': OWNER,
   'GET /drives/{id}': OWNER,
+  'GET /drives/{id}/gpx': OWNER,
   'PATCH /drives/{id}': OWNER,
   'DELETE /drives/{id}': OWNER,
   'GET /drives/{id}/pieces/{number}': OWNER,

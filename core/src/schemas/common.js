@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { plainMessage } from './plain-messages.js';
+
+z.config({ customError: plainMessage });
 
 // Control characters, which PostgreSQL and terminals mishandle, and halves of a surrogate pair.
 // eslint-disable-next-line no-control-regex
