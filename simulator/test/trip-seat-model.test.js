@@ -1,6 +1,7 @@
 // One driver has two phones, and a witness watches. The model knows only which phone was last tapped.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
 import { assertAllOff, assertNear, east, rowOf, startFleet, stateOf } from './support/fleet.js';
 import { until } from './support/until.js';
@@ -76,6 +77,8 @@ async function perform({ act, who, thenS }, model) {
   } catch (error) {
     assert.equal(error.name, 'ApiFailure', error.stack);
   }
+  // Lets the HTTP client notice the idle connections that a cut closed.
+  await nextTurn().then(nextTurn);
   await fleet.settle();
   for (const each of phones) each.sent.length = 0;
   await fleet.run(thenS);

@@ -1,20 +1,8 @@
 import { savedPart } from '@convoy/core/live/state';
 
 /** How each of the reducer's effects is carried out, by its type. */
-export function createEffects({
-  device,
-  store,
-  talk,
-  guide,
-  outbox,
-  seat,
-  link,
-  cars,
-  driving,
-  tripDrive,
-  leading,
-  disk,
-}) {
+export function createEffects({ device, store, talk, guide, outbox }, parts) {
+  const { seat, link, cars, driving, tripDrive, leading, disk } = parts;
   const userId = () => store.getState().userId;
 
   return {

@@ -31,20 +31,10 @@ export function createLive({
   const driving = createDriving({ device, recorder, guide, cars, store, dispatch });
   const tripDrive = createTripDrive({ recorder, drives, disk, store, dispatch, onError });
   const leading = createLeading({ api, outbox, cars, disk, store, dispatch, whereAmI });
-  const effects = createEffects({
-    device,
-    store,
-    talk,
-    guide,
-    outbox,
-    seat,
-    link,
-    cars,
-    driving,
-    tripDrive,
-    leading,
-    disk,
-  });
+  const effects = createEffects(
+    { device, store, talk, guide, outbox },
+    { seat, link, cars, driving, tripDrive, leading, disk },
+  );
   let starting = null;
 
   async function whereAmI() {
