@@ -73,7 +73,7 @@ test('with a destination off the map, markers, fuel and voice still work', async
 
   assert.equal(crew[0].trip().routeProblem.code, 'off_map');
   const { status, lat, fuelPct } = rowOf(crew[0], crew[1]);
-  assert.deepEqual([status, typeof lat, fuelPct, talkOf(crew[1]).status], ['noRoute', 'number', 100, 'idle']);
+  assert.deepEqual([status, typeof lat, fuelPct, talkOf(crew[1]).status], ['onTrail', 'number', 100, 'idle']);
 });
 
 test('Pause saves the drive and stops everything; resuming starts a new drive', async (t) => {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 const NO_CARS = { order: [], rows: {}, glance: glanceAt([]) };
-const WHOLE_NUMBERS = ['ageS', 'alongRouteM', 'gapM', 'gapS', 'etaS'];
+const WHOLE_NUMBERS = ['ageS', 'alongRouteM', 'gapM', 'gapS', 'fromMeM', 'etaS'];
 const REPORTED = ['place', 'status', 'stale', 'lat', 'lon', 'speedKmh', 'fuelPct', 'rangeKm'];
 
 const keep = (old, next) => (shallow(old, next) ? old : next);

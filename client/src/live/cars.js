@@ -1,15 +1,16 @@
 import { alertText } from '@convoy/core/order/alert-text';
-import { watchConvoy } from '@convoy/core/order/alerts';
+import { restoreAlerts, watchConvoy } from '@convoy/core/order/alerts';
 import { reduceConvoy, startConvoy } from '@convoy/core/order/convoy';
 import { runningOrder } from '@convoy/core/order/rows';
 import { restoreConvoy, saveConvoy } from '@convoy/core/order/saved';
+import { trailAhead } from '@convoy/core/order/trails';
 import { findMember } from '@convoy/core/trip/members';
 import { createCarsStore } from './cars-store.js';
 
 const SAVE_EVERY_MS = 10_000;
 
 /** Runs core's convoy reducer from `start` until `stop`, and shows and saves its cars. */
-export function createCars({ device, disk, store, dispatch, onError }) {
+export function createCars({ device, account, disk, store, dispatch, onError }) {
   const { clock } = device;
   const carsStore = createCarsStore();
   const trip = () => store.getState().trip;
@@ -17,7 +18,7 @@ export function createCars({ device, disk, store, dispatch, onError }) {
   let alerts = null;
   let savedAt;
 
-  const rows = () => runningOrder(state, clock.monotonic());
+  const rows = () => runningOrder(state, clock.monotonic(), alerts);
 
   function apply(event) {
     const next = reduceConvoy(state, event, clock.monotonic());
@@ -36,7 +37,7 @@ export function createCars({ device, disk, store, dispatch, onError }) {
 
   function save() {
     savedAt = clock.monotonic();
-    return disk.writeCars(saveConvoy(state, savedAt, clock.now()));
+    return disk.writeCars(saveConvoy(state, savedAt, clock.now(), alerts));
   }
 
   function watch(order) {
@@ -44,8 +45,10 @@ export function createCars({ device, disk, store, dispatch, onError }) {
     const watched = watchConvoy(alerts, { rows: order, online, stops: trip().stops }, clock.monotonic());
     alerts = watched.alerts;
     if (!watched.alert) return;
-    const text = alertText(watched.alert, (userId) => findMember(trip(), userId).displayName);
-    dispatch({ type: 'alertRaised', text });
+    const nameOf = (userId) => findMember(trip(), userId).displayName;
+    const text = alertText(watched.alert, nameOf, account.store.getState().user?.units);
+    dispatch({ type: 'alertRaised', text, lostIds: watched.alert.lost.map((car) => car.userId) });
+    save().catch(onError);
   }
 
   return {
@@ -55,11 +58,13 @@ export function createCars({ device, disk, store, dispatch, onError }) {
     show,
     followTrip,
     progress: () => state.progress,
+    trailAhead: () => (state ? trailAhead(state) : []),
 
     start(saved) {
       state = startConvoy({ tripId: trip().id, userId: store.getState().userId });
       followTrip();
       if (saved) state = restoreConvoy(state, saved, clock.monotonic(), clock.now());
+      alerts = restoreAlerts(saved);
       show();
       return save();
     },

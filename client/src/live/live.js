@@ -27,7 +27,7 @@ export function createLive({
   const disk = createTripDisk(device);
   const seat = createSeat({ device, api, outbox, store, dispatch, whereAmI });
   const link = createLink({ device, api, settings, outbox, store, dispatch });
-  const cars = createCars({ device, disk, store, dispatch, onError });
+  const cars = createCars({ device, account, disk, store, dispatch, onError });
   const driving = createDriving({ device, recorder, guide, cars, store, dispatch });
   const tripDrive = createTripDrive({ recorder, drives, disk, store, dispatch, onError });
   const leading = createLeading({ api, outbox, cars, disk, store, dispatch, whereAmI });

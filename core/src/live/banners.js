@@ -10,19 +10,25 @@ const isUrgent = (banner) => URGENT.has(banner.kind);
 const withBanners = (state, banners, now) =>
   step(state, { banners, ...(banners[0] !== state.banners[0] && { bannerShownAt: now.monotonicMs }) });
 
-function showBanner(state, { kind, text }, now) {
-  const banner = { id: state.lastBannerId + 1, kind, text };
+/** An alert that names no lost car only says who is back. */
+export const isGoodNews = (banner) => banner.lostIds?.length === 0;
+
+function showBanner(state, message, now) {
+  const { kind } = message;
+  const banner = { id: state.lastBannerId + 1, ...message };
   // Every join is announced: in front by a banner each, and in the background by a notification.
   const waitsItsTurn = kind === 'member' && state.inFront;
-  const others = state.banners.filter((other) => waitsItsTurn || other.kind !== kind);
+  // Good news that is pushed aside does not come up a second time.
+  const isSpent = (other) => isUrgent(banner) && other === state.banners[0] && isGoodNews(other);
+  const others = state.banners.filter((other) => (waitsItsTurn || other.kind !== kind) && !isSpent(other));
   const ahead = isUrgent(banner) ? [] : others.filter((other) => waitsItsTurn || isUrgent(other));
   const banners = [...ahead, banner, ...others.filter((other) => !ahead.includes(other))];
   return withBanners({ ...state, lastBannerId: banner.id }, banners, now);
 }
 
 /** Shows a message. An urgent one is also spoken, and one that the driver may miss is notified. */
-export const announce = (state, { kind, text }, now) =>
-  andThen(showBanner(state, { kind, text }, now), (shown) =>
+export const announce = (state, { kind, text, ...more }, now) =>
+  andThen(showBanner(state, { kind, text, ...more }, now), (shown) =>
     step(
       shown,
       {},

@@ -105,7 +105,9 @@ export const ROAD_EVENTS = {
     andThen(expireBanner(state, now), (next) => step(next, {}, { type: 'tickLink' }, { type: 'tickCars' })),
   ),
   routeChecked: whileLive(routeChecked),
-  alertRaised: whileLive((state, { text }, now) => announce(state, { kind: 'alert', text }, now)),
+  alertRaised: whileLive((state, { text, lostIds }, now) =>
+    announce(state, { kind: 'alert', text, lostIds }, now),
+  ),
   stopReached: whileLive(stopReached),
   stopSkipped: onlyIf(isInTrip, stopSkipped),
   keepSharingTapped: (state) => step(state, { pauseAt: null }),

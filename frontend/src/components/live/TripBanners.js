@@ -1,3 +1,4 @@
+import { isGoodNews } from '@convoy/core/live/banners';
 import { useShallow } from 'zustand/react/shallow';
 
 import useDriveBanners from '../../hooks/live/useDriveBanners';
@@ -12,6 +13,7 @@ const { live } = convoy;
 const BANNER_LOOKS = {
   destination: { look: 'news', icon: 'flag-checkered' },
   alert: { look: 'warning', icon: 'triangle-exclamation' },
+  back: { look: 'plain', icon: 'circle-check' },
   member: { look: 'plain', icon: 'user-group' },
   leader: { look: 'plain', icon: 'crown' },
   info: { look: 'plain', icon: 'circle-info' },
@@ -40,7 +42,7 @@ export default function TripBanners({ trip, task, most }) {
     },
     banner && {
       id: banner.kind,
-      ...BANNER_LOOKS[banner.kind],
+      ...BANNER_LOOKS[isGoodNews(banner) ? 'back' : banner.kind],
       text: banner.text,
       onDismiss: live.dismissBanner,
     },
