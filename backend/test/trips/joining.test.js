@@ -93,10 +93,15 @@ test('to someone who is no member, a trip looks like one that does not exist', a
   for (const action of ['start', 'pause', 'leave', 'end', 'leader', 'remove', 'arrivals']) {
     assert.deepEqual(await stranger.on(trip, action, body), missing, action);
   }
-  for (const outsider of [stranger, leaver]) {
-    assert.deepEqual(await outsider.call('GET', `/trips/${trip.id}`), missing);
-    assert.deepEqual(await outsider.saveStops(trip, [LAKE]), missing);
-    assert.deepEqual(await outsider.on(trip, 'start'), missing);
+  // A former member knows of the trip anyway, and their other phone must learn that they left.
+  const gone = { ...missing, body: { error: { ...missing.body.error, reason: 'left' } } };
+  for (const [outsider, answer] of [
+    [stranger, missing],
+    [leaver, gone],
+  ]) {
+    assert.deepEqual(await outsider.call('GET', `/trips/${trip.id}`), answer);
+    assert.deepEqual(await outsider.saveStops(trip, [LAKE]), answer);
+    assert.deepEqual(await outsider.on(trip, 'start'), answer);
     assert.deepEqual(bodyOf(await outsider.call('GET', '/trips')), { trips: [] });
   }
 });
