@@ -144,3 +144,16 @@ test('an End gets past an arrival that a full server cannot store, and both are 
   const { status, arrivals } = await fleet.tripOnServer(member, id);
   assert.deepEqual([status, arrivals.length, stateOf(leader).untold], ['ended', 1, []]);
 });
+
+test('an End that waited ten minutes for signal arrives within seconds of its return', async (t) => {
+  const { fleet, leader, member } = await pair(t);
+  leader.signal.cut();
+  await leader.convoy.live.end();
+  for (let minute = 0; minute < 10; minute++) await fleet.skip(44);
+  await leader.convoy.live.sendOutbox().catch(() => {});
+
+  leader.signal.restore();
+  await fleet.run(11);
+
+  await until(() => stateOf(member).outcome);
+});

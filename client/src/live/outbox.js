@@ -2,6 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import { retryDelayMs } from '../api/backoff.js';
 import { savedValue } from '../storage/saved-value.js';
 
+// A resumed phone cannot share until its resume is through, and an untold End keeps everyone else sharing.
+const LONGEST_WAIT_MS = 10_000;
+
 const savedOutbox = (device, owner) => savedValue(device.prefs, `trip-outbox.${owner.key}`);
 
 /** A pause or resume that was saved before there were seat numbers is for seat 0. */
@@ -76,7 +79,7 @@ export function createOutbox({ device, api, account, onError }) {
     } catch (failure) {
       // The network may have come back while this attempt hung, and a locked phone has no timer to try again.
       if (askedAgain) return attempt();
-      const waitMs = retryDelayMs(failures++);
+      const waitMs = Math.min(retryDelayMs(failures++), LONGEST_WAIT_MS);
       if (saved) retry = { dueAt: clock.monotonic() + waitMs, timer: clock.setTimeout(nudge, waitMs) };
       throw failure;
     }
