@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 
 import AddressDialog from '../components/account/AddressDialog';
@@ -106,6 +107,12 @@ export default function SettingsScreen() {
             label="Crash log"
             detail="Never sent unless you share it"
             {...opens('crashes')}
+          />
+          <ListRow
+            icon="shield-halved"
+            label="Privacy"
+            detail="What is shared and stored, and for how long"
+            onPress={() => Linking.openURL(`${serverUrl}/privacy`)}
           />
         </ListCard>
       </Section>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 
 import AccountNotice from '../components/account/AccountNotice';
@@ -13,6 +14,7 @@ import Segmented from '../components/base/Segmented';
 import AppText from '../components/base/AppText';
 import OfflineNotice from '../components/layout/OfflineNotice';
 import Page from '../components/layout/Page';
+import OpenInApp from '../components/trip/OpenInApp';
 import { device } from '../device/device';
 import useAwaitedCode from '../hooks/useAwaitedCode';
 import { convoy } from '../services/convoy';
@@ -24,9 +26,9 @@ const WAYS = [
 ];
 
 export default function SignInScreen() {
-  const invited = useStore(openedInvite, ({ invite }) => Boolean(invite));
+  const invite = useStore(openedInvite, (opened) => opened.invite);
   const serverUrl = useStore(convoy.settings.store, (settings) => settings.serverUrl);
-  const [way, setWay] = useState(invited ? 'signUp' : 'signIn');
+  const [way, setWay] = useState(invite ? 'signUp' : 'signIn');
   const awaited = useAwaitedCode('signIn');
   const [wentBack, setWentBack] = useState(false);
   const [choosingServer, setChoosingServer] = useState(false);
@@ -38,7 +40,8 @@ export default function SignInScreen() {
         <StillRecording />
         <OfflineNotice text="Signing in needs one." />
         {!serverUrl && <Notice text="First choose your server below, or open an invite link." />}
-        {invited && <Notice icon="car" text="You are invited to a trip. Sign up or sign in to join it." />}
+        {invite && <Notice icon="car" text="You are invited to a trip. Sign up or sign in to join it." />}
+        {invite && <OpenInApp code={invite.code} />}
         {awaited && !wentBack ? (
           <CodeSignIn awaited={awaited} onBack={() => setWentBack(true)} />
         ) : (
@@ -63,6 +66,14 @@ export default function SignInScreen() {
           icon="server"
           label={serverUrl ?? 'Choose a server'}
           onPress={() => setChoosingServer(true)}
+        />
+      )}
+      {serverUrl && (
+        <Button
+          kind="quiet"
+          icon="shield-halved"
+          label="Privacy"
+          onPress={() => Linking.openURL(`${serverUrl}/privacy`)}
         />
       )}
       {choosingServer && <ServerDialog onClose={() => setChoosingServer(false)} />}
