@@ -64,17 +64,21 @@ function checkedPacked(packed) {
   return packed;
 }
 
-/** Enters the drive's distance in its vehicle's log, once, and gives the drive's fuel fields. */
-async function useFuel(trx, ownerId, revision, { fields, legs }) {
-  if (!fields.vehicleId) return {};
-  const vehicle = await findVehicle(trx, ownerId, fields.vehicleId);
-  if (!vehicle) throw missing('vehicle');
+/** The upload with the drive's fuel fields. Reading a long log takes a while, so no transaction waits on it. */
+async function withFuel(db, ownerId, { fields, ...upload }) {
+  const vehicle = fields.vehicleId && (await findVehicle(db, ownerId, fields.vehicleId));
+  if (!vehicle) return { ...upload, fields };
   const fuelUsed =
-    fields.fuelUsed ?? fuelFor(fields.distanceKm * 1000, (await fuelOf(trx, vehicle)).consumption);
-  if (vehicle.deletedAt === null) {
-    await addEntry(trx, ownerId, revision, { kind: 'distance', id: fields.id, vehicleId: vehicle.id, legs });
-  }
-  return { fuelUsed, fuelType: vehicle.fuelType };
+    fields.fuelUsed ?? fuelFor(fields.distanceKm * 1000, (await fuelOf(db, vehicle)).consumption);
+  return { ...upload, fields: { ...fields, fuelUsed, fuelType: fields.fuelType ?? vehicle.fuelType } };
+}
+
+/** Enters the drive's distance in its vehicle's log, once. */
+async function logDistance(trx, ownerId, revision, { fields: { id, vehicleId, fuelType }, legs }) {
+  const vehicle = await findVehicle(trx, ownerId, vehicleId);
+  if (!vehicle) throw missing('vehicle');
+  if (vehicle.deletedAt === null)
+    await addEntry(trx, ownerId, revision, { kind: 'distance', id, vehicleId, fuelType, legs });
 }
 
 async function addDrive(trx, ownerId, revision, upload) {
@@ -83,9 +87,9 @@ async function addDrive(trx, ownerId, revision, upload) {
   if ((await countOwned(trx, 'drives', ownerId)) >= MAX_DRIVES) {
     throw limitReached(`An account holds at most ${MAX_DRIVES} drives. Delete some first.`);
   }
+  if (fields.vehicleId) await logDistance(trx, ownerId, revision, upload);
   const drive = await drives.insertDrive(trx, {
     ...fields,
-    ...(await useFuel(trx, ownerId, revision, upload)),
     title: fields.title ?? defaultTitle(fields),
     complete: packed ? 1 : 0,
     ownerId,
@@ -98,7 +102,7 @@ async function addDrive(trx, ownerId, revision, upload) {
 export function createDriveUpload({ db }) {
   return {
     async begin(ownerId, sent) {
-      const upload = await (sent.points ? measureUpload : announcedUpload)(sent);
+      const upload = await withFuel(db, ownerId, await (sent.points ? measureUpload : announcedUpload)(sent));
       return revise(db, ownerId, async (trx, revision) => {
         const drive =
           (await drives.findDrive(trx, ownerId, sent.id)) ?? (await addDrive(trx, ownerId, revision, upload));
