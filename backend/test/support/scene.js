@@ -112,6 +112,7 @@ export const EXAMPLE_CALLS = {
     body: { vehicleId: scene.vehicleId, title: 'To the lake', points: drivePoints(6) },
   }),
   'GET /drives/{id}': onDrive(),
+  'GET /drives/{id}/gpx': onDrive(),
   'PATCH /drives/{id}': onDrive({ title: 'Home again' }),
   'DELETE /drives/{id}': onDrive(),
   'GET /drives/{id}/pieces/{number}': onDrive(),
