@@ -15,6 +15,7 @@ const IMPORT_CODE = [
   'backend/maps/sample',
   'backend/maps/tiles',
   'backend/maps/map-database.js',
+  'backend/maps/routing/time-zones.js',
   'backend/maps/routing/valhalla-config.js',
   'backend/maps/search/kinds.js',
   'backend/maps/search/place-index.js',
