@@ -45,7 +45,7 @@ export async function loadTrip(db, id) {
   const row = await db
     .selectFrom('trips')
     .leftJoin('tripPlans', 'tripPlans.tripId', 'trips.id')
-    .select([...TRIP_COLUMNS, 'plan'])
+    .select([...TRIP_COLUMNS, 'avoid', 'plan'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) return null;
@@ -65,7 +65,7 @@ export async function loadTrip(db, id) {
     .execute();
   const stops = await db
     .selectFrom('stops')
-    .select(STOP_COLUMNS)
+    .select([...STOP_COLUMNS, 'via'])
     .where('tripId', '=', id)
     .orderBy('order')
     .execute();
@@ -79,9 +79,10 @@ export async function loadTrip(db, id) {
 
   return {
     ...pick(row, TRIP_COLUMNS),
+    avoid: JSON.parse(row.avoid),
     ...(row.plan ? JSON.parse(row.plan) : NO_PLAN),
     members: members.map((member) => ({ ...member, ...pick(member, MEMBER_FLAGS, Boolean) })),
-    stops,
+    stops: stops.map((stop) => ({ ...stop, via: Boolean(stop.via) })),
     arrivals,
   };
 }
@@ -130,8 +131,12 @@ async function saveStops(db, before, trip) {
   if (trip.stops !== before.stops) {
     const gone = missingFrom(before.stops, trip.stops, 'id');
     if (gone.length > 0) await db.deleteFrom('stops').where('id', 'in', gone).execute();
-    const rows = trip.stops.map((stop) => ({ tripId: trip.id, ...pick(stop, STOP_COLUMNS) }));
-    await upsert(db, 'stops', ['id'], rows);
+    const rows = trip.stops.map((stop) => ({
+      tripId: trip.id,
+      ...pick(stop, STOP_COLUMNS),
+      via: Number(stop.via),
+    }));
+    if (rows.length > 0) await upsert(db, 'stops', ['id'], rows);
   }
   const arrivals = trip.arrivals.filter((arrival) => !before.arrivals.includes(arrival));
   if (arrivals.length > 0) await db.insertInto('stopArrivals').values(arrivals).execute();
@@ -139,7 +144,13 @@ async function saveStops(db, before, trip) {
 
 /** Writes what differs from `before`, which is null for a new trip, and resolves to the stored trip. */
 export async function saveTrip(db, before, trip) {
-  await upsert(db, 'trips', ['id'], [{ ...pick(trip, TRIP_COLUMNS), revision: (before?.revision ?? 0) + 1 }]);
+  const row = {
+    ...pick(trip, TRIP_COLUMNS),
+    avoid: JSON.stringify(trip.avoid),
+    revision: (before?.revision ?? 0) + 1,
+  };
+  // A new trip's id may come from a client, and must not overwrite another trip.
+  await (before ? upsert(db, 'trips', ['id'], [row]) : db.insertInto('trips').values(row).execute());
   for (const save of [savePlan, saveMembers, saveStops]) await save(db, before ?? NO_TRIP, trip);
   return loadTrip(db, trip.id);
 }

@@ -27,6 +27,7 @@ const stop = z.object({
   label: z.string(),
   lat: z.number(),
   lon: z.number(),
+  via: z.boolean().describe('Only shapes the route, and is never reached'),
   arriveRadiusM: z.int(),
 });
 
@@ -47,7 +48,8 @@ export const tripAnswer = z.object({
   leaderId: id.nullable(),
   inviteCode: z.string(),
   status: z.enum(['draft', 'active', 'ended']),
-  destinationStopId: id,
+  destinationStopId: id.nullable().describe('Null in a trip with no stops'),
+  avoid: z.array(z.string()),
   routeVersion: z.int(),
   createdAt: time,
   startedAt: time.nullable(),
@@ -60,7 +62,7 @@ export const tripAnswer = z.object({
   arrivals: z.array(arrivalAnswer),
   route: route.nullable(),
   routeProblem: z
-    .object({ code: z.string(), message: z.string() })
+    .object({ code: z.string(), message: z.string(), stopId: id.optional() })
     .nullable()
     .describe('Why there is no route'),
 });

@@ -9,6 +9,7 @@ import { arrivalView, previewView, tripView } from '@convoy/core/trip/view';
 import { ApiError } from '../errors.js';
 import { allTripIdsOf, openTripIdsOf, ownedVehicle, tripUnderWay } from '../models/trip-lookups.js';
 import { deleteTrip } from '../models/trips.js';
+import { idTaken } from './record-errors.js';
 import { createInvites } from './trip-invites.js';
 import { planRoute } from './trip-planner.js';
 
@@ -58,6 +59,24 @@ export function createTrips(app, store) {
     throw new ApiError(409, 'already_active', `You are still in ${name}. Leave or end it first.`);
   }
 
+  async function createDraft(userId, id, { name, vehicleId, stops, avoid }) {
+    await limits.hit('new-trip', userId, NEW_TRIPS_PER_ACCOUNT);
+    await limits.hit('new-trip-today', userId, NEW_TRIPS_A_DAY);
+    await requireRoomForTrip(userId, vehicleId);
+    return store.create(
+      life.draftTrip({
+        id,
+        name,
+        inviteCode: await invites.newCode(),
+        stops: itinerary.numberStops(stops, [], randomUUID),
+        avoid,
+        userId,
+        vehicleId,
+        now: clock.now(),
+      }),
+    );
+  }
+
   async function resume(tripId, userId, seat) {
     return tripView(
       await store.change(tripId, (trip, now) => life.resume(trip, { userId, seat, now })),
@@ -72,7 +91,13 @@ export function createTrips(app, store) {
     if (life.wouldActivate(seen, userId)) {
       const from = positionIn(body);
       if (!from && !body.noFix) throw new TripRefusal('position_needed');
-      plan = await planRoute(app, { from, stops: seen.stops, version: seen.routeVersion, caller: userId });
+      plan = await planRoute(app, {
+        from,
+        stops: seen.stops,
+        avoid: seen.avoid,
+        version: seen.routeVersion,
+        caller: userId,
+      });
     }
     // Planning happens outside the lock, so the draft may have changed meanwhile.
     const isPlanOutdated = (trip) =>
@@ -92,6 +117,7 @@ export function createTrips(app, store) {
     itinerary.requireEditable(seen, { userId, baseVersion });
     await limits.hit('itinerary', userId, REPLANS_PER_ACCOUNT);
     const stops = itinerary.numberStops(body.stops, seen.stops, randomUUID);
+    const avoid = body.avoid ?? seen.avoid;
     const plan =
       seen.status === 'draft'
         ? {}
@@ -99,12 +125,13 @@ export function createTrips(app, store) {
             from: positionIn(body) ?? pointOnRoute(seen.route, leaderM ?? rearM),
             stops: itinerary.markReached(seen, stops, body.skippedStopIds),
             previous: seen.route ? { route: seen.route, rearM, leaderM } : undefined,
+            avoid,
             version: baseVersion + 1,
             caller: userId,
           });
     const trip = await store.change(tripId, (trip) =>
       trip.status === seen.status
-        ? itinerary.changeItinerary(trip, { userId, baseVersion, stops, reason, plan })
+        ? itinerary.changeItinerary(trip, { userId, baseVersion, stops, avoid, reason, plan })
         : trip,
     );
     return trip.status === seen.status ? tripView(trip, userId) : saveItinerary(tripId, userId, body);
@@ -139,20 +166,16 @@ export function createTrips(app, store) {
         .map((trip) => tripView(trip, userId));
     },
 
-    async create(userId, { name, vehicleId, stops }) {
-      await limits.hit('new-trip', userId, NEW_TRIPS_PER_ACCOUNT);
-      await limits.hit('new-trip-today', userId, NEW_TRIPS_A_DAY);
-      await requireRoomForTrip(userId, vehicleId);
-      const draft = life.draftTrip({
-        id: randomUUID(),
-        name,
-        inviteCode: await invites.newCode(),
-        stops: itinerary.numberStops(stops, [], randomUUID),
-        userId,
-        vehicleId,
-        now: clock.now(),
-      });
-      return tripView(await store.create(draft), userId);
+    async create(userId, { id = randomUUID(), ...wanted }) {
+      const trip =
+        (await store.read(id)) ??
+        // Of two calls at once with one id, the second finds what the first has made.
+        (await createDraft(userId, id, wanted).catch(
+          async (error) => (await store.read(id)) ?? Promise.reject(error),
+        ));
+      const member = findMember(trip, userId);
+      if (!isPresent(member) || !member.hasLed) throw idTaken();
+      return tripView(trip, userId);
     },
 
     async preview(caller, { code }) {

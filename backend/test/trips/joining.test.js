@@ -23,6 +23,7 @@ test('a new trip is a draft with a leader, a code, ordered stops and no route', 
     id: trip.stops[0].id,
     tripId: trip.id,
     order: 0,
+    via: false,
     arriveRadiusM: 150,
   });
   const { role, state, displayName, vehicleName, fuelType } = memberOf(trip, leader);
@@ -57,7 +58,7 @@ test('a bad code, an expired code, a foreign vehicle and a malformed request eac
   assert.equal(outcomeOf(await create({ vehicleId: leader.vehicleId })), '404 vehicle_not_found');
   for (const fields of [
     { name: ' ' },
-    { stops: [] },
+    { stops: null },
     { stops: [{ ...LAKE, lat: 91 }] },
     { stops: Array(26).fill(LAKE) },
   ]) {

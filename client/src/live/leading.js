@@ -3,7 +3,7 @@ import { rearmostAlongM } from '@convoy/core/order/rows';
 import { MAX_STOPS } from '@convoy/core/trip/limits';
 import { createSerialQueue } from '../serial-queue.js';
 
-const asStop = ({ id, label, lat, lon, arriveRadiusM }) => ({ id, label, lat, lon, arriveRadiusM });
+const asStop = ({ id, label, lat, lon, via, arriveRadiusM }) => ({ id, label, lat, lon, via, arriveRadiusM });
 
 /** What only the leader can do. */
 export function createLeading({ api, outbox, cars, disk, store, dispatch, whereAmI }) {

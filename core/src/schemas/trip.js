@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { INVITE_CODE_LENGTH, normaliseInviteCode } from '../trip/invite-code.js';
 import { MAX_MEMBERS, MAX_STOPS } from '../trip/limits.js';
+import { withoutVias } from '../trip/stops.js';
 import { id, latitude, longitude, optional, text } from './common.js';
+import { avoidList, MAX_VIA_POINTS } from './route.js';
 
 export { MAX_MEMBERS, MAX_STOPS };
 
@@ -18,6 +20,8 @@ export const inviteCode = z
   .overwrite(normaliseInviteCode)
   .refine((code) => code.length === INVITE_CODE_LENGTH && /^[A-Z\d]+$/.test(code), CODE_MESSAGE);
 
+const countVias = (stops) => stops.slice(0, -1).length - withoutVias(stops.slice(0, -1)).length;
+
 const stops = z
   .array(
     z.object({
@@ -25,12 +29,13 @@ const stops = z
       label: stopLabel,
       lat: latitude,
       lon: longitude,
+      via: z.boolean().nullish().describe('Only shapes the route. Ignored on the last stop'),
       arriveRadiusM: z.int().min(20).max(5000).nullish(),
     }),
-    'Choose a destination.',
+    'Give a list of stops, which may be empty.',
   )
-  .min(1, 'Choose a destination.')
-  .max(MAX_STOPS, `A trip has at most ${MAX_STOPS} stops.`);
+  .refine((list) => countVias(list) <= MAX_VIA_POINTS, `A trip has at most ${MAX_VIA_POINTS} via points.`)
+  .refine((list) => list.length - countVias(list) <= MAX_STOPS, `A trip has at most ${MAX_STOPS} stops.`);
 
 const ageMs = z.number().min(0).max(Number.MAX_SAFE_INTEGER);
 
@@ -40,7 +45,13 @@ const callerPosition = {
   headingDeg: z.number().min(0).max(360).nullish(),
 };
 
-export const newTripForm = z.object({ name: tripName, vehicleId: id, stops });
+export const newTripForm = z.object({
+  id: optional(id).describe('Made by the client, so that repeating the call changes nothing'),
+  name: tripName,
+  vehicleId: id,
+  avoid: optional(avoidList),
+  stops,
+});
 export const previewForm = z.object({ code: inviteCode });
 export const joinForm = z.object({ code: inviteCode, vehicleId: id });
 export const memberForm = z.object({ userId: id });
@@ -60,6 +71,7 @@ export const startForm = z.object({
 
 export const itineraryForm = z.object({
   stops,
+  avoid: optional(avoidList).describe('Stays as it is when left out'),
   baseVersion: z.int().describe('The routeVersion that this change was made on'),
   reason: optional(z.enum(['edit', 'reroute']), 'edit'),
   ...callerPosition,

@@ -1,15 +1,21 @@
 import { DEFAULT_ARRIVE_RADIUS_M } from './limits.js';
 import { requireKnown, requireLeader } from './members.js';
 import { TripRefusal } from './refusal.js';
+import { withoutVias } from './stops.js';
 
 export const findArrival = (trip, stopId, userId) =>
   trip.arrivals.find((arrival) => arrival.stopId === stopId && arrival.userId === userId);
 
+// The line remembers a via point by its id, so one that has moved must not keep it.
+const canKeepId = (stop, { via, lat, lon }) =>
+  stop?.via === via && (!via || (stop.lat === lat && stop.lon === lon));
+
 /** A stop keeps its id only if the trip has it. Any other, and a second use of one, is a new stop. */
 export function numberStops(wanted, currentStops, newId) {
   const unclaimed = new Map(currentStops.map((stop) => [stop.id, stop]));
-  return wanted.map(({ id, label, lat, lon, arriveRadiusM }, order) => {
-    const kept = unclaimed.get(id);
+  return wanted.map(({ id, label, lat, lon, arriveRadiusM, ...stop }, order) => {
+    const via = Boolean(stop.via) && order < wanted.length - 1;
+    const kept = canKeepId(unclaimed.get(id), { via, lat, lon }) ? unclaimed.get(id) : undefined;
     unclaimed.delete(id);
     return {
       id: kept ? id : newId(),
@@ -17,6 +23,7 @@ export function numberStops(wanted, currentStops, newId) {
       label,
       lat,
       lon,
+      via,
       arriveRadiusM: arriveRadiusM ?? kept?.arriveRadiusM ?? DEFAULT_ARRIVE_RADIUS_M,
     };
   });
@@ -34,12 +41,13 @@ export const markReached = (trip, stops, skippedStopIds = []) =>
     reached: skippedStopIds.includes(stop.id) || Boolean(findArrival(trip, stop.id, trip.leaderId)),
   }));
 
-export function changeItinerary(trip, { userId, baseVersion, stops, reason, plan }) {
+export function changeItinerary(trip, { userId, baseVersion, stops, avoid, reason, plan }) {
   requireEditable(trip, { userId, baseVersion });
   return {
     ...trip,
     ...plan,
     stops,
+    avoid,
     arrivals: trip.arrivals.filter(({ stopId }) => stops.some(({ id }) => id === stopId)),
     routeVersion: trip.routeVersion + 1,
     routeReason: reason,
@@ -50,7 +58,7 @@ export function changeItinerary(trip, { userId, baseVersion, stops, reason, plan
 export function arrive(trip, { userId, stopId, ageMs, now }) {
   const member = requireKnown(trip, userId);
   if (trip.startedAt === null || !member.hasDriven) throw new TripRefusal('not_active');
-  if (!trip.stops.some(({ id }) => id === stopId)) throw new TripRefusal('stop_not_found');
+  if (!withoutVias(trip.stops).some(({ id }) => id === stopId)) throw new TripRefusal('stop_not_found');
   if (findArrival(trip, stopId, userId)) return trip;
 
   const arrivedAt = now - Math.round(ageMs);

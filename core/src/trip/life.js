@@ -40,7 +40,7 @@ function lowestFreeSlot(members) {
   return slot;
 }
 
-export function draftTrip({ id, name, inviteCode, stops, userId, vehicleId, now }) {
+export function draftTrip({ id, name, inviteCode, stops, avoid = [], userId, vehicleId, now }) {
   const empty = {
     id,
     name,
@@ -57,6 +57,7 @@ export function draftTrip({ id, name, inviteCode, stops, userId, vehicleId, now 
     endReason: null,
     members: [],
     stops,
+    avoid,
     arrivals: [],
   };
   return join(empty, { code: inviteCode, userId, vehicleId, now });

@@ -28,7 +28,8 @@ export const memberView = (trip, member) => ({
 export const itineraryView = (trip) => ({
   routeVersion: trip.routeVersion,
   stops: trip.stops.map((stop) => ({ ...stop, tripId: trip.id })),
-  destinationStopId: trip.stops[trip.stops.length - 1].id,
+  destinationStopId: trip.stops.at(-1)?.id ?? null,
+  avoid: trip.avoid,
   route: trip.route,
   routeProblem: trip.routeProblem,
 });
