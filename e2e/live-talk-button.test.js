@@ -1,17 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { CANILLO, ORDINO, showing } from './support/live-trip.js';
-import { ANDORRA, describeInBrowser, driveTogether } from './support/world.js';
+import { showing } from './support/live-trip.js';
+import { HIGHMERE, MILLBECK } from './support/places.js';
+import { describeInBrowser, driveTogether } from './support/world.js';
 
 const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream'];
-const ALLOWED = { at: ORDINO, permissions: ['geolocation', 'microphone'] };
+const ALLOWED = { at: MILLBECK, permissions: ['geolocation', 'microphone'] };
 
-describeInBrowser('The talk button', { map: ANDORRA, flags: FAKE_MICROPHONE }, (world) => {
+describeInBrowser('The talk button', { flags: FAKE_MICROPHONE }, (world) => {
   test('stays held while the finger slides off it, shows who talks, and refuses a second speaker', async (t) => {
     const speaker = await world.driver(t, 'Red van', { ...ALLOWED, hasTouch: true });
     const listener = await world.driver(t, 'Camper', ALLOWED);
-    await driveTogether([speaker, listener], [CANILLO]);
+    await driveTogether([speaker, listener], [HIGHMERE]);
     const { x, y } = await speaker.button('Hold to talk').boundingBox();
     const devtools = await speaker.context.newCDPSession(speaker.page);
     const touch = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -30,8 +31,8 @@ describeInBrowser('The talk button', { map: ANDORRA, flags: FAKE_MICROPHONE }, (
   });
 
   test('is disabled, with a link to Settings, when the microphone is denied', async (t) => {
-    const phone = await world.driver(t, 'Red van', { at: ORDINO });
-    await driveTogether([phone], [CANILLO]);
+    const phone = await world.driver(t, 'Red van', { at: MILLBECK });
+    await driveTogether([phone], [HIGHMERE]);
     await showing(phone, 'talk-button', 'Mic is off').waitFor();
     assert.equal(await phone.testId('talk-button').isDisabled(), true);
 
