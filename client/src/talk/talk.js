@@ -27,14 +27,15 @@ const BUZZING_OUTCOMES = [
 ];
 const NOTICE_MS = 2500;
 const SPEAKER_GONE_MS = 2000;
-const NOBODY = { speakerId: null, endsAt: null, isWeak: false };
+const NOBODY = { speakerId: null, endsAt: null, isWeak: false, isReleased: false };
 
 /**
  * The push-to-talk channel of one phone. The server decides who has the floor.
  *
  * Its store has `status` (`closed`, `offline`, `idle`, `requesting`, `talking` or `listening`), `speakerId`,
  * `endsAt`, `microphone` (the permission) and `notice`. `isWeak` says that my press is slowed or in narrow
- * band, and `isUnanswered` that the server has not been heard from since a press got no answer.
+ * band, `isReleased` that its end is still on its way, and `isUnanswered` that the server has not been heard
+ * from since a press got no answer.
  */
 export function createTalk({ device }) {
   const { clock } = device;
@@ -207,6 +208,7 @@ export function createTalk({ device }) {
 
     async release() {
       pressedAgain = false;
+      if (press) setState({ isReleased: true });
       await press?.release();
     },
   };

@@ -28,7 +28,6 @@ export default function TalkButton() {
     useShallow((state) => state),
   );
   const { status, speakerId, endsAt } = channel;
-  const isReplaced = useShown(convoy.live.store, ({ connection }) => connection === 'replaced');
   const speakerName = useCarName(speakerId);
   const secondsLeft = useSecondsLeft(status === 'talking' ? endsAt : null);
   useEffect(() => () => void talk.release(), []);
@@ -38,7 +37,6 @@ export default function TalkButton() {
     ...channel,
     speakerName,
     secondsLeft,
-    isReplaced,
   });
   const held = status === 'talking' || status === 'requesting';
   const words = { variant: 'mark', centered: true, maxFontSizeMultiplier: 1.1 };

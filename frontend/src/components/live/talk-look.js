@@ -17,12 +17,13 @@ export function talkLook({
   microphone,
   notice,
   isWeak,
+  isReleased,
   isUnanswered,
   speakerName,
   secondsLeft,
-  isReplaced,
 }) {
   const weak = isWeak ? 'Weak signal\n' : '';
+  if (isReleased) return { ...WAITING, icon: 'arrow-up', caption: 'Sending', label: 'Sending what you said' };
   if (status === 'talking')
     return {
       ...HELD,
@@ -39,7 +40,6 @@ export function talkLook({
     };
   if (status === 'listening')
     return { ...HEARING, caption: speakerName, label: `${speakerName} is talking`, aside: notice };
-  if (isReplaced) return { ...UNABLE, caption: 'On other phone', label: 'Talk: on your other phone' };
   if (status === 'offline') return { ...UNABLE, caption: 'No connection', label: 'Talk: No connection' };
   if (microphone === 'denied')
     return {

@@ -1,4 +1,4 @@
-import { VOICE_RATE_HZ } from '@convoy/core/audio/chunk';
+import { msToSamples, VOICE_RATE_HZ } from '@convoy/core/audio/chunk';
 import { voiceBuffer } from './voice-buffer';
 
 let context = null;
@@ -34,13 +34,15 @@ function open() {
     play(samples, silenceMs) {
       // A suspended context would keep the audio and play it at the next tap.
       if (context.state !== 'running') return;
-      const buffer = voiceBuffer(context, samples, silenceMs);
+      const buffer = voiceBuffer(context, samples, 0);
       const source = new AudioBufferSourceNode(context, { buffer });
       source.onended = () => {
         queued.delete(source);
         if (draining && !queued.size) cut();
       };
-      const startFrame = Math.max(endFrame, Math.ceil(context.currentTime * VOICE_RATE_HZ));
+      // The silence is waited out, not played: a buffer started in the past runs late, into the next one.
+      const nowFrame = Math.ceil(context.currentTime * VOICE_RATE_HZ);
+      const startFrame = Math.max(endFrame, nowFrame) + msToSamples(silenceMs);
       source.connect(volume);
       source.start(startFrame / VOICE_RATE_HZ);
       endFrame = startFrame + buffer.length;
