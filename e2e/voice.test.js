@@ -11,11 +11,11 @@ import { until } from '../simulator/test/support/until.js';
 import { needsProgram } from '../test-support/needs.js';
 import { describeInBrowser, driveTogether } from './support/world.js';
 import { findAudio } from './voice/audio-search.js';
-import { dumpStorage, readHardware, takePlayed, watchHardware } from './voice/page-probes.js';
-import { matchSpeech, recordSpeech, speechFile } from './voice/speech.js';
+import { comeToRest, dumpStorage, readHardware, takePlayed, watchHardware } from './voice/page-probes.js';
+import { matchSpeech, readSpeech, recordSpeech, speechFile } from './voice/speech.js';
 
 const NAMES = ['Red van', 'Camper', 'Blue coupé'];
-const ATTEMPTS = 4;
+const NARROW_BAND = 2;
 const SMALL_SCREEN = { width: 360, height: 640 };
 const LONGER_THAN_A_POSITION_INTERVAL_MS = 3000;
 
@@ -32,7 +32,8 @@ const suite = {
     `--use-file-for-fake-audio-capture=${speechFile(scratch)}%noloop`,
   ],
   serverOptions() {
-    speech = recordSpeech(scratch);
+    recordSpeech(scratch);
+    speech = readSpeech(scratch);
     return { dataDir, logLevel: 'info', logStream: { write: (line) => serverLog.push(line) } };
   },
 };
@@ -54,6 +55,24 @@ async function startTalking(speaker, listener) {
   await until(async () => (await hardwareOf(listener)).playedSamples > playedSamples);
 }
 
+/** One press, as long as the sentence. A page that is still drawing its first map would drop audio as late. */
+async function saySentence(speaker, crew, whileHeld) {
+  await Promise.all(crew.map((phone) => phone.page.evaluate(comeToRest)));
+  const sentBefore = samplesSentBy(speaker);
+  await press(speaker);
+  await whileHeld();
+  await until(() => samplesSentBy(speaker) > sentBefore + speech.length);
+  await release(speaker);
+  for (const phone of crew) await phone.button('Hold to talk').waitFor();
+}
+
+async function assertPlayed(t, listener, source) {
+  const played = Buffer.from(await listener.page.evaluate(takePlayed), 'base64');
+  const { matches, correlations } = matchSpeech(source, new Float32Array(new Uint8Array(played).buffer));
+  t.diagnostic(`correlations: ${correlations.map((value) => value.toFixed(2)).join(' ')}`);
+  assert.ok(matches);
+}
+
 async function storageOf(phone) {
   const stored = Object.entries(await phone.page.evaluate(dumpStorage));
   return Object.fromEntries(stored.map(([name, base64]) => [name, Buffer.from(base64, 'base64')]));
@@ -68,16 +87,28 @@ function serverFiles() {
 }
 
 describeInBrowser('push-to-talk', suite, (world) => {
-  async function crewOf(t, count) {
+  async function crewOf(t, count, { canBeSlowed = false } = {}) {
     const { center } = world.roads.info;
     const crew = [];
     for (const name of NAMES.slice(0, count)) {
       const [sent, received] = [[], []];
+      let devtools;
+      const limitUpload = (kbitS) =>
+        devtools.send('Network.emulateNetworkConditions', {
+          offline: false,
+          latency: 0,
+          downloadThroughput: -1,
+          uploadThroughput: (kbitS * 1000) / 8,
+        });
       const driver = await world.driver(t, name, {
         at: center,
         permissions: ['geolocation', 'microphone'],
         viewport: SMALL_SCREEN,
-        async beforeOpening({ page }) {
+        async beforeOpening({ page, context }) {
+          devtools = await context.newCDPSession(page);
+          await devtools.send('Network.enable');
+          // Chromium can only slow a socket that was opened under some limit.
+          if (canBeSlowed) await limitUpload(100_000);
           await page.addInitScript(watchHardware);
           page.on('websocket', (socket) => {
             socket.on('framesent', ({ payload }) => sent.push(payload));
@@ -85,7 +116,7 @@ describeInBrowser('push-to-talk', suite, (world) => {
           });
         },
       });
-      crew.push({ ...driver, sent, received });
+      crew.push({ ...driver, sent, received, limitUpload });
     }
     await driveTogether(crew, [{ label: 'Lake', ...movePoint(center, 90, 3000) }]);
     for (const phone of crew) await phone.button('Hold to talk').waitFor();
@@ -100,26 +131,10 @@ describeInBrowser('push-to-talk', suite, (world) => {
       assert.equal((await hardwareOf(leader)).microphone, false);
       assert.equal(matchSpeech(speech, speech.toReversed()).matches, false);
 
-      // A browser that a busy machine holds up for a second drops that audio, as it should. So the driver repeats.
-      const waiting = new Set([camper, coupe]);
-      for (let attempt = 0; attempt < ATTEMPTS && waiting.size > 0; attempt++) {
-        const sentBefore = samplesSentBy(leader);
-        await press(leader);
-        await Promise.all([leader.sees(/\d+ s left/), camper.button('Red van is talking').waitFor()]);
-        await until(() => samplesSentBy(leader) > sentBefore + speech.length);
-        await release(leader);
-        for (const phone of crew) await phone.button('Hold to talk').waitFor();
-        for (const listener of waiting) {
-          const played = Buffer.from(await listener.page.evaluate(takePlayed), 'base64');
-          const { matches, correlations } = matchSpeech(
-            speech,
-            new Float32Array(new Uint8Array(played).buffer),
-          );
-          t.diagnostic(`correlations: ${correlations.map((value) => value.toFixed(2)).join(' ')}`);
-          if (matches) waiting.delete(listener);
-        }
-      }
-      assert.equal(waiting.size, 0);
+      await saySentence(leader, crew, () =>
+        Promise.all([leader.sees(/\d+ s left/), camper.button('Red van is talking').waitFor()]),
+      );
+      for (const listener of [camper, coupe]) await assertPlayed(t, listener, speech);
       const { microphone, playedSamples } = await hardwareOf(leader);
       assert.deepEqual({ microphone, playedSamples }, { microphone: false, playedSamples: 0 });
     });
@@ -213,6 +228,20 @@ describeInBrowser('push-to-talk', suite, (world) => {
         }
       },
     );
+  });
+
+  test('on a weak link the speaker is told, and narrow-band speech comes out of the other player', async (t) => {
+    const crew = await crewOf(t, 2, { canBeSlowed: true });
+    const [speaker, listener] = crew;
+    await speaker.limitUpload(40);
+    await saySentence(speaker, crew, () => speaker.sees(/Weak signal\s+\d+ s left/));
+    await listener.page.evaluate(takePlayed);
+    listener.received.length = 0;
+
+    await saySentence(speaker, crew, () => listener.button('Red van is talking').waitFor());
+    const codecs = listener.received.filter(Buffer.isBuffer).map((chunk) => chunk[0]);
+    assert.deepEqual(new Set(codecs), new Set([NARROW_BAND]));
+    await assertPlayed(t, listener, readSpeech(scratch, { narrow: true }));
   });
 
   test('one driver', async (t) => {

@@ -5,7 +5,9 @@ export function watchHardware() {
   const hardware = (window.hardware = { played: [], tracks: [], watches: new Set(), buzzes: 0 });
   const TAP = `registerProcessor('tap', class extends AudioWorkletProcessor {
     process([[block]]) {
-      if (block?.some(Boolean)) this.port.postMessage(block);
+      // Every run of silence goes, to the sample, so that a pause to refill the buffer shifts nothing after it.
+      const sound = block?.filter((sample, i) => sample || (block[i - 1] !== 0 && block[i + 1] !== 0));
+      if (sound?.length) this.port.postMessage(sound);
       return true;
     }
   });`;
@@ -38,6 +40,14 @@ export function watchHardware() {
   geolocation.watchPosition = (...handlers) => [...hardware.watches.add(watch(...handlers))].at(-1);
   geolocation.clearWatch = (id) => hardware.watches.delete(id) && clear(id);
   navigator.vibrate = () => ++hardware.buzzes;
+}
+
+/** Resolves once the page has had ten turns in a row with nothing to do, such as drawing a new map. */
+export async function comeToRest() {
+  for (let quietTurns = 0; quietTurns < 10;) {
+    const { didTimeout } = await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 }));
+    quietTurns = didTimeout ? 0 : quietTurns + 1;
+  }
 }
 
 export function readHardware() {

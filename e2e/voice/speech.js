@@ -9,14 +9,19 @@ const GOOD_CORRELATION = 0.85;
 
 export const speechFile = (dir) => path.join(dir, 'speech.wav');
 
-/** Writes the sentence for Chromium's fake microphone, and gives it at 16 kHz. */
+/** Writes the sentence for Chromium's fake microphone. */
 export function recordSpeech(dir) {
   const spoken = path.join(dir, 'spoken.wav');
   execFileSync('espeak-ng', ['-w', spoken, WORDS]);
   // Without the bass, whose phase the browser's noise suppression shifts: inaudible, but it spoils a correlation.
   const effects = ['gain', '-6', 'sinc', '400', 'rate', 'pad', '0.3', '0'];
   execFileSync('sox', ['-R', spoken, '-r', '48000', speechFile(dir), ...effects]);
-  const raw = execFileSync('sox', ['-R', speechFile(dir), '-r', '16000', '-t', 'f32', '-']);
+}
+
+/** The sentence at 16 kHz, whole or cut off where narrow band ends. */
+export function readSpeech(dir, { narrow = false } = {}) {
+  const effects = narrow ? ['sinc', '-2900'] : [];
+  const raw = execFileSync('sox', ['-R', speechFile(dir), '-r', '16000', '-t', 'f32', '-', ...effects]);
   return new Float32Array(new Uint8Array(raw).buffer);
 }
 
