@@ -8,6 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { decodeChunk } from '@convoy/core/audio/chunk';
 import { movePoint } from '@convoy/core/geo/distance';
 import { until } from '../simulator/test/support/until.js';
+import { startShapedLink } from '../simulator/test/weak-link/shaped-link.js';
 import { needsProgram } from '../test-support/needs.js';
 import { describeInBrowser, driveTogether } from './support/world.js';
 import { findAudio } from './voice/audio-search.js';
@@ -16,6 +17,7 @@ import { matchSpeech, readSpeech, recordSpeech, speechFile } from './voice/speec
 
 const NAMES = ['Red van', 'Camper', 'Blue coupé'];
 const NARROW_BAND = 2;
+const NARROW_CORRELATION = 0.8;
 const SMALL_SCREEN = { width: 360, height: 640 };
 const LONGER_THAN_A_POSITION_INTERVAL_MS = 3000;
 
@@ -66,9 +68,13 @@ async function saySentence(speaker, crew, whileHeld) {
   for (const phone of crew) await phone.button('Hold to talk').waitFor();
 }
 
-async function assertPlayed(t, listener, source) {
+async function assertPlayed(t, listener, source, least) {
   const played = Buffer.from(await listener.page.evaluate(takePlayed), 'base64');
-  const { matches, correlations } = matchSpeech(source, new Float32Array(new Uint8Array(played).buffer));
+  const { matches, correlations } = matchSpeech(
+    source,
+    new Float32Array(new Uint8Array(played).buffer),
+    least,
+  );
   t.diagnostic(`correlations: ${correlations.map((value) => value.toFixed(2)).join(' ')}`);
   assert.ok(matches);
 }
@@ -87,28 +93,16 @@ function serverFiles() {
 }
 
 describeInBrowser('push-to-talk', suite, (world) => {
-  async function crewOf(t, count, { canBeSlowed = false } = {}) {
+  async function crewOf(t, count) {
     const { center } = world.roads.info;
     const crew = [];
     for (const name of NAMES.slice(0, count)) {
       const [sent, received] = [[], []];
-      let devtools;
-      const limitUpload = (kbitS) =>
-        devtools.send('Network.emulateNetworkConditions', {
-          offline: false,
-          latency: 0,
-          downloadThroughput: -1,
-          uploadThroughput: (kbitS * 1000) / 8,
-        });
       const driver = await world.driver(t, name, {
         at: center,
         permissions: ['geolocation', 'microphone'],
         viewport: SMALL_SCREEN,
-        async beforeOpening({ page, context }) {
-          devtools = await context.newCDPSession(page);
-          await devtools.send('Network.enable');
-          // Chromium can only slow a socket that was opened under some limit.
-          if (canBeSlowed) await limitUpload(100_000);
+        async beforeOpening({ page }) {
           await page.addInitScript(watchHardware);
           page.on('websocket', (socket) => {
             socket.on('framesent', ({ payload }) => sent.push(payload));
@@ -116,7 +110,7 @@ describeInBrowser('push-to-talk', suite, (world) => {
           });
         },
       });
-      crew.push({ ...driver, sent, received, limitUpload });
+      crew.push({ ...driver, sent, received });
     }
     await driveTogether(crew, [{ label: 'Lake', ...movePoint(center, 90, 3000) }]);
     for (const phone of crew) await phone.button('Hold to talk').waitFor();
@@ -231,9 +225,18 @@ describeInBrowser('push-to-talk', suite, (world) => {
   });
 
   test('on a weak link the speaker is told, and narrow-band speech comes out of the other player', async (t) => {
-    const crew = await crewOf(t, 2, { canBeSlowed: true });
+    const { url } = world.server;
+    const link = await startShapedLink(url);
+    // Both phones open the app through the link: one's speech goes up it, and down it to the other.
+    world.server.url = link.url;
+    const crew = await crewOf(t, 2).finally(() =>
+      t.after(() => {
+        link.close();
+        world.server.url = url;
+      }),
+    );
     const [speaker, listener] = crew;
-    await speaker.limitUpload(40);
+    link.shape({ kbitS: 40, roundTripMs: 300 });
     await saySentence(speaker, crew, () => speaker.sees(/Weak signal\s+\d+ s left/));
     await listener.page.evaluate(takePlayed);
     listener.received.length = 0;
@@ -241,7 +244,9 @@ describeInBrowser('push-to-talk', suite, (world) => {
     await saySentence(speaker, crew, () => listener.button('Red van is talking').waitFor());
     const codecs = listener.received.filter(Buffer.isBuffer).map((chunk) => chunk[0]);
     assert.deepEqual(new Set(codecs), new Set([NARROW_BAND]));
-    await assertPlayed(t, listener, readSpeech(scratch, { narrow: true }));
+    const source = readSpeech(scratch, { narrow: true });
+    assert.equal(matchSpeech(source, source.toReversed(), NARROW_CORRELATION).matches, false);
+    await assertPlayed(t, listener, source, NARROW_CORRELATION);
   });
 
   test('one driver', async (t) => {

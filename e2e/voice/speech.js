@@ -29,7 +29,7 @@ export function readSpeech(dir, { narrow = false } = {}) {
  * Finds the loudest 100 ms of each eighth of the source in the recording. Excerpts, because a browser on a
  * busy machine pauses here and there, which shifts everything after.
  */
-export function matchSpeech(source, recording) {
+export function matchSpeech(source, recording, least = GOOD_CORRELATION) {
   const part = Math.floor(source.length / EXCERPTS);
   const found = Array.from({ length: EXCERPTS }, (_, index) => {
     const excerpts = Array.from({ length: Math.floor(part / EXCERPT_SAMPLES) }, (__, step) => {
@@ -38,7 +38,7 @@ export function matchSpeech(source, recording) {
     });
     return findExcerpt(excerpts.sort((a, b) => loudness(b) - loudness(a))[0], recording);
   });
-  const places = found.filter(({ correlation }) => correlation > GOOD_CORRELATION).map(({ at }) => at);
+  const places = found.filter(({ correlation }) => correlation > least).map(({ at }) => at);
   const inOrder = places.every((at, index) => index === 0 || at > places[index - 1]);
   return {
     matches: inOrder && places.length >= EXCERPTS - 1,
