@@ -18,7 +18,7 @@ export function createAudience(io, roomName) {
     isEmpty: () => lines.size === 0,
 
     add(userId, socket) {
-      lines.set(userId, { ...lineTo(socket), userId, protocol: socket.data.protocol });
+      lines.set(userId, lineTo(socket));
       socket.join(roomName);
     },
     remove(userId) {

@@ -10,7 +10,13 @@ const frameOf = (data, opcode) =>
   Sender.frame(data, { opcode, fin: true, mask: false, rsv1: false, readOnly: true });
 
 /** A socket's layers, looked up once: each link of the chain would be a cache miss on every send. */
-export const lineTo = (socket) => ({ socket, connection: socket.conn, wire: socket.conn.request.socket });
+export const lineTo = (socket) => ({
+  socket,
+  connection: socket.conn,
+  wire: socket.conn.request.socket,
+  userId: socket.data.userId,
+  protocol: socket.data.protocol,
+});
 
 /** Returns `send(line)` for this event. */
 export function frameOnce(io, event, payload) {
