@@ -54,7 +54,7 @@ test('the server’s state keeps my unsent arrivals, and nobody else’s', () =>
 
 test('a new line through the same stops is no news, and a moved destination is', () => {
   assert.deepEqual(messagesOf(itinerary(2, TRIP.stops)), []);
-  assert.deepEqual(messagesOf(itinerary(2, [stop('Lake')])), ['The stops have changed']);
+  assert.deepEqual(messagesOf(itinerary(2, [stop('Lake')])), ['Stop removed: Café']);
   assert.deepEqual(messagesOf(itinerary(2, [stop('Café'), stop('Lake', 5)])), [
     'Destination changed to Lake',
   ]);
