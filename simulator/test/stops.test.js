@@ -97,7 +97,7 @@ test('an edit keeps the arrivals of the stops that remain, even after a reroute 
   await leader.convoy.trips.saveItinerary(opened, opened.stops.toSpliced(1, 0, stopAt('Dam', 4000)));
   await fleet.run(2);
 
-  assert.deepEqual(bannersOf(member, 'destination'), ['The stops have changed']);
+  assert.deepEqual(bannersOf(member, 'destination'), ['Stop added: Dam']);
   assert.equal(member.trip().arrivals.length, 2);
   assert.equal(guideOf(member).nextStopId, stopIds(member)[1]);
   await assert.rejects(leader.convoy.trips.saveItinerary(opened, opened.stops), { code: 'stale_version' });

@@ -1,14 +1,44 @@
 import { findMember, isPresent } from '../trip/members.js';
 import { isSameStop } from '../trip/same-stop.js';
-import { hasSameStops } from './trip-copy.js';
+import { withoutVias } from '../trip/stops.js';
+
+const STOPS_NAMED = 2;
+
+/** "Stop added: Lake", "Stops added: Lake and Inn", or "3 stops added". */
+function stopsSentence(stops, verb) {
+  if (stops.length === 0) return null;
+  if (stops.length > STOPS_NAMED) return `${stops.length} stops ${verb}`;
+  return `${stops.length > 1 ? 'Stops' : 'Stop'} ${verb}: ${stops.map(({ label }) => label).join(' and ')}`;
+}
+
+function stopSentences(before, after) {
+  const twinIn = (stops, stop) => stops.find(({ id }) => id === stop.id);
+  const onlyIn = (stops, others) => stops.filter((stop) => !twinIn(others, stop));
+  const kept = after.filter((stop) => twinIn(before, stop));
+  const keptBefore = before.filter((stop) => twinIn(after, stop));
+  const moved = kept.filter((stop) => !isSameStop(stop, twinIn(before, stop)));
+  const broughtForward = kept.findIndex(({ id }, index) => id !== keptBefore[index].id);
+  return [
+    stopsSentence(onlyIn(after, before), 'added'),
+    stopsSentence(onlyIn(before, after), 'removed'),
+    stopsSentence(moved, 'moved'),
+    broughtForward >= 0 &&
+      `${kept[broughtForward].label} now comes before ${keptBefore[broughtForward].label}`,
+  ];
+}
+
+function itinerarySentences(before, after) {
+  const [was, is] = [before, after].map((stops) => stops[stops.length - 1]);
+  if (!is) return [was && 'The trip no longer has a destination'];
+  if (!was) return [`Destination set to ${is.label}`];
+  return isSameStop(was, is) ? stopSentences(before, after) : [`Destination changed to ${is.label}`];
+}
 
 function itineraryMessages(before, after) {
-  if (hasSameStops(before, after)) return [];
-  const destination = after.stops[after.stops.length - 1];
-  const text = isSameStop(destination, before.stops[before.stops.length - 1])
-    ? 'The stops have changed'
-    : `Destination changed to ${destination.label}`;
-  return [{ kind: 'destination', text }];
+  const text = itinerarySentences(withoutVias(before.stops), withoutVias(after.stops))
+    .filter(Boolean)
+    .join('. ');
+  return text ? [{ kind: 'destination', text }] : [];
 }
 
 function memberSentence(was, is) {
