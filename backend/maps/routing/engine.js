@@ -55,7 +55,8 @@ function bestRoad(edges, location) {
   const roads = edges
     .map((edge) => ({ lat: edge.correlated_lat, lon: edge.correlated_lon }))
     .sort((a, b) => distanceM(a, location) - distanceM(b, location));
-  return roads.at(location.radius ? 0 : -1) ?? null;
+  const isOnNearest = roads.length > 0 && distanceM(roads[0], location) < 1;
+  return roads.at(location.radius || isOnNearest ? 0 : -1) ?? null;
 }
 
 function callsTo(actor, enqueue) {

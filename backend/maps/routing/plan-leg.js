@@ -2,7 +2,7 @@ import { distanceM } from '@convoy/core/geo/distance';
 import { isUnroutable } from '../route-errors.js';
 import { locationsOf, viaLocation } from './locations.js';
 import { ferriesOf, readManeuvers, roadKindsOf } from './maneuvers.js';
-import { turnRoundSooner } from './turn-round.js';
+import { secondsOf, turnRoundSooner } from './turn-round.js';
 
 const SLIP_OF_THE_THUMB_M = 150;
 
@@ -49,8 +49,8 @@ export async function planLeg({ engine, findPath, speeds }, points) {
   let path = await findPath(locations);
   const direct = withoutSpurs(locations, path);
   if (direct) {
-    const replan = findPath(direct).then((found) => [direct, found]);
-    [locations, path] = await replan.catch(orElse([locations, path]));
+    const shorter = await findPath(direct).catch(orElse(path));
+    if (secondsOf(shorter) < secondsOf(path)) [locations, path] = [direct, shorter];
   }
   if (locations[0].heading !== undefined) {
     path = await turnRoundSooner({ engine, findPath }, locations, path).catch(orElse(path));

@@ -9,7 +9,7 @@ const WORTH_TURNING_S = 45;
 const FAST_ROADS = ['motorway', 'trunk'];
 const CARRIAGEWAYS = ['road', 'living_street', 'service_road', 'alley', 'driveway', 'track', 'culdesac'];
 
-const secondsOf = ({ maneuvers }) => maneuvers.reduce((sum, { seconds }) => sum + seconds, 0);
+export const secondsOf = ({ maneuvers }) => maneuvers.reduce((sum, { seconds }) => sum + seconds, 0);
 
 const isSafe = (edge) =>
   edge.isTwoWay && edge.isOnGround && CARRIAGEWAYS.includes(edge.use) && !FAST_ROADS.includes(edge.roadClass);
