@@ -1,6 +1,8 @@
 export const EARTH_RADIUS_M = 6_371_008.8;
 
 const RAD = Math.PI / 180;
+/** Over a step this short, the earth's curve makes a difference of well under a millimetre. */
+const FLAT_WITHIN_DEG = 0.02;
 
 /** Brings a longitude, or a difference of two, into [-180, 180). */
 export const wrapLon = (lon) => lon - 360 * Math.floor((lon + 180) / 360);
@@ -11,6 +13,27 @@ export function distanceM(a, b) {
   const east = Math.sin(((b.lon - a.lon) * RAD) / 2);
   const haversine = north * north + Math.cos(a.lat * RAD) * Math.cos(b.lat * RAD) * east * east;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** The distance along some points from the first to each. Short steps are flat, which saves most of the time. */
+export function runningDistancesM(points) {
+  const { cos, sqrt } = Math;
+  const distancesM = new Float64Array(points.length);
+  let totalM = 0;
+  for (let i = 1, from = points[0]; i < points.length; i++) {
+    const to = points[i];
+    const north = to.lat - from.lat;
+    const east = to.lon - from.lon;
+    if (north * north + east * east < FLAT_WITHIN_DEG * FLAT_WITHIN_DEG) {
+      const across = east * cos((from.lat + north / 2) * RAD);
+      totalM += EARTH_RADIUS_M * RAD * sqrt(north * north + across * across);
+    } else {
+      totalM += distanceM(from, to);
+    }
+    distancesM[i] = totalM;
+    from = to;
+  }
+  return distancesM;
 }
 
 /** The direction in which to leave `a` for `b`, clockwise from north, in [0, 360). */
@@ -46,4 +69,12 @@ export function toSpace({ lat, lon }) {
     y: ringM * Math.sin(lon * RAD),
     z: EARTH_RADIUS_M * Math.sin(lat * RAD),
   };
+}
+
+/** The straight distance between two points in that frame. */
+export function spanM(a, b) {
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  const z = a.z - b.z;
+  return Math.sqrt(x * x + y * y + z * z);
 }

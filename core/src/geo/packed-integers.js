@@ -16,14 +16,17 @@ export function unpackIntegers(text) {
   const integers = [];
   let value = 0;
   let weight = 1;
-  for (let i = 0; i < text.length; i++) {
+  for (let i = 0, { length } = text, count = 0; i < length; i++) {
     const digit = text.charCodeAt(i) - FIRST_CHARACTER;
     if (digit < 0 || digit >= 2 * MORE)
       throw new RangeError(`Character ${i} is not part of a packed number.`);
-    value += (digit % MORE) * weight;
-    weight *= MORE;
-    if (digit >= MORE) continue;
-    integers.push(value % 2 ? -(value + 1) / 2 : value / 2);
+    if (digit >= MORE) {
+      value += (digit - MORE) * weight;
+      weight *= MORE;
+      continue;
+    }
+    value += digit * weight;
+    integers[count++] = value & 1 ? -(value + 1) / 2 : value / 2;
     value = 0;
     weight = 1;
   }

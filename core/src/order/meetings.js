@@ -5,7 +5,7 @@
 // - `driftM`: the sum of their `driftM` when it was last confirmed. `agreedM`: how far it has held.
 // - `stray`: `{userId, missedM}` while the car behind is not on the trail where it should be.
 // - `rival`: another offset that keeps fitting, as on a road driven twice, a short cut or the next lap.
-import { spanM } from '../route/segment-tree.js';
+import { spanM } from '../geo/distance.js';
 import { covers, hasMoved, headOf, isHole, lastStepOf, passesOf, pointBetween, trailPoint } from './trail.js';
 
 const LANE_M = 5;

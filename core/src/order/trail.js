@@ -1,8 +1,7 @@
 // A trail is where one car has lately driven: a list of runs, oldest first, each `{points, centre, radiusM}`.
 // A point is `{lat, lon, x, y, z, accuracyM, drivenM, driftM}`, and each run begins with the last of the run
 // before. Trails are never saved.
-import { toSpace } from '../geo/distance.js';
-import { spanM } from '../route/segment-tree.js';
+import { spanM, toSpace } from '../geo/distance.js';
 import { clamp, lastAtOrBelow } from '../route/sorted.js';
 
 const POINT_EVERY_M = 15;

@@ -1,31 +1,34 @@
 import {
   angleBetweenDeg,
   bearingDeg,
-  distanceM,
   EARTH_RADIUS_M,
   movePoint,
+  runningDistancesM,
+  spanM,
   toSpace,
 } from '../geo/distance.js';
-import { buildSegmentTree, spanM, visitSegments } from './segment-tree.js';
+import { cornerOf, visitSegments } from './segment-tree.js';
 import { clamp, lastAtOrBelow } from './sorted.js';
 
 // Two passes over one road are the same distance away, give or take rounding.
 const TIE_M = 0.01;
 
-/** Measures and indexes a line once. `points` keeps its indexes: `cumulativeM[i]` belongs to `points[i]`. */
+/**
+ * Measures a line. `points` keeps its indexes: `cumulativeM[i]` belongs to `points[i]`. All else is worked out
+ * where a car needs it, so that a long line does not hold up the screen.
+ */
 export function prepareLine(given) {
   if (given.length === 0) throw new RangeError('A line needs at least one point.');
   const points = given.length === 1 ? [given[0], given[0]] : given;
-  const cumulativeM = new Float64Array(points.length);
-  const headingsDeg = new Float64Array(points.length - 1);
-  for (let i = 1; i < points.length; i++) {
-    const lengthM = distanceM(points[i - 1], points[i]);
-    cumulativeM[i] = cumulativeM[i - 1] + lengthM;
-    headingsDeg[i - 1] = lengthM > 0 || i === 1 ? bearingDeg(points[i - 1], points[i]) : headingsDeg[i - 2];
-  }
-  const corners = points.map(toSpace);
-  const lengthM = cumulativeM[points.length - 1];
-  return { points, lengthM, cumulativeM, headingsDeg, corners, tree: buildSegmentTree(corners) };
+  const cumulativeM = runningDistancesM(points);
+  return { points, lengthM: cumulativeM[points.length - 1], cumulativeM, corners: new Array(points.length) };
+}
+
+/** A segment of no length points the way of the one before. */
+function headingOfDeg({ points, cumulativeM }, segment) {
+  let i = segment;
+  while (i > 0 && cumulativeM[i + 1] === cumulativeM[i]) i--;
+  return bearingDeg(points[i], points[i + 1]);
 }
 
 const segmentAt = (line, alongM) => lastAtOrBelow(line.points.length - 1, (i) => line.cumulativeM[i], alongM);
@@ -34,7 +37,7 @@ const segmentAt = (line, alongM) => lastAtOrBelow(line.points.length - 1, (i) =>
 export function pointAlong(line, alongM) {
   const heldM = clamp(alongM, 0, line.lengthM);
   const segment = segmentAt(line, heldM);
-  const headingDeg = line.headingsDeg[segment];
+  const headingDeg = headingOfDeg(line, segment);
   const { lat, lon } = movePoint(line.points[segment], headingDeg, heldM - line.cumulativeM[segment]);
   return { lat, lon, headingDeg };
 }
@@ -57,8 +60,8 @@ const arcM = (chordM) => 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, chordM / (2 
 
 /** The point of one segment that is nearest to `spot`. */
 function footOn(line, segment, spot) {
-  const a = line.corners[segment];
-  const b = line.corners[segment + 1];
+  const a = cornerOf(line, segment);
+  const b = cornerOf(line, segment + 1);
   const dx = b.x - a.x;
   const dy = b.y - a.y;
   const dz = b.z - a.z;
@@ -82,7 +85,7 @@ export function nearestOnLine(line, point, fromM = 0) {
   const spot = toSpace(point);
   const first = fromM > 0 ? segmentAt(line, fromM) : 0;
   let best = footOn(line, first, spot);
-  visitSegments(line.tree, spot, best.offM + TIE_M, (segment) => {
+  visitSegments(line, spot, best.offM + TIE_M, (segment) => {
     if (segment > first) {
       const foot = footOn(line, segment, spot);
       if (foot.offM < best.offM + (segment < best.segment ? TIE_M : -TIE_M)) best = foot;
@@ -97,7 +100,7 @@ export function passesNear(line, point, reachM) {
   const spot = toSpace(point);
   const { cumulativeM, lengthM } = line;
   const feet = [];
-  visitSegments(line.tree, spot, reachM, (segment) => {
+  visitSegments(line, spot, reachM, (segment) => {
     if (lengthM > 0 && cumulativeM[segment] === cumulativeM[segment + 1]) return reachM;
     const foot = footOn(line, segment, spot);
     if (foot.offM <= reachM) feet.push(foot);
@@ -117,7 +120,7 @@ export function angleToLineDeg(line, alongM, withinM, headingDeg) {
   let smallestDeg = 180;
   const last = segmentAt(line, alongM + withinM);
   for (let segment = segmentAt(line, alongM - withinM); segment <= last; segment++) {
-    smallestDeg = Math.min(smallestDeg, angleBetweenDeg(line.headingsDeg[segment], headingDeg));
+    smallestDeg = Math.min(smallestDeg, angleBetweenDeg(headingOfDeg(line, segment), headingDeg));
   }
   return smallestDeg;
 }
