@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { bannersOf, driveThrough, east, setOff, startFleet, stopAt } from './support/fleet.js';
+import { isGoodNews } from '@convoy/core/live/banners';
+import { bannersOf, driveThrough, east, rowOf, setOff, startFleet, stopAt } from './support/fleet.js';
 
 const AT_M = [1600, 1200, 800];
 
@@ -125,4 +126,20 @@ test('a car that has not yet joined the line stays quiet', async (t) => {
   late.park(east(0, 5000));
   await fleet.run(200);
   assertQuiet([...crew, late]);
+});
+
+test('a stopped car keeps its mark across a restart of my phone, which then hears that it is back', async (t) => {
+  const { fleet, crew, drive } = await underWay(t);
+  drive(2, { pace: 0 });
+  await fleet.runUntil(alerted(crew[0], 1), 200);
+  await crew[0].relaunch();
+  await fleet.run(10);
+  assert.equal(rowOf(crew[0], crew[2]).trouble, 'stopped');
+
+  drive(2, { pace: 2.5 });
+  await fleet.runUntil(alerted(crew[0], 2), 200);
+  const [lost, back] = crew[0].banners.filter(({ kind }) => kind === 'alert');
+  assert.match(lost.text, /^Blue coupé has stopped, 3\.\d km behind\.$/);
+  assert.deepEqual([isGoodNews(lost), isGoodNews(back)], [false, true]);
+  assert.equal(rowOf(crew[0], crew[2]).trouble, null);
 });

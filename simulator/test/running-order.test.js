@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatGap } from '@convoy/core/units/format';
+import { OFF_MAP } from '../../backend/test/support/straight-roads.js';
 import {
   assertNear,
   bannersOf,
@@ -319,5 +320,20 @@ test('positions that a dip in the signal held up keep their true age, so the ord
       assert.deepEqual(carsOn(rear).order, [front.userId, rear.userId]);
       assertNear(rowOf(rear, rear).gapM, gapM, 10);
     }
+  }
+});
+
+test('with no route every phone has the order and gaps, and saves no trail', async (t) => {
+  const fleet = await startFleet(t);
+  const crew = await fleet.startTrip([null, null, null], { stops: [{ label: 'Ice', ...OFF_MAP }] });
+  const startsM = [300, 700, 0];
+  await Promise.all(crew.map((car, i) => driveThrough(car, east(startsM[i]), east(900), east(900, 9000))));
+  await fleet.run(70);
+  for (const viewer of crew) {
+    assert.deepEqual(namesInOrder(viewer), ['Camper', 'Red van', 'Blue coupé']);
+    assertNear(rowOf(viewer, crew[0]).gapM, 400, 20);
+    assertNear(rowOf(viewer, crew[2]).gapM, 300, 20);
+    const [, saved] = [...viewer.device.disk.prefs].find(([key]) => key.startsWith('trip-cars'));
+    assert.equal(saved.match(/"lat"/g).length, crew.length);
   }
 });

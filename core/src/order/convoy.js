@@ -233,7 +233,12 @@ const HANDLERS = {
   fix: onFix,
   batch: onBatch,
   status: (state, { type, ...status }) => ({ ...state, status: { ...state.status, ...status } }),
-  connected: (state) => ({ ...state, connected: true, sent: null }),
+  connected: (state) => ({
+    ...state,
+    connected: true,
+    sent: null,
+    serverTime: state.serverTime && { ...state.serverTime, redialled: true },
+  }),
   disconnected: (state) => ({ ...state, connected: false }),
   tick: (state) => state,
 };

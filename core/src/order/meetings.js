@@ -2,11 +2,13 @@
 // the other has driven since. `meetings[a][b]`, for ids `a < b`, holds what is known of one pair:
 //
 // - `offsetM`: a's `drivenM` less b's, at one and the same place on the road. `varianceM2`: how sure that is.
-// - `driftM`: the sum of their `driftM` when it was last confirmed. `agreedM`: how far it has held.
+// - `drivenM`, `driftM`: the sums of theirs when it was last confirmed. `agreedM`: how far it has held.
 // - `stray`: `{userId, missedM}` while the car behind is not on the trail where it should be.
 // - `rival`: another offset that keeps fitting, as on a road driven twice, a short cut or the next lap.
+//   The first offset has to prove itself in the same way, and until then there is nothing else.
+// - `offM`: how far to one side of each other they have lately driven.
 import { spanM } from '../geo/distance.js';
-import { covers, hasMoved, headOf, isHole, lastStepOf, passesOf, pointBetween, trailPoint } from './trail.js';
+import { covers, hasMoved, headOf, isHole, lastStepOf, middleOf, passesOf, trailPoint } from './trail.js';
 
 const LANE_M = 5;
 const ROAD_WIDTH_M = 15;
@@ -27,10 +29,12 @@ function store(meetings, a, b, meeting) {
   return { ...meetings, [low]: { ...meetings[low], [high]: meeting } };
 }
 
+const hasMet = (meeting) => meeting?.offsetM !== undefined;
 const signOf = (a, b) => (a < b ? 1 : -1);
-const newMeeting = ({ offsetM, driftM, varianceM2, offM = 0 }, agreedM = 0) => ({
+const newMeeting = ({ offsetM, drivenM, driftM, varianceM2, offM = 0 }, agreedM = 0) => ({
   offM,
   offsetM,
+  drivenM,
   driftM,
   varianceM2,
   agreedM,
@@ -46,7 +50,7 @@ export function strayOf(meetings, a, b) {
 
 function directOffset(meetings, a, b) {
   const meeting = stored(meetings, a, b);
-  if (!meeting || strayOf(meetings, a, b)) return null;
+  if (!hasMet(meeting) || strayOf(meetings, a, b)) return null;
   return { offsetM: signOf(a, b) * meeting.offsetM, driftM: meeting.driftM - Math.sqrt(meeting.varianceM2) };
 }
 
@@ -59,7 +63,7 @@ export function offsetBetween(meetings, drifts, a, b) {
     const found = directOffset(meetings, from, to);
     return found && { offsetM: found.offsetM, doubtM: Math.max(0, drifts[from] + drifts[to] - found.driftM) };
   };
-  if (stored(meetings, a, b)) return direct(a, b);
+  if (hasMet(stored(meetings, a, b))) return direct(a, b);
   let best = null;
   for (const third of Object.keys(drifts)) {
     const [first, second] = [direct(a, third), direct(third, b)];
@@ -70,9 +74,14 @@ export function offsetBetween(meetings, drifts, a, b) {
 }
 
 /** Takes two cars as met, because a line has shown how far apart they are. */
-export function introduce(meetings, a, b, { offsetM, driftM }) {
+export function introduce(meetings, a, b, { offsetM, drivenM, driftM }) {
   if (directOffset(meetings, a, b)) return meetings;
-  const meeting = newMeeting({ offsetM: signOf(a, b) * offsetM, driftM, varianceM2: AGREES_WITHIN_M ** 2 });
+  const meeting = newMeeting({
+    offsetM: signOf(a, b) * offsetM,
+    drivenM,
+    driftM,
+    varianceM2: AGREES_WITHIN_M ** 2,
+  });
   return store(meetings, a, b, meeting);
 }
 
@@ -85,6 +94,7 @@ export function meetingsAmong(meetings, isKept) {
 const sightingsOf = (passes, spot, { sign, trail }) =>
   passes.map((pass) => ({
     offsetM: sign * (spot.drivenM - pass.drivenM),
+    drivenM: spot.drivenM + headOf(trail).drivenM,
     driftM: spot.driftM + pass.driftM,
     varianceM2: spot.accuracyM ** 2 + pass.accuracyM ** 2,
     offM: pass.offM,
@@ -113,6 +123,7 @@ function confirm(known, sighting, stepM) {
     ...known,
     offsetM: known.offsetM + gain * (sighting.offsetM - known.offsetM),
     varianceM2: (1 - gain) * priorM2,
+    drivenM: sighting.drivenM,
     driftM: sighting.driftM,
     agreedM: known.agreedM + stepM,
     offM: known.offM + (sighting.offM - known.offM) / 4,
@@ -131,38 +142,41 @@ function noteMiss(meeting, { userId, sign, trail, spot, stepM }) {
   return { ...meeting, stray };
 }
 
+/** Of the passes that might compete, the latest is followed, since it puts the two cars nearest. */
 function noteRival(meeting, sightings, { userId, stepM }) {
   const { rival } = meeting;
-  const again = rival && agreeing(rival, sightings);
-  if (again) return { ...meeting, rival: { ...confirm(rival, again, stepM), behindM: again.behindM } };
   const latest = sightings[sightings.length - 1];
   if (!latest) return rival?.userId === userId ? { ...meeting, rival: null } : meeting;
+  if (rival && agreeing(rival, [latest])) {
+    return { ...meeting, rival: { ...confirm(rival, latest, stepM), userId, behindM: latest.behindM } };
+  }
   if (rival && rival.userId !== userId && rival.behindM < latest.behindM) return meeting;
   return { ...meeting, rival: { ...latest, userId, agreedM: 0 } };
 }
 
 // While a meeting keeps being confirmed, another pass of the same road means nothing.
-function givesWay(meeting, { sign, trail, spot, creeping }) {
+function givesWay(meeting, { userId, sign, trail, spot, creeping }) {
   const { rival, stray, agreedM } = meeting;
-  if (!(rival?.agreedM >= RIVAL_PROVEN_M)) return false;
-  if (stray?.missedM >= RIVAL_PROVEN_M) return true;
+  if (rival?.userId !== userId || rival.agreedM < RIVAL_PROVEN_M) return false;
+  const headM = headOf(trail).drivenM;
+  const behindM = headM - (spot.drivenM - sign * meeting.offsetM);
+  if (stray?.missedM >= RIVAL_PROVEN_M) {
+    // No car falls further back than has been driven since, so a visit to the pits does not cost a lap.
+    return rival.behindM - Math.max(0, behindM) <= headM + spot.drivenM - meeting.drivenM + SAME_PACK_M;
+  }
   if (rival.offM > meeting.offM + LANE_M) return false;
-  if (rival.agreedM > PARTED_AFTER_M && rival.offM + ROAD_WIDTH_M < meeting.offM) return true;
-  const apartM = Math.abs(headOf(trail).drivenM - (spot.drivenM - sign * meeting.offsetM));
-  if (rival.behindM + SAME_PACK_M > apartM) return agreedM === 0;
+  if (rival.behindM + SAME_PACK_M > Math.abs(behindM)) return agreedM === 0;
   // On laps a newcomer is on everyone's trail, and the shorter way round takes longer to show.
   if (rival.atItsStart && agreedM <= 2 * rival.behindM + SAME_PACK_M) return true;
   // A car that has come round, or come back, to join another is with it, whatever it has driven meanwhile.
-  return (
-    rival.behindM < SAME_PACK_M &&
-    (rival.agreedM > TOGETHER_FOR_M || (creeping && rival.behindM < ALONGSIDE_M))
-  );
+  const isAlongside = creeping && rival.behindM < ALONGSIDE_M;
+  return isAlongside || (rival.behindM < SAME_PACK_M && rival.agreedM > TOGETHER_FOR_M);
 }
 
 function afterStep(meeting, sightings, scene) {
-  if (!meeting) {
-    const latest = sightings.filter(isOnTheRoad).pop();
-    return latest && newMeeting(latest);
+  if (!hasMet(meeting)) {
+    const { rival } = noteRival(meeting ?? {}, sightings.filter(isOnTheRoad), scene);
+    return rival?.agreedM >= RIVAL_PROVEN_M ? newMeeting(rival, rival.agreedM) : { rival };
   }
   const seen = agreeing(meeting, sightings);
   const checked = seen ? { ...confirm(meeting, seen, scene.stepM), stray: null } : noteMiss(meeting, scene);
@@ -176,7 +190,7 @@ export function meetAfterStep(meetings, trails, speeds, userId) {
   const step = lastStepOf(trails[userId]);
   if (isHole(...step)) return meetings;
   // Two cars side by side are each newer than the other in turn, but the middle of a step is not.
-  const spot = pointBetween(...step, 0.5);
+  const spot = middleOf(...step);
   const stepM = spanM(...step);
   let next = meetings;
   for (const [otherId, trail] of Object.entries(trails)) {
@@ -185,7 +199,7 @@ export function meetAfterStep(meetings, trails, speeds, userId) {
     const scene = { userId, sign: signOf(userId, otherId), trail, spot, stepM, creeping };
     const passes = passesOf(trail, spot, 2 * ROAD_WIDTH_M + 1.5 * spot.accuracyM, step);
     const meeting = afterStep(stored(meetings, userId, otherId), sightingsOf(passes, spot, scene), scene);
-    if (meeting) next = store(next, userId, otherId, meeting);
+    next = store(next, userId, otherId, meeting);
   }
   return next;
 }
@@ -196,7 +210,7 @@ export function meetWhileParked(meetings, trails, report, userId) {
   const spot = trailPoint(report);
   let next = meetings;
   for (const [otherId, trail] of Object.entries(trails)) {
-    if (otherId === userId || stored(meetings, userId, otherId)) continue;
+    if (otherId === userId || hasMet(stored(meetings, userId, otherId))) continue;
     const scene = { sign: signOf(userId, otherId), trail };
     const latest = sightingsOf(passesOf(trail, spot, PARKED_WITHIN_M), spot, scene).pop();
     if (!latest) continue;

@@ -33,9 +33,8 @@ export function advanceOdometer(odometer, last, fix) {
 
   const measured = fix.speedMeasured !== false && fix.speedKmh !== null;
   const speed = meanSpeed(last, fix);
-  if (speed * 3.6 < STANDSTILL_KMH) {
-    return measured ? { ...odometer, stride: pointOf(fix), strideAtM: odometer.metres } : odometer;
-  }
+  // The stride is left where it is, since some phones say 0 for a speed that they do not know.
+  if (speed * 3.6 < STANDSTILL_KMH) return odometer;
   const bySpeedM = odometer.metres + speed * elapsedS;
   const strideM = distanceM(odometer.stride, fix);
   const within = (figureM, marginM) =>

@@ -5,6 +5,7 @@ import { carsWithMe, gapFromMe } from './rows.js';
 
 /** Cars drive together when each is this near to another of them. */
 const TOGETHER_WITHIN_M = 5000;
+const STAY_TOGETHER_WITHIN_M = 6500;
 
 /** A car's own ETA is to its own next stop, which may come before the one asked for. */
 function etaToStopS(row, route, stopId) {
@@ -34,15 +35,17 @@ export function endsOf(rows, { route, stopId } = {}) {
 
 /**
  * `{together, apart}`: the ids of the cars for the map to fit, and of those to point to from its edge. They are
- * the cars around me, or the largest group while I have no position.
+ * the cars around me, or the largest group while I have no position. The last answer's `together` keeps a car at
+ * the limit from coming and going.
  */
-export function drivingTogether(rows) {
+export function drivingTogether(rows, wereTogether = []) {
   const cars = rows.filter((row) => row.lat !== null);
+  const limitM = ({ userId }) => (wereTogether.includes(userId) ? STAY_TOGETHER_WITHIN_M : TOGETHER_WITHIN_M);
   const groupAround = (car) => {
     const group = [car];
     for (const member of group) {
       group.push(
-        ...cars.filter((other) => !group.includes(other) && distanceM(member, other) <= TOGETHER_WITHIN_M),
+        ...cars.filter((other) => !group.includes(other) && distanceM(member, other) <= limitM(other)),
       );
     }
     return group;

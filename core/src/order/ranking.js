@@ -23,6 +23,8 @@ const CLEAR_LEAD_M = 24;
 const LEAST_LEAD_M = 6;
 const LEAD_LASTS_MS = 2000;
 
+const AS_RECENT_MS = 3000;
+
 const NEWCOMER_FOR_M = 300;
 const IN_LINE_DEG = 45;
 const GUESS_BETWEEN_M = [100, 10_000];
@@ -129,11 +131,17 @@ function rank(state, last, userIds, pairOf, now) {
     }
   }
   // Each place goes to the first car that nobody left is known to lead. Evidence from different moments
-  // can run in a circle, and then the oldest gives way.
+  // can run in a circle, and then the oldest gives way or, if all is as recent, nothing changes.
   const waiting = order.map((_, i) => i);
   return order.map(() => {
     const ledAt = waiting.map((i) => Math.max(...waiting.map((j) => behindAt[i][j])));
-    return order[waiting.splice(ledAt.indexOf(Math.min(...ledAt)), 1)[0]];
+    const oldest = Math.min(...ledAt);
+    return order[
+      waiting.splice(
+        ledAt.findIndex((at) => at <= oldest + AS_RECENT_MS),
+        1,
+      )[0]
+    ];
   });
 }
 

@@ -44,12 +44,16 @@ export function extendTrail(trail, report) {
     : [...trail.slice(1 - RUNS_KEPT), runOf([lastOf(points), trailPoint(report)])];
 }
 
-/** The point a `share` of the way between two others. */
-export function pointBetween(from, to, share) {
-  const mix = (field) => from[field] + share * (to[field] - from[field]);
-  const accuracyM = Math.max(from.accuracyM, to.accuracyM);
-  return { x: mix('x'), y: mix('y'), z: mix('z'), accuracyM, drivenM: mix('drivenM'), driftM: mix('driftM') };
-}
+const mix = (from, to, share) => from + share * (to - from);
+
+export const middleOf = (from, to) => ({
+  x: mix(from.x, to.x, 0.5),
+  y: mix(from.y, to.y, 0.5),
+  z: mix(from.z, to.z, 0.5),
+  accuracyM: Math.max(from.accuracyM, to.accuracyM),
+  drivenM: mix(from.drivenM, to.drivenM, 0.5),
+  driftM: mix(from.driftM, to.driftM, 0.5),
+});
 
 const dot = (a, b, c, d) => (b.x - a.x) * (d.x - c.x) + (b.y - a.y) * (d.y - c.y) + (b.z - a.z) * (d.z - c.z);
 
@@ -58,7 +62,8 @@ function visitSteps(trail, spot, reachM, visit) {
   for (const { points, centre, radiusM } of trail) {
     if (spanM(centre, spot) > radiusM + reachM) continue;
     for (let i = 1; i < points.length; i++) {
-      const [from, to] = [points[i - 1], points[i]];
+      const from = points[i - 1];
+      const to = points[i];
       const squared = dot(from, to, from, to);
       const reach = dot(from, to, from, spot);
       const share = squared > 0 ? reach / squared : 0;
@@ -78,20 +83,27 @@ export function isNearTrail(trail, spot, withinM) {
 }
 
 /**
- * Each time that the trail came within `reachM` of a spot, oldest first, as the nearest point with its `offM`.
+ * Each time that the trail came within `reachM` of a spot, oldest first: `{drivenM, driftM, accuracyM, offM}`.
  * With a `step` of two points, only where it went the same way as that.
  */
 export function passesOf(trail, spot, reachM, step) {
   const [start, head] = [trail[0].points[0], headOf(trail)];
   const passes = [];
   visitSteps(trail, spot, reachM, (from, to, share, offM) => {
-    if (slackM(from, to) > STRAIGHT_WITHIN_M) return;
-    if (step && dot(from, to, ...step) < SAME_WAY_COSINE * spanM(from, to) * spanM(...step)) return;
-    const beyond = (to === head && share > 1) || (Boolean(step) && from === start && share < 0);
-    const pass = { ...pointBetween(from, to, clamp(share, 0, 1)), offM, beyond };
+    const held = clamp(share, 0, 1);
+    const drivenM = mix(from.drivenM, to.drivenM, held);
     const before = lastOf(passes);
-    if (!before || pass.drivenM - before.drivenM > 2 * reachM) passes.push(pass);
-    else if (offM < before.offM) passes[passes.length - 1] = pass;
+    const isAnother = !before || drivenM - before.drivenM > 2 * reachM;
+    if (!(isAnother || offM < before.offM) || slackM(from, to) > STRAIGHT_WITHIN_M) return;
+    if (step && dot(from, to, step[0], step[1]) < SAME_WAY_COSINE * spanM(from, to) * spanM(step[0], step[1]))
+      return;
+    passes[isAnother ? passes.length : passes.length - 1] = {
+      drivenM,
+      driftM: mix(from.driftM, to.driftM, held),
+      accuracyM: Math.max(from.accuracyM, to.accuracyM),
+      offM,
+      beyond: (to === head && share > 1) || (Boolean(step) && from === start && share < 0),
+    };
   });
   return passes.filter((pass) => !pass.beyond);
 }

@@ -34,13 +34,18 @@ export function meetingsFromLine(state, now) {
     .filter(([, track]) => isOnRoute(track) && !isSilent(track, now))
     .map(([userId, track]) => ({
       userId,
+      drivenM: latestOf(track).drivenM,
       driftM: latestOf(track).driftM,
       aheadM: estimateM(track, now, onTrail()) - estimateM(track, now, onLine(state.line)),
     }));
   let { meetings } = state;
   cars.forEach((a, i) => {
     for (const b of cars.slice(i + 1)) {
-      const found = { offsetM: a.aheadM - b.aheadM, driftM: a.driftM + b.driftM };
+      const found = {
+        offsetM: a.aheadM - b.aheadM,
+        drivenM: a.drivenM + b.drivenM,
+        driftM: a.driftM + b.driftM,
+      };
       meetings = introduce(meetings, a.userId, b.userId, found);
     }
   });

@@ -59,3 +59,11 @@ test('a member 133 km away is not among the cars that drive together, unless I a
   assert.deepEqual(drivingTogether(convoy.rows('far')), { together: ['far'], apart: near });
   assert.deepEqual(drivingTogether([]), { together: [], apart: [] });
 });
+
+test('a car at the limit stays on the side where it was', () => {
+  const rows = convoyOf({ me: { eastM: 0 }, van: { eastM: 5500 } })
+    .run(1)
+    .rows();
+  assert.deepEqual(drivingTogether(rows, ['me']).apart, ['van']);
+  assert.deepEqual(drivingTogether(rows, ['me', 'van']).apart, []);
+});

@@ -285,6 +285,15 @@ test("setting the server's clock back has no effect beyond a few seconds", () =>
   }
 });
 
+test('a reconnection to a node whose clock is behind makes no car look silent', () => {
+  const convoy = three();
+  convoy.cars.me.signal = false;
+  convoy.run(20).serverAheadMs -= 15_000;
+  convoy.cars.me.signal = true;
+  convoy.cars.me.phone.send({ type: 'connected' }, convoy.now);
+  convoy.run(4).run(40, () => assertNear(convoy.row('me').gapM, 300, 5));
+});
+
 test("a car stays live, or soon is again, when the server's clock is set forwards or back", () => {
   for (const stepMs of [3_600_000, -3_600_000, -20_000]) {
     const phone = phoneOf('me', ['me', 'van']);

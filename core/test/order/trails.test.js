@@ -141,6 +141,22 @@ test('laps of one circuit keep the order, and a late joiner is placed the short 
   convoy.run(70).run(400, () => assertShows(convoy, 'late van me camper'));
 });
 
+test('a visit to the pits costs no lap', () => {
+  const onLap = (i, radiusM) => [
+    radiusM * Math.cos((i * Math.PI) / 30),
+    radiusM * Math.sin((i * Math.PI) / 30),
+  ];
+  const byThePits = drawn(600, (i) => onLap(i, i > 150 && i < 160 ? 330 : 400));
+  for (const name of ['me', 'van']) {
+    const convoy = noLine({
+      ...on(CIRCUIT, { me: 400, van: 1000 }),
+      ...on(byThePits, { [name]: name === 'me' ? 400 : 1000 }),
+    });
+    convoy.run(40).run(400, () => assert.equal(convoy.order(), 'van me'));
+    assertNear(convoy.row('me').gapM, 600, 60);
+  }
+});
+
 test('a late joiner takes its place between two cars, on its own phone too', () => {
   const convoy = noLine(on(WINDING, { ...THREE, late: 550 }));
   Object.assign(convoy.cars.late, { gps: false, signal: false });

@@ -28,18 +28,29 @@ const shortScenario = () => ({
   durationS: 40,
 });
 
-test('the running order meets its targets on the reference scenarios', { skip: needsShared() }, (t) =>
-  assertScores(t),
-);
+let generated;
+const generatedFiles = () => (generated ??= writeScenarioSet(dir, Number(process.env.SCENARIO_SEED ?? 1)));
 
-test(
-  'it meets them on generated convoys, on other maps and drawn shapes',
-  { skip: needsShared() },
-  async (t) => {
-    const files = await writeScenarioSet(dir, Number(process.env.SCENARIO_SEED ?? 1));
-    assertScores(t, '--run', 'node simulator/bin/replay.js', ...files);
-  },
-);
+for (const [way, flags] of [
+  ['on a line', []],
+  ['with no line', ['--no-route']],
+]) {
+  test(
+    `${way}, the running order meets its targets on the reference scenarios`,
+    { skip: needsShared() },
+    (t) => assertScores(t, ...flags),
+  );
+
+  test(
+    `${way}, it meets them on generated convoys, on other maps and drawn shapes`,
+    { skip: needsShared() },
+    async (t) => {
+      // The truth of a detour is measured from the line.
+      const files = (await generatedFiles()).filter((file) => !flags.length || !file.includes('detour'));
+      assertScores(t, ...flags, '--run', 'node simulator/bin/replay.js', ...files);
+    },
+  );
+}
 
 test('the replay never looks ahead', () => {
   const scenario = shortScenario();
