@@ -41,6 +41,7 @@ const TABLE = {
   'GET /map': ANYONE,
   'GET /tiles/{z}/{x}/{y}': ANYONE,
   'POST /routes': SIGNED_IN,
+  'POST /itineraries/import': [SIGN_IN, ...forAll('400 invalid_gpx').slice(1)],
   'POST /places/search': SIGNED_IN,
   'POST /places/along': SIGNED_IN,
   'POST /places/reverse': SIGNED_IN,
