@@ -12,5 +12,6 @@ export function openInvite(url) {
   if (invite) openedInvite.setState({ invite });
 }
 
-openInvite(Linking.getLinkingURL());
+// In this order, since a link can arrive while JavaScript is starting.
 Linking.addEventListener('url', ({ url }) => openInvite(url));
+openInvite(Linking.getLinkingURL());

@@ -83,7 +83,7 @@ describe('the player', () => {
     interrupted.play(steady(4), 0);
     await settle();
     const duringCall = await hear(device);
-    if (isIos) expect(playOut()).toEqual([]);
+    expect(playOut()).toEqual([]);
     await duringCall.close({ drain: false });
     phone.inCall = false;
     await hear(device, steady(1, 0.25));
@@ -154,6 +154,12 @@ describe('the microphone', () => {
 });
 
 describe('speech', () => {
+  test('stays silent during a phone call', async () => {
+    await launch({ inCall: true }).speech.say('Turn left');
+    await settle();
+    expect(phone.utterances).toEqual([]);
+  });
+
   test('is heard on a locked phone after a press, ducks music, and resolves when it has finished', async () => {
     const device = launch();
     await (await openMicrophone(device)).close({ flush: false });

@@ -20,6 +20,12 @@ const driveStretch = (beganAt, fromM, toM) =>
 
 const parkAt = (m) => deliverFixes([{ ...east(m), speedKmh: 0 }]);
 
+/** The fix that the app is relaunched for. On Android its event stays open. */
+async function wakeWith(convoy, fix) {
+  deliverFixes([fix]);
+  await convoy.ready;
+}
+
 async function joinTripAndLock() {
   const { convoy, userId, vehicleId } = await app.signUp(FROZEN);
   await convoy.live.start(await convoy.trips.join({ code: await app.startTrip(), vehicleId }));
@@ -44,7 +50,8 @@ test('field case: killed at 3 km and relaunched headless on a locked phone, it i
   await app.quit();
 
   const relaunched = app.launch(FROZEN);
-  await driveStretch(beganAt, 3020, 5000);
+  await wakeWith(relaunched, { ...east(3020), ts: beganAt + 3020 * 50 });
+  await driveStretch(beganAt, 3040, 5000);
   await setLocked(false);
   expect(phone.locationTask.hasService).toBe(true);
   const { drive } = await relaunched.recorder.finish();
@@ -88,10 +95,13 @@ test('a locked phone publishes, hears the channel, reconnects, and stops when th
   await app.ask('speak');
   await eventually(() => expect(playOut().length).toBeGreaterThan(1600));
 
+  await setLocked(false);
   setConnected(false);
   expect(convoy.talk.store.getState().notice).toBe('No connection');
+  await setLocked(true);
+  // An iPhone is not told of this.
   setConnected(true);
-  await eventually(() => expect(convoy.live.store.getState().connection).toBe('online'));
+  await isSeenAt(userId, 1020);
 
   await app.ask('endTrip');
   await eventually(() =>
@@ -107,8 +117,7 @@ test('field case: a token that cannot be read signs nobody out, and sharing resu
 
   phone.unlockedSinceBoot = false;
   const relaunched = app.launch(FROZEN);
-  await parkAt(1000);
-  await relaunched.ready;
+  await wakeWith(relaunched, { ...east(1000), speedKmh: 0 });
   expect(relaunched.account.store.getState().status).toBe('signedIn');
   expect(relaunched.api.token() === null).toBe(isIos);
   phone.unlockedSinceBoot = true;

@@ -1,4 +1,6 @@
+import { notificationsShown } from '../support/fakes/alerts';
 import { deliverFixes, position, runLocationTask } from '../support/fakes/location';
+import { pauseBetweenFixes } from '../support/fakes/tasks';
 import { isIos, killApp, loadDevice, phone, resetPhone, setLocked, settle } from '../support/phone';
 
 const HERE = { lat: 42.5, lon: 1.5 };
@@ -12,6 +14,16 @@ function collect(location) {
   const batches = [];
   location.onFixes(async (fixes) => batches.push(fixes));
   return batches;
+}
+
+async function relaunchHeadless() {
+  await launch().start();
+  await setLocked(true);
+  killApp();
+  jest.clearAllTimers();
+  const { location } = loadDevice();
+  await location.start();
+  return location;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -104,23 +116,63 @@ test('a withdrawn permission is an empty batch, and the task can still be stoppe
 });
 
 test('after a headless relaunch fixes arrive, and the service is back once the app is opened', async () => {
-  await launch().start();
-  await setLocked(true);
-  killApp();
-  const { location } = loadDevice();
-  const batches = collect(location);
-  await location.start();
+  const batches = collect(await relaunchHeadless());
   await deliverFixes([HERE]);
   expect(batches).toHaveLength(1);
   await setLocked(false);
   expect(phone.locationTask.hasService).toBe(true);
 });
 
-test('the first drive asks about notifications, and later ones do not', async () => {
-  const location = launch({ notificationAccess: 'undetermined' });
-  for (const step of [location.start, location.stop, location.start]) await step().then(settle);
-  expect(phone.dialogs).toEqual(['notifications']);
+test('with no screen, JavaScript outlives a gap in the fixes, and is let go when the drive stops', async () => {
+  const location = await relaunchHeadless();
+  const { app } = phone;
+  for (let fix = 0; fix < 3; fix += 1) {
+    deliverFixes([HERE]);
+    await pauseBetweenFixes();
+  }
+  expect([phone.app === app, app.openTaskEvents]).toEqual([true, isIos ? 0 : 1]);
+  await location.stop().then(settle);
+  expect(app.openTaskEvents).toBe(0);
 });
+
+test('a relaunch that cannot bring back full-rate location asks, once, for Convoy to be opened', async () => {
+  const location = await relaunchHeadless();
+  await location.start();
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(notificationsShown()).toEqual(isIos ? [] : [expect.stringMatching(/Open Convoy/)]);
+});
+
+test('an iPhone that kills the app mid-drive and does not relaunch it asks for Convoy to be opened', async () => {
+  await launch().start();
+  await setLocked(true);
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(notificationsShown()).toEqual([]);
+  killApp();
+  jest.clearAllTimers();
+  await jest.advanceTimersByTimeAsync(180_000);
+  expect(notificationsShown()).toEqual(isIos ? [expect.stringMatching(/Open Convoy/)] : []);
+});
+
+test('nothing asks for Convoy to be opened while a drive runs locked, or after it', async () => {
+  const location = launch();
+  await location.start();
+  await setLocked(true);
+  await location.start();
+  await location.stop();
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(notificationsShown()).toEqual([]);
+});
+
+test.each(['granted', 'deniedOnce'])(
+  'the first drive asks about notifications, and once they are %s later ones do not',
+  async (notificationAnswer) => {
+    await launch({ notificationAccess: 'undetermined', notificationAnswer }).start().then(settle);
+    expect(phone.dialogs).toEqual(['notifications']);
+    killApp();
+    await loadDevice().location.start().then(settle);
+    expect(phone.dialogs).toEqual(['notifications']);
+  },
+);
 
 test('the current position is null without permission, and under a roof with only an old fix', async () => {
   expect(await launch({ location: 'never' }).current()).toBeNull();

@@ -1,5 +1,16 @@
 import { setConnected } from '../support/fakes/netinfo';
-import { isIos, killApp, loadDevice, phone, resetPhone, setLocked, settle } from '../support/phone';
+import { runTask } from '../support/fakes/tasks';
+import {
+  closeActivity,
+  databaseFiles,
+  isIos,
+  killApp,
+  loadDevice,
+  phone,
+  resetPhone,
+  setLocked,
+  settle,
+} from '../support/phone';
 
 let device;
 
@@ -35,10 +46,22 @@ test('settings and databases outlive the app, until removed', async () => {
   await (await device.database.open('drives')).execAsync('CREATE TABLE points (ts)');
   killApp();
   const { prefs, database } = loadDevice();
-  const tables = async () => (await database.open('drives')).getAllAsync('SELECT name FROM sqlite_master');
+  async function tables() {
+    const opened = await database.open('drives');
+    return opened.getAllAsync('SELECT name FROM sqlite_master').finally(opened.closeAsync);
+  }
   expect([await prefs.get('units'), await tables()]).toEqual(['mi', [{ name: 'points' }]]);
   await database.remove('drives');
   expect(await tables()).toEqual([]);
+});
+
+test('removing a database takes the log that a kill left, and can be repeated', async () => {
+  await (await device.database.open('drives')).execAsync('PRAGMA journal_mode = WAL');
+  killApp();
+  const { database } = loadDevice();
+  await database.remove('drives');
+  await database.remove('drives');
+  expect(databaseFiles()).toEqual([]);
 });
 
 test('the only address ever probed is the chosen server', async () => {
@@ -58,6 +81,29 @@ test('going offline and back is reported, also after the server is changed', asy
   expect(device.network.isOnline()).toBe(false);
   setConnected(true);
   expect(changes).toEqual([false, true]);
+});
+
+test('a phone locked with no signal keeps trying, and is online on return if the server answers', async () => {
+  device.network.setServerUrl('https://convoy.example.test');
+  await settle();
+  setConnected(false);
+  await setLocked(true);
+  expect(device.network.isOnline()).toBe(true);
+  setConnected(true);
+  await setLocked(false);
+  expect(device.network.isOnline()).toBe(true);
+});
+
+test('a phone that still has no signal on return says so again', async () => {
+  const changes = [];
+  device.network.setServerUrl('https://convoy.example.test');
+  await settle();
+  fetch.mockRejectedValue(new Error('no signal'));
+  setConnected(false);
+  await setLocked(true);
+  device.network.onChange((online) => changes.push(online));
+  await setLocked(false);
+  expect([device.network.isOnline(), changes]).toEqual([false, [false]]);
 });
 
 test('a server that stops answering is not "offline", but its return is reported', async () => {
@@ -80,13 +126,72 @@ test('a notification is local and immediate, and a refusal is no error', async (
 });
 
 test('the screen is kept awake from the moment there is one, until released', async () => {
-  await setLocked(true);
+  await closeActivity();
   await device.keepAwake.hold();
   await setLocked(false);
   expect(phone.app.awake).toBe(true);
   await device.keepAwake.release();
   await setLocked(false);
   expect(phone.app.awake).toBe(false);
+});
+
+test('the screen is kept awake again after the app was swiped away mid-drive and reopened', async () => {
+  await device.keepAwake.hold();
+  await closeActivity();
+  await setLocked(false);
+  expect(phone.app.awake).toBe(true);
+});
+
+describe('the monotonic clock', () => {
+  const moveWallClock = (ms) => jest.setSystemTime(Date.now() + ms);
+
+  test('counts the time that a locked phone sleeps', async () => {
+    await setLocked(true);
+    const before = device.clock.monotonic();
+    for (let fix = 1; fix <= 3; fix += 1) {
+      jest.advanceTimersByTime(100);
+      moveWallClock(900);
+      expect(device.clock.monotonic() - before).toBe(fix * 1000);
+    }
+    moveWallClock(5000);
+    await setLocked(false);
+    expect(device.clock.monotonic() - before).toBe(8000);
+  });
+
+  test('never goes back, and ignores a wall clock that is set while the app is in front', async () => {
+    const before = device.clock.monotonic();
+    moveWallClock(3_600_000);
+    await setLocked(true);
+    moveWallClock(-7_200_000);
+    expect(device.clock.monotonic()).toBe(before);
+  });
+});
+
+test('the system wakes the app from request until cancel, and hears how it went', async () => {
+  await device.background.request();
+  killApp();
+  const { background } = loadDevice();
+  const send = jest.fn().mockRejectedValueOnce(new Error('no signal'));
+  background.onRun(send);
+  expect([await runTask(phone.backgroundTask), await runTask(phone.backgroundTask)]).toEqual([2, 1]);
+  await background.cancel();
+  expect(phone.backgroundTask).toBeNull();
+});
+
+test('an uncaught error and an unhandled rejection both reach the crash log first', async () => {
+  const passedOn = jest.fn();
+  let handler = passedOn;
+  let tracker;
+  global.HermesInternal = { enablePromiseRejectionTracker: (options) => (tracker = options) };
+  global.ErrorUtils = { getGlobalHandler: () => handler, setGlobalHandler: (next) => (handler = next) };
+  const logged = [];
+  require('../../src/services/uncaught').onUncaughtError(async (error) => logged.push(error.message));
+
+  handler(new Error('thrown'), true);
+  tracker.onUnhandled(1, new Error('rejected'));
+  expect([logged, tracker.allRejections, passedOn.mock.calls]).toEqual([['thrown', 'rejected'], true, []]);
+  await settle();
+  expect(passedOn.mock.calls.map(([, isFatal]) => isFatal)).toEqual([true, false]);
 });
 
 test('the phone buzzes', async () => {

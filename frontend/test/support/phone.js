@@ -16,9 +16,13 @@ export function killApp() {
     tasks: new Map(),
     storage: mountDisk(phone.disk),
     awake: false,
+    awakeTags: new Set(),
+    hasActivity: phone.appState === 'active',
+    openDatabases: new Map(),
     hadScreen: phone.appState === 'active',
     openTaskEvents: 0,
   };
+  phone.seemsConnected = phone.connected;
   if (phone.locationTask) phone.locationTask.hasService = false;
   jest.resetModules();
 }
@@ -32,6 +36,8 @@ export function resetPhone(changes = {}) {
     connected: true,
     inCall: false,
     disk: createDisk(),
+    files: new Set(),
+    walFiles: new Set(),
     keychain: new Map(),
     // never | notAsked | whileUsing | always. `locationAnswers` are what the user will tap, in order.
     location: 'always',
@@ -45,6 +51,8 @@ export function resetPhone(changes = {}) {
     microphoneAnswer: 'granted',
     microphoneRateHz: null,
     notificationAccess: 'granted',
+    notificationAnswer: 'granted',
+    scheduled: new Map(),
     session: { category: 'ambient', options: [], active: false, focus: null },
     streams: [],
     queues: [],
@@ -67,7 +75,7 @@ export function subscribe(event, listener) {
 
 export function setAppState(appState) {
   phone.appState = appState;
-  phone.app.hadScreen ||= appState === 'active';
+  if (appState === 'active') Object.assign(phone.app, { hadScreen: true, hasActivity: true });
   phone.app.events.emit('change', appState);
   return settle();
 }
@@ -76,6 +84,18 @@ export function setLocked(locked) {
   phone.locked = locked;
   return setAppState(locked ? 'background' : 'active');
 }
+
+/** Swiping the app away on Android ends its activity and window, while the location service keeps it running. */
+export async function closeActivity() {
+  await setAppState('background');
+  if (!isIos) Object.assign(phone.app, { hasActivity: false, awake: false });
+}
+
+/** The names of the database files on the phone. */
+export const databaseFiles = () => [
+  ...phone.disk.databases.keys(),
+  ...[...phone.walFiles].map((name) => `${name}-wal`),
+];
 
 export const permission = (status, canAskAgain = status === 'undetermined') => ({
   status,

@@ -7,6 +7,7 @@ import { appState } from '../app-state';
 import { askToNotify } from '../notify';
 import { readAccess, requestAccess } from './access';
 import { CURRENT_FIX, toRawFix } from './raw-fix';
+import { relaunchGuard } from './relaunch';
 
 const TASK = 'convoy-drive';
 const UPDATES = {
@@ -31,7 +32,10 @@ let wanted = false;
 // At module scope, because the system relaunches a killed app with no screen just to run this.
 // An error, such as a withdrawn permission, is passed on as an empty batch.
 TaskManager.defineTask(TASK, async ({ data }) => {
+  const held = relaunchGuard.holdEvent();
   await listeners.tell((data?.locations ?? []).map(toRawFix));
+  if (wanted) await held;
+  else relaunchGuard.driveStopped();
 });
 
 async function applyWanted() {
@@ -64,12 +68,14 @@ export const location = {
   async start() {
     wanted = true;
     await enqueue(applyWanted);
+    if (wanted) relaunchGuard.driveRuns();
     // Only now, since the dialog takes the app out of the front.
     if (appState.isActive()) askToNotify().catch(() => {});
   },
 
   stop() {
     wanted = false;
+    relaunchGuard.driveStopped();
     return enqueue(applyWanted);
   },
 

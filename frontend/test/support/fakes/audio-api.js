@@ -28,8 +28,11 @@ export const AudioManager = {
     believedActive = false;
   },
 
+  // Android refuses the focus during a call. Only our patch reports that, and nothing else keeps the app quiet.
   observeAudioInterruptions(focus) {
-    phone.session.focus = focus || null;
+    const isRefused = focus && !isIos && phone.inCall;
+    if (isRefused) Promise.resolve().then(() => phone.app.events.emit('interruption', { type: 'began' }));
+    phone.session.focus = (!isRefused && focus) || null;
   },
 };
 

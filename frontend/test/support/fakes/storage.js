@@ -2,10 +2,39 @@ import { isIos, phone } from '../phone';
 
 // Taken now, so that a killed app keeps its dead handles.
 const { prefs, database } = phone.app.storage;
+const { openDatabases } = phone.app;
 
 export const asyncStorage = { getItem: prefs.get, setItem: prefs.set, removeItem: prefs.remove };
 
-export const sqlite = { openDatabaseAsync: database.open, deleteDatabaseAsync: database.remove };
+// After SQLiteModule.swift and SQLiteModule.kt. SQLite itself removes the write-ahead log, when the last
+// connection that used the database closes. A kill leaves it, and deleting takes the main file only.
+export const sqlite = {
+  async openDatabaseAsync(name) {
+    const connection = await database.open(name);
+    const count = (change) => openDatabases.set(name, (openDatabases.get(name) ?? 0) + change).get(name);
+    let used = false;
+    count(1);
+    return {
+      ...connection,
+      execAsync(sql) {
+        used = true;
+        if (/journal_mode = WAL/i.test(sql)) phone.walFiles.add(name);
+        return connection.execAsync(sql);
+      },
+      async closeAsync() {
+        await connection.closeAsync();
+        if (count(-1) === 0 && used) phone.walFiles.delete(name);
+      },
+    };
+  },
+
+  async deleteDatabaseAsync(name) {
+    if (openDatabases.get(name))
+      throw new Error(`Unable to delete database '${name}' that is currently open.`);
+    if (!phone.disk.databases.has(name)) throw new Error(`Database '${name}' not found`);
+    await database.remove(name);
+  },
+};
 
 const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 
