@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
@@ -123,6 +123,52 @@ describe('the Android project', () => {
   });
 });
 
+describe('the patches to Android modules', () => {
+  const patches = readdirSync(path.join(ROOT, 'frontend/patches'));
+
+  test('cover location, speech and the audio focus', () => {
+    assert.deepEqual(
+      patches.map((name) => name.split('+')[0]),
+      ['expo-location', 'expo-speech', 'react-native-audio-api'],
+    );
+  });
+
+  for (const name of patches) {
+    test(`${name} is in the installed source, and that source is what Gradle builds`, async () => {
+      const patch = text(path.join(ROOT, 'frontend/patches', name));
+      const source = text(path.join(ROOT, /^\+\+\+ b\/(.*)/m.exec(patch)[1]));
+      for (const hunk of patch.split(/^@@.*\n/m).slice(1)) {
+        const patched = hunk.replace(/^-.*\n/gm, '').replace(/^[ +]/gm, '');
+        assert.ok(
+          source.includes(patched),
+          `Run "npm install", or make the patch again. Missing:\n${patched}`,
+        );
+      }
+
+      // Expo ships its modules prebuilt, and a patch to the source of one would silently do nothing.
+      const [packageName] = name.split('+');
+      const { modules, configuration } = await autolinking();
+      const isPrebuilt = modules.find((module) => module.packageName === packageName)?.projects[0]
+        .publication;
+      assert.ok(!isPrebuilt || configuration.buildFromSource.includes(packageName));
+    });
+  }
+
+  async function autolinking() {
+    const command = [
+      path.join(ROOT, 'node_modules/expo/bin/autolinking'),
+      'resolve',
+      '--platform',
+      'android',
+      '--json',
+    ];
+    const { stdout } = await promisify(execFile)(process.execPath, command, {
+      cwd: path.join(ROOT, 'frontend'),
+    });
+    return JSON.parse(stdout);
+  }
+});
+
 describe('the iOS project, which needs no map key', () => {
   let file, info, entitlements;
   before(async () => {
@@ -138,9 +184,46 @@ describe('the iOS project, which needs no map key', () => {
     assert.doesNotMatch(JSON.stringify(info), /Allow \$\(PRODUCT_NAME\)/);
   });
 
-  test('runs location and audio in the background', () => {
-    // expo-task-manager adds `fetch`.
-    assert.deepEqual(info.UIBackgroundModes.sort(), ['audio', 'fetch', 'location']);
+  test('declares the background modes for voice, location and an unsent End, and no other', () => {
+    assert.deepEqual(info.UIBackgroundModes.sort(), ['audio', 'location', 'processing']);
+    assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+      'com.expo.modules.backgroundtask.processing',
+    ]);
+  });
+
+  test('has scenes, and starts JavaScript when it is launched without one', () => {
+    const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+    const delegate = text(file('Convoy/AppDelegate.swift'));
+    assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    assert.match(
+      delegate,
+      /let factory = [^]*window != nil[^]*factory\.rootViewFactory\.initializeReactHost\(/,
+    );
+    assert.doesNotMatch(delegate, /startReactNative/);
+    assert.match(
+      text(path.join(ROOT, 'node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h')),
+      /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:/,
+    );
+  });
+
+  test('has a privacy manifest that names what the server stores, and every API that a module declares', () => {
+    const read = (name) => plistModule.default.parse(text(name));
+    const apisOf = (manifest) =>
+      (manifest.NSPrivacyAccessedAPITypes ?? []).map((api) => api.NSPrivacyAccessedAPIType);
+    const ours = read(file('Convoy/PrivacyInfo.xcprivacy'));
+    assert.deepEqual(
+      ours.NSPrivacyCollectedDataTypes.map((kind) =>
+        kind.NSPrivacyCollectedDataType.replace(/^.*DataType/, ''),
+      ),
+      ['EmailAddress', 'Name', 'UserID', 'PreciseLocation', 'OtherUserContent'],
+    );
+    const { dependencies } = JSON.parse(text(path.join(ROOT, 'frontend/package.json')));
+    const theirs = Object.keys(dependencies)
+      .map((name) => path.join(ROOT, 'node_modules', name))
+      .flatMap((dir) => readdirSync(dir, { recursive: true }).map((name) => path.join(dir, name)))
+      .filter((name) => name.endsWith('PrivacyInfo.xcprivacy'));
+    assert.deepEqual(new Set(apisOf(ours)), new Set(theirs.map(read).flatMap(apisOf)));
   });
 
   test('has no push entitlement and does no tracking', () => {

@@ -33,7 +33,7 @@ module.exports = {
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSLocalNetworkUsageDescription: 'Convoy connects to your server if it is on this network.' },
-    privacyManifests: { NSPrivacyTracking: false, NSPrivacyTrackingDomains: [] },
+    privacyManifests: require('./plugins/privacy-manifest'),
   },
 
   android: {
@@ -57,9 +57,13 @@ module.exports = {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
 
   plugins: [
-    // First in the list runs last, so this one can undo what the others add.
+    // First in the list runs last, so these can undo what the others add.
     './plugins/without-push-vendor',
     './plugins/without-drive-backup',
+    './plugins/with-background-launch',
+    // An app built with Xcode 27 stops at launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-background-task',
     ['./plugins/with-android-map', { apiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
     ['./plugins/with-plain-http', { allowed: server?.protocol === 'http:' }],
     [
