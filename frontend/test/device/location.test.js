@@ -16,11 +16,17 @@ function collect(location) {
   return batches;
 }
 
+function killAppAndItsTimers() {
+  const now = Date.now();
+  killApp();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
+}
+
 async function relaunchHeadless() {
   await launch().start();
   await setLocked(true);
-  killApp();
-  jest.clearAllTimers();
+  killAppAndItsTimers();
   const { location } = loadDevice();
   await location.start();
   return location;
@@ -147,8 +153,7 @@ test('an iPhone that kills the app mid-drive and does not relaunch it asks for C
   await setLocked(true);
   await jest.advanceTimersByTimeAsync(600_000);
   expect(notificationsShown()).toEqual([]);
-  killApp();
-  jest.clearAllTimers();
+  killAppAndItsTimers();
   await jest.advanceTimersByTimeAsync(180_000);
   expect(notificationsShown()).toEqual(isIos ? [expect.stringMatching(/Open Convoy/)] : []);
 });
