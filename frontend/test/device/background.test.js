@@ -1,7 +1,6 @@
 import { east, eventually, setUpApp } from '../support/app';
 import { playOut } from '../support/fakes/audio-api';
 import { deliverFixes, runLocationTask } from '../support/fakes/location';
-import { setConnected } from '../support/fakes/netinfo';
 import { isIos, isMusicDucked, phone, setLocked } from '../support/phone';
 
 // The real client over the native adapters, with no screen and with timers that never fire.
@@ -96,11 +95,11 @@ test('a locked phone publishes, hears the channel, reconnects, and stops when th
   await eventually(() => expect(playOut().length).toBeGreaterThan(1600));
 
   await setLocked(false);
-  setConnected(false);
+  await app.setSignal(false);
   expect(convoy.talk.store.getState().notice).toBe('No connection');
   await setLocked(true);
   // An iPhone is not told of this.
-  setConnected(true);
+  await app.setSignal(true);
   await isSeenAt(userId, 1020);
 
   await app.ask('endTrip');

@@ -123,9 +123,11 @@ test('a withdrawn permission is an empty batch, and the task can still be stoppe
 
 test('after a headless relaunch fixes arrive, and the service is back once the app is opened', async () => {
   const batches = collect(await relaunchHeadless());
-  await deliverFixes([HERE]);
+  const finished = deliverFixes([HERE]);
+  await settle();
   expect(batches).toHaveLength(1);
   await setLocked(false);
+  await finished;
   expect(phone.locationTask.hasService).toBe(true);
 });
 

@@ -1,58 +1,10 @@
 import { east, eventually, setUpApp } from '../support/app';
 import { deliverFixes, position } from '../support/fakes/location';
 import { isIos, isRecording, phone, setAppState } from '../support/phone';
+import { PATIENT, setUpScreens } from '../support/screens';
 
 const app = setUpApp();
-const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
-const PATIENT = { timeout: 30_000 };
-
-let library;
-let complaints;
-
-beforeEach(() => {
-  // Updates come from a real server at times of their own, not inside act().
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-  complaints = [];
-  for (const level of ['warn', 'error'])
-    jest.spyOn(console, level).mockImplementation((text) => complaints.push(String(text)));
-});
-
-afterEach(() => {
-  library?.cleanup();
-  // The bottom sheet looks for a native view, which the test renderer lacks.
-  expect(complaints.filter((text) => !text.includes('scrollable node handle'))).toEqual([]);
-});
-
-/** Renders the real App. React and the testing library are loaded anew with each launch. */
-function openApp() {
-  library = require('@testing-library/react-native/pure');
-  const { createElement } = require('react');
-  const { act, fireEvent } = library;
-  // react-native-screens checks that its native view is linked.
-  require('react-native').UIManager.getViewManagerConfig = () => ({});
-  const screen = library.render(createElement(require('../../App').default));
-  const button = (name) => screen.findByRole('button', { name, disabled: false }, PATIENT);
-  return {
-    ...screen,
-    act,
-    fireEvent,
-    button,
-    sees: (text) => screen.findAllByText(text, {}, PATIENT),
-    tap: async (name) => fireEvent.press(await button(name)),
-    /** There is no layout engine here, so every view that asks is told that it fills the screen. */
-    async layOutUntil(testId) {
-      await eventually(async () => {
-        const asking = screen.UNSAFE_root.findAll(
-          (view) => typeof view.type === 'string' && view.props.onLayout,
-        );
-        await act(async () =>
-          asking.forEach(({ props }) => props.onLayout({ nativeEvent: { layout: SCREEN }, persist() {} })),
-        );
-        screen.getByTestId(testId);
-      });
-    },
-  };
-}
+const openApp = setUpScreens();
 
 test('field case: the whole code 012345 arriving in one change fills six boxes and is submitted once', async () => {
   const { account } = app.launch();
@@ -172,7 +124,7 @@ test('Live Trip draws both cars and the route on the native map, talks, and ends
   const screen = openApp();
   await screen.act(() => deliverFixes([{ ...east(1000), speedKmh: 60, headingDeg: 90 }]));
   await screen.layOutUntil('native-map');
-  await library.waitFor(() => expect(screen.getAllByTestId('car-marker')).toHaveLength(2), PATIENT);
+  await screen.waitFor(() => expect(screen.getAllByTestId('car-marker')).toHaveLength(2), PATIENT);
   expect(screen.getAllByTestId('native-line').length).toBeGreaterThan(0);
   expect(phone.cameras.at(-1).center.latitude).toBeCloseTo(east(0).lat, 1);
 
@@ -180,7 +132,7 @@ test('Live Trip draws both cars and the route on the native map, talks, and ends
   screen.fireEvent(talkButton, 'responderGrant');
   await screen.sees(/\d+ s left/);
   phone.streams.at(-1).fill(new Float32Array(1600).fill(0.1));
-  await library.waitFor(async () => expect(await app.ask('heardSamples')).toBe(1600), PATIENT);
+  await screen.waitFor(async () => expect(await app.ask('heardSamples')).toBe(1600), PATIENT);
 
   await screen.act(() => app.ask('endTrip'));
   await screen.sees(/Sharing and voice are off/);

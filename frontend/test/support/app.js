@@ -2,7 +2,8 @@ import { movePoint } from '@convoy/core/geo/distance';
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { killApp, loadDevice, resetPhone } from './phone';
+import { setConnected } from './fakes/netinfo';
+import { killApp, loadDevice, phone, resetPhone } from './phone';
 
 const PATIENCE_MS = 30_000;
 
@@ -57,7 +58,12 @@ export function setUpApp() {
       fuelType: 'petrol',
       capacity: 50,
     });
-    return { convoy, userId, vehicleId };
+    return { convoy, userId, vehicleId, credentials };
+  }
+
+  async function setSignal(isUp) {
+    await ask('setSignal', isUp);
+    setConnected(isUp);
   }
 
   /** Camper leads, and is parked 3 km along. */
@@ -70,9 +76,13 @@ export function setUpApp() {
     child.on('exit', () => waiting.forEach(({ reject }) => reject(new Error('The test server stopped'))));
     process.env.EXPO_PUBLIC_SERVER_URL = await ask('url');
     // NetInfo's probe of the server.
-    global.fetch = () => sleep(5, { ok: true });
+    global.fetch = () =>
+      sleep(5).then(() => (phone.connected ? { ok: true } : Promise.reject(new Error('No signal'))));
   });
-  beforeEach(() => resetPhone());
+  beforeEach(() => {
+    resetPhone();
+    return ask('setSignal', true);
+  });
   afterEach(async () => {
     const crashes = running?.crashes.store.getState().entries ?? [];
     await quit();
@@ -80,5 +90,5 @@ export function setUpApp() {
   });
   afterAll(() => child.disconnect());
 
-  return { ask, launch, quit, signUp, startTrip };
+  return { ask, launch, quit, setSignal, signUp, startTrip };
 }

@@ -15,6 +15,10 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-file-system', () => require('./fakes/files').fileSystem);
 jest.mock('expo-haptics', () => require('./fakes/alerts').haptics);
 jest.mock('expo-keep-awake', () => require('./fakes/alerts').keepAwake);
+jest.mock('expo-linking', () => {
+  const { phone, subscribe } = require('./phone');
+  return { getLinkingURL: () => phone.openedLink, addEventListener: subscribe };
+});
 jest.mock('expo-location', () => require('./fakes/location').location);
 jest.mock('expo-notifications', () => require('./fakes/alerts').notifications);
 jest.mock('expo-secure-store', () => require('./fakes/storage').secureStore);

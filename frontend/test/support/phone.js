@@ -35,6 +35,7 @@ export function resetPhone(changes = {}) {
     unlockedSinceBoot: true,
     connected: true,
     inCall: false,
+    openedLink: null,
     disk: createDisk(),
     files: new Set(),
     walFiles: new Set(),
@@ -96,6 +97,13 @@ export const databaseFiles = () => [
   ...phone.disk.databases.keys(),
   ...[...phone.walFiles].map((name) => `${name}-wal`),
 ];
+
+/** A call takes the audio, and the phone's own screen may stay as it is, as with a headset or in a car. */
+export function setInCall(inCall) {
+  phone.inCall = inCall;
+  phone.app.events.emit('interruption', { type: inCall ? 'began' : 'ended' });
+  return settle();
+}
 
 export const permission = (status, canAskAgain = status === 'undetermined') => ({
   status,
