@@ -13,6 +13,9 @@ export const appInviteLink = (serverUrl, code) =>
 export const inviteMessage = (serverUrl, { name, inviteCode }) =>
   `Join “${name}” on Convoy with the code ${inviteCode}: ${inviteLink(serverUrl, inviteCode)}`;
 
+/** Also true of a link that was cut short or garbled on its way. */
+export const looksLikeInviteLink = (text) => /\/join(\/|$)/i.test(text);
+
 /** Finds an invite link in `text`, which may be a whole pasted message. Null when it holds none. */
 export function parseInviteLink(text) {
   // The last one, since the trip's name comes before it and could look like a link.

@@ -1,4 +1,4 @@
-import { parseInviteLink } from '@convoy/client/trips/invite-link';
+import { looksLikeInviteLink, parseInviteLink } from '@convoy/client/trips/invite-link';
 import * as Linking from 'expo-linking';
 import { createStore } from 'zustand';
 
@@ -8,8 +8,8 @@ export const openedInvite = createStore(() => ({ invite: null }));
 export const forgetInvite = () => openedInvite.setState({ invite: null });
 
 export function openInvite(url) {
-  const invite = url && parseInviteLink(url);
-  if (invite) openedInvite.setState({ invite });
+  if (url && looksLikeInviteLink(url))
+    openedInvite.setState({ invite: parseInviteLink(url) ?? { damaged: true } });
 }
 
 // In this order, since a link can arrive while JavaScript is starting.
