@@ -29,11 +29,15 @@ export function createAudience(io, roomName) {
     tell: (userId, event, payload) => lines.get(userId)?.socket.emit(event, payload),
     protocolOf: (userId) => lines.get(userId)?.protocol,
 
-    /** For what a listener must not miss. One that cannot keep up reconnects and gets the whole state. */
-    announce(event, payload) {
-      io.to(roomName).emit(event, payload);
-      for (const { connection } of lines.values())
+    /**
+     * For what a listener must not miss. One that cannot keep up reconnects and gets the whole state.
+     * `inProtocol(payload, protocol)` fits it to each listener.
+     */
+    announce(event, payload, inProtocol = () => payload) {
+      for (const { socket, connection, protocol } of [...lines.values()]) {
+        socket.emit(event, inProtocol(payload, protocol));
         if (backlogOf(connection) > CUT_LISTENER_AT) cutOff(connection);
+      }
     },
 
     /**

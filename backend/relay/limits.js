@@ -8,6 +8,7 @@ export const CONNECTS_PER_ACCOUNT = { max: 120, windowMs: 60_000 };
 export const RATES = {
   audio: { perSecond: 60, burst: 120 },
   joins: { perSecond: 2, burst: 20 },
+  signals: { perSecond: 1, burst: 20 },
   others: { perSecond: 50, burst: 200 },
   refusals: { perSecond: 20, burst: 1000 },
 };
@@ -17,7 +18,7 @@ export const SKIP_LISTENER_AT = 128;
 export const CUT_LISTENER_AT = 512;
 /** The same for bytes that the operating system will not take yet. */
 export const SKIP_LISTENER_AT_BYTES = 16 * 1024;
-/** A join is answered with the whole route, so those answers must not pile up unread. */
+/** A join may be answered with the whole route, so those answers must not pile up unread. */
 export const REFUSE_JOIN_AT = 8;
 
 /** Positions and audio that took longer than this to come from another node are dropped. */

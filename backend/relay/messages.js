@@ -1,5 +1,5 @@
 import { MAX_ACCURACY_M } from '@convoy/core/drives/fix-filter';
-import { joinMessage } from '@convoy/core/schemas/messages';
+import { joinMessage, signalMessage } from '@convoy/core/schemas/messages';
 import { MAX_CHUNK_BYTES } from '@convoy/core/trip/talk-limits';
 import { positionMessage } from '@convoy/core/wire/position';
 import { z } from 'zod';
@@ -57,6 +57,14 @@ function createHandlers({ rooms, log }) {
     if (!(data.accuracyM > MAX_ACCURACY_M)) place.room.positions.add(place, data);
   }
 
+  function signal(socket, payload) {
+    const { place } = socket.data;
+    if (!place) return outsideRoom(socket);
+    const { data, error } = signalMessage.safeParse(payload);
+    if (error) return invalid('signal', error);
+    place.room.signals.set(place.userId, data.kind);
+  }
+
   function audio(socket, chunk) {
     const { place } = socket.data;
     if (!place) return outsideRoom(socket);
@@ -81,6 +89,7 @@ function createHandlers({ rooms, log }) {
     ['join', { rate: 'joins', handle: join }],
     ['leave', { rate: 'others', handle: leave }],
     ['position', { rate: 'others', handle: position }],
+    ['signal', { rate: 'signals', handle: signal }],
     ['talk:start', { rate: 'others', handle: onFloor('request') }],
     ['talk:audio', { rate: 'audio', handle: audio }],
     ['talk:narrow', { rate: 'others', handle: chooseBand }],

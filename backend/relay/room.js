@@ -1,11 +1,25 @@
 import { memberEvent, tripEvents } from '@convoy/core/trip/events';
 import { findMember, holdsSeat, whyNotSharing } from '@convoy/core/trip/members';
-import { endView, tripView } from '@convoy/core/trip/view';
+import { endView, itineraryView, tripView } from '@convoy/core/trip/view';
+import { FIRST_PROTOCOL } from '@convoy/core/wire/protocol';
+import { routeHead } from '@convoy/core/wire/route';
 import { tripTopic } from '../services/trip-store.js';
 import { createAudience } from './audience.js';
 import { createFloor } from './floor.js';
 import { MAX_HOP_MS } from './limits.js';
 import { createPositionFeed } from './position-feed.js';
+import { createSignals } from './signals.js';
+
+/** From protocol 2 on, a line is fetched apart from the socket, where it would hold up positions and voice. */
+const inProtocol = (message, protocol) =>
+  message.route && protocol !== FIRST_PROTOCOL ? { ...message, route: routeHead(message.route) } : message;
+
+/** The trip as `userId` sees it, less the itinerary if their phone holds that version already. */
+function stateFor(trip, userId, heldVersion) {
+  const known = heldVersion === trip.routeVersion ? itineraryView(trip) : {};
+  const isNeeded = ([field]) => field === 'routeVersion' || !(field in known);
+  return Object.fromEntries(Object.entries(tripView(trip, userId)).filter(isNeeded));
+}
 
 /**
  * One trip on one node. It holds the trip's latest state, and lets through only what that state allows,
@@ -18,6 +32,7 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
   const audience = createAudience(io, `trip:${tripId}`);
   const positions = createPositionFeed({ audience, clock, tellOthers });
   const floor = createFloor({ leaseKey: `floor:${tripId}`, audience, cluster, clock, tellOthers });
+  const signals = createSignals({ audience, tellOthers });
   const subscription = cluster.subscribe(topic, hear);
   let trip = null;
 
@@ -32,7 +47,10 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
         return positions.hearOtherNode({ ...message, positions: message.positions.filter(isCurrent) });
       case 'newcomer':
         floor.repeatToOthers();
+        signals.repeatToOthers();
         return positions.passOnMissed(message.userId);
+      case 'signal':
+        return mayShare(message.userId) && signals.hearOtherNode(message);
       case 'talk:start':
         return mayShare(message.userId) && floor.hearOtherNode(message);
       default:
@@ -87,9 +105,10 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
     } else {
       showOut(before, (place) => !isCurrent(place));
       dismissThoseWithoutSeat();
+      signals.keepOnly(mayShare);
       const speakerId = floor.speakerId();
       if (speakerId && !mayShare(speakerId)) floor.takeFrom(speakerId, 'left');
-      for (const [event, payload] of tripEvents(before, trip)) audience.announce(event, payload);
+      for (const [event, payload] of tripEvents(before, trip)) audience.announce(event, payload, inProtocol);
     }
     onVacated();
   }
@@ -99,17 +118,19 @@ export function createRoom(tripId, { io, cluster, clock, onVacated }) {
     ready: subscription.ready,
     positions,
     floor,
+    signals,
     update,
     trip: () => trip,
     isEmpty: audience.isEmpty,
 
     /** `answer` gets the state before any event that follows from it. */
-    admit(socket, seat, answer) {
-      const { userId } = socket.data;
+    admit(socket, { seat, routeVersion }, answer) {
+      const { userId, protocol } = socket.data;
       if (!socket.data.place) audience.add(userId, socket);
       socket.data.place = { room, userId, slot: findMember(trip, userId).slot, seat };
       socket.data.hasJoined = true;
-      answer({ state: { ...tripView(trip, userId), ...floor.state() } });
+      const state = inProtocol(stateFor(trip, userId, routeVersion), protocol);
+      answer({ state: { ...state, ...floor.state(), signals: signals.known() } });
       positions.sendMissed(userId);
       tellOthers({ type: 'newcomer', userId });
     },

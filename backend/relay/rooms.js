@@ -41,7 +41,7 @@ export function createRooms({ io, cluster, clock, store, connections }) {
   const loaded = () => [...entries.values()].map(({ room }) => room).filter((room) => room.trip());
 
   return {
-    async join(socket, { tripId, seat }, answer) {
+    async join(socket, { tripId, seat, routeVersion }, answer) {
       const { userId } = socket.data;
       const entry = open(tripId);
       const { room } = entry;
@@ -57,7 +57,7 @@ export function createRooms({ io, cluster, clock, store, connections }) {
         if (socket.data.wantsTripId !== tripId) return answer({ error: SUPERSEDED });
         if (socket.data.place?.room !== room) leaveRoom(socket);
         connections.makeCurrent(socket, seat);
-        room.admit(socket, seat, answer);
+        room.admit(socket, { seat, routeVersion }, answer);
       } finally {
         entry.joining -= 1;
         closeIfUnused(tripId);

@@ -46,6 +46,17 @@ export async function createCar({ name, vehicle, sameAs, clock = realClock, ...d
     return feed();
   }
 
+  /** Resolves with the trip once its line is on the phone. */
+  async function start(trip) {
+    const { live } = car.convoy;
+    await live.start(trip);
+    await new Promise((resolve) => {
+      if (!live.store.getState().awaitedRoute) return resolve();
+      const stop = live.store.subscribe(({ awaitedRoute }) => awaitedRoute || resolve(stop()));
+    });
+    return car.trip();
+  }
+
   const car = {
     name,
     userId,
@@ -60,12 +71,10 @@ export async function createCar({ name, vehicle, sameAs, clock = realClock, ...d
     /** Creates a trip and starts it at `from`. */
     async lead({ name: tripName, from, stops }) {
       await car.device.location.feed({ ...from, speedKmh: 0 });
-      await car.convoy.live.start(await car.convoy.trips.create({ name: tripName, vehicleId, stops }));
-      return car.trip();
+      return start(await car.convoy.trips.create({ name: tripName, vehicleId, stops }));
     },
     async join(code) {
-      await car.convoy.live.start(await car.convoy.trips.join({ code, vehicleId }));
-      return car.trip();
+      return start(await car.convoy.trips.join({ code, vehicleId }));
     },
 
     park: (point) => keepFeeding(() => ({ ...point, speedKmh: 0 })),

@@ -73,6 +73,7 @@ const TABLE = {
   'POST /trips/preview': SIGNED_IN,
   'POST /trips/join': SIGNED_IN,
   'GET /trips/{id}': IN_TRIP,
+  'GET /trips/{id}/lines/{version}': [SIGN_IN, HIDDEN, '409 no_such_line', HIDDEN, YES, YES],
   'POST /trips/{id}/start': IN_TRIP,
   'PUT /trips/{id}/itinerary': LEADER,
   'POST /trips/{id}/leader': LEADER,

@@ -17,6 +17,7 @@ const MAY_SEND = {
   join: ACTIVE_ONLY,
   leave: ACTIVE_ONLY,
   position: ACTIVE_ONLY,
+  signal: ACTIVE_ONLY,
   'talk:start': ACTIVE_ONLY,
   'talk:audio': ACTIVE_ONLY,
   'talk:narrow': ACTIVE_ONLY,
@@ -28,6 +29,7 @@ const ROOM_EVENTS = [
   'talk:start',
   'talk:audio',
   'talk:stop',
+  'signal',
   'route',
   'arrival',
   'leader',
@@ -79,6 +81,12 @@ const TRY = {
     if (slots.length > 0)
       assert.deepEqual(slots, [memberOf(trip, phone.driver).slot], 'sent under its own name');
     return slots.length > 0;
+  },
+
+  async signal({ phone, witness, flush }) {
+    phone.socket.emit('signal', { kind: 'fuel' });
+    await flush();
+    return witness.all('signal').length > 0;
   },
 
   async 'talk:start'({ phone, witness, flush }) {
@@ -150,6 +158,7 @@ test("only active members hear the room, and nobody can send the server's events
     assert.deepEqual(witness.events(), [], `as ${role}`);
 
     witness.report();
+    witness.socket.emit('signal', { kind: 'stop' });
     witness.press();
     await flush();
     witness.say('hello');

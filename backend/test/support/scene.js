@@ -89,6 +89,7 @@ export const EXAMPLE_CALLS = {
 
   'GET /map': plain(),
   'GET /tiles/{z}/{x}/{y}': () => ({ params: { z: 0, x: 0, y: 0 } }),
+  'POST /itineraries/import': plain(),
   'POST /routes': plain({ points: [HOME, { lat: LAKE.lat, lon: LAKE.lon }] }),
   'POST /places/search': plain({ text: 'lake', near: HOME }),
   'POST /places/along': plain({ kind: 'fuel', line: '??o}@o}@', maxOffM: 500 }),
@@ -125,6 +126,10 @@ export const EXAMPLE_CALLS = {
     body: { code: scene.trip.inviteCode, vehicleId: caller.vehicleId },
   }),
   'GET /trips/{id}': onTrip(),
+  'GET /trips/{id}/lines/{version}': ({ trip }) => ({
+    params: { id: trip.id, version: 1 },
+    query: { from: 0 },
+  }),
   'POST /trips/{id}/start': onTrip(() => ({ ...HOME, headingDeg: 0 })),
   'PUT /trips/{id}/itinerary': onTrip(({ trip }) => ({
     stops: [LAKE],

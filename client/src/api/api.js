@@ -1,12 +1,38 @@
+import { PROTOCOL } from '@convoy/core/wire/protocol';
 import axios from 'axios';
 import { createCredentials } from './credentials.js';
 import { ApiFailure, failureOfAnswer, offline, signedOut, timedOut, tokenLocked } from './failure.js';
 
 const TIMEOUT_MS = 15_000;
+const LONGEST_TRANSFER_MS = 10 * 60_000;
 
 // A wifi login page answers 200 too, which must not pass for a saved drive.
 const isOurs = ({ status, data, headers }) =>
   status === 204 || (typeof data === 'object' && /json/.test(headers['content-type']));
+
+/** Request options that give up after `limitMs` with no byte sent or received. `stop` ends the watch. */
+function watchSilence(clock, limitMs, signal) {
+  const controller = new AbortController();
+  const watch = { hasExpired: false, stop: () => clock.clearTimeout(timer) };
+  let timer = null;
+  function rearm() {
+    watch.stop();
+    timer = clock.setTimeout(() => {
+      watch.hasExpired = true;
+      controller.abort();
+    }, limitMs);
+  }
+  rearm();
+  if (signal?.aborted) controller.abort();
+  signal?.addEventListener('abort', () => controller.abort());
+  const options = {
+    timeout: LONGEST_TRANSFER_MS,
+    signal: controller.signal,
+    onUploadProgress: rearm,
+    onDownloadProgress: rearm,
+  };
+  return Object.assign(watch, { options });
+}
 
 function failureOfError(error) {
   if (axios.isCancel(error))
@@ -17,7 +43,8 @@ function failureOfError(error) {
 
 /**
  * Calls under /api/v1. Each takes `(path, body?, options?)`, gives the answer's body and throws ApiFailure.
- * Options: `timeoutMs`, an abort `signal`, and `public` for a call that needs no session.
+ * Options: `timeoutMs`, an abort `signal`, `public` for a call that needs no session, and `isLarge` for one
+ * whose timeout counts only silence.
  */
 export function createApi({ device, settings }) {
   const serverUrl = () => settings.store.getState().serverUrl;
@@ -43,6 +70,8 @@ export function createApi({ device, settings }) {
     if (!device.network.isOnline()) throw offline();
     const token = options.public ? credentials.token() : await requiredToken();
 
+    const timeout = options.timeoutMs ?? TIMEOUT_MS;
+    const silence = options.isLarge ? watchSilence(device.clock, timeout, options.signal) : null;
     const answer = await http
       .request({
         method,
@@ -50,12 +79,15 @@ export function createApi({ device, settings }) {
         data: body ?? undefined,
         headers: {
           'Content-Type': body == null ? false : 'application/json',
+          'Convoy-Protocol': PROTOCOL,
           Authorization: token && `Bearer ${token}`,
         },
-        timeout: options.timeoutMs ?? TIMEOUT_MS,
+        timeout,
         signal: options.signal,
+        ...silence?.options,
       })
-      .catch((error) => Promise.reject(failureOfError(error)));
+      .catch((error) => Promise.reject(silence?.hasExpired ? timedOut() : failureOfError(error)))
+      .finally(() => silence?.stop());
     if (answer.status < 300 && isOurs(answer)) return answer.data === '' ? undefined : answer.data;
 
     const failure = failureOfAnswer(answer);

@@ -1,3 +1,4 @@
+import { routedStops } from '@convoy/core/live/awaited-route';
 import { reachedStopIds } from '@convoy/core/live/trip-copy';
 import { watchDiversion } from '@convoy/core/order/diversion';
 
@@ -42,12 +43,18 @@ export function createDriving({ device, recorder, guide, cars, store, dispatch }
   }
 
   function guideThroughStops() {
-    const { trip, line, userId, skippedStopIds } = store.getState();
+    const { trip, line, userId, skippedStopIds, awaitedRoute } = store.getState();
     const doneStopIds = [...reachedStopIds(trip, userId), ...skippedStopIds];
-    const plan = [trip.routeVersion, ...[...doneStopIds].sort()].join();
+    const plan = [trip.routeVersion, Boolean(awaitedRoute), ...[...doneStopIds].sort()].join();
     if (plan === guidedBy) return;
     guidedBy = plan;
-    guide.follow({ route: trip.route, line, stops: trip.stops, doneStopIds });
+    guide.follow({
+      route: trip.route,
+      line,
+      stops: routedStops(store.getState()),
+      doneStopIds,
+      avoid: trip.avoid,
+    });
   }
 
   /** A trip that was started with no fix gets its route from the first one. */

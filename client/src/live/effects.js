@@ -2,7 +2,7 @@ import { savedPart } from '@convoy/core/live/state';
 
 /** How each of the reducer's effects is carried out, by its type. */
 export function createEffects({ device, store, talk, guide, outbox }, parts) {
-  const { seat, link, cars, driving, tripDrive, leading, disk } = parts;
+  const { seat, link, lines, cars, driving, tripDrive, leading, disk } = parts;
   const userId = () => store.getState().userId;
 
   return {
@@ -18,11 +18,15 @@ export function createEffects({ device, store, talk, guide, outbox }, parts) {
     closeLink: link.close,
     hurryLink: link.hurry,
     dropLink: link.drop,
-    publish: ({ position }) => link.publish(position),
+    publish: ({ position }) => link.send('position', position),
+    sendSignal: ({ kind }) => link.send('signal', { kind }),
     tickLink() {
       link.tick();
       outbox.tick();
+      lines.fetch();
     },
+    fetchLine: lines.fetch,
+    forgetLine: lines.forget,
 
     attachVoice: ({ speakerId, serverTime }) =>
       talk.attach({ socket: link.socket(), userId: userId(), speakerId, serverTime }),

@@ -3,6 +3,7 @@ import { io } from 'socket.io-client';
 import { retryDelayMs } from '../api/backoff.js';
 
 const ATTEMPT_LIMIT_MS = 10_000;
+const LONGEST_JOIN_MS = 40_000;
 const LONGEST_WAIT_MS = 10_000;
 // In a dead zone a socket looks open for a long time, while what is sent on it piles up to arrive late.
 // The server sends each position back to its sender too, so silence after one gives a dead link away.
@@ -14,6 +15,8 @@ const ROOM_EVENTS = {
   position: (batch) => ({ type: 'positionsReceived', batch }),
   route: (change) => ({ type: 'itineraryChanged', change }),
   arrival: (change) => ({ type: 'memberArrived', change }),
+  details: (change) => ({ type: 'detailsChanged', change }),
+  signal: (signal) => ({ type: 'signalHeard', ...signal }),
   leader: (change) => ({ type: 'leaderChanged', change }),
   member: (change) => ({ type: 'memberChanged', change }),
   ended: ({ endedAt }) => ({ type: 'tripEnded', endedAt }),
@@ -30,6 +33,7 @@ export function createLink({ device, api, settings, outbox, store, dispatch }) {
   let socket = null;
   let joined = false;
   let failures = 0;
+  let unansweredJoins = 0;
   // When to dial, or to give up on the attempt or the echo that is awaited.
   let dueAt = 0;
 
@@ -50,9 +54,12 @@ export function createLink({ device, api, settings, outbox, store, dispatch }) {
     dueAt = Infinity;
   }
 
-  function enterRoom(attempt, { trip: { id: tripId }, seat }) {
-    attempt.emit('join', { tripId, seat }, ({ state, error }) => {
+  function enterRoom(attempt, { trip: { id: tripId, routeVersion }, seat }) {
+    // A trip with hundreds of via points is a long answer on a weak link, so each try waits longer for it.
+    dueAt = clock.monotonic() + Math.min(ATTEMPT_LIMIT_MS * ++unansweredJoins, LONGEST_JOIN_MS);
+    attempt.emit('join', { tripId, seat, routeVersion }, ({ state, error }) => {
       if (attempt !== socket) return;
+      unansweredJoins = 0;
       if (error)
         return FINAL_REFUSALS.has(error.code) ? dispatch({ type: 'joinRefused', refusal: error }) : lose();
       joined = true;
@@ -62,8 +69,8 @@ export function createLink({ device, api, settings, outbox, store, dispatch }) {
       for (const [name, eventOf] of Object.entries(ROOM_EVENTS)) {
         attempt.on(name, (message) => dispatch({ ...eventOf(message), tripId }));
       }
-      const { speakerId, serverTime, ...trip } = state;
-      dispatch({ type: 'roomJoined', trip, speakerId, serverTime });
+      const { speakerId, serverTime, signals, ...trip } = state;
+      dispatch({ type: 'roomJoined', trip, speakerId, serverTime, signals });
     });
   }
 
@@ -124,11 +131,11 @@ export function createLink({ device, api, settings, outbox, store, dispatch }) {
     drop() {
       if (socket) lose();
     },
-    /** Sends now or never. */
-    publish(position) {
+    /** Sends now or never. The server echoes both positions and signals. */
+    send(event, message) {
       if (!joined) return;
       dueAt = Math.min(dueAt, clock.monotonic() + ECHO_WITHIN_MS);
-      socket.emit('position', position);
+      socket.emit(event, message);
     },
   };
 }

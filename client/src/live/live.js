@@ -4,6 +4,7 @@ import { createTripDisk } from './disk.js';
 import { createDriving } from './driving.js';
 import { createEffects } from './effects.js';
 import { createLeading } from './leading.js';
+import { createLineFetcher } from './line-fetcher.js';
 import { createLink } from './link.js';
 import { createRunner } from './runner.js';
 import { createSeat } from './seat.js';
@@ -27,13 +28,14 @@ export function createLive({
   const disk = createTripDisk(device);
   const seat = createSeat({ device, api, outbox, store, dispatch, whereAmI });
   const link = createLink({ device, api, settings, outbox, store, dispatch });
+  const lines = createLineFetcher({ device, api, talk, store, dispatch });
   const cars = createCars({ device, account, disk, store, dispatch, onError });
   const driving = createDriving({ device, recorder, guide, cars, store, dispatch });
   const tripDrive = createTripDrive({ recorder, drives, disk, store, dispatch, onError });
   const leading = createLeading({ api, outbox, cars, disk, store, dispatch, whereAmI });
   const effects = createEffects(
     { device, store, talk, guide, outbox },
-    { seat, link, cars, driving, tripDrive, leading, disk },
+    { seat, link, lines, cars, driving, tripDrive, leading, disk },
   );
   let starting = null;
 
@@ -106,6 +108,7 @@ export function createLive({
     },
     recheck: () => dispatch({ type: 'recheckFellDue' }),
     sendOutbox: outbox.flush,
+    signal: (kind) => dispatch({ type: 'signalTapped', kind }),
     skipStop: (stopId) => dispatch({ type: 'stopSkipped', stopId }),
     keepSharing: () => dispatch({ type: 'keepSharingTapped' }),
     dismissBanner: () => dispatch({ type: 'bannerDismissed' }),

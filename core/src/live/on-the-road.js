@@ -1,11 +1,14 @@
 // What happens while a trip is live: the link, the trip's changes, arrivals and the countdown after the last.
+import { lineFetched } from './awaited-route.js';
 import { announce, dismissBanner, expireBanner } from './banners.js';
 import { changeMessages } from './change-messages.js';
 import { followOwnChange, pause, serverTimeOf } from './exits.js';
+import { signalHeard, signalsJoined, signalTapped } from './signals.js';
 import { andThen, isInTrip, isSharing, step, unchanged, wantsLink } from './state.js';
 import {
   reachedStopIds,
   withArrival,
+  withDetails,
   withItinerary,
   withLeaderId,
   withMemberChange,
@@ -55,9 +58,11 @@ const changeTripWith = (update) =>
     tripId === state.trip.id ? changeTrip(state, update(state.trip, change), now) : unchanged(state),
   );
 
-function roomJoined(state, { trip, serverTime }, now) {
+/** `trip` lacks its itinerary if that is the one which the phone holds. */
+function roomJoined(state, { trip, serverTime, signals = {} }, now) {
   const online = { ...state, link: 'online', serverAheadMs: serverTime - now.wallMs };
-  return changeTrip(online, withServerState(state.trip, trip, state.userId), now);
+  const current = withServerState(state.trip, { ...state.trip, ...trip }, state.userId);
+  return andThen(changeTrip(online, current, now), (next) => signalsJoined(next, signals, now));
 }
 
 function memberChanged(state, event, now) {
@@ -81,8 +86,8 @@ const stopSkipped = (state, { stopId }) =>
 
 /** `isOffLine` offers the leader a new route for everyone, and `needsRoute` asks for one unasked. */
 function routeChecked(state, { isOffLine, needsRoute }) {
-  const canAct = state.trip.leaderId === state.userId && isSharing(state);
-  const canRerouteAll = canAct && (isOffLine || !state.trip.route);
+  const canAct = state.trip.leaderId === state.userId && isSharing(state) && !state.awaitedRoute;
+  const canRerouteAll = canAct && state.trip.stops.length > 0 && (isOffLine || !state.trip.route);
   return step(state, { canRerouteAll }, canAct && needsRoute && { type: 'rerouteAll' });
 }
 
@@ -96,9 +101,13 @@ export const ROAD_EVENTS = {
   ),
 
   itineraryChanged: changeTripWith(withItinerary),
+  lineFetched,
+  detailsChanged: changeTripWith(withDetails),
   leaderChanged: changeTripWith(withLeaderId),
   memberArrived: changeTripWith(withArrival),
   memberChanged,
+  signalTapped: whileLive(signalTapped),
+  signalHeard: whileLive(signalHeard),
 
   fixRecorded: unlessPauseIsDue((state, { fix }) => step(state, {}, { type: 'followFix', fix })),
   secondPassed: unlessPauseIsDue((state, event, now) =>

@@ -1,5 +1,7 @@
+import { settleRoute, wantsLine } from './awaited-route.js';
 import { EXIT_EVENTS, REASON_BY_ACTION, stopIfLive } from './exits.js';
 import { countDown, ROAD_EVENTS } from './on-the-road.js';
+import { sendSignal, settleSignals } from './signals.js';
 import { START_EVENTS } from './starts.js';
 import {
   andThen,
@@ -54,7 +56,8 @@ const HANDLERS = {
 function settle(before, state, now) {
   const link = !wantsLink(state) ? 'offline' : wantsLink(before) ? state.link : 'connecting';
   const linked = step(state, { link, canRerouteAll: state.canRerouteAll && link === 'online' });
-  return andThen(linked, (next) => {
+  const routed = andThen(linked, (next) => settleRoute(before, next));
+  return andThen(andThen(routed, settleSignals), (next) => {
     if (isRecording(next)) return countDown(next, now);
     if (next.phase === 'starting') return unchanged(next);
     return step(next, { pauseAt: null, banners: CLOSED.banners });
@@ -67,7 +70,7 @@ function switchOffs(before, after) {
   return [
     ends(wantsLink) && [{ type: 'closeVoice' }, { type: 'closeLink' }, { type: 'forgetOthers' }],
     ends(isSharing) && wantsLink(after) && [{ type: 'detachVoice' }, { type: 'disconnectCars' }],
-    ends(isRecording) && [{ type: 'stopDriving' }, { type: 'stopGuidance' }],
+    ends(isRecording) && [{ type: 'stopDriving' }, { type: 'stopGuidance' }, { type: 'forgetLine' }],
     ends(isWaiting) && [{ type: 'stopRechecks' }],
   ];
 }
@@ -82,8 +85,10 @@ function switchOns(before, after, event) {
     begins(isSharing) && [
       { type: 'attachVoice', speakerId: event.speakerId, serverTime: event.serverTime },
       { type: 'connectCars' },
+      sendSignal(after),
       { type: 'sendOutbox' },
     ],
+    wantsLine(after) && [{ type: 'fetchLine' }],
     begins(isWaiting) && [{ type: 'startRechecks' }],
   ];
 }

@@ -11,6 +11,11 @@ export const CLOSED = {
   seat: null,
   // As the server describes it (backend/schemas/trip.js), with what this phone has yet to tell it.
   trip: null,
+  // While a new line is being fetched: `{head, oldStops}`. `trip.route` is then still the old one, or null.
+  awaitedRoute: null,
+  // Each car's signal by user id, as the server confirmed it, and `{kind}` while mine has yet to be.
+  signals: {},
+  unsentSignal: null,
   // The server's clock less the phone's, at the last join.
   serverAheadMs: 0,
   skippedStopIds: [],
@@ -57,6 +62,7 @@ export const SAVED_FIELDS = [
   'phase',
   'seat',
   'trip',
+  'awaitedRoute',
   'serverAheadMs',
   'skippedStopIds',
   'pauseAt',

@@ -3,11 +3,13 @@ import { findArrival } from '../trip/itinerary.js';
 import { findMember, updateMember } from '../trip/members.js';
 import { isSameStop } from '../trip/same-stop.js';
 
-export function withItinerary(trip, { routeVersion, stops, destinationStopId, route, routeProblem }) {
+export function withItinerary(trip, { routeVersion, stops, destinationStopId, avoid, route, routeProblem }) {
   if (routeVersion <= trip.routeVersion) return trip;
   const arrivals = trip.arrivals.filter(({ stopId }) => stops.some(({ id }) => id === stopId));
-  return { ...trip, routeVersion, stops, destinationStopId, route, routeProblem, arrivals };
+  return { ...trip, routeVersion, stops, destinationStopId, avoid, route, routeProblem, arrivals };
 }
+
+export const withDetails = (trip, { name, closuresM }) => ({ ...trip, name, closuresM });
 
 export function withArrival(trip, arrival) {
   if (!trip.stops.some(({ id }) => id === arrival.stopId)) return trip;

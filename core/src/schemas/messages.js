@@ -3,4 +3,12 @@ import { z } from 'zod';
 import { id } from './common.js';
 import { seat } from './trip.js';
 
-export const joinMessage = z.object({ tripId: id, seat: seat.nullish() });
+export const joinMessage = z.object({ tripId: id, seat: seat.nullish(), routeVersion: z.int().nullish() });
+
+/** The server relays any short word, so that a later app can add kinds. Null clears the signal. */
+export const signalMessage = z.object({
+  kind: z
+    .string()
+    .regex(/^[a-z]{1,20}$/i)
+    .nullable(),
+});

@@ -4,6 +4,8 @@ import { arrivalView, itineraryView, memberView } from './view.js';
 
 const LABELS = ['displayName', 'vehicleId', 'vehicleName', 'fuelType'];
 
+const detailsOf = ({ name, closuresM }) => ({ name, closuresM: closuresM ?? [] });
+
 function memberChange(before, after) {
   if (!after) return 'deleted';
   if (!isPresent(after)) {
@@ -43,6 +45,8 @@ export function tripEvents(before, after) {
   if (after.routeVersion !== before.routeVersion) {
     events.push(['route', { ...itineraryView(after), reason: after.routeReason }]);
   }
+  const [was, is] = [before, after].map(detailsOf);
+  if (JSON.stringify(was) !== JSON.stringify(is)) events.push(['details', is]);
   const arrivals = after.arrivals.filter(({ stopId, userId }) => !findArrival(before, stopId, userId));
   return [...events, ...arrivals.map((arrival) => ['arrival', arrivalView(arrival)])];
 }

@@ -16,6 +16,7 @@ const itinerary = (routeVersion, stops) => ({
   routeVersion,
   stops,
   destinationStopId: stops.at(-1).id,
+  avoid: [],
   route: { version: routeVersion },
   routeProblem: null,
 });
