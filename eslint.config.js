@@ -15,6 +15,12 @@ const forbid = (message, ...groups) => ({
   'no-restricted-imports': ['error', { patterns: [{ group: groups.flat(), message }] }],
 });
 
+// These pass every test on Node, and then throw on a phone.
+const NOT_ON_HERMES = {
+  selector: 'MemberExpression[property.name=/^(toSorted|groupBy|withResolvers)$/]',
+  message: 'Hermes, which runs this on a phone, does not have this method.',
+};
+
 export default defineConfig([
   globalIgnores(['data', 'frontend/{dist,android,ios,.expo,public/vendor}']),
   js.configs.recommended,
@@ -36,6 +42,7 @@ export default defineConfig([
   },
   { files: ['e2e/**', 'simulator/src/page/**'], languageOptions: { globals: globals.browser } },
   { files: ['frontend/test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['{core,client,frontend}/src/**'], rules: { 'no-restricted-syntax': ['error', NOT_ON_HERMES] } },
   {
     files: ['core/src/**'],
     rules: {

@@ -58,6 +58,7 @@ test(
     for (const address of [script, '/vendor/maplibre-gl-worker.mjs', '/docs/json', '/health']) {
       assert.equal((await fetch(server.url + address, { method: 'HEAD' })).status, 200, address);
     }
+    assert.match(await (await fetch(`${server.url}/privacy`)).text(), /<h1>Privacy/);
     const driver = await addDriver(server, 'Red van');
     const find = async (text) => bodyOf(await driver.call('POST', '/places/search', { text })).places[0];
     const points = [await find('Alderford'), await find('Highmere')].map(({ lat, lon }) => ({ lat, lon }));
