@@ -20,6 +20,7 @@ const STOPPED_ON_FAST_ROAD_MS = 75_000;
 const GATHER_MS = 5000;
 const BETWEEN_ALERTS_MS = 30_000;
 const TAKES_A_NEW_LINE_M = 300;
+const HOLDS_THE_LINE_S = 120;
 
 const NO_ALERTS = { cars: {}, spots: [], hearingSince: null, dueSince: null, toldAt: null };
 
@@ -66,7 +67,7 @@ function haltOf(row, car, scene, now) {
 
 // A new line may leave a car off it, or heading away from it, through no fault of its own.
 function newLineOf(row, car) {
-  const changed = car.seen && car.seen.routeVersion !== row.routeVersion;
+  const changed = car.seen && (car.seen.routeVersion !== row.routeVersion || !car.seen.byLine);
   const newLine = changed ? { fromM: null } : car.newLine;
   if (!newLine || row.status !== 'onRoute') return newLine && { fromM: null };
   const fromM = Math.min(newLine.fromM ?? Infinity, row.reportedAlongM);
@@ -74,11 +75,15 @@ function newLineOf(row, car) {
 }
 
 function remember(row, car, scene, now) {
-  const onCourse = isOnCourse(row) && !row.stale;
+  const mates = matesOf(row, car, scene);
+  // With no line every car counts as on course, even one that is still at home.
+  const sharesARoad = (other) => other !== row && other.alongRouteM !== null && row.alongRouteM !== null;
+  const takesPart = row.status === 'onRoute' || mates.length > 0 || scene.rows.some(sharesARoad);
+  const onCourse = isOnCourse(row) && !row.stale && takesPart;
   return {
     ...car,
     ...(onCourse && { joined: true, lastAlongM: row.reportedAlongM, lastOnCourseAt: now }),
-    mates: matesOf(row, car, scene),
+    mates,
     halt: haltOf(row, car, scene, now),
   };
 }
@@ -104,6 +109,15 @@ function noteChange(row, car, scene, now) {
   return { ...marked, change: { kind, since, lastsMs: fast ? STOPPED_ON_FAST_ROAD_MS : LASTS_MS[kind] } };
 }
 
+/** The cars with a position. A convoy that has left its line as a whole is watched like one that has none. */
+function watchedRows(all, cars) {
+  const rows = all.filter((row) => row.lat !== null);
+  if (rows.some((row) => row.status === 'onRoute' && row.ageS <= HOLDS_THE_LINE_S)) return rows;
+  const isDiverted = ({ userId, status }) =>
+    status === 'offRoute' && cars[userId]?.joined && !cars[userId].lost?.includes('offRoute');
+  return rows.map((row) => (isDiverted(row) ? { ...row, status: 'onTrail' } : row));
+}
+
 /** What is followed of every car even while this phone hears nothing. */
 function observe(alerts, rows, hearing, now) {
   let { spots } = alerts;
@@ -118,7 +132,7 @@ function observe(alerts, rows, hearing, now) {
       ...car,
       ...reception,
       drivenM,
-      seen: { lat, lon, routeVersion },
+      seen: { lat, lon, routeVersion, byLine: row.status === 'onRoute' || row.status === 'offRoute' },
       newLine: newLineOf(row, car),
       change: hearing ? car.change : null,
     };
@@ -169,7 +183,7 @@ function tell(alerts, rows, meId, now) {
  */
 export function watchConvoy(previous, { rows: all, online, stops = [] }, now) {
   const me = all.find((row) => row.isMe);
-  const rows = all.filter((row) => row.lat !== null);
+  const rows = watchedRows(all, previous?.cars ?? {});
   const hearing = Boolean(online && me?.hearing);
   const noted = observe(previous ?? NO_ALERTS, rows, hearing, now);
   if (!hearing) return { alerts: { ...noted, hearingSince: null, dueSince: null }, alert: null };

@@ -178,6 +178,27 @@ test('a leader who is third picks a destination behind: the front cars keep thei
   assert.deepEqual(told(convoy), []);
 });
 
+test('a car that stops while the whole convoy is off its line is told', () => {
+  const convoy = underWay({ line: lineThrough([0], [3000], [3000, 9000]) }).run(120);
+  assert.ok(convoy.rows().every((row) => row.status === 'offRoute'));
+  convoy.cars.Camper.kmh = 0;
+  assert.deepEqual(told(convoy.run(90)), ['Camper has stopped.']);
+  assert.equal(convoy.row('Camper').trouble, 'stopped');
+});
+
+test('quiet: with no line, a member who has never been near the convoy loses signal', () => {
+  const convoy = underWay({ line: null }, { ...CARS, Truck: { eastM: 0, northM: 133_000 } });
+  convoy.cars.Truck.signal = false;
+  assert.deepEqual(told(convoy.run(200)), []);
+});
+
+test('quiet: a line that comes late, and leaves a car off it', () => {
+  const convoy = underWay({ line: null }, { me: CARS.me, Van: { eastM: 0, northM: 5000 } });
+  convoy.tellAll({ type: 'route', routeVersion: 1, line: lineThrough([0], [90_000]) });
+  assert.equal(convoy.run(200).row('Van').status, 'offRoute');
+  assert.deepEqual(told(convoy), []);
+});
+
 test('quiet: a two-minute red light that splits the convoy', () => {
   const convoy = underWay();
   set(convoy, ['Van', 'Camper'], { kmh: 0 });
