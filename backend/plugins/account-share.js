@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { setImmediate as otherWork } from 'node:timers/promises';
 import fp from 'fastify-plugin';
 import { ApiError } from '../errors.js';
@@ -8,7 +9,7 @@ const MB = 1_000_000;
 // A trip needs a vehicle, so an account that drives have filled can still add some.
 const ROOM_FOR_VEHICLES = 2 * MB;
 
-const RECORD_ROUTE = /^\/api\/v1\/(vehicles|drives|changes)\b/;
+const RECORD_ROUTE = /^\/api\/v1\/(vehicles|drives|changes|me\/export)\b/;
 
 const quotaReached = (quotaMb) =>
   new ApiError(
@@ -32,6 +33,15 @@ export default fp(async (app) => {
       });
     });
 
+  /** A download takes a turn for each part, so that a slow reader holds none and many at once cost no more. */
+  async function* partsInTurns(request, stream) {
+    for await (const part of stream) {
+      yield part;
+      await takeTurn(request);
+      request.endTurn();
+    }
+  }
+
   /** The call that crosses the quota is kept, so an account can exceed it by one request. */
   async function requireRoom({ method, user, routeOptions }) {
     if (method !== 'POST' && method !== 'PUT') return;
@@ -44,5 +54,11 @@ export default fp(async (app) => {
     await takeTurn(request);
     await requireRoom(request);
   });
-  app.addHook('onSend', async (request) => void request.endTurn?.());
+  app.addHook('onSend', async (request, reply, payload) => {
+    if (!request.endTurn) return payload;
+    request.endTurn();
+    return payload instanceof Readable
+      ? Readable.from(partsInTurns(request, payload), { objectMode: false })
+      : payload;
+  });
 });
