@@ -2,8 +2,8 @@
 // to arrive than to play, and waits longer than the one before. A stall is one long wait and then a rush, and
 // a slow speaker's chunks do not wait on the listener's link, so neither counts.
 
-const SLOW_CHUNKS = 3;
-const QUEUED_MS = 100;
+// How long two slow chunks in a row must have waited, beyond the quickest of their press.
+const [FIRST_WAIT_MS, SECOND_WAIT_MS] = [50, 120];
 export const STAY_NARROW_MS = 120_000;
 
 /** `press` holds the timing of the current press, and is set to null when another begins. */
@@ -14,12 +14,15 @@ export const isNarrowAt = (band, nowMs) => nowMs < band.narrowUntilMs;
 /** `sentAtMs` and `arrivedAtMs` are on the clocks at the link's two ends, which need not agree. */
 export function timeChunk(band, { sentAtMs, arrivedAtMs, durationMs }, nowMs) {
   const transitMs = arrivedAtMs - sentAtMs;
-  const last = band.press ?? { arrivedAtMs, transitMs, quickestMs: transitMs, slowChunks: 0 };
+  const last = band.press ?? { arrivedAtMs, transitMs, quickestMs: transitMs, isSlow: false };
   const isSlow = arrivedAtMs - last.arrivedAtMs > durationMs && transitMs > last.transitMs;
-  const slowChunks = isSlow ? last.slowChunks + 1 : 0;
-  const isTooSlow = slowChunks >= SLOW_CHUNKS && last.transitMs - last.quickestMs > QUEUED_MS;
+  const isTooSlow =
+    isSlow &&
+    last.isSlow &&
+    last.transitMs - last.quickestMs > FIRST_WAIT_MS &&
+    transitMs - last.quickestMs > SECOND_WAIT_MS;
   return {
     narrowUntilMs: isTooSlow ? nowMs + STAY_NARROW_MS : band.narrowUntilMs,
-    press: { arrivedAtMs, transitMs, quickestMs: Math.min(last.quickestMs, transitMs), slowChunks },
+    press: { arrivedAtMs, transitMs, quickestMs: Math.min(last.quickestMs, transitMs), isSlow },
   };
 }
