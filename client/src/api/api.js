@@ -11,12 +11,13 @@ const isOurs = ({ status, data, headers }) =>
   status === 204 || (typeof data === 'object' && /json/.test(headers['content-type']));
 
 /** Request options that give up after `limitMs` with no byte sent or received. `stop` ends the watch. */
-function watchSilence(clock, limitMs, signal) {
+function watchSilence(clock, limitMs, { signal, onProgress }) {
   const controller = new AbortController();
   const watch = { hasExpired: false, stop: () => clock.clearTimeout(timer) };
   let timer = null;
   function rearm() {
     watch.stop();
+    onProgress?.();
     timer = clock.setTimeout(() => {
       watch.hasExpired = true;
       controller.abort();
@@ -44,7 +45,7 @@ function failureOfError(error) {
 /**
  * Calls under /api/v1. Each takes `(path, body?, options?)`, gives the answer's body and throws ApiFailure.
  * Options: `timeoutMs`, an abort `signal`, `public` for a call that needs no session, and `isLarge` for one
- * whose timeout counts only silence.
+ * whose timeout counts only silence, with `onProgress` called whenever that is broken.
  */
 export function createApi({ device, settings }) {
   const serverUrl = () => settings.store.getState().serverUrl;
@@ -71,7 +72,7 @@ export function createApi({ device, settings }) {
     const token = options.public ? credentials.token() : await requiredToken();
 
     const timeout = options.timeoutMs ?? TIMEOUT_MS;
-    const silence = options.isLarge ? watchSilence(device.clock, timeout, options.signal) : null;
+    const silence = options.isLarge ? watchSilence(device.clock, timeout, options) : null;
     const answer = await http
       .request({
         method,

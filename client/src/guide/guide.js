@@ -6,7 +6,9 @@ import {
   withFix,
   withOwnRoute,
   withPlan,
+  withSavedRoute,
 } from '@convoy/core/guidance/guidance';
+import { toCarState, toCarView } from '@convoy/core/guidance/to-car';
 import { NO_TRAFFIC, observeTraffic } from '@convoy/core/traffic/cars-ahead';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -17,10 +19,12 @@ import { createVoice } from './voice.js';
 export function createGuide({ device, api, settings, account, talk, onCrossings = () => {} }) {
   const store = createStore(() => NO_GUIDANCE);
   const voice = createVoice({ device, settings, talk });
-  const asker = createRouteAsker({ device, api }, (route, request) =>
-    update(withOwnRoute(state, route, request)),
-  );
+  const asker = createRouteAsker({ device, api }, (route, request) => {
+    if (toCar) toCar = withOwnRoute(toCar, route, request);
+    update(toCar ? state : withOwnRoute(state, route, request));
+  });
   let state = startGuidance();
+  let toCar = null;
   let traffic = NO_TRAFFIC;
 
   function show(view) {
@@ -39,12 +43,15 @@ export function createGuide({ device, api, settings, account, talk, onCrossings 
   function update(next) {
     voice.carryOn();
     const units = account.store.getState().user?.units ?? 'km';
-    const advice = advise(next, { traffic, units, mayChat: voice.isFree() }, device.clock.monotonic());
-    state = advice.state;
+    const adviceOn = (guided) =>
+      advise(guided, { traffic, units, mayChat: voice.isFree() }, device.clock.monotonic());
+    const [forTrip, forCar] = [adviceOn(next), toCar && adviceOn(toCar)];
+    [state, toCar] = [forTrip.state, forCar && forCar.state];
     tellOfCrossings();
-    if (advice.prompt) voice.say(advice.prompt.text, { imminent: advice.prompt.imminent });
-    asker.want(advice.request);
-    show(advice.view);
+    const { prompt, request } = forCar ?? forTrip;
+    if (prompt) voice.say(prompt.text, { imminent: prompt.imminent });
+    asker.want(request);
+    show(forCar ? toCarView(forTrip.view, forCar.view, toCar.plan.stops[0]) : forTrip.view);
   }
 
   const announce = (text) => voice.say(text, { repeatable: true });
@@ -52,23 +59,36 @@ export function createGuide({ device, api, settings, account, talk, onCrossings 
   return {
     store,
     announce,
-    follow(plan) {
-      const next = withPlan(state, plan);
+    /** `saved` is what `ownRoute` gave before a restart. */
+    follow(plan, saved) {
+      const next = saved ? withSavedRoute(withPlan(state, plan), saved) : withPlan(state, plan);
       if (next.plan.line !== state.plan?.line) traffic = NO_TRAFFIC;
       update(next);
     },
+    ownRoute: () => state.own && { route: state.own.route, from: state.own.from },
+    /** Guides to another `car` instead, until it is reached or this is called with null. */
+    divert(car) {
+      toCar = car && toCarState(toCar, car, state);
+      update(state);
+    },
     onFix(fix, progress) {
-      const { state: next, arrivedAt } = withFix(state, fix, progress);
-      if (arrivedAt) announce(`You have reached ${arrivedAt.label}.`);
+      const now = device.clock.monotonic();
+      const { state: next, arrivedAt } = withFix(state, fix, progress, now);
+      const forCar = toCar && withFix(toCar, fix, null, now);
+      toCar = forCar && !forCar.arrivedAt ? forCar.state : null;
+      for (const reached of [arrivedAt, forCar?.arrivedAt])
+        if (reached) announce(`You have reached ${reached.label}.`);
       update(next);
       return { arrivedStopId: arrivedAt?.id ?? null };
     },
+    tick: () => update(state),
     onTraffic(rows) {
       traffic = observeTraffic(traffic, rows, device.clock.monotonic());
       update(state);
     },
     stop() {
       voice.hush();
+      toCar = null;
       traffic = NO_TRAFFIC;
       update(startGuidance());
     },

@@ -1,5 +1,6 @@
 import { retryDelayMs } from '../api/backoff.js';
 
+/** Of silence: a long route may take longer than this to arrive. */
 const TIMEOUT_MS = 8000;
 const BETWEEN_ROUTES_MS = 4000;
 /** A lost driver cannot wait the minutes that an upload can. */
@@ -9,7 +10,12 @@ const HEADING_FROM_KMH = 5;
 function bodyOf({ from, vias, stops, avoid }) {
   const facing = from.headingDeg !== null &&
     from.speedKmh >= HEADING_FROM_KMH && { headingDeg: from.headingDeg };
-  const onward = [...vias, ...stops].map(({ lat, lon, via }) => ({ lat, lon, ...(via && { via }) }));
+  const onward = [...vias, ...stops].map(({ lat, lon, via, onRoad }) => ({
+    lat,
+    lon,
+    ...(via && { via }),
+    ...(onRoad && { onRoad }),
+  }));
   return {
     points: [{ lat: from.lat, lon: from.lon, ...facing }, ...onward],
     ...(avoid?.length > 0 && { avoid }),
@@ -38,10 +44,11 @@ export function createRouteAsker({ device, api }, onRoute) {
   }
 
   async function ask(request) {
-    const mine = { controller: new AbortController(), startedAt: clock.monotonic() };
+    const mine = { controller: new AbortController(), heardAt: clock.monotonic() };
     call = mine;
     try {
-      const options = { timeoutMs: TIMEOUT_MS, signal: mine.controller.signal };
+      const onProgress = () => (mine.heardAt = clock.monotonic());
+      const options = { timeoutMs: TIMEOUT_MS, isLarge: true, onProgress, signal: mine.controller.signal };
       const route = await api.post('/routes', bodyOf(request), options);
       if (call !== mine) return;
       call = null;
@@ -68,7 +75,7 @@ export function createRouteAsker({ device, api }, onRoute) {
         [target, failures, nextAt] = [targetOf(request), 0, -Infinity];
       }
       // The call's own timeout is a timer, which a locked Android phone does not run.
-      if (call && clock.monotonic() - call.startedAt > TIMEOUT_MS) {
+      if (call && clock.monotonic() - call.heardAt > TIMEOUT_MS) {
         cancel();
         backOff();
       }

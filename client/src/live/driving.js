@@ -1,32 +1,10 @@
 import { routedStops } from '@convoy/core/live/awaited-route';
 import { reachedStopIds } from '@convoy/core/live/trip-copy';
 import { watchDiversion } from '@convoy/core/order/diversion';
+import { findMember } from '@convoy/core/trip/members';
+import { startHeartbeat } from '../heartbeat.js';
 
-const BEAT_MS = 1000;
-const EARLIEST_BEAT_MS = 900;
 const FIRST_ROUTE_RETRY_MS = 15_000;
-
-/** Calls `beat` about once a second: from a timer, or from the location task where timers stand still. */
-function startHeartbeat({ clock, recorder }, beat) {
-  let lastAt = clock.monotonic();
-  let timer = clock.setTimeout(fire, BEAT_MS);
-
-  function fire() {
-    lastAt = clock.monotonic();
-    clock.clearTimeout(timer);
-    timer = clock.setTimeout(fire, BEAT_MS);
-    beat();
-  }
-
-  const offPulse = recorder.onPulse(() => {
-    if (clock.monotonic() - lastAt >= EARLIEST_BEAT_MS) fire();
-  });
-
-  return function stop() {
-    offPulse();
-    clock.clearTimeout(timer);
-  };
-}
 
 /** This car on the road, from `start` until `stop`: takes its fixes to the running order and to guidance. */
 export function createDriving({ device, recorder, guide, cars, store, dispatch }) {
@@ -66,7 +44,16 @@ export function createDriving({ device, recorder, guide, cars, store, dispatch }
     return true;
   }
 
+  /** Guides to where another car last was, or back to the trip's own way if it has no position. */
+  function guideToCar(userId, rows = cars.rows()) {
+    const row = rows.find((other) => other.userId === userId && other.lat != null);
+    const label = row && findMember(store.getState().trip, userId).displayName;
+    guide.divert(row ? { id: userId, label, lat: row.lat, lon: row.lon } : null);
+  }
+
   return {
+    guideToCar,
+
     start(savedCars) {
       guidedBy = diversion = null;
       unsubscribes = [
@@ -98,6 +85,8 @@ export function createDriving({ device, recorder, guide, cars, store, dispatch }
     tick() {
       reportStatus();
       const rows = cars.tick();
+      const { toCar } = guide.store.getState();
+      if (toCar) guideToCar(toCar.id, rows);
       guide.onTraffic(rows);
       const watched = watchDiversion(diversion, { rows, progress: cars.progress() }, clock.monotonic());
       diversion = watched.watch;

@@ -42,6 +42,7 @@ export function createEffects({ device, store, talk, guide, outbox }, parts) {
     followTrip: driving.followTrip,
     followFix: ({ fix }) => driving.followFix(fix),
     tickCars: driving.tick,
+    guideToCar: ({ userId }) => driving.guideToCar(userId),
     stopGuidance: () => guide.stop(),
     // Nobody asked for this one, so a failure shows nothing: the offer stays, and it is tried again.
     rerouteAll: () => leading.rerouteAll().catch(() => {}),

@@ -109,6 +109,7 @@ export function createLive({
     recheck: () => dispatch({ type: 'recheckFellDue' }),
     sendOutbox: outbox.flush,
     signal: (kind) => dispatch({ type: 'signalTapped', kind }),
+    guideToCar: (userId) => dispatch({ type: 'carChosen', userId }),
     skipStop: (stopId) => dispatch({ type: 'stopSkipped', stopId }),
     keepSharing: () => dispatch({ type: 'keepSharingTapped' }),
     dismissBanner: () => dispatch({ type: 'bannerDismissed' }),

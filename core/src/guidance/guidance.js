@@ -3,6 +3,7 @@
 // line. Its via points are kept apart in `vias`, since they only shape a route.
 import { bearingDeg, distanceM } from '../geo/distance.js';
 import { trackProgress } from '../route/progress.js';
+import { estimateAlongM, FIX_IS_OLD_MS } from './estimate.js';
 import { etasTo } from './eta.js';
 import { nextManeuver, nextPrompt, NOTHING_TOLD, stepsToTell } from './maneuvers.js';
 import {
@@ -24,24 +25,34 @@ import {
   wasAddedBehind,
 } from './stops.js';
 
+/**
+ * The view. `back`, `leftOut` and `direct` are `{bearingDeg, distanceM}` in a straight line: to the route, to the
+ * next stop that no road leads to, and to the next stop while there is no route. `estimated` marks a `maneuver`
+ * that is counted down without a fix, and `toCar` is the car that the turns lead to, if any.
+ */
 export const NO_GUIDANCE = {
   mode: 'idle',
   maneuver: null,
   back: null,
   leftOut: null,
+  direct: null,
+  estimated: false,
   drivingSide: 'right',
   ownLine: null,
   nextStopId: null,
   nextEtaS: null,
   destinationEtaS: null,
+  destinationM: null,
   etaKind: 'typical',
   stopEtasS: {},
   skippableStopId: null,
+  toCar: null,
 };
 
 export const startGuidance = () => ({
   plan: null,
   fix: null,
+  fixAt: undefined,
   progress: null,
   startedAt: undefined,
   halt: null,
@@ -75,11 +86,12 @@ const placeOf = ({ plan, progress }) => ({
 const doneIdsOf = (state) => [...state.plan.doneStopIds, ...state.reachedIds];
 
 /** Gives `{state, arrivedAt}`, where `arrivedAt` is the stop that this fix reaches, once, or null. */
-export function withFix(previous, fix, progress) {
+export function withFix(previous, fix, progress, now) {
   const { plan, own } = previous;
   const state = {
     ...previous,
     fix,
+    fixAt: now,
     progress: plan?.line ? (progress ?? trackProgress(plan.line, previous.progress, fix)) : null,
     startedAt: stayedAt(previous.startedAt, fix),
     halt: haltAt(previous.halt, fix),
@@ -99,6 +111,13 @@ export function withFix(previous, fix, progress) {
 export const withOwnRoute = (state, route, request) => ({
   ...state,
   own: ownRouteOf(route, request, state.fix),
+});
+
+/** Takes back a route that was saved before a restart, for the plan's stops. */
+export const withSavedRoute = (state, { route, from }) => ({
+  ...state,
+  own: ownRouteOf(route, { from, vias: [], stops: state.plan.stops }, from),
+  startedAt: from,
 });
 
 /** Which route to guide along, if any, and whether one of its own has to be asked for. */
@@ -153,7 +172,10 @@ export function advise(state, { traffic, units, mayChat }, now) {
   if (!fix) return { ...idle, view: { ...NO_GUIDANCE, nextStopId: next.id } };
   const leftOut = pointerTo(remaining.find(isLeftOut), fix);
   if (toDo.length === 0)
-    return { ...idle, view: { ...NO_GUIDANCE, mode: 'noRoute', nextStopId: next.id, leftOut } };
+    return {
+      ...idle,
+      view: { ...NO_GUIDANCE, mode: 'noRoute', nextStopId: next.id, leftOut, direct: leftOut },
+    };
 
   const approach = approachTo(state.approach, next, fix);
   const isBehind = wasAddedBehind(next, approach, place, plan.route);
@@ -165,6 +187,7 @@ export function advise(state, { traffic, units, mayChat }, now) {
     mode,
     back,
     leftOut,
+    direct: mode === 'noRoute' ? pointerTo(next, fix) : null,
     drivingSide: (own?.route ?? plan.route ?? NO_GUIDANCE).drivingSide,
     ownLine: own?.line.points ?? null,
     nextStopId: next.id,
@@ -172,11 +195,21 @@ export function advise(state, { traffic, units, mayChat }, now) {
   };
   if (!course) return { state: { ...state, own, approach }, view, prompt: null, request };
 
-  const { alongRouteM: alongM, strayFixes, wrongWaySteps } = course.progress;
-  const etas = etasTo(toDo, { course: course.route, alongM, shared: plan.route, traffic }, now);
+  const { alongRouteM: fixM, strayFixes, wrongWaySteps } = course.progress;
   const script = scriptFor(state.spoken, course, toDo);
+  const silentMs = now - state.fixAt;
+  const estimated = silentMs > FIX_IS_OLD_MS;
+  const knownM = estimated
+    ? estimateAlongM(script.steps, { alongM: fixM, speedKmh: fix.speedKmh, silentMs })
+    : fixM;
+  const alongM = knownM ?? fixM;
+  const { stopsAwayM, ...etas } = etasTo(
+    toDo,
+    { course: course.route, alongM, shared: plan.route, traffic },
+    now,
+  );
   // A car that may just have left the line is not told that line's next turn.
-  const inDoubt = strayFixes > 0 || wrongWaySteps > 1;
+  const inDoubt = knownM === null || strayFixes > 0 || wrongWaySteps > 1;
   const { told, prompt } = inDoubt
     ? { told: script.told, prompt: null }
     : nextPrompt(script.told, script.steps, { alongM, speedKmh: fix.speedKmh, units, mayChat });
@@ -185,9 +218,11 @@ export function advise(state, { traffic, units, mayChat }, now) {
     view: {
       ...view,
       ...etas,
-      maneuver: nextManeuver(script.steps, alongM),
+      maneuver: knownM === null ? null : nextManeuver(script.steps, alongM),
+      estimated,
       nextEtaS: etas.stopEtasS[next.id] ?? null,
       destinationEtaS: etas.stopEtasS[toDo[toDo.length - 1].id] ?? null,
+      destinationM: stopsAwayM[toDo[toDo.length - 1].id] ?? null,
     },
     prompt,
     request,

@@ -36,6 +36,7 @@ export function nextManeuver(steps, alongM) {
   return {
     turn: step.turn,
     exit: step.exit,
+    ...('exitDeg' in step && { exitDeg: step.exitDeg }),
     instruction: step.instruction,
     distanceM: Math.max(0, step.atM - alongM),
   };

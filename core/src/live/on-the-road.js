@@ -117,6 +117,7 @@ export const ROAD_EVENTS = {
   alertRaised: whileLive((state, { text, lostIds }, now) =>
     announce(state, { kind: 'alert', text, lostIds }, now),
   ),
+  carChosen: whileLive((state, { userId }) => step(state, {}, { type: 'guideToCar', userId })),
   stopReached: whileLive(stopReached),
   stopSkipped: onlyIf(isInTrip, stopSkipped),
   keepSharingTapped: (state) => step(state, { pauseAt: null }),

@@ -20,11 +20,9 @@ import { overHome } from '../navigation/stack-state';
 import { convoy } from '../services/convoy';
 
 const RECORDING = { turn: 'solo', title: 'Solo drive', text: 'Recorded for you alone' };
-const WAITING = { turn: 'waiting', title: 'Solo drive', text: 'Waiting for GPS' };
 
 export default function SoloDriveScreen({ navigation }) {
   const destination = useShown(convoy.solo.store, (solo) => solo.destination);
-  const status = useShown(convoy.recorder.store, ({ fix }) => (fix ? RECORDING : WAITING));
   const [dialog, showDialog] = useState(null);
   const camera = useFocus('me');
   const task = useTask();
@@ -47,7 +45,7 @@ export default function SoloDriveScreen({ navigation }) {
         renderMap={(frame) => <SoloMap destination={destination} frame={frame} camera={camera} />}
         guidance={
           <GuidanceBanner
-            instead={destination ? null : status}
+            instead={destination ? null : RECORDING}
             menuLabel="Drive menu"
             onMenu={() => showDialog('menu')}
           />

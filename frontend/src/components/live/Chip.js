@@ -11,14 +11,24 @@ const TONES = { plain: ['ink', 'inkSoft'], next: ['onAccent', 'onAccent'], actio
 const LONGEST_NAME = 104;
 
 /** A pill over the map: a `title` with a small `note` above it, and the initials of `names`. */
-export default function Chip({ kind = 'plain', icon, title, note, names = [], wide, style, ...tap }) {
+export default function Chip({
+  kind = 'plain',
+  icon,
+  title,
+  note,
+  names = [],
+  wide,
+  maxTextWidth = LONGEST_NAME,
+  style,
+  ...tap
+}) {
   const styles = useStyles();
   const [tone, softTone] = TONES[kind];
   const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
   return (
     <Touchable style={[styles.chip, styles[kind], style]} {...tap}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <View style={wide ? styles.wide : styles.narrow}>
+      <View style={[styles.words, !wide && { maxWidth: maxTextWidth }]}>
         {Boolean(note) && (
           <AppText variant="smallMark" tone={softTone} {...line}>
             {note}
@@ -47,7 +57,6 @@ const useStyles = themedStyles((palette) => ({
   plain: { backgroundColor: palette.card },
   next: { backgroundColor: palette.accent, borderColor: palette.accent },
   action: { backgroundColor: palette.action },
-  narrow: { flexShrink: 1, maxWidth: LONGEST_NAME },
-  wide: { flexShrink: 1 },
+  words: { flexShrink: 1 },
   title: { lineHeight: 19 },
 }));

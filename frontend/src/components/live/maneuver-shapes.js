@@ -30,8 +30,22 @@ const MERGE = {
   road: [[12, 43], ...bend([18, 37], [24, 31], [24, 23]), [24, 6]],
   faint: [[36, 43], ...bend([30, 37], [24, 31], [24, 23])],
 };
-// The side of the exit is not known, so the ring shows only which way round to go, with the exit's number inside.
+// Where the side of the exit is not known, the ring shows only which way round to go.
 const ROUNDABOUT = { road: [...arc([24, 23], 18, 125, 385), [37, 37]], head: 9 };
+
+const RING = { centre: [24, 25], radius: 12, reach: 24 };
+
+/** Clockwise from the bottom, as on the left of the road, and out at `exitDeg` right of straight on. */
+function roundaboutTo(exitDeg) {
+  const { centre, radius, reach } = RING;
+  const outDeg = 270 + Math.max(-130, Math.min(130, exitDeg));
+  const tip = arc(centre, reach, outDeg, outDeg)[0];
+  return {
+    road: [[24, 46], ...arc(centre, radius, 90, outDeg), tip],
+    faint: arc(centre, radius, outDeg, 450),
+    head: 7,
+  };
+}
 
 const mirrored = (points) => points?.map(([x, y]) => [GRID - x, y]);
 const flip = (shape) => ({ ...shape, road: mirrored(shape.road), faint: mirrored(shape.faint) });
@@ -62,8 +76,9 @@ function arrowhead({ road, head = HEAD.length }) {
 }
 
 /** A maneuver's picture as `{strong, faint}`, each a list of straight strokes `[[x, y], [x, y]]`. */
-export function strokesOf(turn, drivingSide) {
-  const sided = WHEN_DRIVING_ON_THE_LEFT[turn];
+export function strokesOf(turn, drivingSide, exitDeg) {
+  const leavesAt = exitDeg === undefined ? null : roundaboutTo(drivingSide === 'left' ? exitDeg : -exitDeg);
+  const sided = leavesAt ?? WHEN_DRIVING_ON_THE_LEFT[turn];
   const shape = sided ? (drivingSide === 'left' ? sided : flip(sided)) : (SHAPES[turn] ?? STRAIGHT);
   return { strong: [...segments(shape.road), ...arrowhead(shape)], faint: segments(shape.faint) };
 }
