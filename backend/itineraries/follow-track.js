@@ -12,7 +12,9 @@ const SAME_SPOT_M = 5;
 const WORTH_A_VIA_M = 50;
 const TRIES_AT_ONCE = 24;
 const STOP_MOVES_BY_POINTS = 6;
-const VIA_MOVES = [-1, 1, -2, 2, -4, 4, -8, 8];
+const VIA_MOVES = [-1, 1, -3, 3, -8, 8];
+/** A road is about this much longer than a track of points along it. */
+const CUT_CORNERS = 1.02;
 const U_TURN_M = 300;
 const MAX_REVIEWS = MAX_VIA_POINTS;
 const MAX_TRIES = 3 * MAX_VIA_POINTS;
@@ -120,7 +122,7 @@ const turnsFalsely = ({ track, kind }, way) =>
 
 function isSuspect({ track }, way) {
   const lengthM = way.reduce((sum, span) => sum + span.lengthM, 0);
-  const extraM = lengthM - trackBetweenM(track, way[0].from, way.at(-1).to);
+  const extraM = lengthM - CUT_CORNERS * trackBetweenM(track, way[0].from, way.at(-1).to);
   return extraM > WORTH_A_VIA_M || uTurnsOn(way) > 0 || way.some(({ isCutOff }) => isCutOff);
 }
 

@@ -23,17 +23,25 @@ export default async function itineraryRoutes(app) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);
 
-  const uploads = new Set();
-  async function admit({ user }, reply) {
-    if ([...uploads].filter(({ userId }) => userId === user.id).length >= MAX_AT_ONCE) {
+  // By request, the work that it has started. That goes on, and counts, after its caller has hung up.
+  const imports = new Map();
+  async function admit(request, reply) {
+    if ([...imports.keys()].filter(({ user }) => user.id === request.user.id).length >= MAX_AT_ONCE) {
       throw new ApiError(429, 'too_many_requests', 'Wait for your other imports to finish.', {
         retryAfterS: 5,
       });
     }
-    const upload = { userId: user.id };
-    uploads.add(upload);
-    reply.raw.once('close', () => uploads.delete(upload));
-    await app.limits.hit('gpx-import', user.id, LIMIT);
+    imports.set(request, null);
+    reply.raw.once('close', () =>
+      Promise.allSettled([imports.get(request)]).then(() => imports.delete(request)),
+    );
+    await app.limits.hit('gpx-import', request.user.id, LIMIT);
+  }
+
+  function importFile(request) {
+    const work = itineraries.fromGpx(request.body ?? Buffer.alloc(0), { caller: request.user.id });
+    if (imports.has(request)) imports.set(request, work);
+    return work;
   }
 
   app.post(
@@ -50,6 +58,6 @@ export default async function itineraryRoutes(app) {
       errorHandler: (error, request, reply) =>
         handleError(error.statusCode === 413 ? tooLarge() : error, request, reply),
     },
-    (request) => itineraries.fromGpx(request.body ?? Buffer.alloc(0), { caller: request.user.id }),
+    importFile,
   );
 }

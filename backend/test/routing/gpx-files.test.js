@@ -7,7 +7,7 @@ import { outlineOf } from '../../itineraries/outline.js';
 import { GpxProblem, readGpx } from '../../itineraries/read-gpx.js';
 import { gpxOf, gpxPoint, importerOn, routeOf, trackOf, waypointsOf } from '../support/gpx.js';
 import { at } from '../support/map-fixtures.js';
-import { OFF_MAP } from '../support/straight-roads.js';
+import { OFF_MAP, straightRoads } from '../support/straight-roads.js';
 
 const named = (name, east, north = 0) => ({ name, ...at(east, north) });
 const eastwards = (fromM, toM, north = 0) =>
@@ -116,6 +116,22 @@ test('a file that cannot be used gets a message that names the cause', async (t)
     assert.match(answer.body.error.message, message);
   }
   assert.equal((await upload(clean.padEnd(MAX_GPX_BYTES))).status, 200);
+});
+
+test('a user has three imports under way at most', async (t) => {
+  const roads = straightRoads();
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const { upload } = await importerOn(t, {
+    ...roads,
+    reverse: (point) => held.then(() => roads.reverse(point)),
+  });
+  const file = gpxOf(trackOf(CORNER));
+  const answers = Array.from({ length: 4 }, () => upload(file));
+  assert.equal((await Promise.race(answers)).status, 429);
+  release();
+  assert.deepEqual((await Promise.all(answers)).map(({ status }) => status).sort(), [200, 200, 200, 429]);
+  assert.equal((await upload(file)).status, 200);
 });
 
 test('entities that a file declares are not expanded', () => {
