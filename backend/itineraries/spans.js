@@ -6,7 +6,7 @@
 // - `missed`: the indexes of the track's points that it does not pass in their order, and `missedM`, their length
 import { angleBetweenDeg, distanceM } from '@convoy/core/geo/distance';
 import { decodePolyline } from '@convoy/core/geo/polyline';
-import { passesNear, prepareLine } from '@convoy/core/route/line';
+import { passesNear, pointAlong, prepareLine } from '@convoy/core/route/line';
 import { isUnroutable } from '../maps/route-errors.js';
 
 const PASSES_WITHIN_M = 25;
@@ -32,8 +32,13 @@ function missedBy(line, track, indexes) {
   });
 }
 
-const countUTurns = ({ headingsDeg }) =>
-  headingsDeg.filter((deg, i) => i > 0 && angleBetweenDeg(deg, headingsDeg[i - 1]) > U_TURN_DEG).length;
+const headingOfDeg = (line, index) => pointAlong(line, line.cumulativeM[index]).headingDeg;
+
+function countUTurns(line) {
+  const headingsDeg = line.points.map((_, index) => headingOfDeg(line, index));
+  return headingsDeg.filter((deg, i) => i > 0 && angleBetweenDeg(deg, headingsDeg[i - 1]) > U_TURN_DEG)
+    .length;
+}
 
 /** `track` is a prepared line, and `plan(points)` gives a Route. */
 export async function spanBetween({ track, plan }, from, to) {
@@ -64,7 +69,7 @@ export function trackTurnsNear(track, from, to, point) {
   const headings = [];
   for (let index = from.index; index < to.index; index++) {
     const isNear = [index, index + 1].some((end) => distanceM(track.points[end], point) <= TURNS_WITHIN_M);
-    if (isNear) headings.push(track.headingsDeg[index]);
+    if (isNear) headings.push(headingOfDeg(track, index));
   }
   return headings.some((a) => headings.some((b) => angleBetweenDeg(a, b) > OPPOSITE_DEG));
 }
