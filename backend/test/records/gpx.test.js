@@ -2,8 +2,13 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import { movePoint } from '@convoy/core/geo/distance';
+import { decodePolyline } from '@convoy/core/geo/polyline';
+import { nearestOnLine, pointAlong, prepareLine } from '@convoy/core/route/line';
 import { T0, steady } from '../../../core/test/support/fixes.js';
+import { openTestRoads } from '../../../test-support/maps.js';
+import { assertNear } from '../../../test-support/near.js';
 import { needsProgram } from '../../../test-support/needs.js';
+import { pickDemoDrive } from '../../maps/demo-drive.js';
 import { addDriver, bodyOf } from '../support/drivers.js';
 import { startTestServer } from '../support/server.js';
 
@@ -48,4 +53,31 @@ test('a drive as GPX', async (t) => {
       assert.match(convert('unicsv,utc=0'), /2026\/06\/01,09:10:00\s*$/);
     },
   );
+});
+
+test('an exported drive imports again as the same line, under the same name', async (t) => {
+  const roads = await openTestRoads(null);
+  const server = await startTestServer(t, { roads, rateLimits: false });
+  t.after(() => roads.close());
+  const van = await addDriver(server, 'Red van');
+  const lineThrough = async (points) =>
+    prepareLine(decodePolyline(bodyOf(await van.call('POST', '/routes', { points })).line));
+  const { from, stops } = await pickDemoDrive(roads);
+  const driven = await lineThrough([from, ...stops]);
+  const points = Array.from({ length: Math.ceil(driven.lengthM / 15) + 1 }, (_, s) => ({
+    ts: T0 + s * 1000,
+    ...pointAlong(driven, s * 15),
+  }));
+  const { id } = bodyOf(await van.call('POST', '/drives', { title: TITLE, points }));
+
+  const answer = await fetch(`${server.url}/api/v1/itineraries/import`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${van.token}`, 'content-type': 'application/gpx+xml' },
+    body: (await van.call('GET', `/drives/${id}/gpx`)).body,
+  });
+  const itinerary = await answer.json();
+  assert.equal(itinerary.name, TITLE);
+  const imported = await lineThrough(itinerary.stops);
+  assertNear(imported.lengthM, driven.lengthM, driven.lengthM * 0.005);
+  for (const point of points) assert.ok(nearestOnLine(imported, point).offM < 10);
 });

@@ -304,3 +304,13 @@ test('a receiver whose date is wrong, from the start or for a while, leaves no w
     near(recording.track.metrics.movingTimeS, 300, 10);
   }
 });
+
+test('a few misdated points in an upload do not date the drive', () => {
+  for (const offMs of [-T0, 365 * 86_400_000]) {
+    const fixes = steady({ seconds: 300, kmh: 60 }).map((fix, s) =>
+      s === 100 || s === 101 ? { ...fix, ts: fix.ts + offMs } : fix,
+    );
+    const { points, metrics } = measureDrive(fixes);
+    assert.deepEqual([points[0].ts, metrics.last.ts, figuresOf(metrics).distanceKm], [T0, T0 + 300_000, 5]);
+  }
+});

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { prepareLine } from '@convoy/core/route/line';
 import { formatConsumption } from '@convoy/core/units/format';
 import fc from 'fast-check';
+import { straightRoads } from '../../../backend/test/support/straight-roads.js';
+import { fixAt } from '../../../core/test/support/fixes.js';
 import { countRows, startPhones, syncAll } from './phones.js';
 
 const fuelOf = ({ currentLevel, learnedConsumption, sampleCount }) => ({
@@ -185,7 +188,7 @@ test('changed to electric offline, a car starts afresh on phone and server, and 
   await phone.setOnline(false);
   await phone.refuel(40, { odometerKm: 0 });
   await phone.refuel(35, { odometerKm: 500 });
-  await phone.record(10);
+  const drive = await phone.record(10);
   await garage.editVehicle(phone.vehicleId, { fuelType: 'electric', capacity: 60 });
   assert.deepEqual([phone.vehicle().consumption, phone.vehicle().pct], [18, 100]);
 
@@ -197,4 +200,23 @@ test('changed to electric offline, a car starts afresh on phone and server, and 
   await phone.convoy.sync.now();
   const expected = { currentLevel: 48, learnedConsumption: 15, sampleCount: 1 };
   assert.deepEqual([fuelOf(phone.vehicle()), await fuelOnServer(phone)], [expected, expected]);
+  assert.equal((await phone.history())[0].fuelType, drive.fuelType);
+});
+
+test('a route with 4 km of road and a 60 km ferry uses 0.3 L, also across a restart at sea', async (t) => {
+  const { phone } = await startPhones(t);
+  const [start, end] = [fixAt(0, 0), fixAt(0, 64_000)];
+  const route = { ...(await straightRoads().route([start, end])), ferries: [{ fromM: 2000, toM: 62_000 }] };
+  await phone.start();
+  phone.convoy.guide.follow({ route, line: prepareLine([start, end]), stops: [], doneStopIds: [] });
+  await phone.drive(2);
+  await phone.drive(30, { kmh: 30, everyS: 9 });
+  await phone.relaunch();
+  await phone.drive(30, { kmh: 30, everyS: 9 });
+  await phone.drive(2);
+  const { drive } = await phone.convoy.recorder.finish({ save: true });
+  await phone.convoy.sync.now();
+  assert.deepEqual([drive.distanceKm, drive.fuelUsed.toFixed(1)], [64, '0.3']);
+  for (const { currentLevel } of [phone.vehicle(), await fuelOnServer(phone)])
+    assert.equal(currentLevel.toFixed(1), '49.7');
 });
