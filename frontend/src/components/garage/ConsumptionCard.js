@@ -7,7 +7,7 @@ import AppText from '../base/AppText';
 
 function basisOf({ sampleCount }) {
   if (sampleCount === 0)
-    return 'Log two refuels to full, or to a level you give, and Convoy learns the real figure.';
+    return 'Log two full refuels, or give the level after each, and Convoy learns the real figure.';
   return sampleCount === 1 ? 'From 1 sample' : `From ${sampleCount} samples`;
 }
 

@@ -86,15 +86,6 @@ function RefuelForm({ vehicle, refuel, onClose }) {
       saveLabel="Save refuel"
       onClose={onClose}
     >
-      {(unrecorded.error || unrecorded.value !== null) && (
-        <Labelled
-          label={UNRECORDED}
-          error={unrecorded.error}
-          hint="If it was, Convoy learns nothing from this refuel without odometer readings."
-        >
-          <Segmented label={UNRECORDED} options={NO_OR_YES} {...unrecorded} />
-        </Labelled>
-      )}
       <Field
         label="Amount"
         unit={amountLabel(vehicle.fuelType, fuelUnit)}
@@ -117,6 +108,15 @@ function RefuelForm({ vehicle, refuel, onClose }) {
       <DateField label="Date" {...form.field('at')} />
       <Field label="Odometer (optional)" unit={units} inputMode="decimal" {...form.field('odometer')} />
       <Field label="Price (optional)" inputMode="decimal" {...form.field('price')} />
+      {(unrecorded.error || unrecorded.value !== null) && (
+        <Labelled
+          label={UNRECORDED}
+          error={unrecorded.error}
+          hint="If it was, Convoy learns nothing from this refuel without odometer readings."
+        >
+          <Segmented label={UNRECORDED} options={NO_OR_YES} {...unrecorded} />
+        </Labelled>
+      )}
     </FormDialog>
   );
 }

@@ -6,6 +6,7 @@ import Choice from '../base/Choice';
 import Labelled from '../base/Labelled';
 import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
+import OnceRestored from '../drive/OnceRestored';
 import { FUEL_TYPES } from './fuel-types';
 import VehicleDialog from './VehicleDialog';
 
@@ -15,6 +16,7 @@ export default function VehiclePicker({ label = 'Vehicle', allowNone, value, err
   const [adding, setAdding] = useState(false);
   return (
     <Labelled label={label} error={value ? undefined : error}>
+      {vehicles.length === 0 && <OnceRestored things="vehicles" />}
       <ListCard>
         {vehicles.map(({ id, name, fuelType }) => (
           <Choice
