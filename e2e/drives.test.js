@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 
+import { steady } from '../core/test/support/fixes.js';
+import { readGpx } from '../simulator/src/gpx.js';
 import { driveNorth, isLocating, skipTime, withTimeLapse } from './support/fast-drive.js';
 import { startSolo, stopSolo } from './support/steps.js';
-import { describeInBrowser, signIn } from './support/world.js';
+import { describeInBrowser, passGate, signIn } from './support/world.js';
 
 describeInBrowser('solo drives and history', {}, (world) => {
   const centre = () => world.roads.info.center;
@@ -94,5 +97,59 @@ describeInBrowser('solo drives and history', {}, (world) => {
     await driver.tap('Delete drive');
     await driver.tap('Delete');
     await driver.sees('No solo drives yet');
+  });
+
+  test('a new install says that it is loading, or why it cannot, and never that there is nothing', async (t) => {
+    const { token, user } = await world.server.signUp('Camper');
+    const body = { points: steady({ seconds: 300, kmh: 60 }) };
+    const { id } = (await world.server.call('POST', '/drives', { token, body })).body;
+    const phone = await world.phone(t);
+    let fail;
+    const failing = new Promise((resolve) => (fail = resolve));
+    await phone.context.route('**/changes*', (route) => failing.then(() => route.abort()));
+    await signIn(phone, user.email);
+    await phone.sees('Loading your drives');
+    fail();
+    await phone.tab('Garage').click();
+    await phone.sees('Your vehicles could not be loaded');
+    await phone.button('Retry').first().waitFor();
+    assert.equal(await phone.page.getByText(/No (drives|vehicles) yet/).count(), 0);
+    await phone.context.unroute('**/changes*');
+    await phone.sees('No vehicles yet');
+
+    await phone.tab('History').click();
+    await phone.testId('drive-card').last().waitFor();
+    await phone.page.waitForLoadState('networkidle');
+    await world.server.call('DELETE', `/drives/${id}`, { token });
+    await phone.testId('drive-card').last().click();
+    await phone.sees('This drive was deleted');
+  });
+
+  test('a drive shows its time and vehicle, or that it had none, and is exported as GPX', async (t) => {
+    const driver = await world.driver(t, 'Camper', { beforeOpening: withTimeLapse });
+    await record(driver, 1);
+    await driver.tap('Discard');
+    await driver.tap('Cancel');
+    await driver.tap('Save');
+    await driver.tap('Start solo drive');
+    await driver.page.getByRole('radio', { name: 'No vehicle' }).click();
+    await passGate(driver);
+    await driveNorth(driver, { from: centre(), km: 2 });
+    await stopSolo(driver);
+    await driver.tap('Save');
+
+    await driver
+      .text(/\d:\d\d · 2\.0 km/)
+      .first()
+      .waitFor();
+    await driver.text(/\d:\d\d · 2\.0 km/).click();
+    await driver.sees('Solo · No vehicle');
+    assert.equal(await driver.text('Fuel used').count(), 0);
+    await driver.tap('Back');
+    await driver.text('1.0 km').click();
+    await driver.sees('Solo · Estate');
+    const [download] = await Promise.all([driver.page.waitForEvent('download'), driver.tap('Export GPX')]);
+    assert.equal(download.suggestedFilename(), 'Solo-drive.gpx');
+    assert.equal(readGpx(await readFile(await download.path(), 'utf8')).length, 11);
   });
 });
