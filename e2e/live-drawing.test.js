@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { movePoint } from '@convoy/core/geo/distance';
+
 import { addCar, dismissBanners, onRoute, showing } from './support/live-trip.js';
 import { findLayoutFaults, watchDrawing } from './support/page-probes.js';
 import { HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
@@ -106,6 +108,25 @@ describeInBrowser('What Live Trip draws', {}, (world) => {
     await phone.testId('order-row').first().waitFor({ state: 'hidden' });
     await drag(phone, { x: 195, y: (await phone.testId('glance').boundingBox()).y + 20 }, { x: 195, y: 200 });
     await phone.button(/^1, Red van/).waitFor();
+  });
+
+  test('a member 133 km away is pointed to from the edge, and the map stays on the convoy', async (t) => {
+    const { phone, trip } = await drive(t);
+    await addCar(t, world, trip, { name: 'Red van', atM: 900 });
+    const far = await addCar(t, world, trip, { name: 'Roadster' });
+    far.park(movePoint(MILLBECK, 270, 133_000));
+
+    const pointer = phone.button(/^Find Roadster.*~133 km/);
+    await pointer.waitFor();
+    assert.deepEqual(await findLayoutFaults(phone, 2), []);
+    assert.ok((await pointer.boundingBox()).x < 20, 'it stands at the western edge');
+    const [mine, vans] = await Promise.all(
+      ['You', 'Red van'].map((name) => phone.page.getByRole('img', { name, exact: true }).boundingBox()),
+    );
+    assert.ok(Math.hypot(mine.x - vans.x, mine.y - vans.y) > 100, 'the convoy fills the map');
+
+    await pointer.click();
+    await showing(phone, 'car-label', 'Roadster').waitFor();
   });
 
   test('positions redraw a small part of the screen, and nothing at all in the background', async (t) => {

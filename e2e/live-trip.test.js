@@ -147,16 +147,18 @@ describeInBrowser('Live Trip', {}, (world) => {
     await phone.button('Hold to talk').waitFor();
   });
 
-  test('with a destination off the map, the cars still show and the sheet says why there is no order', async (t) => {
+  test('with a destination off the map, the cars still have an order, and the warning can be put away', async (t) => {
     const phone = await world.driver(t, 'Camper', { at: MILLBECK });
     const trip = await driveTogether([phone], [{ label: 'Paris', lat: 48.8566, lon: 2.3522 }]);
     const van = await addCar(t, world, trip, { name: 'Red van' });
     van.park(SUMMIT);
 
     await showing(phone, 'car-label', 'Red van').waitFor();
-    await phone.testId('banner-no-route').waitFor();
+    await showing(phone, 'glance', /~[\d.]+ km.*direct.*Red van/).waitFor();
+    await phone.testId('banner-no-route').getByRole('button', { name: 'Dismiss' }).click();
+    await phone.testId('banner-no-route').waitFor({ state: 'hidden' });
     await phone.tab('Convoy').click();
-    await phone.sees(`There is no order without a route. ${trip.routeProblem.message}`);
+    await phone.sees(trip.routeProblem.message);
   });
 
   test('location that is denied mid-drive shows a red banner with Open Settings', async (t) => {

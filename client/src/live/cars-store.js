@@ -2,9 +2,9 @@ import { glanceAt } from '@convoy/core/order/rows';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-const NO_CARS = { order: [], rows: {}, glance: glanceAt([]) };
+const NO_CARS = { order: [], rows: {}, glance: glanceAt([]), trail: [] };
 const WHOLE_NUMBERS = ['ageS', 'alongRouteM', 'gapM', 'gapS', 'fromMeM', 'etaS'];
-const REPORTED = ['place', 'status', 'stale', 'lat', 'lon', 'speedKmh', 'fuelPct', 'rangeKm'];
+const REPORTED = ['place', 'status', 'stale', 'trouble', 'lat', 'lon', 'speedKmh', 'fuelPct', 'rangeKm'];
 
 const keep = (old, next) => (shallow(old, next) ? old : next);
 
@@ -27,6 +27,10 @@ export function createCarsStore() {
   return {
     store,
     clear: () => store.setState(NO_CARS, true),
+    /** `trail` is the way ahead of me where there is no line, as lists of `{lat, lon}`. */
+    showTrail(trail) {
+      if (trail.length > 0 || store.getState().trail.length > 0) store.setState({ trail });
+    },
     /** With `reportedOnly`, cars that only moved on by estimate wait for the next full update. */
     show(order, { reportedOnly = false } = {}) {
       const old = store.getState();
@@ -40,10 +44,8 @@ export function createCarsStore() {
         return canWait ? shown : keep(shown, row);
       });
       const rows = keep(old.rows, Object.fromEntries(list.map((row) => [row.userId, row])));
-      store.setState(
-        keep(old, { order: userIds, rows, glance: keepGlance(old.glance, glanceAt(list)) }),
-        true,
-      );
+      const glance = keepGlance(old.glance, glanceAt(list));
+      store.setState(keep(old, { ...old, order: userIds, rows, glance }), true);
     },
   };
 }

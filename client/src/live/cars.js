@@ -5,9 +5,11 @@ import { runningOrder } from '@convoy/core/order/rows';
 import { restoreConvoy, saveConvoy } from '@convoy/core/order/saved';
 import { trailAhead } from '@convoy/core/order/trails';
 import { findMember } from '@convoy/core/trip/members';
+import { withoutVias } from '@convoy/core/trip/stops';
 import { createCarsStore } from './cars-store.js';
 
 const SAVE_EVERY_MS = 10_000;
+const TRAIL_EVERY_MS = 1900;
 
 /** Runs core's convoy reducer from `start` until `stop`, and shows and saves its cars. */
 export function createCars({ device, account, disk, store, dispatch, onError }) {
@@ -17,6 +19,7 @@ export function createCars({ device, account, disk, store, dispatch, onError }) 
   let state = null;
   let alerts = null;
   let savedAt;
+  let trailShownAt = -Infinity;
 
   const rows = () => runningOrder(state, clock.monotonic(), alerts);
 
@@ -28,6 +31,12 @@ export function createCars({ device, account, disk, store, dispatch, onError }) 
 
   function show(options) {
     if (device.appState.isActive()) carsStore.show(rows(), options);
+  }
+
+  function showTrail() {
+    if (clock.monotonic() - trailShownAt < TRAIL_EVERY_MS) return;
+    trailShownAt = clock.monotonic();
+    carsStore.showTrail(trailAhead(state));
   }
 
   function followTrip() {
@@ -42,7 +51,8 @@ export function createCars({ device, account, disk, store, dispatch, onError }) 
 
   function watch(order) {
     const online = store.getState().link === 'online';
-    const watched = watchConvoy(alerts, { rows: order, online, stops: trip().stops }, clock.monotonic());
+    const stops = withoutVias(trip().stops);
+    const watched = watchConvoy(alerts, { rows: order, online, stops }, clock.monotonic());
     alerts = watched.alerts;
     if (!watched.alert) return;
     const nameOf = (userId) => findMember(trip(), userId).displayName;
@@ -58,7 +68,6 @@ export function createCars({ device, account, disk, store, dispatch, onError }) 
     show,
     followTrip,
     progress: () => state.progress,
-    trailAhead: () => (state ? trailAhead(state) : []),
 
     start(saved) {
       state = startConvoy({ tripId: trip().id, userId: store.getState().userId });
@@ -78,7 +87,10 @@ export function createCars({ device, account, disk, store, dispatch, onError }) 
     tick() {
       apply({ type: 'tick' });
       const order = rows();
-      if (device.appState.isActive()) carsStore.show(order);
+      if (device.appState.isActive()) {
+        carsStore.show(order);
+        showTrail();
+      }
       watch(order);
       if (clock.monotonic() - savedAt >= SAVE_EVERY_MS) save().catch(onError);
       return order;

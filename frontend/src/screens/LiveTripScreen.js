@@ -39,8 +39,8 @@ function LiveTrip({ trip }) {
     setTab(chosen);
   }
 
-  // Beside the cars, the Fuel tab holds a button, and the Convoy tab may say why there is no order.
-  const spareRows = tab === 'fuel' ? 1 : trip.route ? 0 : 2;
+  // Beside the cars, the Fuel tab holds a button, and the Convoy tab may say what is wrong with the route.
+  const spareRows = tab === 'fuel' ? 1 : trip.routeProblem ? 2 : 0;
   const sheet = {
     open,
     onOpenChange: setOpen,

@@ -12,10 +12,11 @@ import { EDGE } from './driving-frame';
 const LOOKS = {
   danger: { ground: 'dangerSolid', tone: 'onSolid' },
   warning: TINTS.warning,
+  good: TINTS.success,
   news: { ground: 'accent', tone: 'onAccent' },
   plain: { ground: 'card', tone: 'ink' },
 };
-const ACTION_WIDTH = 136;
+const ACTION_WIDTH = { alone: 136, besideDismiss: 92 };
 
 /** A message over the map, with one `action` of `{label, onPress}`, a way to dismiss it, or both. */
 export default function Banner({ id, look, icon, text, action, onDismiss }) {
@@ -26,11 +27,19 @@ export default function Banner({ id, look, icon, text, action, onDismiss }) {
   return (
     <View role="alert" testID={`banner-${id}`} style={[styles.banner, { backgroundColor: palette[ground] }]}>
       <Icon name={icon} size={16} tone={tone} />
-      <AppText variant="banner" numberOfLines={3} {...words} style={styles.text}>
+      <AppText variant="banner" numberOfLines={4} {...words} style={styles.text}>
         {text}
       </AppText>
       {action && (
-        <Touchable {...action} style={[styles.button, styles.action, { backgroundColor: palette[tone] }]}>
+        <Touchable
+          {...action}
+          style={[
+            styles.button,
+            styles.action,
+            onDismiss && styles.narrowAction,
+            { backgroundColor: palette[tone] },
+          ]}
+        >
           <AppText variant="mark" centered {...words} tone={ground}>
             {action.label}
           </AppText>
@@ -58,9 +67,10 @@ const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: space.xs + space.hair, paddingLeft: space.md, paddingRight: space.xs },
   button: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   action: {
-    maxWidth: ACTION_WIDTH,
+    maxWidth: ACTION_WIDTH.alone,
     margin: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.md - space.xs,
   },
+  narrowAction: { maxWidth: ACTION_WIDTH.besideDismiss, marginRight: 0, paddingHorizontal: space.sm },
 });

@@ -2,7 +2,7 @@ import RoundButton from '../base/RoundButton';
 
 const OFFERS = {
   me: { icon: 'location-arrow', label: 'Follow me' },
-  convoy: { icon: 'expand', label: 'Show all cars' },
+  convoy: { icon: 'expand', label: 'Show the convoy' },
 };
 
 /** Switches between following me and fitting the convoy, or brings a strayed camera back. `camera` is from useFocus. */

@@ -13,7 +13,7 @@ import { arrange, CREDIT, EDGE, mapFrame, sheetHeights } from './driving-frame';
 import DrivingSheet from './DrivingSheet';
 
 const UNMEASURED = { width: 0, height: 0 };
-const TYPICAL_HEAD = { width: 0, height: 170 };
+const TYPICAL_HEAD = { width: 0, height: 177 };
 
 /**
  * The frame that Live Trip and Solo Drive share: a map under guidance, chips and banners, with a sheet and two buttons.

@@ -6,14 +6,14 @@ import useShown from '../../hooks/live/useShown';
 import { convoy } from '../../services/convoy';
 import { space } from '../../theme/tokens';
 import AppText from '../base/AppText';
+import { isOffCourse } from './car-marks';
+import ConvoyEnds from './ConvoyEnds';
 import Neighbour from './Neighbour';
 
-const HEIGHT = 84;
+export const GLANCE_HEIGHT = 102;
 
-function whyNoPlace(trip, { place, count, status }) {
+function whyNoPlace(trip, { place, count }) {
   if (count <= 1) return { title: 'Just you so far', text: `Others join with the code ${trip.inviteCode}` };
-  if (status === 'offRoute' || status === 'offTrail')
-    return { title: 'You are off the route', text: 'Your place returns when you rejoin it.' };
   if (place === null) return { title: 'Waiting for GPS', text: 'Your place shows with your position.' };
   return null;
 }
@@ -23,7 +23,11 @@ export default function Glance({ trip }) {
   const myId = useMyId();
   const mine = useShown(
     convoy.live.cars,
-    useShallow(({ glance: { place, count }, rows }) => ({ place, count, status: rows[myId]?.status })),
+    useShallow(({ glance: { place, count }, rows }) => ({
+      place,
+      count,
+      isOff: Boolean(rows[myId]) && isOffCourse(rows[myId]),
+    })),
   );
   const excuse = whyNoPlace(trip, mine);
   if (excuse) {
@@ -40,27 +44,37 @@ export default function Glance({ trip }) {
   }
   return (
     <View testID="glance" style={styles.glance}>
-      <Neighbour side="ahead" />
-      <View
-        accessible
-        role="img"
-        aria-label={`You are car ${mine.place} of ${mine.count}`}
-        style={styles.place}
-      >
-        <AppText variant="place" allowFontScaling={false}>
-          {mine.place}
-        </AppText>
-        <AppText variant="label" tone="inkSoft" allowFontScaling={false}>
-          of {mine.count}
-        </AppText>
+      <View style={styles.gaps}>
+        <Neighbour side="ahead" />
+        <View
+          accessible
+          role="img"
+          aria-label={`You are car ${mine.place} of ${mine.count}`}
+          style={styles.place}
+        >
+          <AppText variant="place" allowFontScaling={false}>
+            {mine.place}
+          </AppText>
+          <AppText variant="label" tone="inkSoft" allowFontScaling={false}>
+            of {mine.count}
+          </AppText>
+        </View>
+        <Neighbour side="behind" />
       </View>
-      <Neighbour side="behind" />
+      {mine.isOff ? (
+        <AppText variant="mark" tone="danger" centered maxFontSizeMultiplier={1.15}>
+          You are off the route
+        </AppText>
+      ) : (
+        <ConvoyEnds route={trip.route} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  glance: { minHeight: HEIGHT, flexDirection: 'row', gap: space.sm },
-  excuse: { minHeight: HEIGHT, justifyContent: 'center' },
-  place: { alignItems: 'center', justifyContent: 'center', paddingBottom: space.md },
+  glance: { minHeight: GLANCE_HEIGHT },
+  gaps: { flexDirection: 'row', gap: space.sm },
+  excuse: { minHeight: GLANCE_HEIGHT, justifyContent: 'center' },
+  place: { alignItems: 'center', justifyContent: 'center', paddingBottom: space.xs },
 });

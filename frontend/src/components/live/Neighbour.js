@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { useCarName } from '../../hooks/live/useMember';
+import { useCarName, useMyId } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import { space } from '../../theme/tokens';
 import AppText from '../base/AppText';
-import { neighbourWords, whyNoGap } from './car-words';
+import { neighbourWords } from './car-words';
 import Figure from './Figure';
 
 const SIDES = {
@@ -17,21 +18,25 @@ const SIDES = {
 /** The gap to the car on one `side` of me: 'ahead' or 'behind'. */
 export default function Neighbour({ side }) {
   const units = useUnits();
-  const car = useShown(convoy.live.cars, ({ glance }) => glance[side]);
-  const excuse = useShown(
+  const myId = useMyId();
+  const car = useShown(
     convoy.live.cars,
-    ({ glance, rows }) => glance[side] && whyNoGap(rows[glance[side].userId]),
+    useShallow(({ glance: { [side]: gap }, rows }) =>
+      gap && rows[myId]
+        ? { userId: gap.userId, ...neighbourWords(gap, rows[gap.userId], rows[myId], units) }
+        : null,
+    ),
   );
   const carName = useCarName(car?.userId);
-  const { label, nobody, align } = SIDES[side];
-  const { gap, detail, name } = car ? { ...neighbourWords(car, excuse, units), name: carName } : nobody;
+  const { nobody, align } = SIDES[side];
+  const { label = SIDES[side].label, gap, detail, name } = car ? { ...car, name: carName } : nobody;
   const small = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
   return (
     <View
       testID={`glance-${side}`}
       accessible
       aria-label={
-        car ? [`${label}: ${name}`, car.gapM !== null && gap, detail].filter(Boolean).join(', ') : name
+        car ? [`${label}: ${name}`, /\d/.test(gap) && gap, detail].filter(Boolean).join(', ') : name
       }
       style={[styles.side, { alignItems: align }]}
     >

@@ -1,12 +1,14 @@
 import { memo } from 'react';
 
 import useArrivalClock from '../../hooks/live/useArrivalClock';
+import useCarMark from '../../hooks/live/useCarMark';
 import { useCarName, useCarRow } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import AppText from '../base/AppText';
-import { badgeOf, rowWords } from './car-words';
+import { silenceBadge } from './car-marks';
+import { rowWords } from './car-words';
 import CarRow from './CarRow';
 
 const LEADER = { label: 'Leader', status: 'success' };
@@ -15,12 +17,13 @@ function OrderRow({ userId, found, onFind }) {
   const units = useUnits();
   const row = useCarRow(userId);
   const name = useCarName(userId);
+  const mark = useCarMark(userId);
   const leads = useShown(convoy.live.store, ({ trip }) => trip?.leaderId === userId);
   const eta = useArrivalClock(convoy.live.cars, ({ rows }) =>
     rows[userId]?.status === 'offRoute' ? rows[userId].etaS : null,
   );
   if (!row) return null;
-  const { place, heard, gap, gapTime } = rowWords(row, units);
+  const { place, detail, gap, gapTime } = rowWords(row, units, Boolean(mark) || found);
   return (
     <CarRow
       testID="order-row"
@@ -31,8 +34,8 @@ function OrderRow({ userId, found, onFind }) {
       }
       spokenLead={place}
       name={name}
-      badge={badgeOf(row) ?? (leads ? LEADER : undefined)}
-      detail={heard}
+      badge={mark ?? silenceBadge(row) ?? (leads ? LEADER : undefined)}
+      detail={detail}
       figure={gap}
       note={eta ? `At stop ${eta}` : gapTime}
       mine={row.isMe}

@@ -1,4 +1,5 @@
 import { isGoodNews } from '@convoy/core/live/banners';
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import useDriveBanners from '../../hooks/live/useDriveBanners';
@@ -13,7 +14,7 @@ const { live } = convoy;
 const BANNER_LOOKS = {
   destination: { look: 'news', icon: 'flag-checkered' },
   alert: { look: 'warning', icon: 'triangle-exclamation' },
-  back: { look: 'plain', icon: 'circle-check' },
+  back: { look: 'good', icon: 'circle-check' },
   member: { look: 'plain', icon: 'user-group' },
   leader: { look: 'plain', icon: 'crown' },
   info: { look: 'plain', icon: 'circle-info' },
@@ -31,6 +32,8 @@ export default function TripBanners({ trip, task, most }) {
       pauseAt,
     })),
   );
+  // The convoy drives on well without a route, so the leader need not keep looking at this.
+  const [acceptedVersion, acceptNoRoute] = useState(null);
   const action = (label, job) => ({ label, onPress: () => task.run(job) });
   const banners = [
     ...driveBanners,
@@ -60,12 +63,15 @@ export default function TripBanners({ trip, task, most }) {
       text: 'Offline. Cars are where last seen.',
     },
     leads &&
-      trip.routeProblem && {
+      !trip.route &&
+      trip.routeProblem &&
+      trip.routeVersion !== acceptedVersion && {
         id: 'no-route',
         look: 'warning',
         icon: 'route',
         text: 'This trip has no route.',
         action: action('Try again', live.rerouteAll),
+        onDismiss: () => acceptNoRoute(trip.routeVersion),
       },
     canRerouteAll &&
       trip.route && {

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import useCarMark from '../../hooks/live/useCarMark';
 import { useCarName } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
@@ -12,6 +13,7 @@ import { isSilent, markDetail } from './car-words';
 function TripCar({ scene, userId, found }) {
   const units = useUnits();
   const name = useCarName(userId);
+  const mark = useCarMark(userId);
   const { place, detail, faded, isMe } = useShown(
     convoy.live.cars,
     useShallow(({ rows: { [userId]: row } }) =>
@@ -25,7 +27,7 @@ function TripCar({ scene, userId, found }) {
         : {},
     ),
   );
-  return <CarMarker {...{ scene, userId, name, place, detail, isMe, faded, found }} />;
+  return <CarMarker {...{ scene, userId, name, place, detail, mark, isMe, faded, found }} />;
 }
 
 export default memo(TripCar);

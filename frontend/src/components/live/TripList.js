@@ -19,15 +19,10 @@ export default function TripList({ trip, tab, onRefuel, ...rows }) {
   }
   return (
     <View>
-      {!trip.route && (
-        <Notice
-          text={`There is no order without a route. ${trip.routeProblem?.message ?? ''}`}
-          style={styles.notice}
-        />
-      )}
       <SlidingRows Row={OrderRow} {...rows} />
+      {trip.routeProblem && <Notice text={trip.routeProblem.message} style={styles.notice} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginHorizontal: space.lg, marginBottom: space.xs } });
+const styles = StyleSheet.create({ notice: { marginHorizontal: space.lg, marginTop: space.xs } });

@@ -9,18 +9,16 @@ import {
   speedNumber,
 } from '@convoy/core/units/format';
 
+import { isOffCourse } from './car-marks';
+
 const NONE = '—';
 const STRAIGHT = 'direct';
-const NO_POSITION = { waiting: 'No GPS', notStarted: 'Not started' };
-const SECONDS_MATTER_UNDER_S = 300;
-const BADGES = {
-  stale: { label: 'Stale', status: 'warning' },
-  offRoute: { label: 'Off route', status: 'danger' },
-  offTrail: { label: 'Off route', status: 'danger' },
-  paused: { label: 'Paused', status: 'neutral' },
-  stopped: { label: 'Stopped', status: 'danger' },
-  behind: { label: 'Far back', status: 'warning' },
+const UNPLACED = {
+  waiting: { row: 'Waiting for GPS', glance: 'No GPS' },
+  notStarted: { row: 'Not started yet', glance: 'Not started' },
+  paused: { row: 'Not sharing', glance: 'Paused' },
 };
+const SECONDS_MATTER_UNDER_S = 300;
 
 const roughly = (approximate, text) => (approximate ? `~${text}` : text);
 
@@ -32,24 +30,27 @@ export function markDetail(row, units) {
   return row.stale ? 'stale' : String(speedNumber(row.speedKmh, units));
 }
 
-/** The badge that matters most about a car, as Pill props, or undefined. */
-export const badgeOf = ({ status, stale, trouble }) =>
-  stale && status !== 'paused' ? BADGES.stale : (BADGES[status] ?? BADGES[trouble]);
+/** "2.1 km", or null for my own car and while either position is unknown. */
+export const distanceFromMe = ({ fromMeM, fromMeStraight, silent }, units) =>
+  fromMeM === null ? null : roughly(fromMeStraight || silent, formatShortDistance(fromMeM, units));
 
-function lastHeard(row, units) {
-  if (row.status === 'waiting') return 'Waiting for GPS';
-  if (row.status === 'notStarted') return 'Not started yet';
-  if (row.status === 'paused') return 'Not sharing';
-  const age = formatAge(row.ageS);
-  if (row.stale) return row.status === 'offRoute' ? `Off route · ${age}` : age;
-  return `${formatSpeed(row.speedKmh, units)} · ${age}`;
+/** "420 m", for a gap of the closed sheet. */
+export const shortGap = ({ gapM, approximate, straight }, units) =>
+  roughly(approximate || straight, formatShortDistance(gapM, units));
+
+function rowDetail(row, units, saysDistance) {
+  if (row.status in UNPLACED) return UNPLACED[row.status].row;
+  const [speed, age] = [formatSpeed(row.speedKmh, units), formatAge(row.ageS)];
+  const distance = saysDistance && distanceFromMe(row, units);
+  if (distance) return `${distance} away · ${row.silent ? age : speed}`;
+  return row.stale ? age : `${speed} · ${age}`;
 }
 
-/** The texts of a row in the Convoy tab. */
-export function rowWords(row, units) {
+/** The texts of a row in the Convoy tab. A car that is off course or `singledOut` says how far it is from me. */
+export function rowWords(row, units, singledOut) {
   const words = {
     place: String(row.place ?? NONE),
-    heard: lastHeard(row, units),
+    detail: rowDetail(row, units, singledOut || isOffCourse(row)),
   };
   if (row.gapM === null) return { ...words, gap: row.place === 1 ? 'Front' : NONE, gapTime: null };
   return {
@@ -59,15 +60,19 @@ export function rowWords(row, units) {
   };
 }
 
-/** In a word or two, why there is no gap to this car. */
-export const whyNoGap = (row) => NO_POSITION[row.status] ?? badgeOf(row)?.label ?? 'No signal';
+const shortGapTime = (gapS) => (gapS < SECONDS_MATTER_UNDER_S ? formatShortTime : formatDuration)(gapS);
 
-/** The closed sheet's texts for the car ahead or behind. With no gap, `excuse` takes the place of the time. */
-export function neighbourWords({ gapM, gapS, approximate, straight }, excuse, units) {
-  if (gapM === null) return { gap: NONE, detail: excuse };
-  if (straight) return { gap: roughly(true, formatShortDistance(gapM, units)), detail: STRAIGHT };
-  return {
-    gap: roughly(approximate, formatShortDistance(gapM, units)),
-    detail: gapS === null ? null : (gapS < SECONDS_MATTER_UNDER_S ? formatShortTime : formatDuration)(gapS),
-  };
+/**
+ * The closed sheet's `{gap, detail, label}` for the car ahead or behind, from its `side` of the glance and its row.
+ * A car on another road than mine is neither, so it has a `label` of its own and its distance for a gap.
+ */
+export function neighbourWords(side, row, myRow, units) {
+  if (side.gapM !== null) {
+    const time = side.gapS === null ? null : shortGapTime(side.gapS);
+    return { gap: shortGap(side, units), detail: side.straight ? STRAIGHT : time };
+  }
+  if (row.status in UNPLACED) return { gap: NONE, detail: UNPLACED[row.status].glance };
+  const label = row.status === myRow.status ? undefined : isOffCourse(row) ? 'Off route' : 'On route';
+  if (row.stale) return { label, gap: NONE, detail: 'Stale' };
+  return { label, gap: distanceFromMe(row, units), detail: STRAIGHT };
 }

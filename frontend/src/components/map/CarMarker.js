@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,8 +9,9 @@ import Icon from '../base/Icon';
 import CarLabel from './CarLabel';
 import { boxAround, nearestEdge, squareAround } from './label-layout';
 import MapAnchor from './MapAnchor';
+import { labelSize } from './mark-sizes';
 
-const LEVELS = { faded: 200, other: 400, me: 600, found: 800 };
+const LEVELS = { faded: 200, other: 400, marked: 600, me: 800, found: 1000 };
 const LEVELS_PER_KIND = 190;
 const STEM_WIDTH = 1.5;
 /** The arrow of the icon font points north-east. */
@@ -31,17 +32,21 @@ function stemTo(end) {
   };
 }
 
-/** A car's dot and arrow and, given a `detail`, its label. They are one marker, so that a move is one native call. */
-function CarMarker({ scene, userId, name, place, detail, isMe, faded, found }) {
+/**
+ * A car's dot and arrow and, given a `detail`, its label. They are one marker, so that a move is one native call.
+ * `mark` is one of car-marks.js.
+ */
+function CarMarker({ scene, userId, name, place, detail, mark, isMe, faded, found }) {
   const styles = useStyles();
   const colors = useMapColors();
   const turnDeg = useStore(scene.store, ({ poses }) => poses[userId]?.turnDeg);
   const offset = useStore(scene.store, ({ labels }) => detail && labels[userId]);
   const sizes = useStore(scene.store, (state) => state.sizes);
+  useEffect(() => scene.setMarked(userId, Boolean(mark)), [scene, userId, mark]);
 
-  const kind = isMe ? 'me' : faded ? 'faded' : 'other';
+  const kind = isMe ? 'me' : faded ? 'faded' : mark?.status === 'danger' ? 'marked' : 'other';
   const dotBox = squareAround({ x: 0, y: 0 }, sizes.dot / 2);
-  const labelBox = offset && { ...offset, ...sizes.label };
+  const labelBox = offset && { ...offset, ...labelSize(sizes, Boolean(mark)) };
   const stem = offset && stemTo(nearestEdge(offset, offset));
   const box = offset ? boxAround(dotBox, labelBox) : dotBox;
   const within = ({ x, y, width, height }) => ({ left: x - box.x, top: y - box.y, width, height });
@@ -67,7 +72,7 @@ function CarMarker({ scene, userId, name, place, detail, isMe, faded, found }) {
       {labelBox && (
         <View style={[styles.labelRoom, within(labelBox)]}>
           <CarLabel
-            {...{ place, name, detail, isMe, found, sizes }}
+            {...{ place, name, detail, mark, isMe, found, sizes }}
             onWidth={(width) => scene.setLabelWidth(userId, width)}
           />
         </View>
@@ -90,5 +95,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.onSolid,
   },
   me: { backgroundColor: palette.accent, borderColor: palette.onAccent },
+  marked: { backgroundColor: palette.dangerSolid },
   faded: { backgroundColor: palette.mutedSolid },
 }));

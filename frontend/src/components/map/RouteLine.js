@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useMapColors } from '../../theme/map-colors';
 import MapLine from './MapLine';
 
-const WIDTH = { edge: 10, route: 6.5 };
+export const WIDTH = { edge: 10, route: 6.5 };
 const NEAR_M = 3000;
 
 /** The shared route, paler behind my car. As I drive only the next few kilometres are redrawn, however long it is. */

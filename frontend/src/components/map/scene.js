@@ -1,10 +1,12 @@
+import { drivingTogether } from '@convoy/core/order/overview';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { aimAhead, aimAtAll, differs, easeView, viewOfAim } from './camera';
+import { placePointers } from './edge-pointers';
 import { glideTo, spotAt } from './glide';
 import { overlaps, placeLabels, squareAround } from './label-layout';
-import { markSizes, STOP_SIZE } from './mark-sizes';
+import { labelSize, markSizes, STOP_SIZE } from './mark-sizes';
 import { createMarkerBudget } from './marker-budget';
 import { metresPerPixel, shortestTurnDeg, toScreen } from './viewport';
 
@@ -21,7 +23,8 @@ const keepSame = (next, last) =>
   );
 
 /**
- * Works out each frame of a driving map: where the markers have glided to, the camera, and the labels' places.
+ * Works out each frame of a driving map: where the markers have glided to, the camera, the labels' places,
+ * and the pointers to cars that are out of sight.
  * It asks for frames only while something moves and `active` is set. Each marker reads its own part of `store`.
  * `focus` is `{kind: 'convoy' | 'me' | 'free'}` or `{kind: 'car', userId}`.
  */
@@ -30,11 +33,14 @@ export function createScene(budget = createMarkerBudget()) {
     firstView: null,
     poses: {},
     labels: {},
+    pointers: {},
     sizes: null,
     drivenM: 0,
   }));
   const cars = new Map();
   const labelWidths = {};
+  const markedIds = new Set();
+  let togetherIds = [];
   let setting = { active: false };
   let aim = null;
   let view = null;
@@ -50,7 +56,7 @@ export function createScene(budget = createMarkerBudget()) {
     const me = myRow();
     if (focus.kind === 'free') return null;
     if (focus.kind === 'me' && me) return aimAhead(spots[me.userId], me.speedKmh, frame, aim);
-    const points = spots[focus.userId] ? [spots[focus.userId]] : Object.values(spots);
+    const points = (spots[focus.userId] ? [focus.userId] : togetherIds).map((id) => spots[id]);
     return aimAtAll(points.length > 0 ? points : fallback, frame, aim);
   }
 
@@ -84,25 +90,43 @@ export function createScene(budget = createMarkerBudget()) {
     });
   }
 
-  function layOutLabels(poses, { dot, label, tight }, hurried) {
-    const { frame, focus, places } = setting;
-    const onScreen = (point) => toScreen(view, frame.size, point);
-    // When there is not room for all, the cars nearest to me in the order keep their labels.
+  /** Each car's `{id, x, y}` on screen. When there is not room for all, the first keep their labels and pointers. */
+  function dotsByImportance(poses) {
     const myPlace = myRow()?.place ?? 0;
-    const rank = ({ userId, isMe, place }) =>
-      userId === focus.userId ? -2 : isMe ? -1 : Math.abs((place ?? cars.size) - myPlace);
-    const marks = [...cars.values()]
+    function rank({ userId, isMe, place }) {
+      if (userId === setting.focus.userId) return -3;
+      if (isMe) return -2;
+      return markedIds.has(userId) ? -1 : Math.abs((place ?? cars.size) - myPlace);
+    }
+    return [...cars.values()]
       .map(({ row }) => row)
       .sort((a, b) => rank(a) - rank(b))
-      .map(({ userId: id }) => ({
-        id,
-        ...onScreen(poses[id]),
-        radius: dot / 2,
-        height: label.height,
-        width: Math.min(label.width, labelWidths[id] ?? Infinity),
-      }));
+      .map(({ userId: id }) => ({ id, ...toScreen(view, setting.frame.size, poses[id]) }));
+  }
+
+  /** Points to the cars out of sight that are marked, or that drive apart from the rest. */
+  function layOutPointers(dots, { dot }) {
+    const { area, buttons, credit } = setting.frame;
+    const boxOf = (car) => squareAround(car, dot / 2);
+    const isWanted = ({ id }) => id !== myRow()?.userId && (markedIds.has(id) || !togetherIds.includes(id));
+    return placePointers({
+      cars: dots.filter((car) => isWanted(car) && !overlaps(boxOf(car), area)),
+      area,
+      obstacles: [...buttons, credit, ...dots.map(boxOf)],
+      previous: store.getState().pointers,
+    });
+  }
+
+  function layOutLabels(dots, pointers, sizes, hurried) {
+    const { frame, places } = setting;
+    const { dot, tight } = sizes;
+    const onScreen = (point) => toScreen(view, frame.size, point);
+    const marks = dots.map((car) => {
+      const { width, height } = labelSize(sizes, markedIds.has(car.id));
+      return { ...car, radius: dot / 2, height, width: Math.min(width, labelWidths[car.id] ?? Infinity) };
+    });
     const stops = tight ? [] : places.map((place) => squareAround(onScreen(place), STOP_SIZE / 2));
-    const obstacles = [...frame.buttons, frame.credit, ...stops];
+    const obstacles = [...frame.buttons, frame.credit, ...Object.values(pointers), ...stops];
     return placeLabels({ marks, area: frame.area, obstacles, previous: store.getState().labels, hurried });
   }
 
@@ -128,12 +152,15 @@ export function createScene(budget = createMarkerBudget()) {
     const hurried = moving && nowMs - tidiedMs < TIDY_EVERY_MS;
     if (!hurried) tidiedMs = nowMs;
     const sizes = markSizes(cars.size, setting.frame.area);
-    const labels = keepSame(layOutLabels(poses, sizes, hurried), last.labels);
+    const dots = dotsByImportance(poses);
+    const pointers = hurried ? last.pointers : keepSame(layOutPointers(dots, sizes), last.pointers);
+    const labels = keepSame(layOutLabels(dots, pointers, sizes, hurried), last.labels);
     budget.payForLabels(Object.keys(poses).filter((id) => labels[id] !== last.labels[id]).length);
     store.setState({
       firstView: last.firstView ?? view,
       poses,
       labels,
+      pointers,
       sizes,
       drivenM: drivenMetres(spots, last.drivenM),
     });
@@ -159,6 +186,7 @@ export function createScene(budget = createMarkerBudget()) {
     setCars(rows, line) {
       const placed = rows.filter(({ lat }) => lat != null);
       const ids = new Set(placed.map(({ userId }) => userId));
+      togetherIds = drivingTogether(placed, togetherIds).together;
       for (const id of cars.keys()) if (!ids.has(id)) cars.delete(id);
       for (const row of placed) {
         const known = cars.get(row.userId);
@@ -171,6 +199,12 @@ export function createScene(budget = createMarkerBudget()) {
 
     setUserView(next) {
       [view, shownView] = [next, next];
+      wake();
+    },
+
+    setMarked(id, isMarked) {
+      if (isMarked) markedIds.add(id);
+      else markedIds.delete(id);
       wake();
     },
 
