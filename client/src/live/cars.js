@@ -41,7 +41,11 @@ export function createCars({ device, account, disk, store, dispatch, onError }) 
 
   function followTrip() {
     apply({ type: 'members', members: trip().members });
-    apply({ type: 'route', routeVersion: trip().routeVersion, line: store.getState().line });
+    apply({
+      type: 'route',
+      routeVersion: trip().route?.version ?? trip().routeVersion,
+      line: store.getState().line,
+    });
   }
 
   function save() {
