@@ -5,7 +5,7 @@ import { shortestTurnDeg } from './viewport';
 // A pose is `{lat, lon, turnDeg}`: where a marker stands, and its arrow's angle on screen, or null for no arrow.
 
 /** A move costs one call to the native map, and a new picture a second. Changing label texts add about 12 a second. */
-const UPDATES_PER_S = 104;
+const UPDATES_PER_S = 100;
 const MOST_SAVED_UPDATES = 4;
 const UNSEEN_PX = 0.15;
 /** How far the tip of an arrow moves as it turns. */
