@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { runDemoCommand } from '../simulator/test/support/demo-command.js';
 import { launchBrowser, needsBrowser } from './support/browser.js';
 import { openPhone } from './support/driver.js';
-import { chooseInMenu } from './support/live-trip.js';
+import { chooseInMenu, showing } from './support/live-trip.js';
 
 const OTHERS = ['Red van', 'Blue coupé', 'Green hatch', 'Old roadster', 'Camper'];
 
@@ -18,7 +18,7 @@ async function seesSixCarsDriving(phone) {
 }
 
 test(
-  'the demo’s link opens Live Trip among six cars, also after leaving',
+  'the demo’s link opens Live Trip among six cars and shows a signal, also after leaving',
   { skip: needsBrowser() },
   async (t) => {
     const { link } = await runDemoCommand(t);
@@ -28,6 +28,7 @@ test(
 
     await phone.page.goto(link);
     await seesSixCarsDriving(phone);
+    await showing(phone, 'car-label', /Old roadster.*Need a stop/).waitFor();
     await chooseInMenu(phone, 'Leave trip');
     await phone.tap('Leave trip');
     await phone.sees(/You left the trip/);

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { movePoint } from '@convoy/core/geo/distance';
+
 import { addCar, chooseInMenu, dismissBanners, onRoute, showing } from './support/live-trip.js';
-import { HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
+import { ALDERFORD, HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
 import { describeInBrowser, driveTogether } from './support/world.js';
 
 const NEWS_WITHIN_MS = 5000;
@@ -107,6 +109,60 @@ describeInBrowser('Live Trip', {}, (world) => {
       assert.equal(new Set(grounds).size, 2);
       assert.equal(await showing(phone, 'fuel-row', 'Low').count(), 1);
     }
+  });
+
+  test('a signal takes two taps, marks its car on the other phone, and says when it is not sent', async (t) => {
+    const van = await world.driver(t, 'Red van', { at: MILLBECK });
+    const camper = await world.driver(t, 'Camper', { at: MILLBECK });
+    const trip = await driveTogether([van, camper], [SUMMIT, HIGHMERE]);
+    await van.moveTo(onRoute(trip, 1500));
+    await showing(van, 'glance-behind', '1.5 km').waitFor();
+
+    await camper.tap('Signal');
+    await camper.testId('talk-button').click({ trial: true });
+    await camper.tap('Broken down');
+    await camper.button('Signal: Broken down, Sent').waitFor();
+    await showing(van, 'banner-signal', 'Camper has broken down.')
+      .getByRole('button', { name: 'Guide me there' })
+      .click();
+    await showing(van, 'guidance', 'Camper').waitFor();
+    assert.equal(await showing(camper, 'guidance', 'Red van').count(), 0);
+    await van.tap('Show the convoy');
+    await showing(van, 'car-label', /Camper.*Broken down/).waitFor();
+    await van.tab('Convoy').click();
+    await van.button(/^2, Camper, Broken down, 1\.5 km.*1\.5 km away/).waitFor();
+
+    await camper.context.setOffline(true);
+    await camper.testId('banner-offline').waitFor();
+    await camper.tap(/^Signal/);
+    await camper.tap('Clear my signal');
+    await camper.button('Signal: All clear, Not sent').waitFor();
+    await showing(camper, 'banner-unsent-signal', 'The others still see your signal').waitFor();
+    await camper.context.setOffline(false);
+    await camper.button('Signal').waitFor();
+    await showing(van, 'order-row', 'Broken down').waitFor({ state: 'hidden' });
+  });
+
+  test('cars off the route keep their gap and say how far away they are, and a row offers the way there', async (t) => {
+    const phone = await world.driver(t, 'Red van', { at: MILLBECK });
+    const trip = await driveTogether([phone], [SUMMIT, HIGHMERE]);
+    for (const [name, at] of [
+      ['Camper', ALDERFORD],
+      ['Roadster', movePoint(ALDERFORD, 180, 400)],
+    ]) {
+      (await addCar(t, world, trip, { name })).park(at);
+    }
+    const late = await world.server.signUp('Latecomer');
+    const asLate = (path, body) => world.server.call('POST', path, { token: late.token, body });
+    const { body: vehicle } = await asLate('/vehicles', { name: 'Van', fuelType: 'petrol', capacity: 50 });
+    await asLate('/trips/join', { code: trip.inviteCode, vehicleId: vehicle.id });
+
+    await phone.tab('Convoy').click();
+    await showing(phone, 'order-row', /Latecomer.*Not started yet/).waitFor();
+    await showing(phone, 'order-row', /^3.*Off route~0\.40 km~\d\.\d km away/).waitFor();
+    await showing(phone, 'order-row', /Camper.*Off route.*~3\.6 km away/).click();
+    await phone.tap('Guide me there');
+    await showing(phone, 'guidance', 'Camper').waitFor();
   });
 
   test('a refuel is logged from the Fuel tab', async (t) => {

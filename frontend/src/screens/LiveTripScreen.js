@@ -1,10 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { SharedLayer } from '../components/base/ModalLayer';
 import LoadingState from '../components/base/LoadingState';
 import CameraButton from '../components/live/CameraButton';
 import DrivingLayout from '../components/live/DrivingLayout';
-import Glance from '../components/live/Glance';
 import GuidanceBanner from '../components/live/GuidanceBanner';
 import { rowHeight } from '../components/live/SlidingRows';
 import StopChips from '../components/live/StopChips';
@@ -13,7 +12,7 @@ import TripBanners from '../components/live/TripBanners';
 import TripDialogs from '../components/live/TripDialogs';
 import TripList from '../components/live/TripList';
 import TripMap from '../components/live/TripMap';
-import TripTabs from '../components/live/TripTabs';
+import TripSheetHead from '../components/live/TripSheetHead';
 import useFocus from '../hooks/live/useFocus';
 import useShown from '../hooks/live/useShown';
 import useTask from '../hooks/useTask';
@@ -39,24 +38,30 @@ function LiveTrip({ trip }) {
     setTab(chosen);
   }
 
+  const { settle } = camera;
+  const guideTo = useCallback(
+    (userId) => {
+      convoy.live.guideToCar(userId);
+      settle('me');
+      setOpen(false);
+    },
+    [settle],
+  );
+
   // Beside the cars, the Fuel tab holds a button, and the Convoy tab may say what is wrong with the route.
   const spareRows = tab === 'fuel' ? 1 : trip.routeProblem ? 2 : 0;
   const sheet = {
     open,
     onOpenChange: setOpen,
     listHeight: (carCount + spareRows) * rowHeight() + space.sm,
-    head: (
-      <>
-        <Glance trip={trip} />
-        <TripTabs value={tab} onChange={chooseTab} />
-      </>
-    ),
+    head: <TripSheetHead trip={trip} tab={tab} onTab={chooseTab} />,
     list: (
       <TripList
         trip={trip}
         tab={tab}
         foundId={camera.focus.userId}
         onFind={camera.find}
+        onGuide={guideTo}
         onRefuel={() => showDialog('refuel')}
       />
     ),
@@ -67,7 +72,7 @@ function LiveTrip({ trip }) {
         renderMap={(frame) => <TripMap trip={trip} frame={frame} camera={camera} />}
         guidance={<GuidanceBanner menuLabel="Trip menu" onMenu={() => showDialog('menu')} />}
         chips={<StopChips trip={trip} onPress={() => showDialog('stops')} />}
-        renderBanners={(most) => <TripBanners trip={trip} task={task} most={most} />}
+        renderBanners={(most) => <TripBanners trip={trip} task={task} most={most} onGuide={guideTo} />}
         cameraButton={<CameraButton camera={camera} />}
         talkButton={<TalkButton />}
         sheet={sheet}

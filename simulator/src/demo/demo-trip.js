@@ -5,6 +5,8 @@ import { createFormation } from './formation.js';
 const STEP_MS = 1000;
 const REST_S = 12;
 const VISITOR_PLACE = 2;
+/** One car asks for a stop for a while in every round of this length. */
+const SIGNAL = { place: 4, kind: 'stop', fromS: 20, untilS: 110, roundS: 180 };
 
 const CARS = [
   { name: 'Red van', vehicle: { fuelType: 'diesel', capacity: 80, seedConsumption: 9.5, level: 58 } },
@@ -35,6 +37,7 @@ export async function startDemoTrip({ from, stops, addCar, clock = realClock, on
   const formation = createFormation(route, cars.length);
   let waypoints = [from, ...stops];
   let restedS = 0;
+  let elapsedS = 0;
   let visitorFix = null;
 
   async function turnRound() {
@@ -47,8 +50,16 @@ export async function startDemoTrip({ from, stops, addCar, clock = realClock, on
     }
   }
 
+  function signalInTurn() {
+    const { live } = cars[SIGNAL.place].convoy;
+    if (elapsedS % SIGNAL.roundS === SIGNAL.fromS) live.signal(SIGNAL.kind);
+    if (elapsedS % SIGNAL.roundS === SIGNAL.untilS) live.signal(null);
+  }
+
   async function step() {
     clock.setTimeout(() => step().catch(onError), STEP_MS);
+    elapsedS += STEP_MS / 1000;
+    signalInTurn();
     formation.drive(STEP_MS / 1000);
     const fixes = formation.fixes();
     visitorFix = { ...fixes[VISITOR_PLACE], ts: clock.now() };

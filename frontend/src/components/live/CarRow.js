@@ -5,11 +5,15 @@ import { radius, space } from '../../theme/tokens';
 import Pill from '../base/Pill';
 import Touchable from '../base/Touchable';
 import AppText from '../base/AppText';
+import { GUIDE_LABEL } from './car-words';
 import { ROW_TEXT_SCALE } from './SlidingRows';
 
 const LINE = { numberOfLines: 1, maxFontSizeMultiplier: ROW_TEXT_SCALE };
 
-/** The shape of a row in both tabs: a `lead`, a name and badge over a detail, and a figure over a note. */
+/**
+ * The shape of a row in both tabs: a `lead`, a name and badge over a detail, and a figure over a note.
+ * With `onGuide`, a button for that stands in place of the figure and the note.
+ */
 export default function CarRow({
   lead,
   name,
@@ -21,42 +25,60 @@ export default function CarRow({
   warned,
   found,
   spokenLead,
+  onGuide,
   ...tap
 }) {
   const styles = useStyles();
   const [tone, softTone] = warned ? ['onWarningTint', 'onWarningTint'] : ['ink', 'inkSoft'];
   return (
-    <Touchable
-      label={[spokenLead, name, badge?.label, figure, note, detail].filter(Boolean).join(', ')}
-      accessibilityHint="Finds this car on the map"
-      style={[styles.row, mine && styles.mine, warned && styles.warned, found && styles.found]}
-      {...tap}
-    >
-      <View style={styles.lead}>{lead}</View>
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="strong" tone={tone} {...LINE} style={styles.yielding}>
-            {name}
-          </AppText>
-          {badge && <Pill {...badge} />}
-          <AppText variant="gap" tone={tone} {...LINE} style={styles.figure}>
-            {figure}
-          </AppText>
+    <View style={styles.slot}>
+      <Touchable
+        label={[spokenLead, name, badge?.label, figure, note, detail].filter(Boolean).join(', ')}
+        accessibilityHint="Finds this car on the map"
+        style={[styles.row, mine && styles.mine, warned && styles.warned, found && styles.found]}
+        {...tap}
+      >
+        <View style={styles.lead}>{lead}</View>
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <AppText variant="strong" tone={tone} {...LINE} style={styles.yielding}>
+              {name}
+            </AppText>
+            {badge && <Pill {...badge} />}
+            <AppText variant="gap" tone={tone} {...LINE} style={styles.figure}>
+              {!onGuide && figure}
+            </AppText>
+          </View>
+          <View style={styles.line}>
+            <AppText variant="meta" tone={softTone} {...LINE} style={styles.yielding}>
+              {detail}
+            </AppText>
+            <AppText variant="meta" tone={softTone} {...LINE} style={styles.figure}>
+              {!onGuide && note}
+            </AppText>
+          </View>
         </View>
-        <View style={styles.line}>
-          <AppText variant="meta" tone={softTone} {...LINE} style={styles.yielding}>
-            {detail}
+      </Touchable>
+      {onGuide && (
+        <Touchable label={GUIDE_LABEL} onPress={onGuide} style={styles.guide}>
+          <AppText variant="mark" tone="onAction" centered allowFontScaling={false}>
+            {GUIDE_LABEL}
           </AppText>
-          <AppText variant="meta" tone={softTone} {...LINE} style={styles.figure}>
-            {note}
-          </AppText>
-        </View>
-      </View>
-    </Touchable>
+        </Touchable>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  slot: { flex: 1, flexDirection: 'row', gap: space.xs },
+  guide: {
+    width: 84,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: palette.action,
+  },
   row: {
     flex: 1,
     flexDirection: 'row',

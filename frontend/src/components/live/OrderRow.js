@@ -2,7 +2,7 @@ import { memo } from 'react';
 
 import useArrivalClock from '../../hooks/live/useArrivalClock';
 import useCarMark from '../../hooks/live/useCarMark';
-import { useCarName, useCarRow } from '../../hooks/live/useMember';
+import { useCarName, useCarRow, useNoFix } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
@@ -13,17 +13,18 @@ import CarRow from './CarRow';
 
 const LEADER = { label: 'Leader', status: 'success' };
 
-function OrderRow({ userId, found, onFind }) {
+function OrderRow({ userId, found, onFind, onGuide }) {
   const units = useUnits();
   const row = useCarRow(userId);
   const name = useCarName(userId);
+  const noFix = useNoFix(userId);
   const mark = useCarMark(userId);
   const leads = useShown(convoy.live.store, ({ trip }) => trip?.leaderId === userId);
   const eta = useArrivalClock(convoy.live.cars, ({ rows }) =>
     rows[userId]?.status === 'offRoute' ? rows[userId].etaS : null,
   );
   if (!row) return null;
-  const { place, detail, gap, gapTime } = rowWords(row, units, Boolean(mark) || found);
+  const { place, detail, gap, gapTime } = rowWords({ ...row, noFix }, units, Boolean(mark) || found);
   return (
     <CarRow
       testID="order-row"
@@ -40,6 +41,7 @@ function OrderRow({ userId, found, onFind }) {
       note={eta ? `At stop ${eta}` : gapTime}
       mine={row.isMe}
       found={found}
+      onGuide={found && !row.isMe && row.lat !== null ? () => onGuide(userId) : undefined}
       onPress={() => row.lat != null && onFind(userId)}
     />
   );

@@ -12,14 +12,14 @@ export const rowHeight = () =>
   Math.round(58 * Math.max(1, Math.min(ROW_TEXT_SCALE, PixelRatio.getFontScale())));
 
 /** One `Row` for each car, in running order. A row slides to its new place when cars swap. */
-export default function SlidingRows({ Row, foundId, onFind }) {
+export default function SlidingRows({ Row, foundId, ...taps }) {
   const order = useCarOrder();
   const height = rowHeight();
   return (
     <View role="list" style={{ height: order.length * height }}>
       {order.map((userId, index) => (
         <Slot key={userId} top={index * height} height={height}>
-          <Row userId={userId} found={userId === foundId} onFind={onFind} />
+          <Row userId={userId} found={userId === foundId} {...taps} />
         </Slot>
       ))}
     </View>

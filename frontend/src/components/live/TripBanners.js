@@ -1,15 +1,20 @@
-import { isGoodNews } from '@convoy/core/live/banners';
+import { carInTrouble, isGoodNews } from '@convoy/core/live/banners';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import useDriveBanners from '../../hooks/live/useDriveBanners';
+import useLasting from '../../hooks/live/useLasting';
 import { useMyId } from '../../hooks/live/useMember';
+import useMySignal from '../../hooks/live/useMySignal';
 import useShown from '../../hooks/live/useShown';
 import { convoy } from '../../services/convoy';
 import { formatClock } from '../../services/dates';
 import BannerStack from './BannerStack';
+import { SIGNAL_MARKS } from './car-marks';
+import { GUIDE_LABEL } from './car-words';
 
 const { live } = convoy;
+const SLOW_ROUTE_MS = 3000;
 
 const BANNER_LOOKS = {
   destination: { look: 'news', icon: 'flag-checkered' },
@@ -20,12 +25,26 @@ const BANNER_LOOKS = {
   info: { look: 'plain', icon: 'circle-info' },
 };
 
-export default function TripBanners({ trip, task, most }) {
-  const leads = useMyId() === trip.leaderId;
+function lookOf(banner) {
+  if (isGoodNews(banner)) return BANNER_LOOKS.back;
+  const mark = SIGNAL_MARKS[banner.signal];
+  return mark ? { look: mark.status, icon: mark.icon } : BANNER_LOOKS[banner.kind];
+}
+
+const unsentText = (kind) =>
+  kind
+    ? `“${SIGNAL_MARKS[kind].label}” is not sent yet. It goes out when you are back online.`
+    : 'The others still see your signal. It clears when you are back online.';
+
+export default function TripBanners({ trip, task, most, onGuide }) {
+  const myId = useMyId();
+  const leads = myId === trip.leaderId;
+  const mySignal = useMySignal();
   const driveBanners = useDriveBanners(task);
-  const { banner, connection, canRerouteAll, pauseAt } = useShown(
+  const { banner, connection, canRerouteAll, pauseAt, awaitsRoute } = useShown(
     live.store,
-    useShallow(({ banner, connection, canRerouteAll, pauseAt }) => ({
+    useShallow(({ banner, connection, canRerouteAll, pauseAt, awaitedRoute }) => ({
+      awaitsRoute: Boolean(awaitedRoute),
       banner,
       connection,
       canRerouteAll,
@@ -35,6 +54,13 @@ export default function TripBanners({ trip, task, most }) {
   // The convoy drives on well without a route, so the leader need not keep looking at this.
   const [acceptedVersion, acceptNoRoute] = useState(null);
   const action = (label, job) => ({ label, onPress: () => task.run(job) });
+  const routeIsSlow = useLasting(awaitsRoute, SLOW_ROUTE_MS);
+  const troubledId = banner && carInTrouble(banner, myId);
+  const isLocated = useShown(live.cars, ({ rows }) => rows[troubledId]?.lat != null);
+  function guideToTroubled() {
+    live.dismissBanner();
+    onGuide(troubledId);
+  }
   const banners = [
     ...driveBanners,
     connection === 'outdated' && {
@@ -43,10 +69,17 @@ export default function TripBanners({ trip, task, most }) {
       icon: 'circle-arrow-up',
       text: 'Update Convoy. This app and its server do not match, so nothing is shared.',
     },
+    mySignal.delivery === 'unsent' && {
+      id: 'unsent-signal',
+      look: 'warning',
+      icon: 'tower-broadcast',
+      text: unsentText(mySignal.kind),
+    },
     banner && {
       id: banner.kind,
-      ...BANNER_LOOKS[isGoodNews(banner) ? 'back' : banner.kind],
+      ...lookOf(banner),
       text: banner.text,
+      action: isLocated && { label: GUIDE_LABEL, onPress: guideToTroubled },
       onDismiss: live.dismissBanner,
     },
     pauseAt && {
@@ -62,7 +95,9 @@ export default function TripBanners({ trip, task, most }) {
       icon: 'tower-broadcast',
       text: 'Offline. Cars are where last seen.',
     },
+    routeIsSlow && { id: 'awaited-route', look: 'plain', icon: 'route', text: 'Getting the new route…' },
     leads &&
+      !awaitsRoute &&
       !trip.route &&
       trip.routeProblem &&
       trip.routeVersion !== acceptedVersion && {

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import useCarMark from '../../hooks/live/useCarMark';
-import { useCarName } from '../../hooks/live/useMember';
+import { useCarName, useNoFix } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
@@ -13,6 +13,7 @@ import { isSilent, markDetail } from './car-words';
 function TripCar({ scene, userId, found }) {
   const units = useUnits();
   const name = useCarName(userId);
+  const noFix = useNoFix(userId);
   const mark = useCarMark(userId);
   const { place, detail, faded, isMe } = useShown(
     convoy.live.cars,
@@ -20,7 +21,7 @@ function TripCar({ scene, userId, found }) {
       row
         ? {
             place: row.place,
-            detail: markDetail(row, units),
+            detail: markDetail({ ...row, noFix }, units),
             faded: isSilent(row),
             isMe: row.isMe,
           }

@@ -11,6 +11,7 @@ import {
 
 import { isOffCourse } from './car-marks';
 
+export const GUIDE_LABEL = 'Guide me there';
 const NONE = '—';
 const STRAIGHT = 'direct';
 const UNPLACED = {
@@ -24,9 +25,10 @@ const roughly = (approximate, text) => (approximate ? `~${text}` : text);
 
 export const isSilent = ({ stale, status }) => stale || status === 'paused';
 
-/** What follows the name on a car's map label. */
+/** What follows the name on a car's map label. My own row has `noFix` while the GPS is silent. */
 export function markDetail(row, units) {
   if (row.status === 'paused') return 'paused';
+  if (row.noFix) return 'no GPS';
   return row.stale ? 'stale' : String(speedNumber(row.speedKmh, units));
 }
 
@@ -41,6 +43,7 @@ export const shortGap = ({ gapM, approximate, straight }, units) =>
 function rowDetail(row, units, saysDistance) {
   if (row.status in UNPLACED) return UNPLACED[row.status].row;
   const [speed, age] = [formatSpeed(row.speedKmh, units), formatAge(row.ageS)];
+  if (row.noFix) return `No GPS · ${age}`;
   const distance = saysDistance && distanceFromMe(row, units);
   if (distance) return `${distance} away · ${row.silent ? age : speed}`;
   return row.stale ? age : `${speed} · ${age}`;

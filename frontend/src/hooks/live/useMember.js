@@ -12,6 +12,12 @@ export function useCarName(userId) {
   return useMyId() === userId ? 'You' : (member?.displayName ?? '');
 }
 
+/** Whether this is my car and its GPS has fallen silent. */
+export function useNoFix(userId) {
+  const isMe = useMyId() === userId;
+  return useShown(convoy.recorder.store, ({ noFix }) => isMe && Boolean(noFix));
+}
+
 export const useCarRow = (userId) => useShown(convoy.live.cars, ({ rows }) => rows[userId]);
 
 export const useCarOrder = () => useShown(convoy.live.cars, ({ order }) => order);
