@@ -8,6 +8,8 @@ const POINT_EVERY_M = 15;
 const RUN_POINTS = 32;
 /** About an hour of driving. */
 const RUNS_KEPT = 60;
+/** Without a limit, a day on a circuit would have every lap searched at every step. */
+const PASSES_TRIED = 3;
 const LONGEST_STEP_M = 120;
 const STRAIGHT_WITHIN_M = 15;
 const SAME_WAY_COSINE = 0.5;
@@ -57,11 +59,15 @@ export const middleOf = (from, to) => ({
 
 const dot = (a, b, c, d) => (b.x - a.x) * (d.x - c.x) + (b.y - a.y) * (d.y - c.y) + (b.z - a.z) * (d.z - c.z);
 
-/** Calls `visit(from, to, share, offM)` for each step within `reachM`. `share` may lie beyond the step's ends. */
-function visitSteps(trail, spot, reachM, visit) {
-  for (const { points, centre, radiusM } of trail) {
+/**
+ * Whether `test(from, to, share, offM)` holds for a step within `reachM` of a spot, trying the newest first.
+ * `share` says where along the step the spot is, and may lie beyond its ends.
+ */
+function someStepNear(trail, spot, reachM, test) {
+  for (let run = trail.length - 1; run >= 0; run--) {
+    const { points, centre, radiusM } = trail[run];
     if (spanM(centre, spot) > radiusM + reachM) continue;
-    for (let i = 1; i < points.length; i++) {
+    for (let i = points.length - 1; i > 0; i--) {
       const from = points[i - 1];
       const to = points[i];
       const squared = dot(from, to, from, to);
@@ -69,34 +75,33 @@ function visitSteps(trail, spot, reachM, visit) {
       const share = squared > 0 ? reach / squared : 0;
       const held = clamp(share, 0, 1);
       const offM2 = dot(from, spot, from, spot) - 2 * held * reach + held * held * squared;
-      if (offM2 <= reachM * reachM) visit(from, to, share, Math.sqrt(Math.max(0, offM2)));
+      if (offM2 <= reachM * reachM && test(from, to, share, Math.sqrt(Math.max(0, offM2)))) return true;
     }
   }
+  return false;
 }
 
-export function isNearTrail(trail, spot, withinM) {
-  let near = spanM(headOf(trail), spot) <= withinM;
-  visitSteps(trail, spot, withinM, () => {
-    near = true;
-  });
-  return near;
-}
+export const isNearTrail = (trail, spot, withinM) =>
+  spanM(headOf(trail), spot) <= withinM || someStepNear(trail, spot, withinM, () => true);
+
+const goesTheSameWay = (from, to, step) =>
+  dot(from, to, step[0], step[1]) >= SAME_WAY_COSINE * spanM(from, to) * spanM(step[0], step[1]);
 
 /**
- * Each time that the trail came within `reachM` of a spot, oldest first: `{drivenM, driftM, accuracyM, offM}`.
- * With a `step` of two points, only where it went the same way as that.
+ * The last few times that the trail came within `reachM` of a spot, oldest first, each
+ * `{drivenM, driftM, accuracyM, offM}`. With a `step` of two points, only where it went the same way as that.
  */
 export function passesOf(trail, spot, reachM, step) {
   const [start, head] = [trail[0].points[0], headOf(trail)];
   const passes = [];
-  visitSteps(trail, spot, reachM, (from, to, share, offM) => {
+  someStepNear(trail, spot, reachM, (from, to, share, offM) => {
     const held = clamp(share, 0, 1);
     const drivenM = mix(from.drivenM, to.drivenM, held);
-    const before = lastOf(passes);
-    const isAnother = !before || drivenM - before.drivenM > 2 * reachM;
-    if (!(isAnother || offM < before.offM) || slackM(from, to) > STRAIGHT_WITHIN_M) return;
-    if (step && dot(from, to, step[0], step[1]) < SAME_WAY_COSINE * spanM(from, to) * spanM(step[0], step[1]))
-      return;
+    const later = lastOf(passes);
+    const isAnother = !later || later.drivenM - drivenM > 2 * reachM;
+    if (isAnother && passes.length === PASSES_TRIED) return true;
+    if (!(isAnother || offM < later.offM) || slackM(from, to) > STRAIGHT_WITHIN_M) return false;
+    if (step && !goesTheSameWay(from, to, step)) return false;
     passes[isAnother ? passes.length : passes.length - 1] = {
       drivenM,
       driftM: mix(from.driftM, to.driftM, held),
@@ -104,8 +109,9 @@ export function passesOf(trail, spot, reachM, step) {
       offM,
       beyond: (to === head && share > 1) || (Boolean(step) && from === start && share < 0),
     };
+    return false;
   });
-  return passes.filter((pass) => !pass.beyond);
+  return passes.filter((pass) => !pass.beyond).reverse();
 }
 
 /** Whether the trail shows where the car was from `fromM` to `toM` of its distance driven. */
