@@ -5,6 +5,7 @@ const step = z.object({
   turn: z.string(),
   street: z.string().nullable(),
   exit: z.int().optional().describe('Which exit of a roundabout to take'),
+  exitDeg: z.number().optional().describe('How far right of straight on that exit leads'),
   exitNumber: z.string().optional().describe('The number on the sign of a motorway exit'),
   instruction: z.string(),
 });

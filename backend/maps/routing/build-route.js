@@ -1,8 +1,11 @@
-import { angleBetweenDeg, bearingDeg, distanceM } from '@convoy/core/geo/distance';
+import { angleBetweenDeg, bearingDeg, distanceM, wrapLon } from '@convoy/core/geo/distance';
 import { encodePolyline } from '@convoy/core/geo/polyline';
 import { stepAt } from './instructions.js';
 
 const U_TURN_DEG = 160;
+const ROUNDABOUT_U_TURN_DEG = 150;
+// A road flares where it meets the ring, so its direction is taken over this length.
+const ROUNDABOUT_ARM_M = 50;
 // Neighbouring stretches whose paces differ by less than this share one entry of `times`.
 const SAME_PACE_SHARE = 0.1;
 
@@ -15,6 +18,16 @@ export function turnsBack(before, after) {
   const ahead = after.find((point) => distanceM(point, joint) > 1);
   if (!behind || !ahead) return false;
   return angleBetweenDeg(bearingDeg(behind, joint), bearingDeg(joint, ahead)) > U_TURN_DEG;
+}
+
+/** How far right of straight on a roundabout is left. A U-turn goes all the way round, so its side is the ring's. */
+function exitDegOf(points, pointsM, { index, exitIndex }, drivingSide) {
+  if (exitIndex === undefined) return undefined;
+  const before = points.findLast((_, at) => pointsM[at] <= pointsM[index] - ROUNDABOUT_ARM_M) ?? points[0];
+  const after = points.find((_, at) => pointsM[at] >= pointsM[exitIndex] + ROUNDABOUT_ARM_M) ?? points.at(-1);
+  const deg = wrapLon(bearingDeg(points[exitIndex], after) - bearingDeg(before, points[index]));
+  if (Math.abs(deg) > ROUNDABOUT_U_TURN_DEG) return drivingSide === 'left' ? 180 : -180;
+  return Math.round(deg);
 }
 
 function addTime(times, atM, atS) {
@@ -64,7 +77,8 @@ export function buildRoute(legs, { drivingSide, traffic, unrouted }) {
     }
     for (const maneuver of leg.maneuvers) {
       const atM = pointsM[maneuver.index];
-      if (maneuver.turn !== 'depart' || legIndex === 0) steps.push(stepAt(atM, maneuver));
+      const exitDeg = exitDegOf(leg.points, pointsM, maneuver, drivingSide);
+      if (maneuver.turn !== 'depart' || legIndex === 0) steps.push(stepAt(atM, { ...maneuver, exitDeg }));
       else if (isUTurn) steps.push(stepAt(atM, { turn: 'uturn', street: maneuver.street }));
     }
     steps.push(stepAt(pointsM.at(-1), { turn: 'arrive', isLast: legIndex === legs.length - 1 }));

@@ -42,12 +42,13 @@ function instructionFor(maneuver) {
 
 /** A route's step for a maneuver `atM` along its line. */
 export function stepAt(atM, maneuver) {
-  const { turn, street = null, exit, exitNumber } = maneuver;
+  const { turn, street = null, exit, exitDeg, exitNumber } = maneuver;
   return {
     atM,
     turn,
     street,
     ...(exit && { exit }),
+    ...(exitDeg !== undefined && { exitDeg }),
     ...(exitNumber && { exitNumber }),
     instruction: instructionFor(maneuver),
   };

@@ -57,6 +57,7 @@ export function readManeuvers(maneuvers) {
       turn,
       street: turn === 'roundabout' && !leaves ? null : streetOf(onto),
       exit: leaves ? maneuver.exit : undefined,
+      exitIndex: leaves ? next.index : undefined,
       exitNumber: maneuver.exitNumbers?.[0].text,
       isCarTrain: turn === 'ferry' && !maneuver.hasShip,
       toward: onto.signedPlaces?.[0].text,
