@@ -3,6 +3,8 @@ import { encodePolyline } from '@convoy/core/geo/polyline';
 import { stepAt } from './instructions.js';
 
 const U_TURN_DEG = 160;
+// Points nearer to one another than this give no reliable direction.
+const ROUNDING_M = 3;
 const ROUNDABOUT_U_TURN_DEG = 150;
 // A road flares where it meets the ring, so its direction is taken over this length.
 const ROUNDABOUT_ARM_M = 50;
@@ -14,8 +16,8 @@ export const toTenth = (value) => Math.round(value * 10) / 10;
 /** Whether a car that arrives along `before` must turn round to leave along `after`. */
 export function turnsBack(before, after) {
   const joint = after[0];
-  const behind = before.findLast((point) => distanceM(point, joint) > 1);
-  const ahead = after.find((point) => distanceM(point, joint) > 1);
+  const behind = before.findLast((point) => distanceM(point, joint) > ROUNDING_M);
+  const ahead = after.find((point) => distanceM(point, joint) > ROUNDING_M);
   if (!behind || !ahead) return false;
   return angleBetweenDeg(bearingDeg(behind, joint), bearingDeg(joint, ahead)) > U_TURN_DEG;
 }

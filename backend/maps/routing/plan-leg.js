@@ -6,6 +6,9 @@ import { secondsOf, turnRoundSooner } from './turn-round.js';
 
 const SLIP_OF_THE_THUMB_M = 150;
 
+// Five decimals are about a metre, and make a line a third smaller on a weak link.
+const toMetre = ({ lat, lon }) => ({ lat: Math.round(lat * 1e5) / 1e5, lon: Math.round(lon * 1e5) / 1e5 });
+
 /** Where a path leaves its way for a short trip up a side road to `index` and back, or null if it does not. */
 function footOfSpur(points, index) {
   let steps = 0;
@@ -42,7 +45,8 @@ const orElse = (path) => (error) => {
 
 /**
  * Plans from the first of `points`, by way of the others, to the last. Gives a leg as build-route.js describes
- * it, with `viaIndexes` in place of `passes`. `speeds` holds the operator's slow and closed edges, if any.
+ * it, with `viaIndexes` in place of `passes`, and its unrounded `end`.
+ * `speeds` holds the operator's slow and closed edges, if any.
  */
 export async function planLeg({ engine, findPath, speeds }, points) {
   let locations = await locationsOf(engine, points);
@@ -56,7 +60,8 @@ export async function planLeg({ engine, findPath, speeds }, points) {
     path = await turnRoundSooner({ engine, findPath }, locations, path).catch(orElse(path));
   }
   return {
-    points: path.points,
+    points: path.points.map(toMetre),
+    end: path.points.at(-1),
     viaIndexes: path.viaIndexes,
     stretches: speeds ? await stretchesInTraffic(engine, path, speeds) : path.maneuvers,
     maneuvers: readManeuvers(path.maneuvers),

@@ -64,7 +64,7 @@ export async function planLegs(planLeg, points, { skipUnroutable }) {
     }
     const indexes = [...leg.viaIndexes, leg.points.length - 1];
     legs.push({ ...leg, passes: [...vias, stop].map((waypoint, i) => ({ waypoint, index: indexes[i] })) });
-    start = onRoad({ ...leg.points.at(-1), headingDeg: points[stop].headingDeg });
+    start = onRoad({ ...(leg.end ?? leg.points.at(-1)), headingDeg: points[stop].headingDeg });
     return [];
   }
 

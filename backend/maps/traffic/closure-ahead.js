@@ -4,7 +4,7 @@ import { nearestOnLine, passesNear, pointAlong, prepareLine } from '@convoy/core
 
 // The line and the closure come from one map, so where they share a road they agree to rounding.
 const SAME_ROAD_M = 1;
-const SAME_WAY_DEG = 10;
+const SAME_WAY_DEG = 15;
 const SPOT_EVERY_M = 25;
 
 /** Points along a closed piece, with its heading. None is at a corner, which another road may share. */

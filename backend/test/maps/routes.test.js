@@ -36,6 +36,7 @@ test('a route names each maneuver once, with roundabout exits and slip roads', a
   ]);
   assert.deepEqual([body.drivingSide, body.traffic, body.steps[1].exit], ['right', 'typical', 1]);
   assert.ok(distanceM(pointAlong(lineOf(body), body.steps[1].atM), at(1168, 110)) < 2);
+  assertNear(body.steps[1].exitDeg, 90, 20);
 });
 
 test('a stop at the end of a spur is followed by a U-turn', async (t) => {
