@@ -29,6 +29,9 @@ export const openTripIdByCode = async (db, code) =>
 
 export const dueTripIds = (db, now) => idsOf(db.selectFrom('trips').select('id').where('dueAt', '<=', now));
 
+export const activeTripIds = (db) =>
+  idsOf(db.selectFrom('trips').select('id').where('status', '=', 'active'));
+
 export const tripRevisions = (db, ids) =>
   db.selectFrom('trips').select(['id', 'revision']).where('id', 'in', ids).execute();
 

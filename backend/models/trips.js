@@ -19,7 +19,7 @@ const TRIP_COLUMNS = [
 const MEMBER_COLUMNS = ['userId', 'vehicleId', 'state', 'slot', 'seat', 'joinedAt', 'enteredAt', 'leftAt'];
 const MEMBER_FLAGS = ['paused', 'removed', 'hasLed', 'hasDriven'];
 const STOP_COLUMNS = ['id', 'order', 'label', 'lat', 'lon', 'arriveRadiusM'];
-const NO_PLAN = { route: null, routeProblem: null };
+const NO_PLAN = { route: null, routeProblem: null, closuresM: [] };
 const NO_TRIP = { ...NO_PLAN, members: [], stops: [], arrivals: [] };
 
 const pick = (record, names, convert = (value) => value) =>
@@ -80,7 +80,8 @@ export async function loadTrip(db, id) {
   return {
     ...pick(row, TRIP_COLUMNS),
     avoid: JSON.parse(row.avoid),
-    ...(row.plan ? JSON.parse(row.plan) : NO_PLAN),
+    ...NO_PLAN,
+    ...JSON.parse(row.plan),
     members: members.map((member) => ({ ...member, ...pick(member, MEMBER_FLAGS, Boolean) })),
     stops: stops.map((stop) => ({ ...stop, via: Boolean(stop.via) })),
     arrivals,
@@ -97,15 +98,16 @@ export async function lockTrip(db, id) {
   return loadTrip(db, id);
 }
 
-async function savePlan(db, before, { id, route, routeProblem }) {
-  if (route === before.route && routeProblem === before.routeProblem) return;
+async function savePlan(db, before, { id, route, routeProblem, closuresM }) {
+  if (route === before.route && routeProblem === before.routeProblem && closuresM === before.closuresM)
+    return;
   if (!route && !routeProblem) await db.deleteFrom('tripPlans').where('tripId', '=', id).execute();
   else
     await upsert(
       db,
       'tripPlans',
       ['tripId'],
-      [{ tripId: id, plan: JSON.stringify({ route, routeProblem }) }],
+      [{ tripId: id, plan: JSON.stringify({ route, routeProblem, closuresM }) }],
     );
 }
 

@@ -1,10 +1,17 @@
 import { id } from '@convoy/core/schemas/common';
 import * as forms from '@convoy/core/schemas/trip';
 import { TripRefusal } from '@convoy/core/trip/refusal';
+import { routeHead } from '@convoy/core/wire/route';
 import { z } from 'zod';
 import { ApiError } from '../errors.js';
 import { noContent } from '../schemas/common.js';
-import { arrivalAnswer, previewAnswer, tripAnswer, tripsAnswer } from '../schemas/trip.js';
+import {
+  arrivalAnswer,
+  previewAnswer,
+  routePreviewAnswer,
+  tripAnswer,
+  tripsAnswer,
+} from '../schemas/trip.js';
 
 const STATUS_OF_REFUSAL = {
   position_needed: 400,
@@ -27,6 +34,13 @@ export default async function tripRoutes(app) {
     throw new ApiError(STATUS_OF_REFUSAL[error.code] ?? CONFLICT, error.code, error.message, {
       reason: error.reason,
     });
+  });
+
+  // The app fetches each line once, by itself, and says so by naming its protocol.
+  app.addHook('preSerialization', async ({ headers }, reply, answer) => {
+    if (!headers['convoy-protocol']) return answer;
+    if (answer.trips) return { trips: answer.trips.map((trip) => ({ ...trip, route: null })) };
+    return answer.route ? { ...answer, route: routeHead(answer.route) } : answer;
   });
 
   const options = (summary, answer, schema) => ({
@@ -58,6 +72,12 @@ export default async function tripRoutes(app) {
     trips.get(request.params.id, request.user.id),
   );
 
+  app.patch(
+    '/trips/:id',
+    options('Rename a trip', tripAnswer, { params, body: forms.renameForm }),
+    (request) => trips.rename(request.params.id, request.user.id, request.body),
+  );
+
   function onTrip(method, action, summary, body, answer, act) {
     app[method](
       `/trips/:id/${action}`,
@@ -72,6 +92,22 @@ export default async function tripRoutes(app) {
   const late = forms.lateCallForm.nullish();
   onTrip('post', 'start', 'Start or resume sharing', forms.startForm.nullish(), tripAnswer, trips.start);
   onTrip('put', 'itinerary', 'Replace the stops', forms.itineraryForm, tripAnswer, trips.saveItinerary);
+  onTrip(
+    'post',
+    'itinerary/preview',
+    'See the route that new stops would give a running trip',
+    forms.itineraryPreviewForm,
+    routePreviewAnswer,
+    trips.previewItinerary,
+  );
+  onTrip(
+    'put',
+    'vehicle',
+    'Choose the vehicle that I drive',
+    forms.vehicleChoiceForm,
+    tripAnswer,
+    trips.chooseVehicle,
+  );
   onTrip('post', 'arrivals', 'Record that I reached a stop', forms.arrivalForm, arrivalAnswer, trips.arrive);
   onTrip('post', 'leader', 'Hand over the lead', forms.memberForm, tripAnswer, trips.transferLead);
   onTrip(

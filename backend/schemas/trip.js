@@ -65,6 +65,19 @@ export const tripAnswer = z.object({
     .object({ code: z.string(), message: z.string(), stopId: id.optional() })
     .nullable()
     .describe('Why there is no route'),
+  closuresM: z.array(z.number()).describe('Where the line runs over a road that has been closed since'),
+});
+
+const length = z.object({ distanceM: z.number(), durationS: z.number() });
+
+export const routePreviewAnswer = z.object({
+  line: z.string().nullable().describe('An encoded polyline with six decimals'),
+  fromM: z.number().describe('Where the leader is on the line'),
+  stopsM: z.array(z.number().nullable()).describe('Where the line passes each stop'),
+  legs: z.array(length.extend({ to: z.int().describe('The index of its stop'), has: z.array(z.string()) })),
+  unrouted: z.array(z.int()).describe('The indexes of the stops that no road leads to'),
+  problem: z.string().nullable().describe('Why no route can start where the leader is'),
+  before: length.nullable().describe('What is left of the present route'),
 });
 
 export const tripsAnswer = z.object({ trips: z.array(tripAnswer) });

@@ -1,15 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { decodePolyline } from '@convoy/core/geo/polyline';
+import { previewOfPlan, restOf } from '@convoy/core/planning/preview';
 import { pointAlong, prepareLine } from '@convoy/core/route/line';
 import * as itinerary from '@convoy/core/trip/itinerary';
 import * as life from '@convoy/core/trip/life';
-import { findMember, isPresent, presentMembers, requirePresent } from '@convoy/core/trip/members';
+import {
+  findMember,
+  isPresent,
+  presentMembers,
+  requireLeader,
+  requirePresent,
+} from '@convoy/core/trip/members';
 import { TripRefusal } from '@convoy/core/trip/refusal';
 import { arrivalView, previewView, tripView } from '@convoy/core/trip/view';
 import { ApiError } from '../errors.js';
 import { allTripIdsOf, openTripIdsOf, ownedVehicle, tripUnderWay } from '../models/trip-lookups.js';
 import { deleteTrip } from '../models/trips.js';
 import { idTaken } from './record-errors.js';
+import { watchClosures } from './trip-closures.js';
 import { createInvites } from './trip-invites.js';
 import { planRoute } from './trip-planner.js';
 
@@ -30,6 +38,7 @@ const pointOnRoute = (route, alongM) =>
 export function createTrips(app, store) {
   const { db, clock, limits } = app;
   const invites = createInvites(app);
+  watchClosures(app, store);
 
   async function readAsMember(tripId, userId) {
     const trip = await store.read(tripId);
@@ -38,10 +47,14 @@ export function createTrips(app, store) {
     return trip;
   }
 
-  async function requireRoomForTrip(userId, vehicleId, tripId) {
+  async function requireVehicle(userId, vehicleId) {
     if (!(await ownedVehicle(db, userId, vehicleId))) {
       throw new ApiError(404, 'vehicle_not_found', 'That vehicle is not in your garage.');
     }
+  }
+
+  async function requireRoomForTrip(userId, vehicleId, tripId) {
+    await requireVehicle(userId, vehicleId);
     if ((await openTripIdsOf(db, userId)).filter((id) => id !== tripId).length >= MAX_OPEN_TRIPS) {
       throw new ApiError(
         409,
@@ -77,12 +90,8 @@ export function createTrips(app, store) {
     );
   }
 
-  async function resume(tripId, userId, seat) {
-    return tripView(
-      await store.change(tripId, (trip, now) => life.resume(trip, { userId, seat, now })),
-      userId,
-    );
-  }
+  const resume = (tripId, userId, seat) =>
+    changeAndView(tripId, userId, (trip, now) => life.resume(trip, { userId, seat, now }));
 
   async function start(tripId, userId, body) {
     if (body.seat != null && !body.takeSeat) return resume(tripId, userId, body.seat);
@@ -111,31 +120,55 @@ export function createTrips(app, store) {
     return isPlanOutdated(trip) ? start(tripId, userId, body) : tripView(trip, userId);
   }
 
+  async function readChange(seen, userId, { stops, avoid = seen.avoid, reason }) {
+    await limits.hit('itinerary', userId, REPLANS_PER_ACCOUNT);
+    return { stops: itinerary.numberStops(stops, seen.stops, randomUUID), avoid, reason };
+  }
+
+  function replan(seen, { stops, avoid }, body) {
+    if (seen.status === 'draft') return {};
+    const { alongRouteM: rearM, leaderAlongRouteM: leaderM } = body;
+    return planRoute(app, {
+      from: positionIn(body) ?? pointOnRoute(seen.route, leaderM ?? rearM),
+      stops: itinerary.markReached(seen, stops, body.skippedStopIds),
+      previous: seen.route ? { route: seen.route, rearM, leaderM } : undefined,
+      avoid,
+      version: seen.routeVersion + 1,
+      caller: seen.leaderId,
+    });
+  }
+
   async function saveItinerary(tripId, userId, body) {
-    const { baseVersion, reason, alongRouteM: rearM, leaderAlongRouteM: leaderM } = body;
+    const { baseVersion } = body;
     const seen = await readAsMember(tripId, userId);
     itinerary.requireEditable(seen, { userId, baseVersion });
-    await limits.hit('itinerary', userId, REPLANS_PER_ACCOUNT);
-    const stops = itinerary.numberStops(body.stops, seen.stops, randomUUID);
-    const avoid = body.avoid ?? seen.avoid;
-    const plan =
-      seen.status === 'draft'
-        ? {}
-        : await planRoute(app, {
-            from: positionIn(body) ?? pointOnRoute(seen.route, leaderM ?? rearM),
-            stops: itinerary.markReached(seen, stops, body.skippedStopIds),
-            previous: seen.route ? { route: seen.route, rearM, leaderM } : undefined,
-            avoid,
-            version: baseVersion + 1,
-            caller: userId,
-          });
+    const change = await readChange(seen, userId, body);
+    const plan = itinerary.keepsLine(seen, change)
+      ? itinerary.keptPlan(seen)
+      : await replan(seen, change, body);
     const trip = await store.change(tripId, (trip) =>
       trip.status === seen.status
-        ? itinerary.changeItinerary(trip, { userId, baseVersion, stops, avoid, reason, plan })
+        ? itinerary.changeItinerary(trip, { userId, baseVersion, plan, ...change })
         : trip,
     );
     return trip.status === seen.status ? tripView(trip, userId) : saveItinerary(tripId, userId, body);
   }
+
+  /** The line is for active members, and a leader who has not set off is not one yet. */
+  async function previewItinerary(tripId, userId, body) {
+    const seen = await readAsMember(tripId, userId);
+    requireLeader(seen, userId);
+    const change = await readChange(seen, userId, body);
+    const preview = previewOfPlan(await replan(seen, change, body), change.stops);
+    const replaces = seen.route && !itinerary.keepsLine(seen, change);
+    return {
+      ...preview,
+      line: findMember(seen, userId).state === 'active' ? preview.line : null,
+      before: replaces ? restOf(seen.route, body.leaderAlongRouteM ?? body.alongRouteM ?? 0) : null,
+    };
+  }
+
+  const changeAndView = async (tripId, userId, rule) => tripView(await store.change(tripId, rule), userId);
 
   /** Leave, End and Pause. The tap's age counts from when the call came in, not from when it got the lock. */
   const lateCall = (rule, change) => async (tripId, userId, body) => {
@@ -152,6 +185,7 @@ export function createTrips(app, store) {
   return {
     start,
     saveItinerary,
+    previewItinerary,
     pause: lateCall(life.pause, store.change),
     leave: lateCall(life.leave, store.change),
     end: lateCall(life.end, store.end),
@@ -201,17 +235,22 @@ export function createTrips(app, store) {
       return arrivalView(itinerary.findArrival(trip, stopId, userId));
     },
 
-    async transferLead(tripId, userId, { userId: targetId }) {
-      return tripView(
-        await store.change(tripId, (trip) => life.transferLead(trip, { userId, targetId })),
-        userId,
-      );
+    transferLead: (tripId, userId, { userId: targetId }) =>
+      changeAndView(tripId, userId, (trip) => life.transferLead(trip, { userId, targetId })),
+
+    rename: (tripId, userId, { name }) =>
+      changeAndView(tripId, userId, (trip) => life.rename(trip, { userId, name })),
+
+    async chooseVehicle(tripId, userId, { vehicleId }) {
+      await readAsMember(tripId, userId);
+      await requireVehicle(userId, vehicleId);
+      return changeAndView(tripId, userId, (trip) => life.chooseVehicle(trip, { userId, vehicleId }));
     },
 
     async removeMember(tripId, userId, { userId: targetId }) {
       const inviteCode = await invites.newCode();
       const remove = (trip, now) => life.removeMember(trip, { userId, targetId, inviteCode, now });
-      return tripView(await store.change(tripId, remove), userId);
+      return changeAndView(tripId, userId, remove);
     },
 
     /** Takes a user out of every trip before their account goes. A trip that nobody else can see goes too. */

@@ -82,3 +82,17 @@ test('a trip holds 200 via points beside its 25 stops', async (t) => {
   assert.match((await withCounts(201, 1)).body.error.message, /200 via points/);
   assert.match((await withCounts(0, 26)).body.error.message, /25 stops/);
 });
+
+test('a member whose vehicle was deleted chooses another, from their own garage only', async (t) => {
+  const [leader, member] = await setUp(t);
+  const trip = await leader.plan();
+  const choose = (vehicleId) => leader.call('PUT', `/trips/${trip.id}/vehicle`, { vehicleId });
+  const spare = bodyOf(
+    await leader.call('POST', '/vehicles', { name: 'Spare', fuelType: 'petrol', capacity: 40 }),
+  );
+  bodyOf(await leader.call('DELETE', `/vehicles/${leader.vehicleId}`));
+
+  for (const id of [leader.vehicleId, member.vehicleId])
+    assert.equal(outcomeOf(await choose(id)), '404 vehicle_not_found');
+  assert.equal(bodyOf(await choose(spare.id)).members[0].vehicleName, 'Spare');
+});

@@ -1,6 +1,6 @@
 import { hasSameStops, reachedStopIds } from '@convoy/core/live/trip-copy';
 import { rearmostAlongM } from '@convoy/core/order/rows';
-import { MAX_STOPS } from '@convoy/core/trip/limits';
+import { hasItinerary, withDestination, withStopOnWay } from '@convoy/core/planning/edits';
 import { createSerialQueue } from '../serial-queue.js';
 
 const asStop = ({ id, label, lat, lon, via, arriveRadiusM }) => ({ id, label, lat, lon, via, arriveRadiusM });
@@ -9,6 +9,8 @@ const asStop = ({ id, label, lat, lon, via, arriveRadiusM }) => ({ id, label, la
 export function createLeading({ api, outbox, cars, disk, store, dispatch, whereAmI }) {
   // One at a time, or an automatic reroute could make the leader's own change out of date.
   const enqueue = createSerialQueue();
+  // The saves whose replies were lost, any of which the server may have taken.
+  let unanswered = [];
   const ownTrip = () => store.getState().trip;
 
   const isSharingIn = (trip) => store.getState().phase === 'live' && ownTrip().id === trip.id;
@@ -16,6 +18,8 @@ export function createLeading({ api, outbox, cars, disk, store, dispatch, whereA
   async function placesWhileSharing(trip) {
     const position = await whereAmI();
     if (!isSharingIn(trip)) return placesWhileAway(trip);
+    // Until the present line has arrived, the cars are measured on the one before it.
+    if (store.getState().awaitedRoute) return { ...position, alongRouteM: 0 };
     return {
       ...position,
       alongRouteM: rearmostAlongM(cars.rows()) ?? undefined,
@@ -33,34 +37,78 @@ export function createLeading({ api, outbox, cars, disk, store, dispatch, whereA
     return { alongRouteM: 0, leaderAlongRouteM: pausedAtM ?? undefined };
   }
 
-  async function putItinerary(trip, stops, reason) {
+  async function bodyFor(trip, { stops, avoid, reason }) {
     // The server plans around the stops that the leader has reached.
     await outbox.flush();
-    const places = await (isSharingIn(trip) ? placesWhileSharing : placesWhileAway)(trip);
-    const isOwn = ownTrip()?.id === trip.id;
-    // A reroute while the editor was open moved the version on, but changed no stop that could be lost.
-    const base = isOwn && hasSameStops(trip, ownTrip()) ? ownTrip() : trip;
-    const saved = await api.put(`/trips/${trip.id}/itinerary`, {
+    return {
       stops: stops.map(asStop),
-      baseVersion: Math.max(base.routeVersion, trip.routeVersion),
+      avoid,
       reason,
-      ...places,
-      ...(isOwn && { skippedStopIds: store.getState().skippedStopIds }),
-    });
+      ...(await (isSharingIn(trip) ? placesWhileSharing : placesWhileAway)(trip)),
+      ...(ownTrip()?.id === trip.id && { skippedStopIds: store.getState().skippedStopIds }),
+    };
+  }
+
+  async function send(trip, wanted) {
+    const body = await bodyFor(trip, wanted);
+    // A reroute while the editor was open moved the version on, but changed no stop that could be lost.
+    const base = ownTrip()?.id === trip.id && hasSameStops(trip, ownTrip()) ? ownTrip() : trip;
+    const baseVersion = Math.max(base.routeVersion, trip.routeVersion);
+    try {
+      return await api.put(`/trips/${trip.id}/itinerary`, { ...body, baseVersion });
+    } catch (failure) {
+      if (failure.retryable) unanswered.push(wanted);
+      if (failure.code !== 'stale_version' || unanswered.length === 0) throw failure;
+      const current = await api.get(`/trips/${trip.id}`);
+      if (!unanswered.some((earlier) => hasItinerary(current, earlier))) throw failure;
+      return hasItinerary(current, wanted) ? current : send(current, wanted);
+    }
+  }
+
+  async function putItinerary(trip, wanted) {
+    const saved = await send(trip, wanted);
+    unanswered = [];
     dispatch({ type: 'itineraryChanged', tripId: trip.id, change: saved });
     return saved;
   }
 
+  const saveItinerary = (trip, stops, avoid) =>
+    enqueue(() => putItinerary(trip, { stops, avoid, reason: 'edit' }));
+
+  const placeOf = ({ label, lat, lon }) => ({ label, lat, lon });
+
+  function stopsWithDestination(place) {
+    const { trip, userId } = store.getState();
+    const wasReached = reachedStopIds(trip, userId).includes(trip.destinationStopId);
+    return withDestination(trip.stops, placeOf(place), wasReached);
+  }
+
+  /** This car on the shared line, as search takes it, or undefined with no line. */
+  function routePosition() {
+    const { line } = store.getState();
+    return line ? { line, alongM: cars.progress()?.alongRouteM ?? 0 } : undefined;
+  }
+
+  function stopsWithStop(place) {
+    const { trip, userId, skippedStopIds } = store.getState();
+    return withStopOnWay(trip.stops, placeOf(place), {
+      ...routePosition(),
+      from: cars.rows().find(({ isMe, lat }) => isMe && lat != null),
+      stopsM: trip.stops.map(({ id }) => trip.route?.stopsM[id] ?? trip.route?.viasM?.[id]),
+      doneStopIds: [...reachedStopIds(trip, userId), ...skippedStopIds],
+    });
+  }
+
   return {
-    saveItinerary: (trip, stops) => enqueue(() => putItinerary(trip, stops, 'edit')),
-    rerouteAll: () => enqueue(() => putItinerary(ownTrip(), ownTrip().stops, 'reroute')),
-    changeDestination({ label, lat, lon }) {
-      const trip = ownTrip();
-      // A destination that was reached stays as a stop, with its arrivals.
-      const stays = reachedStopIds(trip, store.getState().userId).includes(trip.destinationStopId);
-      const kept = stays ? trip.stops.slice(1 - MAX_STOPS) : trip.stops.slice(0, -1);
-      return enqueue(() => putItinerary(trip, [...kept, { label, lat, lon }], 'edit'));
-    },
+    saveItinerary,
+    routePosition,
+    stopsWithDestination,
+    stopsWithStop,
+    /** What saving would do to a running trip's route, as a preview. */
+    previewItinerary: async (trip, { signal, ...wanted }) =>
+      api.post(`/trips/${trip.id}/itinerary/preview`, await bodyFor(trip, wanted), { signal, isLarge: true }),
+    rerouteAll: () => enqueue(() => putItinerary(ownTrip(), { stops: ownTrip().stops, reason: 'reroute' })),
+    changeDestination: (place) => saveItinerary(ownTrip(), stopsWithDestination(place)),
     transferLeader: (userId) => api.post(`/trips/${ownTrip().id}/leader`, { userId }),
     removeMember: (userId) => api.post(`/trips/${ownTrip().id}/remove`, { userId }),
   };

@@ -1,8 +1,10 @@
 import { exitCall } from '@convoy/core/live/exits';
-import { joinForm, newTripForm, previewForm } from '@convoy/core/schemas/trip';
+import { joinForm, previewForm, renameForm } from '@convoy/core/schemas/trip';
 import { createStore } from 'zustand/vanilla';
 import { checkForm } from '../api/failure.js';
 import { savedValue } from '../storage/saved-value.js';
+import { createPlanning } from './planning.js';
+import { createTripSetup } from './trip-setup.js';
 
 const EMPTY = { loaded: false, list: [], error: null };
 
@@ -67,9 +69,32 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
     }
   }
 
-  async function enter(path, body) {
-    await Promise.all([garage.ensureSynced(body.vehicleId), outbox.flush()]);
-    return remember(await api.post(path, body));
+  const prepare = (vehicleId) => Promise.all([garage.ensureSynced(vehicleId), outbox.flush()]);
+
+  const beginSetup = () => createTripSetup({ device, api, outbox, prepare, remember });
+
+  async function join(values) {
+    const body = checkForm(joinForm, values);
+    await prepare(body.vehicleId);
+    return remember(await api.post('/trips/join', body));
+  }
+
+  /** A paused trip's own copy has no socket to hear of the change. */
+  async function change(call) {
+    const trip = remember(await call);
+    await live.recheck();
+    return trip;
+  }
+
+  async function chooseVehicle(id, vehicleId) {
+    await prepare(vehicleId);
+    return change(api.put(`/trips/${id}/vehicle`, { vehicleId }));
+  }
+
+  /** The trip with this invite code, if the user is in it already. */
+  async function ownWithCode(code) {
+    await refresh();
+    return store.getState().list.find(({ inviteCode }) => inviteCode === code);
   }
 
   async function exit(id, action) {
@@ -99,11 +124,18 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
   return {
     store,
     refresh,
-    create: async (values) => enter('/trips', checkForm(newTripForm, values)),
+    ...createPlanning({ api }),
+    beginSetup,
+    create: (values) => beginSetup().save(values),
     preview: async (code) => api.post('/trips/preview', checkForm(previewForm, { code })),
-    join: async (values) => enter('/trips/join', checkForm(joinForm, values)),
+    ownWithCode,
+    join,
     get: (id) => outbox.flush().then(() => api.get(`/trips/${id}`)),
-    saveItinerary: async (trip, stops) => remember(await live.saveItinerary(trip, stops)),
+    saveItinerary: async (trip, stops, avoid) => remember(await live.saveItinerary(trip, stops, avoid)),
+    rename: async (id, values) => change(api.patch(`/trips/${id}`, checkForm(renameForm, values))),
+    chooseVehicle,
+    transferLeader: (id, userId) => change(api.post(`/trips/${id}/leader`, { userId })),
+    removeMember: (id, userId) => change(api.post(`/trips/${id}/remove`, { userId })),
     leave: (id) => exit(id, 'leave'),
     end: (id) => exit(id, 'end'),
     dispose: unsubscribe,

@@ -54,6 +54,8 @@ export const newTripForm = z.object({
 });
 export const previewForm = z.object({ code: inviteCode });
 export const joinForm = z.object({ code: inviteCode, vehicleId: id });
+export const renameForm = z.object({ name: tripName });
+export const vehicleChoiceForm = z.object({ vehicleId: id });
 export const memberForm = z.object({ userId: id });
 export const arrivalForm = z.object({
   stopId: id,
@@ -79,6 +81,8 @@ export const itineraryForm = z.object({
   leaderAlongRouteM: z.number().nullish().describe('Where the leader is, or last was, on the present line'),
   skippedStopIds: optional(z.array(id).max(MAX_STOPS)),
 });
+
+export const itineraryPreviewForm = itineraryForm.omit({ baseVersion: true });
 
 export const lateCallForm = z.object({
   joinedAt: z.iso

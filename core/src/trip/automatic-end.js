@@ -7,6 +7,7 @@ export const endedTrip = (trip, endReason, endedAt) => ({
   endReason,
   route: null,
   routeProblem: null,
+  closuresM: [],
   dueAt: null,
   dueReason: null,
 });

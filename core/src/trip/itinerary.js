@@ -1,6 +1,7 @@
 import { DEFAULT_ARRIVE_RADIUS_M } from './limits.js';
 import { requireKnown, requireLeader } from './members.js';
 import { TripRefusal } from './refusal.js';
+import { isSameStop } from './same-stop.js';
 import { withoutVias } from './stops.js';
 
 export const findArrival = (trip, stopId, userId) =>
@@ -40,6 +41,18 @@ export const markReached = (trip, stops, skippedStopIds = []) =>
     ...stop,
     reached: skippedStopIds.includes(stop.id) || Boolean(findArrival(trip, stop.id, trip.leaderId)),
   }));
+
+/** An edit that only relabels stops keeps the line, which phones then need not fetch again. */
+export const keepsLine = (trip, { stops, avoid, reason }) =>
+  trip.route !== null &&
+  reason === 'edit' &&
+  String(avoid) === String(trip.avoid) &&
+  stops.length === trip.stops.length &&
+  stops.every((stop, index) => isSameStop(stop, trip.stops[index]));
+
+export const keptPlan = ({ route, routeVersion }) => ({
+  route: { ...route, version: routeVersion + 1, lineVersion: route.lineVersion ?? route.version },
+});
 
 export function changeItinerary(trip, { userId, baseVersion, stops, avoid, reason, plan }) {
   requireEditable(trip, { userId, baseVersion });

@@ -51,6 +51,7 @@ export function draftTrip({ id, name, inviteCode, stops, avoid = [], userId, veh
     routeReason: 'start',
     route: null,
     routeProblem: null,
+    closuresM: [],
     createdAt: now,
     startedAt: null,
     endedAt: null,
@@ -89,11 +90,21 @@ export function join(trip, { code, userId, vehicleId, now }) {
   return settled({ ...trip, members: [...withoutUser(trip.members, userId), member] }, now);
 }
 
+export function rename(trip, { userId, name }) {
+  requireLeader(trip, userId);
+  return { ...trip, name };
+}
+
+export function chooseVehicle(trip, { userId, vehicleId }) {
+  requireInOpenTrip(trip, userId);
+  return updateMember(trip, userId, { vehicleId });
+}
+
 export const wouldActivate = (trip, userId) => trip.status === 'draft' && trip.leaderId === userId;
 
 /**
  * Moves the seat to `newSeat`, which is 0 for a caller that asked for no number. `plan` is
- * `{ route, routeProblem }`, and is needed only when this start activates the trip.
+ * `{ route, routeProblem, closuresM }`, and is needed only when this start activates the trip.
  */
 export function start(trip, { userId, newSeat = 0, plan, now }) {
   requireInOpenTrip(trip, userId);

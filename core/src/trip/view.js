@@ -32,6 +32,7 @@ export const itineraryView = (trip) => ({
   avoid: trip.avoid,
   route: trip.route,
   routeProblem: trip.routeProblem,
+  closuresM: trip.closuresM,
 });
 
 const viewerView = (trip, viewer) => ({
