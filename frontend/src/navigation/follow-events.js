@@ -44,7 +44,9 @@ export function followEvents(navigator) {
     forgetInvite();
     const { phase, trip } = convoy.live.store.getState();
     const alreadyIn = phase === 'live' && trip.inviteCode === invite.code;
-    navigator.reset(alreadyIn ? overHome('LiveTrip') : overHome('JoinTrip', { code: invite.code }));
+    navigator.reset(
+      alreadyIn ? overHome('LiveTrip') : overHome('JoinTrip', { code: invite.code, damaged: invite.damaged }),
+    );
   }
 
   followInvite();

@@ -7,6 +7,7 @@ import Row from '../components/base/Row';
 import Section from '../components/base/Section';
 import DriveCard from '../components/drive/DriveCard';
 import NoDrives from '../components/drive/NoDrives';
+import OtherTrips from '../components/home/OtherTrips';
 import UnderWay from '../components/home/UnderWay';
 import OfflineNotice from '../components/layout/OfflineNotice';
 import Page from '../components/layout/Page';
@@ -38,6 +39,7 @@ export default function HomeScreen({ navigation }) {
           />
         </Row>
       </Card>
+      <OtherTrips />
       <OfflineNotice text="Drives are saved on this phone and backed up later." />
       <ProveAddress />
       <Section title="Last drives">

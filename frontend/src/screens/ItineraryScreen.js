@@ -10,18 +10,20 @@ import { convoy } from '../services/convoy';
 export default function ItineraryScreen({ navigation, route }) {
   const { tripId } = route.params;
   const trip = useLoaded(useCallback(() => convoy.trips.get(tripId), [tripId]));
+  if (trip.data) {
+    return (
+      <ItineraryForm
+        key={trip.data.routeVersion}
+        trip={trip.data}
+        onSaved={() => navigation.goBack()}
+        onReload={trip.retry}
+      />
+    );
+  }
   return (
-    <Page back title="Itinerary" subtitle={trip.data?.name}>
+    <Page back title="Itinerary">
       {trip.pending && <LoadingState />}
       <TaskError task={trip} />
-      {trip.data && (
-        <ItineraryForm
-          key={trip.data.routeVersion}
-          trip={trip.data}
-          onSaved={() => navigation.goBack()}
-          onReload={trip.retry}
-        />
-      )}
     </Page>
   );
 }

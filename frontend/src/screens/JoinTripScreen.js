@@ -1,4 +1,4 @@
-import { parseInviteLink } from '@convoy/client/trips/invite-link';
+import { looksLikeInviteLink, parseInviteLink } from '@convoy/client/trips/invite-link';
 import { inviteCode } from '@convoy/core/schemas/trip';
 import { INVITE_CODE_LENGTH, normaliseInviteCode } from '@convoy/core/trip/invite-code';
 import { useState } from 'react';
@@ -10,11 +10,16 @@ import JoinForm from '../components/trip/JoinForm';
 import OpenInApp from '../components/trip/OpenInApp';
 import { openInvite } from '../services/invite';
 
+const DAMAGED_LINK = 'This invite link is damaged. Type its code, or ask the leader for a new link.';
+
 export default function JoinTripScreen({ route }) {
   const [typed, setTyped] = useState(route.params?.code ?? '');
   const [submitted, setSubmitted] = useState(false);
   const code = inviteCode.safeParse(typed);
   const finished = submitted || normaliseInviteCode(typed).length >= INVITE_CODE_LENGTH;
+
+  const isLinkDamaged = typed ? looksLikeInviteLink(typed) : route.params?.damaged;
+  const codeError = finished ? code.error?.issues[0].message : undefined;
 
   function change(text) {
     setSubmitted(false);
@@ -29,7 +34,7 @@ export default function JoinTripScreen({ route }) {
         label="Invite code"
         icon="ticket"
         hint="Six letters and digits from the leader. A pasted link works too."
-        error={finished ? code.error?.issues[0].message : undefined}
+        error={isLinkDamaged ? DAMAGED_LINK : codeError}
         autoFocus={!route.params?.code}
         autoCapitalize="characters"
         autoComplete="off"

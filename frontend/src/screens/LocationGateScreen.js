@@ -10,6 +10,7 @@ import LevelCard from '../components/garage/LevelCard';
 import VehiclePicker from '../components/garage/VehiclePicker';
 import Page from '../components/layout/Page';
 import InviteCard from '../components/trip/InviteCard';
+import TripVehicle from '../components/trip/TripVehicle';
 import { device } from '../device/device';
 import useLoaded from '../hooks/useLoaded';
 import useMyMembership from '../hooks/useMyMembership';
@@ -22,7 +23,8 @@ import { convoy } from '../services/convoy';
 const checkAccess = () => convoy.location.check();
 
 export default function LocationGateScreen({ navigation, route }) {
-  const { trip } = route.params;
+  const given = route.params.trip;
+  const trip = useStore(convoy.trips.store, ({ list }) => list.find(({ id }) => id === given?.id) ?? given);
   const checked = useLoaded(checkAccess);
   const access = useStore(convoy.location.store, (location) => location.access);
   const me = useMyMembership(trip);
@@ -66,7 +68,11 @@ export default function LocationGateScreen({ navigation, route }) {
           trip ? 'Only this trip’s members see it, until you leave or it ends.' : 'Nobody else sees it.'
         }
       />
-      {!trip && <VehiclePicker value={soloVehicleId} onChange={pickVehicle} />}
+      {trip ? (
+        <TripVehicle trip={trip} task={task} />
+      ) : (
+        <VehiclePicker value={soloVehicleId} onChange={pickVehicle} />
+      )}
       {vehicle && (
         <Section title={`Fuel · ${vehicle.name}`}>
           <LevelCard vehicle={vehicle} />

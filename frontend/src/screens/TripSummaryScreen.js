@@ -8,6 +8,7 @@ import Section from '../components/base/Section';
 import TripDriveReview from '../components/drive/TripDriveReview';
 import UntoldNotice from '../components/home/UntoldNotice';
 import Page from '../components/layout/Page';
+import DriveAgain from '../components/trip/DriveAgain';
 import MemberList from '../components/trip/MemberList';
 import StopArrivals from '../components/trip/StopArrivals';
 import { useMyId } from '../hooks/live/useMember';
@@ -49,6 +50,7 @@ export default function TripSummaryScreen({ navigation, route }) {
       />
       <Section title="Stops">
         <StopArrivals trip={trip} unreached="Not reached" />
+        {trip.stops.length > 0 && <DriveAgain load={async () => trip} />}
       </Section>
       <Section title="Members">
         <MemberList members={trip.members} isSummary />

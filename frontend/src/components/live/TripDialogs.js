@@ -4,10 +4,13 @@ import { convoy } from '../../services/convoy';
 import ConfirmDialog from '../base/ConfirmDialog';
 import MenuSheet from '../base/MenuSheet';
 import RefuelDialog from '../garage/RefuelDialog';
+import FuelAhead from '../trip/FuelAhead';
 import InviteCard from '../trip/InviteCard';
-import PlacePicker from '../trip/PlacePicker';
+import LivePlacePicker from '../trip/LivePlacePicker';
+import MemberDialog from '../trip/MemberDialog';
+import RouteChangeDialog from '../trip/RouteChangeDialog';
+import TripNameDialog from '../trip/TripNameDialog';
 import { driveAfterStopping, leadAfterLeaving } from './exit-words';
-import MemberChooser from './MemberChooser';
 import StopsSheet from './StopsSheet';
 import TripMenu from './TripMenu';
 
@@ -48,33 +51,7 @@ export default function TripDialogs({ trip, shown, show, task }) {
   const me = useMember(myId);
   const onClose = () => show(null);
   const drive = useShown(convoy.recorder.store, driveAfterStopping);
-  const others = trip.members.filter(({ userId, removed }) => userId !== myId && !removed);
-
-  const askToTransfer = ({ userId, displayName, paused }) => ({
-    title: `Make ${displayName} the leader?`,
-    text: sentences(
-      paused && `${displayName} has paused, and is not on the road.`,
-      'From then on only they can change the route or end the trip.',
-    ),
-    label: 'Transfer leader',
-    kind: 'primary',
-    onConfirm: () => void task.run(() => live.transferLeader(userId)),
-  });
-
-  const askToRemove = ({ userId, displayName, state }) => ({
-    title: `Remove ${displayName}?`,
-    text:
-      state === 'left'
-        ? 'The invite code changes, so they cannot come back with the old one.'
-        : 'They no longer see or hear the convoy, and the invite code changes.',
-    label: 'Remove member',
-    onConfirm: () => void task.run(() => live.removeMember(userId)),
-  });
-
-  function changeDestination(place) {
-    onClose();
-    task.run(() => live.changeDestination(place));
-  }
+  const inBackground = (job) => void task.run(job);
 
   switch (shown) {
     case 'menu':
@@ -88,15 +65,19 @@ export default function TripDialogs({ trip, shown, show, task }) {
         </MenuSheet>
       );
     case 'destination':
-      return <PlacePicker title="New destination" onPick={changeDestination} onClose={onClose} />;
+    case 'addStop':
+      return <LivePlacePicker trip={trip} isDestination={shown === 'destination'} onClose={onClose} />;
+    case 'fuelAhead':
+      return <FuelAhead trip={trip} onClose={onClose} />;
+    case 'reroute':
+      return <RouteChangeDialog trip={trip} title="New route from here" onClose={onClose} />;
+    case 'rename':
+      return <TripNameDialog trip={trip} onClose={onClose} />;
     case 'refuel':
       return <RefuelDialog vehicleId={me.vehicleId} onClose={onClose} />;
-    case 'transfer': {
-      const active = others.filter(({ state }) => state === 'active');
-      return <MemberChooser title="Transfer leader" members={active} ask={askToTransfer} onClose={onClose} />;
-    }
+    case 'transfer':
     case 'remove':
-      return <MemberChooser title="Remove member" members={others} ask={askToRemove} onClose={onClose} />;
+      return <MemberDialog trip={trip} action={shown} run={inBackground} onClose={onClose} />;
     default:
       return (
         <ConfirmDialog

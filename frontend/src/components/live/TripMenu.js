@@ -1,3 +1,4 @@
+import { hasRoomForStop } from '@convoy/core/planning/edits';
 import { useNavigation } from '@react-navigation/native';
 
 import { useMyId } from '../../hooks/live/useMember';
@@ -9,6 +10,7 @@ import NightModeSwitch from './NightModeSwitch';
 export default function TripMenu({ trip, show }) {
   const navigation = useNavigation();
   const leads = useMyId() === trip.leaderId;
+  const hasStops = trip.stops.length > 0;
   const opening = (dialog, icon, label, rest) => ({ icon, label, onPress: () => show(dialog), ...rest });
 
   function editItinerary() {
@@ -17,8 +19,10 @@ export default function TripMenu({ trip, show }) {
   }
 
   const forLeader = [
-    opening('destination', 'flag-checkered', 'Change destination'),
+    opening('destination', 'flag-checkered', hasStops ? 'Change destination' : 'Set a destination'),
+    hasStops && hasRoomForStop(trip.stops) && opening('addStop', 'plus', 'Add a stop'),
     { icon: 'list-ol', label: 'Edit itinerary', onPress: editItinerary },
+    opening('rename', 'pen', 'Rename trip'),
     opening('transfer', 'crown', 'Transfer leader'),
     opening('remove', 'user-minus', 'Remove member'),
   ];

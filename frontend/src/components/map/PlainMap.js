@@ -22,8 +22,8 @@ function chooseView({ size, fit, center, info }) {
   return shotFitting(cornersOf(info?.bounds), size, TOWN_ZOOM);
 }
 
-/** A map with a line and pins. It shows `fit`, or else `center`, or else the whole of the server's map. */
-export default function PlainMap({ line, pins = [], fit, center, onLongPress, style }) {
+/** A map with a line, pins and any other marks as `children`. It shows `fit`, or else `center`, or else the whole of the server's map. */
+export default function PlainMap({ line, pins = [], fit, center, onLongPress, style, children }) {
   const colors = useMapColors();
   const info = useMapInfo();
   const [size, onLayout] = useSize();
@@ -43,6 +43,7 @@ export default function PlainMap({ line, pins = [], fit, center, onLongPress, st
           {pins.map(({ id, ...pin }) => (
             <MapPin key={id} {...pin} />
           ))}
+          {children}
         </MapSurface>
       )}
       <MapCredit style={styles.credit} />

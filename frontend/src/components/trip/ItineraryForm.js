@@ -1,64 +1,65 @@
-import { MAX_STOPS, stopLabel } from '@convoy/core/schemas/trip';
-import { useState } from 'react';
+import { reachedStopIds } from '@convoy/core/live/trip-copy';
 
-import { device } from '../../device/device';
-import useForm from '../../hooks/useForm';
+import useForm, { readerFor } from '../../hooks/useForm';
+import useRoutePreview from '../../hooks/useRoutePreview';
+import useWhereAmI from '../../hooks/useWhereAmI';
 import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
-import Labelled from '../base/Labelled';
 import Notice from '../base/Notice';
 import TaskError from '../base/TaskError';
 import LeaveGuard from '../layout/LeaveGuard';
-import MapCard from './MapCard';
-import PlacePicker from './PlacePicker';
-import StopList from './StopList';
+import Page from '../layout/Page';
+import { editable, editedStops } from './edited-stops';
+import ItineraryEditor from './ItineraryEditor';
+import RouteWarnings from './RouteWarnings';
 
-function read({ stops }) {
-  const labels = stops.map(({ label }) => stopLabel.safeParse(label));
-  const wrong = labels.findIndex(({ success }) => !success);
-  if (wrong >= 0) return { errors: { stops: `Stop ${wrong + 1}: ${labels[wrong].error.issues[0].message}` } };
-  return { values: stops.map(({ id, lat, lon }, index) => ({ id, lat, lon, label: labels[index].data })) };
-}
+const read = readerFor({ stops: editedStops });
 
 export default function ItineraryForm({ trip, onSaved, onReload }) {
-  const [adding, setAdding] = useState(false);
   const form = useForm({
-    initial: { stops: trip.stops.map((stop) => ({ ...stop, key: stop.id })) },
+    initial: { stops: editable(trip.stops), avoid: trip.avoid },
     read,
-    async save(stops) {
-      await convoy.trips.saveItinerary(trip, stops);
+    async save({ stops }) {
+      await convoy.trips.saveItinerary(trip, stops, form.typed.avoid);
       onSaved();
     },
   });
-  const { value: stops, error, onChange } = form.field('stops');
+  const runningTrip = trip.status === 'active' ? trip : undefined;
+  const here = useWhereAmI();
+  const preview = useRoutePreview({ ...form.typed, runningTrip, from: here });
+  const { error } = form.field('stops');
   const failure = form.task.error;
-  const full = stops.length >= MAX_STOPS;
 
-  // A new stop is usually on the way, so it goes before the destination.
-  function add(place) {
-    onChange([...stops.slice(0, -1), { ...place, key: device.randomId() }, ...stops.slice(-1)]);
-    setAdding(false);
-  }
-
-  return (
+  const footer = (
     <>
-      <MapCard pins={stops.map((stop) => ({ ...stop, id: stop.key }))} fit={stops} />
-      <Labelled
-        label="Stops"
-        error={error}
-        hint={`Drag to reorder. The last one is the destination. A trip has up to ${MAX_STOPS}.`}
-      >
-        <StopList stops={stops} onChange={onChange} />
-      </Labelled>
-      <Button kind="outline" icon="plus" label="Add a stop" disabled={full} onPress={() => setAdding(true)} />
+      {error ? (
+        <Notice status="danger" text={error} />
+      ) : (
+        <RouteWarnings stops={form.typed.stops} preview={preview.data} />
+      )}
       {failure?.code === 'stale_version' ? (
         <Notice status="danger" text={failure.message} action={{ label: 'Reload', onPress: onReload }} />
       ) : (
-        <TaskError task={form.task} />
+        <TaskError task={failure ? form.task : preview} />
       )}
-      <Button label="Save for everyone" pending={form.task.pending} onPress={() => form.submit()} />
-      {adding && <PlacePicker title="Add a stop" onPick={add} onClose={() => setAdding(false)} />}
-      <LeaveGuard when={form.dirty && !form.task.pending} />
+      <Button
+        label="Save for everyone"
+        pending={form.task.pending}
+        // The leader sees a route before it replaces another.
+        disabled={preview.pending || Boolean(runningTrip && !preview.data)}
+        onPress={() => form.submit()}
+      />
     </>
+  );
+  return (
+    <Page back title="Itinerary" subtitle={trip.name} footer={footer}>
+      <ItineraryEditor
+        form={form}
+        preview={{ ...preview, error: null }}
+        here={here}
+        doneStopIds={runningTrip && reachedStopIds(trip, trip.leaderId)}
+      />
+      <LeaveGuard when={form.dirty && !form.task.pending} />
+    </Page>
   );
 }

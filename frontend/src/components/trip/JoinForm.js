@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import useForm, { readerFor } from '../../hooks/useForm';
 import useLoaded from '../../hooks/useLoaded';
@@ -14,10 +14,16 @@ import VehiclePicker from '../garage/VehiclePicker';
 
 const read = readerFor({ vehicleId: chosenVehicle });
 
-/** Shows whose trip a well-formed `code` opens, and joins it. */
+async function lookUp(code) {
+  const [own, preview] = await Promise.all([convoy.trips.ownWithCode(code), convoy.trips.preview(code)]);
+  return { ...preview, ownTripId: own?.id };
+}
+
+/** Shows whose trip a well-formed `code` opens, and joins it. A trip that the user is in already just opens. */
 export default function JoinForm({ code }) {
   const navigation = useNavigation();
-  const preview = useLoaded(useCallback(() => convoy.trips.preview(code), [code]));
+  const preview = useLoaded(useCallback(() => lookUp(code), [code]));
+  const ownTripId = preview.data?.ownTripId;
   const [vehicleId, pickVehicle] = useVehicleChoice();
   const form = useForm({
     initial: {},
@@ -29,7 +35,11 @@ export default function JoinForm({ code }) {
     },
   });
 
-  if (preview.pending) return <LoadingState text="Looking for the trip…" />;
+  useEffect(() => {
+    if (ownTripId) navigation.replace('TripPlan', { tripId: ownTripId });
+  }, [navigation, ownTripId]);
+
+  if (preview.pending || ownTripId) return <LoadingState text="Looking for the trip…" />;
   if (!preview.data) return <TaskError task={preview} />;
   return (
     <>

@@ -6,18 +6,17 @@ import PlainMap from '../map/PlainMap';
 
 const HEIGHT = 230;
 
-export default function MapCard(props) {
+export default function MapCard({ height = HEIGHT, ...map }) {
   const styles = useStyles();
   return (
-    <View style={styles.frame}>
-      <PlainMap style={styles.map} {...props} />
+    <View style={[styles.frame, { height }]}>
+      <PlainMap style={styles.map} {...map} />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   frame: {
-    height: HEIGHT,
     overflow: 'hidden',
     borderRadius: radius.lg,
     borderWidth: 1,

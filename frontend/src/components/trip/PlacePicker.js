@@ -2,12 +2,12 @@ import ModalLayer from '../base/ModalLayer';
 import Page from '../layout/Page';
 import PlaceFinder from './PlaceFinder';
 
-/** `onPick` gets `{ label, lat, lon }`. Closing is up to the caller. */
-export default function PlacePicker({ title, onPick, onClose }) {
+/** `onPick` gets `{ label, lat, lon }`. Closing is up to the caller. The other props are PlaceFinder's. */
+export default function PlacePicker({ title, onClose, ...finder }) {
   return (
     <ModalLayer label={title} onClose={onClose}>
       <Page scrolls={false} title={title} action={{ icon: 'xmark', label: 'Close', onPress: onClose }}>
-        <PlaceFinder onPick={onPick} />
+        <PlaceFinder {...finder} />
       </Page>
     </ModalLayer>
   );

@@ -1,31 +1,43 @@
+import { legsOf } from '@convoy/core/planning/edits';
 import { StyleSheet, View } from 'react-native';
 
+import useUnits from '../../hooks/useUnits';
 import { formatClock, formatDay } from '../../services/dates';
 import { space } from '../../theme/tokens';
-import Icon from '../base/Icon';
 import ListCard from '../base/ListCard';
 import Row, { GROW } from '../base/Row';
 import AppText from '../base/AppText';
+import { legNote } from './route-words';
+import StopBadge, { BADGE_SIZE } from './StopBadge';
 
-/** A trip's stops, with who reached each and when. `unreached` is said of a stop that nobody did. */
-export default function StopArrivals({ trip: { stops, arrivals, members }, unreached }) {
+/** A trip's stops, with who reached each and when. `unreached` is said of a stop that nobody did, and a `preview` adds each leg. */
+export default function StopArrivals({ trip: { stops, arrivals, members }, unreached, preview }) {
+  const units = useUnits();
+  const legs = legsOf(stops);
   const nameOf = (userId) => members.find((member) => member.userId === userId)?.displayName;
   return (
     <ListCard>
-      {stops.map((stop, index) => {
+      {legs.length === 0 && (
+        <AppText tone="inkSoft" style={styles.stop}>
+          No destination: everyone follows the leader.
+        </AppText>
+      )}
+      {legs.map(({ stop, index }, number) => {
+        const note = legNote(preview, index, units);
         const reached = arrivals.filter(({ stopId }) => stopId === stop.id);
         return (
           <View key={stop.id} style={styles.stop}>
             <Row>
-              <Icon
-                name={index === stops.length - 1 ? 'flag-checkered' : 'location-dot'}
-                size={16}
-                style={styles.icon}
-              />
+              <StopBadge number={number + 1} isDestination={number === legs.length - 1} />
               <AppText variant="strong" style={GROW}>
                 {stop.label}
               </AppText>
             </Row>
+            {Boolean(note.text) && (
+              <AppText variant="meta" tone={note.tone} style={styles.under}>
+                {note.text}
+              </AppText>
+            )}
             {reached.map(({ userId, arrivedAt }) => (
               <Row key={userId} style={styles.under}>
                 <AppText variant="meta" tone="inkSoft" style={GROW}>
@@ -48,6 +60,5 @@ export default function StopArrivals({ trip: { stops, arrivals, members }, unrea
 
 const styles = StyleSheet.create({
   stop: { gap: space.xs, paddingVertical: space.md },
-  icon: { width: space.xl, textAlign: 'center' },
-  under: { marginLeft: space.xl + space.md },
+  under: { marginLeft: BADGE_SIZE + space.md },
 });

@@ -1,30 +1,30 @@
+import { legsOf, withoutPoints, withStopMoved } from '@convoy/core/planning/edits';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import useUnits from '../../hooks/useUnits';
 import { space } from '../../theme/tokens';
+import { legNote } from './route-words';
 import StopRow from './StopRow';
 
-function moved(stops, from, to) {
-  const reordered = [...stops];
-  reordered.splice(to, 0, ...reordered.splice(from, 1));
-  return reordered;
-}
-
-/** Stops, each with a `key`, that can be labelled, dragged into another order and deleted. */
-export default function StopList({ stops, onChange }) {
+/** The real stops among edited `stops`, which can be labelled, dragged into another order and deleted. */
+export default function StopList({ stops, preview, onChange }) {
+  const units = useUnits();
   const drag = useSharedValue(null);
+  const legs = legsOf(stops);
   return (
     <View style={styles.list}>
-      {stops.map((stop, index) => (
+      {legs.map(({ stop, index }, row) => (
         <StopRow
           key={stop.key}
           stop={stop}
-          index={index}
-          count={stops.length}
+          note={legNote(preview, index, units)}
+          index={row}
+          count={legs.length}
           drag={drag}
           onLabel={(label) => onChange(stops.map((each) => (each === stop ? { ...stop, label } : each)))}
-          onMove={(to) => to !== index && onChange(moved(stops, index, to))}
-          onDelete={() => onChange(stops.filter((each) => each !== stop))}
+          onMove={(to) => to !== row && onChange(withStopMoved(stops, row, to))}
+          onDelete={() => onChange(withoutPoints(stops, [stop]))}
         />
       ))}
     </View>

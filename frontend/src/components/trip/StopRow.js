@@ -10,7 +10,7 @@ import { inputText } from '../base/input-box';
 import RoundButton from '../base/RoundButton';
 import AppText from '../base/AppText';
 
-const ROW_HEIGHT = 76;
+const ROW_HEIGHT = 92;
 const STEP = ROW_HEIGHT + space.sm;
 const NUDGES = [
   { name: 'decrement', label: 'Move up' },
@@ -22,8 +22,8 @@ function landingIndex({ from, offset }, count) {
   return clamp(from + Math.round(offset / STEP), 0, count - 1);
 }
 
-/** `drag` is the list's shared value: `{ from, offset }` while a row is held, or null. */
-export default function StopRow({ stop, index, count, drag, onLabel, onMove, onDelete }) {
+/** `drag` is the list's shared value: `{ from, offset }` while a row is held, or null. `note` is legNote's. */
+export default function StopRow({ stop, note, index, count, drag, onLabel, onMove, onDelete }) {
   const styles = useStyles();
   const role = index === count - 1 ? 'Destination' : `Stop ${index + 1}`;
 
@@ -76,8 +76,11 @@ export default function StopRow({ stop, index, count, drag, onLabel, onMove, onD
           onChangeText={onLabel}
           style={styles.input}
         />
+        <AppText variant="meta" tone={note.tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {note.text}
+        </AppText>
       </View>
-      <RoundButton icon="trash" label={`Delete ${stop.label}`} disabled={count === 1} onPress={onDelete} />
+      <RoundButton icon="trash" label={`Delete ${stop.label}`} onPress={onDelete} />
     </Animated.View>
   );
 }
@@ -94,7 +97,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   handle: { width: TOUCH_TARGET, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  texts: { flex: 1, marginBottom: space.sm },
+  texts: { flex: 1, height: ROW_HEIGHT - space.md, gap: space.hair },
   role: { position: 'absolute', top: space.xs },
   input: {
     ...inputText(palette),

@@ -4,28 +4,39 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import useMyMembership from '../../hooks/useMyMembership';
+import useTask from '../../hooks/useTask';
 import { overHome } from '../../navigation/stack-state';
 import { convoy } from '../../services/convoy';
 import Button from '../base/Button';
 import ConfirmDialog from '../base/ConfirmDialog';
+import ListCard from '../base/ListCard';
+import ListRow from '../base/ListRow';
+import { SharedLayer } from '../base/ModalLayer';
 import Notice from '../base/Notice';
 import Section from '../base/Section';
+import TaskError from '../base/TaskError';
+import { leadAfterLeaving } from '../live/exit-words';
 import InviteCard from './InviteCard';
+import MemberDialog from './MemberDialog';
 import MemberList from './MemberList';
-import StopArrivals from './StopArrivals';
+import PlannedRoute from './PlannedRoute';
+import TripVehicle from './TripVehicle';
 
 const WAYS_OUT = {
-  leave: { label: 'Leave trip', title: 'Leave this trip?', text: 'You can join again with the invite code.' },
-  end: {
+  leave: (lead) => ({
+    label: 'Leave trip',
+    title: 'Leave this trip?',
+    text: `You can join again with the invite code. ${lead}`.trim(),
+  }),
+  end: () => ({
     label: 'End trip',
     title: 'End this trip?',
     text: 'It ends for everyone, and its invite code stops working.',
-  },
+  }),
 };
 
-function WayIn({ trip, me }) {
+function WayIn({ trip, me, isLive }) {
   const navigation = useNavigation();
-  const isLive = useStore(convoy.live.store, (live) => live.phase === 'live' && live.trip.id === trip.id);
   if (isLive) return <Button label="Return to trip" onPress={() => navigation.reset(overHome('LiveTrip'))} />;
   if (trip.status === 'draft' && me.role !== 'leader') {
     return (
@@ -41,17 +52,20 @@ function WayIn({ trip, me }) {
 export default function TripPlan({ trip }) {
   const navigation = useNavigation();
   const me = useMyMembership(trip);
+  const isLive = useStore(convoy.live.store, (live) => live.phase === 'live' && live.trip.id === trip.id);
+  const choosingVehicle = useTask();
   const [wayOut, setWayOut] = useState(null);
+  const [memberAction, setMemberAction] = useState(null);
   if (!me) return null;
 
   const leads = me.role === 'leader';
   const members = trip.members.filter(({ state }) => state !== 'left');
   return (
     <>
-      <WayIn trip={trip} me={me} />
+      <WayIn trip={trip} me={me} isLive={isLive} />
       {trip.inviteCode && <InviteCard trip={trip} />}
       <Section title="Itinerary">
-        <StopArrivals trip={trip} />
+        <PlannedRoute trip={trip} startsHere={leads && trip.status === 'draft'} />
         {leads && (
           <Button
             kind="outline"
@@ -61,16 +75,29 @@ export default function TripPlan({ trip }) {
           />
         )}
       </Section>
+      {!isLive && <TripVehicle trip={trip} task={choosingVehicle} />}
+      <TaskError task={choosingVehicle} />
       <Section title={`Members · ${members.length} of ${MAX_MEMBERS}`}>
         <MemberList members={members} />
+        {leads && members.length > 1 && (
+          <ListCard>
+            <ListRow icon="crown" label="Transfer leader" onPress={() => setMemberAction('transfer')} />
+            <ListRow icon="user-minus" label="Remove member" onPress={() => setMemberAction('remove')} />
+          </ListCard>
+        )}
       </Section>
       {(members.length > 1 || !leads) && (
         <Button kind="quietDanger" label="Leave trip" onPress={() => setWayOut('leave')} />
       )}
       {leads && <Button kind="quietDanger" label="End trip" onPress={() => setWayOut('end')} />}
+      {memberAction && (
+        <SharedLayer>
+          <MemberDialog trip={trip} action={memberAction} onClose={() => setMemberAction(null)} />
+        </SharedLayer>
+      )}
       {wayOut && (
         <ConfirmDialog
-          {...WAYS_OUT[wayOut]}
+          {...WAYS_OUT[wayOut](leadAfterLeaving(trip, me.userId))}
           onConfirm={async () => {
             await convoy.trips[wayOut](trip.id);
             if (navigation.isFocused()) navigation.goBack();

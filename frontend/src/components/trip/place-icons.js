@@ -15,6 +15,8 @@ const ICONS = {
   hotel: 'bed',
   hospital: 'hospital',
   repair: 'wrench',
+  point: 'location-crosshairs',
+  postcode: 'envelope',
 };
 
 export const placeIcon = (kind) => ICONS[kind] ?? 'location-dot';
