@@ -30,6 +30,8 @@ export default function LocationGateScreen({ navigation, route }) {
   const me = useMyMembership(trip);
   const [soloVehicleId, pickVehicle] = useVehicleChoice();
   const vehicle = useVehicle(trip ? me?.vehicleId : soloVehicleId);
+  // On a new install, a drive started before the vehicles arrive would be recorded in none.
+  const restoring = useStore(convoy.sync.store, ({ restored, error }) => !restored && !error);
   const task = useTask();
   const blocked = Boolean(locationAdvice(access, device.platform));
 
@@ -48,7 +50,7 @@ export default function LocationGateScreen({ navigation, route }) {
         icon="play"
         label={access === 'undetermined' ? 'Allow location and start' : 'Start'}
         pending={task.pending}
-        disabled={checked.pending || blocked}
+        disabled={checked.pending || blocked || (!trip && restoring && soloVehicleId === undefined)}
         onPress={start}
       />
     </>
@@ -71,7 +73,7 @@ export default function LocationGateScreen({ navigation, route }) {
       {trip ? (
         <TripVehicle trip={trip} task={task} />
       ) : (
-        <VehiclePicker value={soloVehicleId} onChange={pickVehicle} />
+        <VehiclePicker allowNone value={soloVehicleId} onChange={pickVehicle} />
       )}
       {vehicle && (
         <Section title={`Fuel · ${vehicle.name}`}>
