@@ -30,9 +30,10 @@ export default function StopRow({ stop, note, index, count, drag, onLabel, onMov
   const pan = Gesture.Pan()
     .minDistance(0)
     .onUpdate(({ translationY }) => drag.set({ from: index, offset: translationY }))
-    .onEnd(({ translationY }) =>
-      scheduleOnRN(onMove, landingIndex({ from: index, offset: translationY }, count)),
-    )
+    // Also called when the system takes the touch away, as for a call. The row then goes back.
+    .onEnd(({ translationY }, dropped) => {
+      if (dropped) scheduleOnRN(onMove, landingIndex({ from: index, offset: translationY }, count));
+    })
     .onFinalize(() => drag.set(null));
 
   const shifted = useAnimatedStyle(() => {
