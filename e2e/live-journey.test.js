@@ -82,6 +82,7 @@ describeInBrowser('Into, out of and back to Live Trip', {}, (world) => {
 
     await phone.moveTo(ALDERFORD);
     await phone.tap('Route everyone from here');
+    await phone.tap('Change the route');
     await phone.testId('banner-reroute').waitFor({ state: 'hidden' });
     assert.equal((await onServer()).routeVersion, trip.routeVersion + 1);
     assert.equal(await phone.testId('banner-destination').count(), 0);

@@ -58,7 +58,7 @@ describeInBrowser('The Live Trip menu', {}, (world) => {
     await phone.testId('talk-button').waitFor({ state: 'hidden' });
   });
 
-  test('a destination picked by a long touch fails to save, and Retry on the map saves it', async (t) => {
+  test('a destination picked by a long touch fails to save, and Retry saves it', async (t) => {
     const { phone } = await lead(t);
     await phone.page.route('**/itinerary', (route) => route.abort(), { times: 1 });
     await chooseInMenu(phone, 'Change destination');
@@ -67,10 +67,11 @@ describeInBrowser('The Live Trip menu', {}, (world) => {
     const devtools = await phone.context.newCDPSession(phone.page);
     const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
-    await phone.testId('map-pin').waitFor();
+    await phone.button(/^Use /).waitFor();
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await phone.tap(/^Use /);
-    await phone.testId('banner-failure').getByRole('button', { name: 'Retry' }).click();
+    await phone.tap('Change the route');
+    await phone.tap('Retry');
     await showing(phone, 'banner-destination', 'Destination changed').waitFor();
   });
 

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MAX_MEMBERS } from '@convoy/core/trip/limits';
 
+import { addDriver, addDrivers } from '../backend/test/support/drivers.js';
 import { until } from '../simulator/test/support/until.js';
 import { ALDERFORD, EASTWICK, MILLBECK } from './support/places.js';
 import { addVehicle, longPressMap, signUp } from './support/steps.js';
 import { describeInBrowser, enterTrip, passGate } from './support/world.js';
+
+const VAN = { name: 'Van', fuelType: 'diesel', capacity: 60 };
 
 async function pickBySearch(phone, text, label) {
   await phone.fill('Search', text);
@@ -116,6 +120,67 @@ describeInBrowser('planning and joining a trip', {}, (world) => {
       ['Highmere', 'Coffee', 'Eastwick'],
     );
     assert.equal(stops[2].id, trip.stops[0].id);
+  });
+
+  test('from the plan, the leader of a full trip renames it, makes room and hands over', async (t) => {
+    const leader = await world.driver(t, 'Red van');
+    const trip = await plan(leader);
+    for (const driver of await addDrivers(world.server, MAX_MEMBERS - 1)) await driver.join(trip);
+    await leader.page.reload();
+    await leader.tap('Open trip');
+    await leader.sees('Members · 12 of 12');
+
+    await leader.tap('Rename trip');
+    await leader.fill('Trip name', 'Spring run');
+    await leader.tap('Save');
+    await leader.page.getByRole('heading', { name: 'Spring run' }).waitFor();
+    await leader.tap('Leave trip');
+    await leader.sees('Car 1 becomes the leader.');
+    await leader.tap('Cancel');
+    for (const [action, name] of [
+      ['Remove member', 'Car 3'],
+      ['Transfer leader', 'Car 2'],
+    ]) {
+      await leader.tap(action);
+      await leader.tap(`${name}, Van`);
+      await leader.tap(action);
+      await leader.page.getByRole('dialog').waitFor({ state: 'hidden' });
+    }
+    await leader.sees('Members · 11 of 12');
+    await leader.sees('The leader has not started this trip yet');
+  });
+
+  test('an invite opened again opens its trip, and a damaged one says so', async (t) => {
+    const trip = await (await addDriver(world.server, 'Red van')).plan([EASTWICK]);
+    const member = await world.driver(t, 'Camper');
+    const { body: van } = await member.call('POST', '/vehicles', VAN);
+    await member.call('POST', '/trips/join', { code: trip.inviteCode, vehicleId: van.id });
+
+    await member.page.goto(`${world.server.url}/join/${trip.inviteCode}`);
+    await member.sees('Members · 2 of 12');
+    assert.equal((await member.call('GET', `/trips/${trip.id}`)).body.members[1].vehicleId, van.id);
+    await member.page.goto(`${world.server.url}/join/${trip.inviteCode.slice(0, 4)}`);
+    await member.sees('This invite link is damaged');
+  });
+
+  test('planned trips leave Home’s buttons in view, and a deleted vehicle is replaced at the gate', async (t) => {
+    const leader = await world.driver(t, 'Red van', { at: MILLBECK, viewport: { width: 320, height: 568 } });
+    for (let count = 0; count < 3; count++) await plan(leader);
+    await leader.call('POST', '/vehicles', VAN);
+    await leader.call('DELETE', `/vehicles/${leader.vehicle.id}`);
+    await leader.page.reload();
+    await leader.button('Open trip').nth(2).waitFor();
+    const { y, height } = await leader.button('Start solo drive').boundingBox();
+    assert.ok(y + height < (await leader.tab('Garage').boundingBox()).y);
+
+    await leader.tap('Open trip');
+    await leader.sees('is not in your garage');
+    await leader.tap('Start trip');
+    await leader.page.getByRole('radio', { name: 'Van' }).filter({ visible: true }).click();
+    await leader.sees('Fuel · Van');
+    await passGate(leader);
+    await leader.tab('Fuel').click();
+    await leader.sees(/100 ?%/);
   });
 
   test('a destination off the map gives a warning and a trip with no route', async (t) => {

@@ -11,7 +11,7 @@ const isPhoneBrowser = () => Platform.OS === 'web' && /Android|iPhone|iPad/.test
 /** In a phone's browser, hands the invite on to the installed app. Elsewhere it shows nothing. */
 export default function OpenInApp({ code }) {
   const serverUrl = useStore(convoy.settings.store, (settings) => settings.serverUrl);
-  if (!isPhoneBrowser()) return null;
+  if (!code || !isPhoneBrowser()) return null;
   return (
     <>
       <Button
