@@ -9,11 +9,12 @@ const LAKE = stopAt('Lake', 30_000);
 const PEAK = { label: 'Peak', ...OFF_MAP };
 const labelsOf = ({ stops }) => stops.map(({ label }) => label);
 
-/** The server acts on the car's next call of `verb`, and `deliver(answer)` decides what the car hears. */
+/** The server acts on the car's next `verb` about trips, and `deliver(answer)` decides what the car hears. */
 function onNextReply(car, verb, deliver) {
   const { api } = car.convoy;
   const send = api[verb];
   api[verb] = (...args) => {
+    if (!args[0].startsWith('/trips')) return send(...args);
     api[verb] = send;
     return send(...args).then(deliver);
   };
@@ -31,7 +32,6 @@ test('a retry in Trip Setup after a lost reply makes one trip, with what is on s
   const { car, onServer, values } = await atHome(t);
   const camper = await car.convoy.garage.addVehicle({ name: 'Camper', fuelType: 'diesel', capacity: 80 });
   const setup = car.convoy.trips.beginSetup();
-  await car.convoy.garage.ensureSynced(camper.id);
   onNextReply(car, 'post', lost);
   await assert.rejects(setup.save(values), /Lost/);
   assert.equal((await onServer()).length, 1);
@@ -51,7 +51,6 @@ test('a retry in Trip Setup after a lost reply makes one trip, with what is on s
 
 test('Discard during a slow create, or after a lost reply, leaves no trip', async (t) => {
   const { car, onServer, values } = await atHome(t);
-  await car.convoy.garage.ensureSynced(car.vehicleId);
   const slow = car.convoy.trips.beginSetup();
   let discarding;
   onNextReply(car, 'post', (trip) => ((discarding = slow.discard()), trip));
