@@ -176,7 +176,9 @@ function givesWay(meeting, { userId, sign, trail, spot, creeping }) {
 function afterStep(meeting, sightings, scene) {
   if (!hasMet(meeting)) {
     const { rival } = noteRival(meeting ?? {}, sightings.filter(isOnTheRoad), scene);
-    return rival?.agreedM >= RIVAL_PROVEN_M ? newMeeting(rival, rival.agreedM) : { rival };
+    // Right behind another in its lane, as in a queue, a car needs no more proof.
+    const isQueuing = rival?.behindM < ALONGSIDE_M && rival.offM <= LANE_M;
+    return isQueuing || rival?.agreedM >= RIVAL_PROVEN_M ? newMeeting(rival, rival.agreedM) : { rival };
   }
   const seen = agreeing(meeting, sightings);
   const checked = seen ? { ...confirm(meeting, seen, scene.stepM), stray: null } : noteMiss(meeting, scene);
