@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { after, test } from 'node:test';
 import { distanceM } from '@convoy/core/geo/distance';
 import { decodePolyline } from '@convoy/core/geo/polyline';
 import { nearestOnLine, prepareLine } from '@convoy/core/route/line';
 
 import { followedShare, gpxOf, pointsEvery, trackOf, waypointsOf } from '../backend/test/support/gpx.js';
+import { NORTH_PORTAL, SOUTH_PORTAL } from '../backend/test/support/map-fixtures.js';
+import { scratchDir } from '../backend/test/support/process.js';
+import { openTestRoads } from '../test-support/maps.js';
 import { addCar, chooseInMenu, onRoute, showing } from './support/live-trip.js';
 import { ALDERFORD, HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
 import { ANDORRA, describeInBrowser, driveTogether, passGate } from './support/world.js';
@@ -128,6 +133,31 @@ describeInBrowser('seeing and shaping a route', {}, (world) => {
       .button(/^Highmere/)
       .first()
       .waitFor();
+  });
+});
+
+const traffic = {};
+async function withTrafficFile() {
+  traffic.file = path.join(scratchDir(), 'traffic.csv');
+  traffic.roads = await openTestRoads(null, { trafficFile: traffic.file });
+  return { roads: traffic.roads };
+}
+
+describeInBrowser('a road that closes', { serverOptions: withTrafficFile }, (world) => {
+  after(() => traffic.roads.close());
+
+  test('the leader is told of a closure ahead, and sees the way round it before taking it', async (t) => {
+    const leader = await world.driver(t, 'Red van', { at: ALDERFORD });
+    await driveTogether([leader], [HIGHMERE]);
+    const tunnel = [SOUTH_PORTAL, NORTH_PORTAL].flatMap(({ lat, lon }) => [lat, lon]);
+    await writeFile(traffic.file, `from_lat,from_lon,to_lat,to_lon,speed_kmh\n${tunnel},closed\n`);
+
+    await leader.tap('See a new route');
+    await leader.sees(/min slower than now/);
+    await leader.tap('Change the route');
+    await leader.button('Change the route').waitFor({ state: 'hidden' });
+    await leader.testId('banner-closure').waitFor({ state: 'hidden' });
+    assert.ok(nearestOnLine(lineOf((await onlyTripOf(leader)).route), SUMMIT).offM < 50);
   });
 });
 

@@ -56,7 +56,7 @@ describeInBrowser('planning and joining a trip', {}, (world) => {
     await leader.testId('talk-button').waitFor();
   });
 
-  test('a long-press picks the destination, and a failed call can be retried', async (t) => {
+  test('a long-press picks the destination, and Retry after a lost reply makes one trip, as on screen', async (t) => {
     const leader = await world.driver(t, 'Red van', { at: MILLBECK });
     await leader.tap('Create trip');
     await leader.tap('Plan for later');
@@ -67,19 +67,42 @@ describeInBrowser('planning and joining a trip', {}, (world) => {
     await longPressMap(leader);
     await leader.button(/^Use (?!Dropped pin)/).click();
 
-    await leader.context.route('**/api/v1/trips', (route) => route.abort());
+    await leader.context.route('**/api/v1/trips', (route) => route.fetch().then(() => route.abort()));
     await leader.tap('Plan for later');
     await leader.button('Retry').waitFor();
     await leader.context.unrouteAll();
+    await addVehicle(leader, { name: 'Camper' });
     await leader.tap('Retry');
     await leader.sees('Members · 1 of 12');
 
     const { trips } = (await leader.call('GET', '/trips')).body;
     assert.deepEqual(
-      trips.map(({ name, status }) => [name, status]),
-      [['Pinned', 'draft']],
+      trips.map(({ name, status, members }) => [name, status, members[0].vehicleName]),
+      [['Pinned', 'draft', 'Camper']],
     );
     assert.deepEqual(leader.sockets, []);
+  });
+
+  test('Discard during a slow create leaves no trip, and opens none', async (t) => {
+    const leader = await world.driver(t, 'Red van');
+    await leader.tap('Create trip');
+    await leader.fill('Trip name', 'Second thoughts');
+    await leader.page.getByRole('checkbox', { name: /Follow the leader/ }).click();
+    const held = new Promise((resolve) => leader.page.route('**/api/v1/trips', resolve, { times: 1 }));
+    await leader.tap('Create and start');
+    const create = await held;
+    await leader.tap('Back');
+    const triedToEnd = leader.page.waitForResponse('**/end');
+    await leader.tap('Discard');
+    await triedToEnd;
+
+    await Promise.all([
+      leader.page.waitForResponse((answer) => answer.url().endsWith('/end') && answer.ok()),
+      create.continue(),
+    ]);
+    assert.deepEqual((await leader.call('GET', '/trips')).body.trips, []);
+    await leader.sees('Where to today?');
+    assert.equal(await leader.text('Second thoughts').count(), 0);
   });
 
   test('the leader adds, labels, drags and deletes stops, and a member sees them', async (t) => {

@@ -96,3 +96,24 @@ test('a member whose vehicle was deleted chooses another, from their own garage 
     assert.equal(outcomeOf(await choose(id)), '404 vehicle_not_found');
   assert.equal(bodyOf(await choose(spare.id)).members[0].vehicleName, 'Spare');
 });
+
+test('relabelling a stop keeps the line, and the app is sent no line with a trip', async (t) => {
+  const [leader] = await setUp(t);
+  const trip = await startTrip([leader]);
+  const { route } = bodyOf(
+    await leader.saveStops(
+      trip,
+      trip.stops.map((stop) => ({ ...stop, label: 'Lunch' })),
+      LAKE,
+    ),
+  );
+  assert.deepEqual(route, { ...trip.route, version: 2, lineVersion: 1 });
+
+  const asApp = async (path) =>
+    bodyOf(
+      await leader.server.call('GET', path, { token: leader.token, headers: { 'convoy-protocol': '2' } }),
+    );
+  const head = (await asApp(`/trips/${trip.id}`)).route;
+  assert.deepEqual([head.line, head.stopsM], [undefined, route.stopsM]);
+  assert.equal((await asApp('/trips')).trips[0].route, null);
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 import useTask from './useTask';
 
@@ -28,18 +28,22 @@ export default function useForm({ initial, read = (values) => ({ values }), save
     setAttention({ name: Object.keys(typed).find((name) => found[name]) });
   }
 
-  const submit = (extra) =>
-    task.run(async () => {
-      const reading = read(typed);
-      showErrors(reading.errors ?? {});
-      if (reading.errors) return;
-      try {
-        await save(reading.values, extra);
-      } catch (error) {
-        if (!Object.keys(error.fields ?? {}).some((name) => name in typed)) throw error;
-        showErrors(error.fields);
-      }
-    });
+  async function readAndSave(extra) {
+    const reading = read(typed);
+    showErrors(reading.errors ?? {});
+    if (reading.errors) return;
+    try {
+      await save(reading.values, extra);
+    } catch (error) {
+      if (!Object.keys(error.fields ?? {}).some((name) => name in typed)) throw error;
+      showErrors(error.fields);
+    }
+  }
+
+  // Retry runs the task's job again, and must save what is on screen by then.
+  const latest = useRef(null);
+  useLayoutEffect(() => void (latest.current = readAndSave));
+  const submit = (extra) => task.run(() => latest.current(extra));
 
   const field = (name) => ({
     value: typed[name],
