@@ -2,7 +2,9 @@ import { setImmediate as otherWork } from 'node:timers/promises';
 import { matching } from '../db/matching.js';
 
 const REVISIONS_PER_MS = 1000;
-const SLICE = { rows: 250, bytes: 512 * 1024 };
+const SLICE_ROWS = 250;
+// Reading costs more for each byte than deleting, since an answer is parsed, checked and written out.
+const SLICE_BYTES = { reading: 128 * 1024, deleting: 512 * 1024 };
 
 /** The column that can be long, in the tables that have one, and the columns that tell an owner's rows apart. */
 const SHAPES = {
@@ -77,9 +79,9 @@ const bytesColumn =
     (SHAPES[table].long ? fn('octet_length', [SHAPES[table].long]) : lit(0)).as('bytes');
 
 /** How many of `rows` make one slice of work: always the first, and then as many as fit. */
-function countFitting(rows) {
+function countFitting(rows, maxBytes) {
   let total = 0;
-  const firstOver = rows.findIndex(({ bytes }) => (total += bytes ?? 0) > SLICE.bytes);
+  const firstOver = rows.findIndex(({ bytes }) => (total += bytes ?? 0) > maxBytes);
   return firstOver < 0 ? rows.length : Math.max(1, firstOver);
 }
 
@@ -94,9 +96,9 @@ export async function endOfPage(db, table, ownerId, range) {
   const rows = await changed(db, table, ownerId, range)
     .select('revision')
     .select(bytesColumn(table))
-    .limit(SLICE.rows + 1)
+    .limit(SLICE_ROWS + 1)
     .execute();
-  const count = countFitting(rows.slice(0, SLICE.rows));
+  const count = countFitting(rows.slice(0, SLICE_ROWS), SLICE_BYTES.reading);
   return count < rows.length ? rows[count - 1].revision : range.upTo;
 }
 
@@ -109,7 +111,10 @@ export async function deleteInSlices(db, table, ownerId, values = {}) {
   const wanted = matching({ ownerId, ...values });
   const inOrder = keys.reduce((query, key) => query.orderBy(key), db.selectFrom(table).where(wanted));
   for (;;) {
-    const count = countFitting(await inOrder.select(bytesColumn(table)).limit(SLICE.rows).execute());
+    const count = countFitting(
+      await inOrder.select(bytesColumn(table)).limit(SLICE_ROWS).execute(),
+      SLICE_BYTES.deleting,
+    );
     if (count === 0) return;
     const slice = inOrder.select(['ownerId', ...keys]).limit(count);
     // Under the owner's lock, so that an upload under way finishes first instead of deadlocking.

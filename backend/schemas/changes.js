@@ -13,7 +13,8 @@ const fuelEntry = storedRefuel.partial().extend({
   id: z.uuid(),
   vehicleId: z.uuid(),
   level: z.number().optional(),
-  legs: legs.optional(),
+  // Checked when they were stored. Checking each leg again took most of a page's time.
+  legs: z.array(z.unknown()).optional().describe(legs.description),
   deleted: z.boolean().optional(),
 });
 

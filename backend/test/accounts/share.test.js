@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { test } from 'node:test';
 import { MAX_LEGS } from '@convoy/core/schemas/drive';
 import { RECORD_TABLES, storedBytes } from '../../models/revisions.js';
@@ -7,8 +8,10 @@ import { MAX_SESSIONS } from '../../services/sessions.js';
 import { DAY_MS, startAccountServer, times } from '../support/accounts.js';
 import { addDriver, bodyOf, outcomeOf } from '../support/drivers.js';
 import { fillDisk } from '../support/full-disk.js';
+import { scratchDir, spawnServer } from '../support/process.js';
 import { addRecords, drivePoints, REFUEL } from '../support/scene.js';
 
+const SERVE = path.resolve(import.meta.dirname, '../support/serve-straight.js');
 const LEGS = Array.from({ length: MAX_LEGS }, (_, index) => [
   1.7e12 + index * 1e4,
   1.7e12 + index * 1e4 + 9000,
@@ -74,7 +77,7 @@ test('changes come in pages of bounded bytes, each once', async (t) => {
   const fed = [];
   for (let page = { revision: 0, more: true }; page.more;) {
     page = bodyOf(await driver.call('GET', `/changes?since=${page.revision}`));
-    assert.ok(JSON.stringify(page).length < 600_000);
+    assert.ok(JSON.stringify(page).length < 150_000);
     assert.equal(page.restoredTo, undefined);
     fed.push(...page.fuelEntries.map(({ id }) => id));
   }
@@ -99,8 +102,8 @@ test('on a full disk reads work, a write says why it failed, and /health says so
   const makeRoom = await fillDisk(server.app.db);
   server.clock.skip(2 * DAY_MS);
 
-  for (const path of ['/me', '/vehicles', '/changes', '/drives', `/trips/${trip.id}`, '/me/export'])
-    bodyOf(await driver.call('GET', path));
+  for (const read of ['/me', '/vehicles', '/changes', '/drives', `/trips/${trip.id}`, '/me/export'])
+    bodyOf(await driver.call('GET', read));
   const refused = await refuel();
   assert.equal(outcomeOf(refused), '503 unavailable');
   assert.match(refused.body.error.message, /disk is full/);
@@ -109,4 +112,17 @@ test('on a full disk reads work, a write says why it failed, and /health says so
   await makeRoom();
   assert.equal((await server.call('GET', '/health')).status, 200);
   bodyOf(await refuel());
+});
+
+test('the same holds when the system refuses to let the files grow', async (t) => {
+  const options = JSON.stringify({ dataDir: scratchDir(), logLevel: 'silent' });
+  const limited = ['bash', '-c', 'ulimit -f 1500; exec "$@"', 'bash', process.execPath, SERVE, options];
+  const driver = await addDriver(await spawnServer(t, limited), 'Red van');
+  let answer;
+  for (let count = 0; count < 100 && answer?.status !== 503; count += 1)
+    answer = await addDistance(driver, randomUUID(), count < 5 ? LEGS : LEGS.slice(0, 1));
+
+  assert.match(answer.body.error.message, /disk is full/);
+  bodyOf(await driver.call('GET', '/changes'));
+  assert.equal(outcomeOf(await driver.call('GET', '/health')), '503 disk_full');
 });
