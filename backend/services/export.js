@@ -34,11 +34,13 @@ function ownPartIn(trip, userId) {
   return {
     ...membership,
     name: trip.name,
+    avoid: trip.avoid,
     stops: stops.map((stop) => {
       return {
         label: stop.label,
         lat: stop.lat,
         lon: stop.lon,
+        via: stop.via,
         arrivedAt: toIso(arrivalAt(stop)?.arrivedAt),
       };
     }),
