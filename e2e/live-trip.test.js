@@ -52,6 +52,7 @@ describeInBrowser('Live Trip', {}, (world) => {
       .button(/Eastwick/)
       .first()
       .click();
+    await leader.tap('Change the route');
 
     const seen = phones.map(async (phone, i) => {
       phone.page.setDefaultTimeout(NEWS_WITHIN_MS);

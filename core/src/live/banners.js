@@ -2,7 +2,7 @@
 // goes first, and time counts only while the app is in front.
 import { andThen, step, unchanged } from './state.js';
 
-const URGENT = new Set(['destination', 'alert', 'signal']);
+const URGENT = new Set(['destination', 'closure', 'alert', 'signal']);
 const ALWAYS_NOTIFIED = new Set(['alert', 'signal']);
 const SHOWN_FOR_MS = { urgent: 15_000, other: 5_000 };
 

@@ -41,6 +41,14 @@ function itineraryMessages(before, after) {
   return text ? [{ kind: 'destination', text }] : [];
 }
 
+/** Only the leader can act on a closure. Those of a new line are not news, since the leader has just seen it. */
+function closureMessages(before, after, userId) {
+  const isNew = (atM) => !before.closuresM?.includes(atM);
+  const isNews =
+    after.leaderId === userId && after.routeVersion === before.routeVersion && after.closuresM?.some(isNew);
+  return isNews ? [{ kind: 'closure', text: 'A road on the route has closed.' }] : [];
+}
+
 function memberSentence(was, is) {
   if (isPresent(is) && was?.joinedAt !== is.joinedAt) return `${is.displayName} joined`;
   if (!isPresent(was)) return null;
@@ -70,6 +78,7 @@ function leaderMessages(before, after, userId) {
  */
 export const changeMessages = (before, after, userId) => [
   ...itineraryMessages(before, after),
+  ...closureMessages(before, after, userId),
   ...memberMessages(before, after, userId),
   ...leaderMessages(before, after, userId),
 ];

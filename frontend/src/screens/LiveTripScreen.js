@@ -48,7 +48,7 @@ function LiveTrip({ trip }) {
     [settle],
   );
 
-  // Beside the cars, the Fuel tab holds a button, and the Convoy tab may say what is wrong with the route.
+  // Beside the cars, the Fuel tab holds its buttons, and the Convoy tab may say what is wrong with the route.
   const spareRows = tab === 'fuel' ? 1 : trip.routeProblem ? 2 : 0;
   const sheet = {
     open,
@@ -62,6 +62,7 @@ function LiveTrip({ trip }) {
         foundId={camera.focus.userId}
         onFind={camera.find}
         onGuide={guideTo}
+        onFuelAhead={() => showDialog('fuelAhead')}
         onRefuel={() => showDialog('refuel')}
       />
     ),
@@ -72,7 +73,15 @@ function LiveTrip({ trip }) {
         renderMap={(frame) => <TripMap trip={trip} frame={frame} camera={camera} />}
         guidance={<GuidanceBanner menuLabel="Trip menu" onMenu={() => showDialog('menu')} />}
         chips={<StopChips trip={trip} onPress={() => showDialog('stops')} />}
-        renderBanners={(most) => <TripBanners trip={trip} task={task} most={most} onGuide={guideTo} />}
+        renderBanners={(most) => (
+          <TripBanners
+            trip={trip}
+            task={task}
+            most={most}
+            onGuide={guideTo}
+            onReroute={() => showDialog('reroute')}
+          />
+        )}
         cameraButton={<CameraButton camera={camera} />}
         talkButton={<TalkButton />}
         sheet={sheet}

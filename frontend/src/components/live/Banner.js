@@ -64,7 +64,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     ...shadows.floating,
   },
-  text: { flex: 1, paddingVertical: space.xs + space.hair, paddingLeft: space.md, paddingRight: space.xs },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: space.xs + space.hair,
+    paddingLeft: space.sm + space.hair,
+    paddingRight: space.xs,
+  },
   button: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   action: {
     maxWidth: ACTION_WIDTH.alone,

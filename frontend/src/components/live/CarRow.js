@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/ThemeContext';
 import { radius, space } from '../../theme/tokens';
+import Icon from '../base/Icon';
 import Pill from '../base/Pill';
 import Touchable from '../base/Touchable';
 import AppText from '../base/AppText';
@@ -12,7 +13,7 @@ const LINE = { numberOfLines: 1, maxFontSizeMultiplier: ROW_TEXT_SCALE };
 
 /**
  * The shape of a row in both tabs: a `lead`, a name and badge over a detail, and a figure over a note.
- * With `onGuide`, a button for that stands in place of the figure and the note.
+ * With `onGuide`, a button for that stands in place of the figure and the note, and the badge shrinks to its icon.
  */
 export default function CarRow({
   lead,
@@ -44,7 +45,7 @@ export default function CarRow({
             <AppText variant="strong" tone={tone} {...LINE} style={styles.yielding}>
               {name}
             </AppText>
-            {badge && <Pill {...badge} />}
+            {badge && (onGuide && badge.icon ? <Icon name={badge.icon} size={14} /> : <Pill {...badge} />)}
             <AppText variant="gap" tone={tone} {...LINE} style={styles.figure}>
               {!onGuide && figure}
             </AppText>

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import useCarMark from '../../hooks/live/useCarMark';
 import { useCarName, useMyId } from '../../hooks/live/useMember';
 import useShown from '../../hooks/live/useShown';
 import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import { space } from '../../theme/tokens';
 import AppText from '../base/AppText';
+import Icon from '../base/Icon';
 import { neighbourWords } from './car-words';
 import Figure from './Figure';
 
@@ -28,6 +30,7 @@ export default function Neighbour({ side }) {
     ),
   );
   const carName = useCarName(car?.userId);
+  const mark = useCarMark(car?.userId);
   const { nobody, align } = SIDES[side];
   const { label = SIDES[side].label, gap, detail, name } = car ? { ...car, name: carName } : nobody;
   const small = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
@@ -36,7 +39,9 @@ export default function Neighbour({ side }) {
       testID={`glance-${side}`}
       accessible
       aria-label={
-        car ? [`${label}: ${name}`, /\d/.test(gap) && gap, detail].filter(Boolean).join(', ') : name
+        car
+          ? [`${label}: ${name}`, /\d/.test(gap) && gap, detail, mark?.label].filter(Boolean).join(', ')
+          : name
       }
       style={[styles.side, { alignItems: align }]}
     >
@@ -46,6 +51,7 @@ export default function Neighbour({ side }) {
       <Figure text={gap} tone={car ? 'ink' : 'inkSoft'} />
       <View style={styles.who}>
         {detail && <AppText variant="meta" {...small} style={styles.detail}>{`${detail} ·`}</AppText>}
+        {mark && <Icon name={mark.icon} size={13} tone={mark.status === 'danger' ? 'danger' : 'ink'} />}
         <AppText variant="meta" tone={car ? 'ink' : 'inkSoft'} {...small} style={styles.name}>
           {name}
         </AppText>
@@ -56,7 +62,7 @@ export default function Neighbour({ side }) {
 
 const styles = StyleSheet.create({
   side: { flex: 1, paddingTop: space.hair },
-  who: { maxWidth: '97%', flexDirection: 'row', gap: space.xs },
+  who: { maxWidth: '97%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   detail: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   name: { flexShrink: 1 },
 });

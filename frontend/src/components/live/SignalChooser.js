@@ -40,7 +40,7 @@ export default function SignalChooser({ onClose }) {
               key={kind}
               label={label}
               onPress={() => send(kind)}
-              style={[styles.signal, { backgroundColor: palette[ground] }]}
+              style={[styles.signal, { backgroundColor: palette[ground], borderColor: palette.outline }]}
             >
               <Icon name={icon} size={26} tone={tone} />
               <AppText variant="mark" tone={tone} centered allowFontScaling={false} style={styles.label}>
@@ -63,7 +63,14 @@ export default function SignalChooser({ onClose }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs + space.hair },
   signals: { height: GLANCE_HEIGHT, paddingVertical: space.xs + space.hair },
-  signal: { flex: 1, alignItems: 'center', gap: space.xs, paddingTop: space.md, borderRadius: radius.md },
+  signal: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
   label: { maxWidth: 62 },
   wide: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import useMySignal from '../../hooks/live/useMySignal';
 import useShown from '../../hooks/live/useShown';
 import { convoy } from '../../services/convoy';
 import { formatClock } from '../../services/dates';
+import useClosureBanner from '../trip/useClosureBanner';
 import BannerStack from './BannerStack';
 import { SIGNAL_MARKS } from './car-marks';
 import { GUIDE_LABEL } from './car-words';
@@ -19,6 +20,7 @@ const SLOW_ROUTE_MS = 3000;
 const BANNER_LOOKS = {
   destination: { look: 'news', icon: 'flag-checkered' },
   alert: { look: 'warning', icon: 'triangle-exclamation' },
+  closure: { look: 'warning', icon: 'road-barrier' },
   back: { look: 'good', icon: 'circle-check' },
   member: { look: 'plain', icon: 'user-group' },
   leader: { look: 'plain', icon: 'crown' },
@@ -36,7 +38,7 @@ const unsentText = (kind) =>
     ? `“${SIGNAL_MARKS[kind].label}” is not sent yet. It goes out when you are back online.`
     : 'The others still see your signal. It clears when you are back online.';
 
-export default function TripBanners({ trip, task, most, onGuide }) {
+export default function TripBanners({ trip, task, most, onGuide, onReroute }) {
   const myId = useMyId();
   const leads = myId === trip.leaderId;
   const mySignal = useMySignal();
@@ -53,8 +55,8 @@ export default function TripBanners({ trip, task, most, onGuide }) {
   );
   // The convoy drives on well without a route, so the leader need not keep looking at this.
   const [acceptedVersion, acceptNoRoute] = useState(null);
-  const action = (label, job) => ({ label, onPress: () => task.run(job) });
   const routeIsSlow = useLasting(awaitsRoute, SLOW_ROUTE_MS);
+  const closure = useClosureBanner(trip, onReroute);
   const troubledId = banner && carInTrouble(banner, myId);
   const isLocated = useShown(live.cars, ({ rows }) => rows[troubledId]?.lat != null);
   function guideToTroubled() {
@@ -75,26 +77,30 @@ export default function TripBanners({ trip, task, most, onGuide }) {
       icon: 'tower-broadcast',
       text: unsentText(mySignal.kind),
     },
-    banner && {
-      id: banner.kind,
-      ...lookOf(banner),
-      text: banner.text,
-      action: isLocated && { label: GUIDE_LABEL, onPress: guideToTroubled },
-      onDismiss: live.dismissBanner,
-    },
+    // The closure's own banner says the same, and offers a way round.
+    banner &&
+      !(closure && banner.kind === 'closure') && {
+        id: banner.kind,
+        ...lookOf(banner),
+        text: banner.text,
+        action: isLocated && { label: GUIDE_LABEL, onPress: guideToTroubled },
+        onDismiss: live.dismissBanner,
+      },
     pauseAt && {
       id: 'pause',
       look: 'plain',
       icon: 'circle-pause',
       text: `Sharing pauses at ${formatClock(pauseAt)}.`,
-      action: action('Keep sharing', live.keepSharing),
+      action: { label: 'Keep sharing', onPress: () => task.run(live.keepSharing) },
     },
-    connection === 'offline' && {
-      id: 'offline',
-      look: 'warning',
-      icon: 'tower-broadcast',
-      text: 'Offline. Cars are where last seen.',
-    },
+    closure,
+    connection === 'offline' &&
+      mySignal.delivery !== 'unsent' && {
+        id: 'offline',
+        look: 'warning',
+        icon: 'tower-broadcast',
+        text: 'Offline. Cars are where last seen.',
+      },
     routeIsSlow && { id: 'awaited-route', look: 'plain', icon: 'route', text: 'Getting the new route…' },
     leads &&
       !awaitsRoute &&
@@ -105,7 +111,7 @@ export default function TripBanners({ trip, task, most, onGuide }) {
         look: 'warning',
         icon: 'route',
         text: 'This trip has no route.',
-        action: action('Try again', live.rerouteAll),
+        action: { label: 'Try again', onPress: onReroute },
         onDismiss: () => acceptNoRoute(trip.routeVersion),
       },
     canRerouteAll &&
@@ -114,7 +120,7 @@ export default function TripBanners({ trip, task, most, onGuide }) {
         look: 'plain',
         icon: 'route',
         text: 'You are off the route.',
-        action: action('Route everyone from here', live.rerouteAll),
+        action: { label: 'Route everyone from here', onPress: onReroute },
       },
   ];
   return <BannerStack banners={banners} most={most} />;

@@ -8,12 +8,15 @@ import OrderRow from './OrderRow';
 import SlidingRows from './SlidingRows';
 
 /** The open sheet's `tab`: 'convoy' or 'fuel'. */
-export default function TripList({ trip, tab, onRefuel, ...rows }) {
+export default function TripList({ trip, tab, onFuelAhead, onRefuel, ...rows }) {
   if (tab === 'fuel') {
     return (
       <View>
         <SlidingRows Row={FuelRow} {...rows} />
-        <Button kind="quiet" icon="gas-pump" label="Log a refuel" onPress={onRefuel} />
+        <View style={styles.buttons}>
+          {trip.route && <Button kind="quiet" icon="gas-pump" label="Fuel ahead" onPress={onFuelAhead} />}
+          <Button kind="quiet" icon="plus" label="Log a refuel" onPress={onRefuel} />
+        </View>
       </View>
     );
   }
@@ -25,4 +28,7 @@ export default function TripList({ trip, tab, onRefuel, ...rows }) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginHorizontal: space.lg, marginTop: space.xs } });
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+  notice: { marginHorizontal: space.lg, marginTop: space.xs },
+});
