@@ -44,7 +44,7 @@ function failureOfError(error) {
 
 /**
  * Calls under /api/v1. Each takes `(path, body?, options?)`, gives the answer's body and throws ApiFailure.
- * Options: `timeoutMs`, an abort `signal`, `public` for a call that needs no session, and `isLarge` for one
+ * Options: `timeoutMs`, an abort `signal`, the `contentType` of a body that is not JSON, `public` for a call that needs no session, and `isLarge` for one
  * whose timeout counts only silence, with `onProgress` called whenever that is broken.
  */
 export function createApi({ device, settings }) {
@@ -79,7 +79,7 @@ export function createApi({ device, settings }) {
         url: `${server}/api/v1${path}`,
         data: body ?? undefined,
         headers: {
-          'Content-Type': body == null ? false : 'application/json',
+          'Content-Type': body == null ? false : (options.contentType ?? 'application/json'),
           'Convoy-Protocol': PROTOCOL,
           Authorization: token && `Bearer ${token}`,
         },

@@ -31,7 +31,7 @@ function appStateChanged(state, { inFront }, now) {
 
 function outboxChanged(state, { entries }) {
   const untold = entries
-    .filter(({ action }) => action in REASON_BY_ACTION)
+    .filter(({ action, silent }) => action in REASON_BY_ACTION && !silent)
     .map(({ tripId, tripName, action }) => ({ tripId, tripName: tripName ?? 'your trip', action }));
   const changes = untold.length + state.untold.length > 0 ? { untold } : {};
   return step(state, changes, wantsLink(state) && { type: 'hurryLink' });

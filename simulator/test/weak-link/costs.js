@@ -4,7 +4,8 @@ const STEP_MS = 100;
 export async function costUntil({ run }, { link }, condition, limitMs = 120_000) {
   const [up, down] = [link.bytesUp, link.bytesDown];
   for (let ms = 0; ms <= limitMs; ms += STEP_MS) {
-    if (condition()) return { ms, bytesDown: link.bytesDown - down, bytes: link.bytesUp - up + link.bytesDown - down };
+    if (condition())
+      return { ms, bytesDown: link.bytesDown - down, bytes: link.bytesUp - up + link.bytesDown - down };
     await run(STEP_MS);
   }
   throw new Error(`Not within ${limitMs} ms: ${condition}`);

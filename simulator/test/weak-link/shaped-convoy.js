@@ -14,7 +14,11 @@ const heardMs = (car) => car.device.player.heard.samples / 16;
  * shaped `link` of its own. Once a link is shaped, move time with `run`, since `fleet.run` would wait for ever.
  * `options` go to the fleet.
  */
-export async function startShapedConvoy(t, count, { stops = [stopAt('Lake', 30_000)], ...options } = {}) {
+export async function startShapedConvoy(
+  t,
+  count,
+  { stops = [stopAt('Lake', 30_000)], from = START, ...options } = {},
+) {
   const fleet = await startFleet(t, options);
   const crew = await Promise.all(
     Array.from({ length: count }, async (_, index) => {
@@ -24,7 +28,7 @@ export async function startShapedConvoy(t, count, { stops = [stopAt('Lake', 30_0
     }),
   );
   const run = (ms) => runLinks(fleet.clock, ms);
-  const { inviteCode } = await crew[0].lead({ name: 'Sunday run', from: START, stops });
+  const { inviteCode } = await crew[0].lead({ name: 'Sunday run', from, stops });
   for (const car of crew.slice(1)) await car.join(inviteCode);
   await fleet.runUntil(() => crew.every((car) => statusOf(car) === 'idle'));
   // Spread out in time, as real phones are, so that the relay sends a batch in every window.
