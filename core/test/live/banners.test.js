@@ -45,3 +45,15 @@ test('a banner is still there when a locked phone is picked up', () => {
 
   assert.equal(shownAfter(1), 'Castle');
 });
+
+test("a signal replaces its own car's last one, and another car's waits behind it", () => {
+  const { show, shownAfter } = setUp();
+  show({ kind: 'signal', userId: 'van', signal: 'stop', text: 'Van needs a stop' });
+  show({ kind: 'signal', userId: 'camper', signal: 'fuel', text: 'Camper needs fuel' });
+  show({ kind: 'signal', userId: 'camper', signal: 'brokenDown', text: 'Camper has broken down' });
+
+  assert.deepEqual(
+    [shownAfter(14), shownAfter(1), shownAfter(15)],
+    ['Camper has broken down', 'Van needs a stop', undefined],
+  );
+});
