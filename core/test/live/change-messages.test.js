@@ -31,3 +31,11 @@ test('via points, new labels and a trip that never had stops are not announced',
   assert.deepEqual(told([INN, LAKE], [{ ...INN, label: 'Lunch' }, LAKE]), []);
   assert.deepEqual(told([], []), []);
 });
+
+test('a road that closes on the line is told to the leader, once', () => {
+  const open = { members: [], stops: [LAKE], leaderId: 'me', routeVersion: 1, closuresM: [] };
+  const closed = { ...open, closuresM: [4000] };
+  const kinds = (...change) => changeMessages(...change).map(({ kind }) => kind);
+  assert.deepEqual(kinds(open, closed, 'me'), ['closure']);
+  assert.deepEqual([kinds(closed, closed, 'me'), kinds(open, closed, 'other')], [[], []]);
+});
