@@ -65,6 +65,15 @@ test('a signal outlasts its sender’s connection, both apps’ restarts and the
   assert.deepEqual(bannersOf(leader, 'signal'), ['Camper has broken down.']);
 });
 
+test('a signal that both its sender and the server have forgotten goes from the other phones too', async (t) => {
+  const { fleet, crew } = await convoy(t, { onDisk: true });
+  const [leader, camper] = crew;
+  await camper.convoy.live.signal('stop');
+  await fleet.run(1);
+  await fleet.restartServer(() => camper.relaunch());
+  await fleet.runUntil(() => signalOn(leader, camper) === undefined);
+});
+
 test('a signal goes when its car pauses, and does not come back with it', async (t) => {
   const { fleet, crew } = await convoy(t);
   const [leader, camper] = crew;

@@ -44,8 +44,8 @@ function failureOfError(error) {
 
 /**
  * Calls under /api/v1. Each takes `(path, body?, options?)`, gives the answer's body and throws ApiFailure.
- * Options: `timeoutMs`, an abort `signal`, the `contentType` of a body that is not JSON, `public` for a call that needs no session, and `isLarge` for one
- * whose timeout counts only silence, with `onProgress` called whenever that is broken.
+ * Options: `timeoutMs`, an abort `signal`, `public` for a call that needs no session, the `contentType` of a body
+ * that is not JSON, and `isLarge` for a call whose timeout counts only silence, with an `onProgress` callback.
  */
 export function createApi({ device, settings }) {
   const serverUrl = () => settings.store.getState().serverUrl;

@@ -1,7 +1,7 @@
 import { settleRoute, wantsLine } from './awaited-route.js';
 import { EXIT_EVENTS, REASON_BY_ACTION, stopIfLive } from './exits.js';
 import { countDown, ROAD_EVENTS } from './on-the-road.js';
-import { sendSignal, settleSignals } from './signals.js';
+import { hasSignalToTell, sendSignal, settleSignals } from './signals.js';
 import { START_EVENTS } from './starts.js';
 import {
   andThen,
@@ -85,7 +85,7 @@ function switchOns(before, after, event) {
     begins(isSharing) && [
       { type: 'attachVoice', speakerId: event.speakerId, serverTime: event.serverTime },
       { type: 'connectCars' },
-      sendSignal(after),
+      ...(hasSignalToTell(after) ? [sendSignal(after)] : []),
       { type: 'sendOutbox' },
     ],
     wantsLine(after) && [{ type: 'fetchLine' }],

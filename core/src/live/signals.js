@@ -15,6 +15,10 @@ export const sendSignal = ({ signals, unsentSignal, userId }) => ({
   kind: unsentSignal ? unsentSignal.kind : (signals[userId] ?? null),
 });
 
+/** A restarted app has forgotten its signal. If the server has too, the others must hear that there is none. */
+export const hasSignalToTell = ({ signals, unsentSignal, userId, wasRestored }) =>
+  unsentSignal !== null || userId in signals || wasRestored;
+
 export function signalTapped(state, { kind }) {
   const tapped = { ...state, unsentSignal: { kind } };
   return step(tapped, {}, isSharing(state) && sendSignal(tapped));

@@ -47,7 +47,7 @@ function restore(state, { lastCall, openDriveTripId, lastRanAtMs }, now) {
   // The recorder closes a drive that was cut off long ago, and sharing must not then start again unasked.
   const isUnderWay = openDriveTripId || now.wallMs - lastRanAtMs < MOMENTS_AGO_MS;
   if (!isUnderWay || lastCall === 'pause') return pause(state);
-  return isPauseDue(state, now) ? pauseAtDestination(state) : beginRecording(state);
+  return isPauseDue(state, now) ? pauseAtDestination(state) : beginRecording(state, { wasRestored: true });
 }
 
 function accountOpened(state, event, now) {

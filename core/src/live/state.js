@@ -16,6 +16,8 @@ export const CLOSED = {
   // Each car's signal by user id, as the server confirmed it, and `{kind}` while mine has yet to be.
   signals: {},
   unsentSignal: null,
+  // The trip was live when the app was last closed.
+  wasRestored: false,
   // The server's clock less the phone's, at the last join.
   serverAheadMs: 0,
   skippedStopIds: [],
