@@ -8,6 +8,7 @@ import LoadingState from '../components/base/LoadingState';
 import DriveReport from '../components/drive/DriveReport';
 import RenameDialog from '../components/drive/RenameDialog';
 import Page from '../components/layout/Page';
+import DriveAgain from '../components/trip/DriveAgain';
 import useDrive from '../hooks/useDrive';
 import useTask from '../hooks/useTask';
 import useVehicle from '../hooks/useVehicle';
@@ -47,6 +48,7 @@ export default function DriveDetailScreen({ navigation, route }) {
       action={{ icon: 'pen', label: 'Rename', onPress: () => setDialog('rename') }}
     >
       <DriveReport drives={[drive]} />
+      {Boolean(drive.tripId) && <DriveAgain load={() => convoy.trips.get(drive.tripId)} />}
       <TaskError task={exporting} />
       <Button
         kind="outline"
