@@ -99,7 +99,7 @@ describeInBrowser('seeing and shaping a route', {}, (world) => {
     await leader.sees(/No road leads to .+\. The route covers the rest\./);
     await leader.tap('Cancel');
 
-    await leader.tab('Fuel').click();
+    await leader.tab(/^Fuel/).click();
     await leader.tap('Fuel ahead');
     await leader.sees(/Stations on the route within 25 km, which Camper can reach/);
     assert.equal(await leader.button(/^Lakeside Fuel/).count(), 0);

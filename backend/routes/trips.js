@@ -36,20 +36,20 @@ export default async function tripRoutes(app) {
     });
   });
 
+  const withoutLine = (trip) => (trip.route ? { ...trip, route: routeHead(trip.route) } : trip);
+
   // The app fetches each line once, by itself, and says so by naming its protocol.
-  app.addHook('preSerialization', async ({ headers }, reply, answer) => {
-    if (!headers['convoy-protocol']) return answer;
-    if (answer.trips) return { trips: answer.trips.map((trip) => ({ ...trip, route: null })) };
-    return answer.route ? { ...answer, route: routeHead(answer.route) } : answer;
-  });
+  app.addHook('preSerialization', async ({ headers }, reply, answer) =>
+    headers['convoy-protocol'] ? withoutLine(answer) : answer,
+  );
 
   const options = (summary, answer, schema) => ({
     schema: { tags: ['Trips'], summary, response: answer ? { 200: answer } : noContent, ...schema },
   });
   const callerOf = (request) => ({ userId: request.user.id, network: request.network });
 
-  app.get('/trips', options('List my trips that have not ended', tripsAnswer), async (request) => ({
-    trips: await trips.list(request.user.id),
+  app.get('/trips', options('List my open trips, without their lines', tripsAnswer), async (request) => ({
+    trips: (await trips.list(request.user.id)).map(withoutLine),
   }));
 
   app.post(

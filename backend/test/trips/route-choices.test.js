@@ -115,5 +115,5 @@ test('relabelling a stop keeps the line, and the app is sent no line with a trip
     );
   const head = (await asApp(`/trips/${trip.id}`)).route;
   assert.deepEqual([head.line, head.stopsM], [undefined, route.stopsM]);
-  assert.equal((await asApp('/trips')).trips[0].route, null);
+  assert.deepEqual(bodyOf(await leader.call('GET', '/trips')).trips[0].route, head);
 });

@@ -90,7 +90,7 @@ export default function PlaceFinder({ onPick, route: givenRoute, stops = [], pin
           <Button icon="location-dot" label={`Use ${pin.label}`} onPress={() => pick(pin)} />
         ) : (
           <AppText variant="meta" tone="inkSoft" centered>
-            Or long-press to drop a pin. Routes end where {mapName} does.
+            Or long-press to drop a pin.{info && ` This server’s map covers ${info.name}.`}
           </AppText>
         ))}
     </View>
