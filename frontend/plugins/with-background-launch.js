@@ -1,4 +1,5 @@
-const { CodeGenerator, withAppDelegate, withInfoPlist } = require('expo/config-plugins');
+const { withInfoPlist } = require('expo/config-plugins');
+const withLaunchCode = require('./with-launch-code');
 
 // With scenes, which Xcode 27 requires, Expo starts JavaScript when a window connects. A launch for a fix or
 // a background task has no window, so it is started here. A window that comes later joins the same runtime.
@@ -11,19 +12,6 @@ const START_WITHOUT_WINDOW = `    DispatchQueue.main.asyncAfter(deadline: .now()
         devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
     }`;
 
-const withStartWithoutWindow = (config) =>
-  withAppDelegate(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      tag: 'convoy-background-launch',
-      src: mod.modResults.contents,
-      newSrc: START_WITHOUT_WINDOW,
-      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
-      offset: 0,
-      comment: '    //',
-    }).contents;
-    return mod;
-  });
-
 // expo-task-manager declares this mode for every app, and App Review refuses one that is not used.
 const withoutFetchMode = (config) =>
   withInfoPlist(config, (mod) => {
@@ -31,4 +19,5 @@ const withoutFetchMode = (config) =>
     return mod;
   });
 
-module.exports = (config) => withoutFetchMode(withStartWithoutWindow(config));
+module.exports = (config) =>
+  withoutFetchMode(withLaunchCode(config, { tag: 'convoy-background-launch', swift: START_WITHOUT_WINDOW }));

@@ -1,4 +1,4 @@
-const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
+const withLaunchCode = require('./with-launch-code');
 
 // expo-sqlite keeps its files in Documents/SQLite, which iOS copies to iCloud. Drives are backed up to the
 // user's own server and nowhere else. AsyncStorage excludes itself, and Android has allowBackup.
@@ -11,14 +11,4 @@ const EXCLUDE_FROM_BACKUP = `    var drivesFolder = FileManager.default.urls(for
     try? drivesFolder.setResourceValues(noBackup)`;
 
 module.exports = (config) =>
-  withAppDelegate(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      tag: 'convoy-no-drive-backup',
-      src: mod.modResults.contents,
-      newSrc: EXCLUDE_FROM_BACKUP,
-      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
-      offset: 0,
-      comment: '    //',
-    }).contents;
-    return mod;
-  });
+  withLaunchCode(config, { tag: 'convoy-no-drive-backup', swift: EXCLUDE_FROM_BACKUP });
