@@ -58,3 +58,9 @@ test('/privacy holds every word of docs/privacy.md, with no script and no dead l
   assert.deepEqual(wordsOf(shown), wordsOf(source.replace(/\]\([^)]*\)/g, ']')));
   assert.doesNotMatch(page, /<script|href="[^":]*"/);
 });
+
+test('under compose, the link settings reach the server, and IPv6 phones keep their own addresses', () => {
+  const compose = readFileSync(new URL('../../../compose.yaml', import.meta.url), 'utf8');
+  for (const name of Object.keys(SETTINGS)) assert.ok(compose.includes(`${name}: \${${name}:-}`), name);
+  assert.match(compose, /^networks:\n +default:\n +enable_ipv6: true$/m);
+});
