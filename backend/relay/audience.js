@@ -1,4 +1,4 @@
-import { frameOnce, lineTo } from './framing.js';
+import { frameOnce, listenerOf } from './framing.js';
 import { CUT_LISTENER_AT, SKIP_LISTENER_AT, SKIP_LISTENER_AT_BYTES } from './limits.js';
 
 export const backlogOf = (connection) => connection.writeBuffer.length;
@@ -11,30 +11,30 @@ export const cutOff = (connection) => connection.transport.socket.terminate();
 
 /** This node's sockets in one Socket.IO room, by user. */
 export function createAudience(io, roomName) {
-  const lines = new Map();
+  const listeners = new Map();
 
   return {
-    sockets: () => [...lines.values()].map(({ socket }) => socket),
-    isEmpty: () => lines.size === 0,
+    sockets: () => [...listeners.values()].map(({ socket }) => socket),
+    isEmpty: () => listeners.size === 0,
 
     add(userId, socket) {
-      lines.set(userId, lineTo(socket));
+      listeners.set(userId, listenerOf(socket));
       socket.join(roomName);
     },
     remove(userId) {
-      lines.get(userId).socket.leave(roomName);
-      lines.delete(userId);
+      listeners.get(userId).socket.leave(roomName);
+      listeners.delete(userId);
     },
 
-    tell: (userId, event, payload) => lines.get(userId)?.socket.emit(event, payload),
-    protocolOf: (userId) => lines.get(userId)?.protocol,
+    tell: (userId, event, payload) => listeners.get(userId)?.socket.emit(event, payload),
+    protocolOf: (userId) => listeners.get(userId)?.protocol,
 
     /**
      * For what a listener must not miss. One that cannot keep up reconnects and gets the whole state.
      * `inProtocol(payload, protocol)` fits it to each listener.
      */
     announce(event, payload, inProtocol = () => payload) {
-      for (const { socket, connection, protocol } of [...lines.values()]) {
+      for (const { socket, connection, protocol } of [...listeners.values()]) {
         socket.emit(event, inProtocol(payload, protocol));
         if (backlogOf(connection) > CUT_LISTENER_AT) cutOff(connection);
       }
@@ -46,11 +46,11 @@ export function createAudience(io, roomName) {
      */
     stream(event, payloadFor) {
       let framed = null;
-      for (const line of lines.values()) {
-        const payload = isBehind(line) ? null : payloadFor(line);
+      for (const listener of listeners.values()) {
+        const payload = isBehind(listener) ? null : payloadFor(listener);
         if (payload === null) continue;
         if (framed?.payload !== payload) framed = { payload, send: frameOnce(io, event, payload) };
-        framed.send(line);
+        framed.send(listener);
       }
     },
   };

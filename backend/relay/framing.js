@@ -10,7 +10,7 @@ const frameOf = (data, opcode) =>
   Sender.frame(data, { opcode, fin: true, mask: false, rsv1: false, readOnly: true });
 
 /** A socket's layers, looked up once: each link of the chain would be a cache miss on every send. */
-export const lineTo = (socket) => ({
+export const listenerOf = (socket) => ({
   socket,
   connection: socket.conn,
   wire: socket.conn.request.socket,
@@ -18,7 +18,7 @@ export const lineTo = (socket) => ({
   protocol: socket.data.protocol,
 });
 
-/** Returns `send(line)` for this event. */
+/** Returns `send(listener)` for this event. */
 export function frameOnce(io, event, payload) {
   const data = [event, payload];
   const [text, ...attachments] = io.encoder.encode({ type: SOCKET_IO_EVENT, nsp: '/', data });
