@@ -90,7 +90,7 @@ describeInBrowser('seeing and shaping a route', {}, (world) => {
 
   test('mid-drive, a station ahead is added where it lies, and a place with no road is named first', async (t) => {
     const leader = await world.driver(t, 'Red van', { at: MILLBECK });
-    const trip = await driveTogether([leader], [SUMMIT, ALDERFORD, HIGHMERE]);
+    const trip = await driveTogether([leader], [SUMMIT, { label: 'Alderford', ...ALDERFORD }, HIGHMERE]);
     await addCar(t, world, trip, { name: 'Camper', atM: 300, vehicle: { level: 2 } });
     await leader.testId('car-marker').nth(1).waitFor();
 
