@@ -7,6 +7,7 @@ services:
     restart: unless-stopped
     environment:
       DOMAIN: ${DOMAIN:-localhost}
+      NODES: ${NODES:-server:8000}
     ports:
       - 80:80
       - 443:443
