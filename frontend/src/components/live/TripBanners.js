@@ -1,37 +1,15 @@
-import { carInTrouble, isGoodNews } from '@convoy/core/live/banners';
-import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-
 import useDriveBanners from '../../hooks/live/useDriveBanners';
-import useLasting from '../../hooks/live/useLasting';
-import { useMyId } from '../../hooks/live/useMember';
 import useMySignal from '../../hooks/live/useMySignal';
+import useNewsBanner from '../../hooks/live/useNewsBanner';
+import useRouteBanner from '../../hooks/live/useRouteBanner';
 import useShown from '../../hooks/live/useShown';
 import { convoy } from '../../services/convoy';
 import { formatClock } from '../../services/dates';
 import useClosureBanner from '../trip/useClosureBanner';
 import BannerStack from './BannerStack';
 import { SIGNAL_MARKS } from './car-marks';
-import { GUIDE_LABEL } from './car-words';
 
 const { live } = convoy;
-const SLOW_ROUTE_MS = 3000;
-
-const BANNER_LOOKS = {
-  destination: { look: 'news', icon: 'flag-checkered' },
-  alert: { look: 'warning', icon: 'triangle-exclamation' },
-  closure: { look: 'warning', icon: 'road-barrier' },
-  back: { look: 'good', icon: 'circle-check' },
-  member: { look: 'plain', icon: 'user-group' },
-  leader: { look: 'plain', icon: 'crown' },
-  info: { look: 'plain', icon: 'circle-info' },
-};
-
-function lookOf(banner) {
-  if (isGoodNews(banner)) return BANNER_LOOKS.back;
-  const mark = SIGNAL_MARKS[banner.signal];
-  return mark ? { look: mark.status, icon: mark.icon } : BANNER_LOOKS[banner.kind];
-}
 
 const unsentText = (kind) =>
   kind
@@ -39,30 +17,13 @@ const unsentText = (kind) =>
     : 'The others still see your signal. It clears when you are back online.';
 
 export default function TripBanners({ trip, task, most, onGuide, onReroute }) {
-  const myId = useMyId();
-  const leads = myId === trip.leaderId;
-  const mySignal = useMySignal();
   const driveBanners = useDriveBanners(task);
-  const { banner, connection, canRerouteAll, pauseAt, awaitsRoute } = useShown(
-    live.store,
-    useShallow(({ banner, connection, canRerouteAll, pauseAt, awaitedRoute }) => ({
-      awaitsRoute: Boolean(awaitedRoute),
-      banner,
-      connection,
-      canRerouteAll,
-      pauseAt,
-    })),
-  );
-  // The convoy drives on well without a route, so the leader need not keep looking at this.
-  const [acceptedVersion, acceptNoRoute] = useState(null);
-  const routeIsSlow = useLasting(awaitsRoute, SLOW_ROUTE_MS);
+  const news = useNewsBanner(onGuide);
   const closure = useClosureBanner(trip, onReroute);
-  const troubledId = banner && carInTrouble(banner, myId);
-  const isLocated = useShown(live.cars, ({ rows }) => rows[troubledId]?.lat != null);
-  function guideToTroubled() {
-    live.dismissBanner();
-    onGuide(troubledId);
-  }
+  const route = useRouteBanner(trip, onReroute);
+  const mySignal = useMySignal();
+  const connection = useShown(live.store, (state) => state.connection);
+  const pauseAt = useShown(live.store, (state) => state.pauseAt);
   const banners = [
     ...driveBanners,
     connection === 'outdated' && {
@@ -77,15 +38,8 @@ export default function TripBanners({ trip, task, most, onGuide, onReroute }) {
       icon: 'tower-broadcast',
       text: unsentText(mySignal.kind),
     },
-    // The closure's own banner says the same, and offers a way round.
-    banner &&
-      !(closure && banner.kind === 'closure') && {
-        id: banner.kind,
-        ...lookOf(banner),
-        text: banner.text,
-        action: isLocated && { label: GUIDE_LABEL, onPress: guideToTroubled },
-        onDismiss: live.dismissBanner,
-      },
+    // A closure's own banner says the same as the news of it, and offers a way round.
+    news?.id !== closure.id && news,
     pauseAt && {
       id: 'pause',
       look: 'plain',
@@ -101,27 +55,7 @@ export default function TripBanners({ trip, task, most, onGuide, onReroute }) {
         icon: 'tower-broadcast',
         text: 'Offline. Cars are where last seen.',
       },
-    routeIsSlow && { id: 'awaited-route', look: 'plain', icon: 'route', text: 'Getting the new route…' },
-    leads &&
-      !awaitsRoute &&
-      !trip.route &&
-      trip.routeProblem &&
-      trip.routeVersion !== acceptedVersion && {
-        id: 'no-route',
-        look: 'warning',
-        icon: 'route',
-        text: 'This trip has no route.',
-        action: { label: 'Try again', onPress: onReroute },
-        onDismiss: () => acceptNoRoute(trip.routeVersion),
-      },
-    canRerouteAll &&
-      trip.route && {
-        id: 'reroute',
-        look: 'plain',
-        icon: 'route',
-        text: 'You are off the route.',
-        action: { label: 'Route everyone from here', onPress: onReroute },
-      },
+    route,
   ];
   return <BannerStack banners={banners} most={most} />;
 }
