@@ -1,6 +1,6 @@
 import { distanceM } from '../geo/distance.js';
 import { isSameUnit, kmhOver } from '../units/convert.js';
-import { MOVING_KMH } from './motion.js';
+import { MAX_SPEED_KMH, MOVING_KMH } from './motion.js';
 
 const DRIFT_M = 30;
 const GAP_MS = 10_000;
@@ -133,9 +133,12 @@ export function reasonNotSaved({ last, distanceM, movingTimeS }) {
   return distanceM < MIN_DRIVE_M && movingTimeS < MIN_DRIVE_S ? 'Drive not saved: too short' : null;
 }
 
-/** A crawl under 3 km/h is distance but not moving time, so the plain quotient can pass the top speed. */
+/**
+ * A crawl under 3 km/h is distance but not moving time, so the plain quotient can pass the top speed. A top speed
+ * of 0 was never measured.
+ */
 export const averageSpeedKmh = ({ distanceKm, movingTimeS, topSpeedKmh }) =>
-  movingTimeS > 0 ? Math.min(topSpeedKmh, (distanceKm / movingTimeS) * 3600) : 0;
+  movingTimeS > 0 ? Math.min(topSpeedKmh || MAX_SPEED_KMH, (distanceKm / movingTimeS) * 3600) : 0;
 
 /** The figures of several drives taken as one. Fuel adds up only where all have it in one unit. */
 export function totalOf(drives) {

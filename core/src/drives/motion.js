@@ -10,7 +10,7 @@ const STRAIGHT_STEPS = 4;
 const STRAIGHTNESS = 0.8;
 const CLEARLY_MOVING_KMH = 8;
 const MAX_CHANGE_KMH_PER_S = 30;
-const MAX_SPEED_KMH = 400;
+export const MAX_SPEED_KMH = 400;
 
 const speedBetween = (from, to) => kmhOver(distanceM(from, to), to.ts - from.ts);
 

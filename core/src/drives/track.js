@@ -1,6 +1,6 @@
 import { roundTo } from '../units/convert.js';
 import { acceptFix, startFixFilter } from './fix-filter.js';
-import { breakMetrics, measurePoint, startMetrics } from './metrics.js';
+import { averageSpeedKmh, breakMetrics, measurePoint, startMetrics } from './metrics.js';
 
 const CLOCK_SLACK_MS = 60_000;
 
@@ -59,8 +59,8 @@ export function advanceTrack(track, raw, phone) {
   };
 }
 
-export const figuresOf = ({ distanceM, movingTimeS, topSpeedKmh }) => ({
-  distanceKm: roundTo(distanceM / 1000, 3),
-  movingTimeS: Math.round(movingTimeS),
-  topSpeedKmh: roundTo(topSpeedKmh, 1),
-});
+/** A drive with too few points to hold a top speed went at least as fast as its average. */
+export function figuresOf({ distanceM, movingTimeS, topSpeedKmh }) {
+  const figures = { distanceKm: roundTo(distanceM / 1000, 3), movingTimeS: Math.round(movingTimeS) };
+  return { ...figures, topSpeedKmh: roundTo(topSpeedKmh, 1) || roundTo(averageSpeedKmh(figures), 1) };
+}

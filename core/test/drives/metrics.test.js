@@ -85,6 +85,13 @@ test('top speed has to be held over three points', () => {
   assert.equal(figures(speeds.map((speedKmh, s) => fixAt(s, s * 15, { speedKmh }))).topSpeedKmh, 70);
 });
 
+test('a drive too sparse to hold a speed has its average as its top speed', () => {
+  const drive = figures([fixAt(0, 0, { speedKmh: null }), fixAt(60, 1100, { speedKmh: null })]);
+  assert.deepEqual(drive, { distanceKm: 1.1, movingTimeS: 60, topSpeedKmh: 66 });
+  near(averageSpeedKmh(drive), 66, 0.01);
+  near(averageSpeedKmh({ ...drive, topSpeedKmh: 0 }), 66, 0.01);
+});
+
 test('a straight 2 km tunnel, 90 s with no fix: 2 km and 90 s are counted', () => {
   const before = steady({ seconds: 45, kmh: 80 });
   const after = steady({ seconds: 45, kmh: 80, fromS: 135, fromM: 3000 });
