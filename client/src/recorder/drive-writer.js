@@ -43,6 +43,7 @@ async function fileDrive(sql, recording, { stoppedAt, ownerId, vehicle }) {
 export function createDriveWriter(database, initial) {
   let recording = initial;
   let snapshotDueIn = 0;
+  let isFull = false;
   const unsaved = [];
   const enqueue = createSerialQueue();
 
@@ -66,6 +67,9 @@ export function createDriveWriter(database, initial) {
   return {
     recording: () => recording,
 
+    /** Whether the trace is about as long as the server takes. */
+    isFull: () => isFull,
+
     /** Takes the `{recording, writes, isReplayable}` that a rule of core/drives/recording gives. */
     advance(step) {
       recording = step.recording;
@@ -78,6 +82,7 @@ export function createDriveWriter(database, initial) {
         if (!isSnapshotDue) return;
         await rows.writeRecording(sql, saved);
         await rows.packFullPieces(sql, saved.drive.id);
+        isFull = await rows.isTraceFull(sql, saved.drive.id);
       }),
 
     /** Files the drive. With a `tripEnd`, its trip's drives are cut there in the same transaction. */

@@ -116,12 +116,37 @@ export function createRecorder({
     for (const fix of step.fixes) if (writer === current) fixListeners.tell(fix);
     pulseListeners.tell();
     await Promise.all([saving, silence.poke() ?? (rawFixes.length || recheckAccess())]);
+    if (writer === current && current.isFull()) await tryTo(continueInNewDrive);
+  }
+
+  function endingOf(finished, how) {
+    const { owner } = account.store.getState();
+    return { ...how, ownerId: owner.id, vehicle: tanks.vehicleAfter(finished.recording()) };
+  }
+
+  /** Saves the open drive and opens another like it. Location runs on, and fixes wait their turn behind this. */
+  function continueInNewDrive() {
+    const full = writer;
+    const { drive, crossings, hasMark } = full.recording();
+    const now = Math.round(clock.now());
+    const ending = endingOf(full, { save: true, stoppedAt: now });
+    const next = { ...startRecording({ ...drive, id: device.randomId() }, now), crossings, hasMark };
+    writer = null;
+    return enqueue(async () => {
+      try {
+        await full.finish(ending);
+        writer = createDriveWriter(database, next);
+      } finally {
+        writer ??= full;
+      }
+      await flush(writer);
+      await onFinished();
+    });
   }
 
   /** Files the drive once. If the disk refuses, the next `finish`, `start` or return to the app tries again. */
   function fileOnce(finished, how) {
-    const { owner } = account.store.getState();
-    const ending = { ...how, ownerId: owner.id, vehicle: tanks.vehicleAfter(finished.recording()) };
+    const ending = endingOf(finished, how);
     let outcome = null;
     return async () => {
       if (outcome) return outcome;

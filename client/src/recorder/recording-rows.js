@@ -7,6 +7,8 @@ import { readMark, readRecords, writeMark } from '../storage/rows.js';
 // The open drive's newest points are rows, so each is safe as soon as it comes. Older ones are packed
 // into pieces as the drive goes on, which keeps the table small and makes finishing quick.
 const POINTS_LEFT_OPEN = 10;
+// Room for the points that come before a full drive is filed.
+const SPARE_PIECES = 10;
 
 const SELECT_POINTS = 'SELECT ts, lat, lon, speed_kmh AS speedKmh, accuracy_m AS accuracyM FROM open_points';
 
@@ -43,10 +45,9 @@ export function applyWrite(sql, { point, withdrawnTs, leg }) {
 const countOpenPoints = async (sql) =>
   (await sql.getFirstAsync('SELECT count(*) AS count FROM open_points')).count;
 
-// Past the limit the last piece is written over, so that the trace still ends where the drive does.
 async function packOldest(sql, driveId) {
   const points = await sql.getAllAsync(`${SELECT_POINTS} ORDER BY ts LIMIT ?`, [PIECE_POINTS]);
-  await putPiece(sql, driveId, Math.min(MAX_PIECES - 1, await countPieces(sql, driveId)), packPoints(points));
+  await putPiece(sql, driveId, await countPieces(sql, driveId), packPoints(points));
   await sql.runAsync('DELETE FROM open_points WHERE ts <= ?', [points[points.length - 1].ts]);
 }
 
@@ -54,6 +55,9 @@ async function packOldest(sql, driveId) {
 export async function packFullPieces(sql, driveId) {
   while ((await countOpenPoints(sql)) >= PIECE_POINTS + POINTS_LEFT_OPEN) await packOldest(sql, driveId);
 }
+
+export const isTraceFull = async (sql, driveId) =>
+  (await countPieces(sql, driveId)) >= MAX_PIECES - SPARE_PIECES;
 
 export async function packAllPoints(sql, driveId) {
   while ((await countOpenPoints(sql)) > 0) await packOldest(sql, driveId);

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createConvoy } from '@convoy/client/convoy';
+import { unpackPoints } from '@convoy/core/drives/packing';
+import { MAX_PIECES } from '@convoy/core/schemas/drive';
 import { fixAt } from '../../../core/test/support/fixes.js';
 import { until } from '../support/until.js';
 import { countRows, databaseOf, startPhones } from './phones.js';
@@ -284,4 +286,29 @@ test('a drive that another phone has deleted goes when its trace is asked for', 
   await phone.convoy.sync.now();
   await assert.rejects(tablet.convoy.drives.trace(id), { message: /no longer in your account/ });
   assert.equal(await tablet.convoy.drives.get(id), null);
+});
+
+test('a drive whose trace is full is saved, and goes on as a new one with no point lost', async (t) => {
+  const { phone } = await startPhones(t);
+  const tripId = randomUUID();
+  await phone.setOnline(false);
+  await phone.start({ tripId, title: 'Long haul' });
+  const database = databaseOf(phone);
+  const addEmptyPiece = database.prepare("INSERT INTO pieces VALUES (?, ?, '')");
+  for (let number = 0; number < MAX_PIECES - 11; number += 1)
+    addEmptyPiece.run(phone.recording().drive.id, number);
+
+  await phone.drive(400, { batch: 600 });
+  assert.deepEqual(switches(phone), [true, true]);
+  await stop(phone);
+
+  const pieces = database.prepare('SELECT packed FROM pieces').pluck().all();
+  assert.equal(pieces.flatMap(unpackPoints).length, 24_001);
+  const drives = await phone.history();
+  assert.deepEqual(
+    drives.map((drive) => [drive.tripId, drive.title, drive.pieceCount <= MAX_PIECES]),
+    Array(2).fill([tripId, 'Long haul', true]),
+  );
+  assert.equal(Math.round(drives[0].distanceKm + drives[1].distanceKm), 400);
+  assert.equal(Math.round(phone.vehicle().currentLevel), 18);
 });
