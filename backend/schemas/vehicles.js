@@ -3,7 +3,7 @@ import { legs } from '@convoy/core/schemas/drive';
 import * as rules from '@convoy/core/schemas/vehicle';
 import { z } from 'zod';
 import { newId } from './common.js';
-import { instant, toIso } from './times.js';
+import { entryTime, toIso } from './times.js';
 
 export const idParams = z.object({ id });
 export const entryParams = z.object({ id, entryId: id });
@@ -15,7 +15,7 @@ const entryFuelType = optional(rules.fuelType).describe(
   'What the vehicle ran on then. By default, its fuel now.',
 );
 
-const refuelFields = rules.refuelFields.extend({ at: instant });
+const refuelFields = rules.refuelFields.extend({ at: entryTime });
 export const newRefuel = refuelFields.extend({
   id: newId,
   odometerKm: rules.odometerKm.default(null),
@@ -29,7 +29,7 @@ export const refuelChanges = refuelFields.partial();
 
 export const newCorrection = z.object({
   id: newId,
-  at: instant,
+  at: entryTime,
   level: rules.fuelLevel,
   fuelType: entryFuelType,
 });

@@ -45,6 +45,17 @@ test('vehicles and their fuel logs', async (t) => {
     });
   });
 
+  await t.test('a refuel with a date and no time falls on that day from Hawaii to New Zealand', async () => {
+    const van = await owner();
+    const { at } = bodyOf(await van.refuel({ at: '2026-01-15' }));
+    for (const timeZone of ['Pacific/Honolulu', 'America/New_York', 'UTC', 'Pacific/Auckland'])
+      assert.equal(new Date(at).toLocaleDateString('sv', { timeZone }), '2026-01-15', timeZone);
+
+    const today = new Date().toISOString().slice(0, 10);
+    const latest = bodyOf(await van.refuel({ at: today }));
+    assert.ok(latest.at.startsWith(today) && Date.parse(latest.at) <= Date.now());
+  });
+
   await t.test('consumption is learned from refuels entered out of order, and follows edits', async () => {
     const van = await owner();
     const last = bodyOf(await van.refuel({ at: day(9), amount: 25, odometerKm: 1500 }));
@@ -53,7 +64,7 @@ test('vehicles and their fuel logs', async (t) => {
     assert.equal((await van.vehicle()).learnedConsumption, 7);
     assert.deepEqual(
       (await van.refuels()).map(({ at }) => at),
-      [day(9), '2026-06-05T10:00:00.000Z', day(1)],
+      [day(9), '2026-06-05T10:00:00.000Z', '2026-06-01T10:00:00.000Z'],
     );
 
     const edited = bodyOf(await van.call('PATCH', `${van.path}/refuels/${last.id}`, { amount: 30 }));
