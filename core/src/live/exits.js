@@ -43,7 +43,7 @@ const stop = (state, ...effects) =>
 export const pause = (state, ...effects) =>
   stop(state, { type: 'queueCall', call: seatCall(state, 'pause') }, ...effects);
 
-/** `endedAt` is given when the trip ended earlier than this phone learns of it. */
+/** `endedAt` is given when the trip, or this member's part in it, ended earlier than this phone learns of it. */
 export function exit(state, { reason, endedAt }, now, ...effects) {
   if (!isInTrip(state)) return unchanged(state);
   const trip = forSummary(state.trip, {
@@ -84,12 +84,13 @@ export function followOwnChange(state, change, now) {
   return change in EXIT_MESSAGES ? exitOnServersWord(state, { reason: change }, now) : null;
 }
 
-function followRefusal(state, { code, reason, endedAt }, now) {
+function followRefusal(state, { code, reason, endedAt, leftAt }, now) {
   if (code === 'seat_taken') return loseSeat(state);
   if (code === 'paused') return stopIfLive(state);
   if (code === 'trip_ended') return exitOnServersWord(state, { reason: 'ended', endedAt }, now);
   // Someone who is in the trip but not active has left it, and joined again on another phone.
-  return exitOnServersWord(state, { reason: code === 'not_active' ? 'left' : (reason ?? 'removed') }, now);
+  if (code === 'not_active') return exitOnServersWord(state, { reason: 'left' }, now);
+  return exitOnServersWord(state, { reason: reason ?? 'removed', endedAt: leftAt }, now);
 }
 
 /** A paused phone is in no room, so it has to ask. `askedAbout` tells an answer that has gone out of date. */

@@ -16,9 +16,7 @@ export default function TripDriveReview({ tripId, message, laterDriveId, onDone 
   const drives = loading.data ?? [];
   return (
     <>
-      {Boolean(laterDriveId) && (
-        <Notice text="What you drove after the trip ended is in History as a solo drive." />
-      )}
+      {Boolean(laterDriveId) && <Notice text="What you drove afterwards is in History as a solo drive." />}
       <SaveOrDiscard drives={drives} loading={loading} message={!drives.length && message} onDone={onDone} />
     </>
   );
