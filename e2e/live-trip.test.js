@@ -120,7 +120,7 @@ describeInBrowser('Live Trip', {}, (world) => {
     await showing(van, 'glance-behind', '1.5 km').waitFor();
 
     await camper.tap('Signal');
-    await camper.testId('talk-button').click({ trial: true });
+    await camper.testId('talk-button').hover();
     await camper.tap('Broken down');
     await camper.button('Signal: Broken down, Sent').waitFor();
     await showing(van, 'banner-signal', 'Camper has broken down.')
