@@ -9,7 +9,9 @@ async function locate() {
   return here ? { lat: here.lat, lon: here.lon } : undefined;
 }
 
-/** The phone's position, if it can be had without asking for permission. */
-export default function useWhereAmI() {
-  return useLoaded(locate).data;
+const nowhere = async () => undefined;
+
+/** The phone's position, if it `isWanted` and can be had without asking for permission. */
+export default function useWhereAmI(isWanted = true) {
+  return useLoaded(isWanted ? locate : nowhere).data;
 }

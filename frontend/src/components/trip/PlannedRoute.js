@@ -8,8 +8,8 @@ import StopArrivals from './StopArrivals';
 /** A trip's stops and the legs between them. Only a route that `startsHere` has the way to the first stop. */
 export default function PlannedRoute({ trip, startsHere }) {
   const { stops, avoid = [] } = trip;
-  const here = useWhereAmI();
-  const preview = useRoutePreview({ stops, avoid, from: startsHere ? here : undefined });
+  const from = useWhereAmI(startsHere);
+  const preview = useRoutePreview({ stops, avoid, from });
   return (
     <>
       {stops.length > 0 && <RoutePreview stops={stops} avoid={avoid} preview={preview} />}
