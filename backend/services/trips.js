@@ -38,7 +38,8 @@ const pointOnRoute = (route, alongM) =>
 export function createTrips(app, store) {
   const { db, clock, limits } = app;
   const invites = createInvites(app);
-  watchClosures(app, store);
+  // The operator's commands run with no map.
+  if (app.roads) watchClosures(app, store);
 
   async function readAsMember(tripId, userId) {
     const trip = await store.read(tripId);

@@ -4,7 +4,7 @@ import { findMember } from '@convoy/core/trip/members';
 import { checkForm } from '../api/failure.js';
 
 /** One form's tries at creating a trip. However many replies are lost, they make one trip, as last described. */
-export function createTripSetup({ device, api, outbox, prepare, remember }) {
+export function createTripSetup({ device, api, outbox, prepare, remember, isSameAccount }) {
   const id = device.randomId();
   let mayExist = false;
   let isDiscarded = false;
@@ -25,7 +25,8 @@ export function createTripSetup({ device, api, outbox, prepare, remember }) {
     return api.put(`/trips/${id}/itinerary`, { stops, avoid, baseVersion: trip.routeVersion });
   }
 
-  const end = () => mayExist && outbox.add({ tripId: id, action: 'end', body: {}, silent: true });
+  const end = () =>
+    mayExist && isSameAccount() && outbox.add({ tripId: id, action: 'end', body: {}, silent: true });
 
   return {
     /** Resolves to the trip, or to null if the form was discarded meanwhile. */

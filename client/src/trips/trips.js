@@ -71,7 +71,10 @@ export function createTrips({ device, api, account, garage, live, outbox, onErro
 
   const prepare = (vehicleId) => Promise.all([garage.ensureSynced(vehicleId), outbox.flush()]);
 
-  const beginSetup = () => createTripSetup({ device, api, outbox, prepare, remember });
+  function beginSetup() {
+    const list = saved;
+    return createTripSetup({ device, api, outbox, prepare, remember, isSameAccount: () => saved === list });
+  }
 
   async function join(values) {
     const body = checkForm(joinForm, values);
