@@ -63,6 +63,7 @@ export default function LocationGateScreen({ navigation, route }) {
           text="A browser shares your position only while this page is on screen. Sharing and voice stop when you lock the phone or change apps."
         />
       )}
+      {trip && !blocked && <TripVehicle trip={trip} task={task} />}
       {trip?.status === 'draft' && !blocked && <InviteCard trip={trip} />}
       <LocationCard
         access={access}
@@ -70,11 +71,7 @@ export default function LocationGateScreen({ navigation, route }) {
           trip ? 'Only this trip’s members see it, until you leave or it ends.' : 'Nobody else sees it.'
         }
       />
-      {trip ? (
-        <TripVehicle trip={trip} task={task} />
-      ) : (
-        <VehiclePicker allowNone value={soloVehicleId} onChange={pickVehicle} />
-      )}
+      {!trip && <VehiclePicker allowNone value={soloVehicleId} onChange={pickVehicle} />}
       {vehicle && (
         <Section title={`Fuel · ${vehicle.name}`}>
           <LevelCard vehicle={vehicle} />
