@@ -43,7 +43,7 @@ function toApiError(error) {
 
 /** The one place where an error becomes an answer. */
 export function handleError(error, request, reply) {
-  const { status, code, reason, message, fields, retryAfterS, cause } = toApiError(error);
+  const { status, code, reason, leftAt, message, fields, retryAfterS, cause } = toApiError(error);
   if (status >= 500 && cause) {
     // The route's pattern, since the real address may name a map tile or an invite code.
     request.log.error({ err: cause, route: `${request.method} ${request.routeOptions.url}` }, code);
@@ -54,5 +54,5 @@ export function handleError(error, request, reply) {
     .code(status)
     .header('cache-control', 'no-store')
     .type('application/json')
-    .send({ error: { code, reason, message, fields } });
+    .send({ error: { code, reason, leftAt, message, fields } });
 }
