@@ -11,8 +11,6 @@ import { ERASE_EVERY_MS } from '../plugins/housekeeping.js';
 
 const LOOK_EVERY_MS = 100;
 const SCRUB_WITHIN_MS = 10 * 60_000;
-// Removing an account plans no route, so the map stays shut and never changes.
-const NO_ROADS = { onClosuresChange: () => () => {} };
 
 // A name is a user's text, and must not steer the operator's terminal.
 const printable = (text) => text.replace(/[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu, ' ');
@@ -49,7 +47,7 @@ async function leaveToRunningServer(db, userId) {
 }
 
 async function remove(config, typed) {
-  const app = await buildApp({ config, roads: NO_ROADS });
+  const app = await buildApp({ config, roads: null });
   try {
     const user = await findUserByEmail(app.db, emailRule.safeParse(typed).data ?? typed);
     if (!user) throw new SetupError(`No account has the address ${typed}. See: convoy users list`);
