@@ -1,6 +1,6 @@
 import { memberEvent, tripEvents } from '@convoy/core/trip/events';
 import { findMember, holdsSeat, whyNotSharing } from '@convoy/core/trip/members';
-import { endView, itineraryView, tripView } from '@convoy/core/trip/view';
+import { endView, tripView } from '@convoy/core/trip/view';
 import { FIRST_PROTOCOL } from '@convoy/core/wire/protocol';
 import { routeHead } from '@convoy/core/wire/route';
 import { tripTopic } from '../services/trip-store.js';
@@ -16,9 +16,9 @@ const inProtocol = (message, protocol) =>
 
 /** The trip as `userId` sees it, less the itinerary if their phone holds that version already. */
 function stateFor(trip, userId, heldVersion) {
-  const known = heldVersion === trip.routeVersion ? itineraryView(trip) : {};
-  const isNeeded = ([field]) => field === 'routeVersion' || !(field in known);
-  return Object.fromEntries(Object.entries(tripView(trip, userId)).filter(isNeeded));
+  const whole = tripView(trip, userId);
+  const { stops, destinationStopId, avoid, route, routeProblem, ...rest } = whole;
+  return heldVersion === trip.routeVersion ? rest : whole;
 }
 
 /**

@@ -71,7 +71,18 @@ test('the join is answered with the trip as REST gives it, the server’s time a
     ...(await drivers[1].read(trip)),
     serverTime: clock.now(),
     speakerId: drivers[0].id,
+    signals: {},
   });
+});
+
+test('a join that names the current routeVersion gets all but the itinerary, whose closures may have changed', async (t) => {
+  const { phones, trip } = await convoyOf(t, 1);
+  const [{ socket, state: whole }] = phones;
+  const stateFor = async (routeVersion) =>
+    (await socket.emitWithAck('join', { tripId: trip.id, routeVersion })).state;
+  const { stops, destinationStopId, avoid, route, routeProblem, ...rest } = whole;
+  assert.deepEqual(await stateFor(trip.routeVersion), rest);
+  assert.deepEqual(await stateFor(trip.routeVersion - 1), whole);
 });
 
 test('a phone that reconnects at 5 s replaces its silent old socket, and is one live marker at 60 s', async (t) => {
@@ -170,8 +181,8 @@ test('the room hears of every join, start, pause, rename, arrival, new route and
     'deleted',
   ]);
   assert.deepEqual(phone.all('arrival'), [arrival]);
-  const { routeVersion, stops, destinationStopId, route, routeProblem } = edited;
+  const { routeVersion, stops, destinationStopId, avoid, route, routeProblem, closuresM } = edited;
   assert.deepEqual(phone.all('route'), [
-    { routeVersion, stops, destinationStopId, route, routeProblem, reason: 'reroute' },
+    { routeVersion, stops, destinationStopId, avoid, route, routeProblem, closuresM, reason: 'reroute' },
   ]);
 });

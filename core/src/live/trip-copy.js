@@ -3,10 +3,11 @@ import { findArrival } from '../trip/itinerary.js';
 import { findMember, updateMember } from '../trip/members.js';
 import { isSameStop } from '../trip/same-stop.js';
 
-export function withItinerary(trip, { routeVersion, stops, destinationStopId, avoid, route, routeProblem }) {
+export function withItinerary(trip, change) {
+  const { routeVersion, stops, destinationStopId, avoid, route, routeProblem, closuresM } = change;
   if (routeVersion <= trip.routeVersion) return trip;
   const arrivals = trip.arrivals.filter(({ stopId }) => stops.some(({ id }) => id === stopId));
-  return { ...trip, routeVersion, stops, destinationStopId, avoid, route, routeProblem, arrivals };
+  return { ...trip, routeVersion, stops, destinationStopId, avoid, route, routeProblem, closuresM, arrivals };
 }
 
 export const withDetails = (trip, { name, closuresM }) => ({ ...trip, name, closuresM });

@@ -17,6 +17,7 @@ const itinerary = (routeVersion, stops) => ({
   stops,
   destinationStopId: stops.at(-1).id,
   avoid: [],
+  closuresM: [],
   route: { version: routeVersion },
   routeProblem: null,
 });
