@@ -52,3 +52,11 @@ export const ownedVehicle = (db, ownerId, id) =>
     .where('ownerId', '=', ownerId)
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
+
+/** How many trips the user has led, ended ones included, plus their stops. */
+export async function countLedRows(db, userId) {
+  const led = db.selectFrom('tripMembers').where('userId', '=', userId).where('hasLed', '=', 1);
+  const count = async (query) =>
+    (await query.select(({ fn }) => fn.countAll().as('count')).executeTakeFirstOrThrow()).count;
+  return (await count(led)) + (await count(led.innerJoin('stops', 'stops.tripId', 'tripMembers.tripId')));
+}

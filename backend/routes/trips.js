@@ -31,9 +31,7 @@ export default async function tripRoutes(app) {
   // What is thrown here goes on to the app's own error handler.
   app.setErrorHandler((error) => {
     if (!(error instanceof TripRefusal)) throw error;
-    throw new ApiError(STATUS_OF_REFUSAL[error.code] ?? CONFLICT, error.code, error.message, {
-      reason: error.reason,
-    });
+    throw new ApiError(STATUS_OF_REFUSAL[error.code] ?? CONFLICT, error.code, error.message, error.departure);
   });
 
   const withoutLine = (trip) => (trip.route ? { ...trip, route: routeHead(trip.route) } : trip);

@@ -14,7 +14,13 @@ import {
 import { TripRefusal } from '@convoy/core/trip/refusal';
 import { arrivalView, previewView, tripView } from '@convoy/core/trip/view';
 import { ApiError } from '../errors.js';
-import { allTripIdsOf, openTripIdsOf, ownedVehicle, tripUnderWay } from '../models/trip-lookups.js';
+import {
+  allTripIdsOf,
+  countLedRows,
+  openTripIdsOf,
+  ownedVehicle,
+  tripUnderWay,
+} from '../models/trip-lookups.js';
 import { deleteTrip } from '../models/trips.js';
 import { idTaken } from './record-errors.js';
 import { watchClosures } from './trip-closures.js';
@@ -25,6 +31,9 @@ export const MAX_OPEN_TRIPS = 50;
 const NEW_TRIPS_PER_ACCOUNT = { max: 600, windowMs: 60 * 60_000 };
 const NEW_TRIPS_A_DAY = { max: 1000, windowMs: 24 * 60 * 60_000 };
 const REPLANS_PER_ACCOUNT = { max: 120, windowMs: 60_000 };
+// Trips have a quarter as much room again as the account's records, so that a full history stops no trip.
+// A trip or a stop takes about 500 bytes.
+const TRIP_ROWS_PER_QUOTA_MB = 500;
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
 
 const positionIn = ({ lat, lon, headingDeg }) =>
@@ -65,6 +74,12 @@ export function createTrips(app, store) {
     }
   }
 
+  async function requireDiskForTrip(userId) {
+    if ((await countLedRows(db, userId)) < app.config.accountQuotaMb * TRIP_ROWS_PER_QUOTA_MB) return;
+    const message = 'Your account has used its space for trips on this server. Ask whoever runs it for more.';
+    throw new ApiError(409, 'quota_reached', message);
+  }
+
   /** The database allows a user one trip under way, which also settles two starts at once. */
   async function explainSecondTrip(error, userId) {
     if (!UNIQUE_VIOLATIONS.includes(error.code)) throw error;
@@ -77,6 +92,7 @@ export function createTrips(app, store) {
     await limits.hit('new-trip', userId, NEW_TRIPS_PER_ACCOUNT);
     await limits.hit('new-trip-today', userId, NEW_TRIPS_A_DAY);
     await requireRoomForTrip(userId, vehicleId);
+    await requireDiskForTrip(userId);
     return store.create(
       life.draftTrip({
         id,

@@ -95,7 +95,8 @@ test('to someone who is no member, a trip looks like one that does not exist', a
     assert.deepEqual(await stranger.on(trip, action, body), missing, action);
   }
   // A former member knows of the trip anyway, and their other phone must learn that they left.
-  const gone = { ...missing, body: { error: { ...missing.body.error, reason: 'left' } } };
+  const { leftAt } = (await leader.read(trip)).members.find(({ userId }) => userId === leaver.id);
+  const gone = { ...missing, body: { error: { ...missing.body.error, reason: 'left', leftAt } } };
   for (const [outsider, answer] of [
     [stranger, missing],
     [leaver, gone],

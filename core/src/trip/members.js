@@ -31,6 +31,12 @@ export function howMemberWent(member) {
   if (member?.state === 'left') return member.removed ? 'removed' : 'left';
 }
 
+/** What a refusal tells a former member: `{reason, leftAt}`, with an ISO time. Anyone else is told nothing. */
+export const departureOf = (member) =>
+  member?.state === 'left'
+    ? { reason: howMemberWent(member), leftAt: new Date(member.leftAt).toISOString() }
+    : {};
+
 /** Also finds someone who has left, whose late calls still deserve an answer. */
 export function requireKnown(trip, userId) {
   const member = findMember(trip, userId);
@@ -40,7 +46,7 @@ export function requireKnown(trip, userId) {
 
 export function requirePresent(trip, userId) {
   const member = findMember(trip, userId);
-  if (!isPresent(member)) throw new TripRefusal('not_found', howMemberWent(member));
+  if (!isPresent(member)) throw new TripRefusal('not_found', departureOf(member));
   return member;
 }
 

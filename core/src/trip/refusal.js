@@ -15,11 +15,11 @@ const MESSAGES = {
   position_needed: 'Send lat and lon: the route starts where the leader is.',
 };
 
-/** A rule of the trip says no. With `not_found`, `reason` tells a former member how they went. */
+/** A rule of the trip says no. With `not_found`, `departure` tells a former member how and when they went. */
 export class TripRefusal extends Error {
-  constructor(code, reason) {
+  constructor(code, departure) {
     super(MESSAGES[code]);
     this.code = code;
-    this.reason = reason;
+    this.departure = departure;
   }
 }
