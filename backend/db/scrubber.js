@@ -56,6 +56,9 @@ export function createScrubber({ db, config, log }) {
   async function scrubAfter(previous) {
     await previous;
     next = null;
+    const { rows } = await sql`pragma auto_vacuum`.execute(db);
+    // Convoy never turns it on, but an operator might. Its map pages could be taken for a table's.
+    assert(rows[0].autoVacuum === 0, 'Turn auto_vacuum off for this database.');
     file ??= await open(path, 'r+');
     const slice = Buffer.alloc(SLICE_BYTES);
     for (let position = 0, length; length !== 0; position += length ?? 0) {
