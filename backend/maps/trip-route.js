@@ -6,6 +6,8 @@
 // - `unrouted: [{stopId, code}]`: the stops and via points that no road leads to
 // - `addedBehindIds`: stops that were added where the leader had already driven. The line passes them for the
 //   cars behind, and those beyond go back on routes of their own.
+// - `turnOff: {stopId, atM}`: a new next stop that the leader has to turn back for. Cars that have yet to pass `atM`
+//   go straight to it, on routes of their own.
 import { angleBetweenDeg } from '@convoy/core/geo/distance';
 import { pointAlong } from '@convoy/core/route/line';
 import { OFF_ROUTE_M } from '@convoy/core/route/progress';
@@ -14,6 +16,7 @@ import { toTenth } from './routing/build-route.js';
 import { stepAt } from './routing/instructions.js';
 import {
   findFork,
+  findTurnOff,
   lineOf,
   locateLeader,
   nearestBetween,
@@ -100,6 +103,17 @@ function withArrivals(route, stopsM) {
   return { ...route, steps: [depart, ...[...arrivals, ...steps].sort((a, b) => a.atM - b.atM)] };
 }
 
+/** Only for a new stop, since the way to an old one may be a loop that everyone means to drive. */
+async function turnOffBehindLeader(plan, old, { seamM, tail, fromM, ahead }) {
+  const [next] = ahead;
+  const isNew = servedAtM(old, next) === undefined || old.route.turnOff?.stopId === next.id;
+  if (!isNew || (next.via && ahead.length > 1)) return undefined;
+  const turnOff = await findTurnOff(plan, old, seamM, next);
+  const leadersWayM = tail.waypointsM.at(-ahead.length) ?? 0;
+  if (!turnOff || turnOff.restM + PASSED_STOP_M > leadersWayM) return undefined;
+  return { stopId: next.id, atM: toTenth(turnOff.atM - fromM) };
+}
+
 async function planFromOldLine(plan, { from, stops, previous }) {
   const old = { ...previous, line: lineOf(previous.route) };
   const { alongM, offM } = locateLeader(old, from);
@@ -126,7 +140,8 @@ async function planFromOldLine(plan, { from, stops, previous }) {
   if (seamM - fromM < 1) return withStops(tail, split);
   const kept = behind.filter((stop) => oldM.get(stop) >= fromM && oldM.get(stop) <= seamM + PASSED_STOP_M);
   const keptM = (stop) => toTenth(Math.min(oldM.get(stop), seamM) - fromM);
-  const route = spliceRoutes({ ...old, fromM, toM: seamM }, tail);
+  const turnOff = await turnOffBehindLeader(plan, old, { seamM, tail, fromM, ahead });
+  const route = { ...spliceRoutes({ ...old, fromM, toM: seamM }, tail), ...(turnOff && { turnOff }) };
   return withStops(
     withArrivals(route, kept.filter(({ via }) => !via).map(keptM)),
     split,

@@ -16,6 +16,11 @@ const WINDING = 3;
 
 export const lineOf = (route) => prepareLine(decodePolyline(route.line));
 
+const planIfRoutable = (plan, points) =>
+  plan(points).catch((error) => {
+    if (!isUnroutable(error)) throw error;
+  });
+
 export function nearestBetween(line, fromM, toM, point) {
   const startM = Math.min(Math.max(fromM, 0), line.lengthM);
   const { alongM, offM } = nearestOnLine(prepareLine(sliceLine(line, startM, toM)), point);
@@ -48,14 +53,31 @@ export async function passedOnLineM(plan, { line, rearM }, toM, stop) {
   if (offM > MAX_SNAP_M) return undefined;
   // Being near is not enough: the stop may be across a motorway, or above a tunnel.
   const fromM = Math.max(alongM - OFF_ROUTE_M, 0);
-  const way = await plan([pointAlong(line, fromM), stop]).catch((error) => {
-    if (!isUnroutable(error)) throw error;
-  });
+  const way = await planIfRoutable(plan, [pointAlong(line, fromM), stop]);
   if (!way) return undefined;
   const end = nearestBetween(line, fromM, toM, lineOf(way).points.at(-1));
   const detourM = way.distanceM - (end.alongM - fromM);
   const isBeside = end.offM <= BESIDE_THE_ROAD_M && detourM <= 2 * BESIDE_THE_ROAD_M;
   return isBeside && end.alongM > rearM ? end.alongM : undefined;
+}
+
+/**
+ * Where the rearmost car's own way to a stop leaves the line, as `{atM, restM}`, with the distance left from there.
+ * Undefined unless that is ahead of the car, and at `toM` at the latest.
+ */
+export async function findTurnOff(plan, { line, rearM }, toM, stop) {
+  if (rearM == null || rearM >= toM) return undefined;
+  const { lat, lon } = pointAlong(line, rearM);
+  const way = await planIfRoutable(plan, [{ lat, lon, onRoad: true }, stop]);
+  if (!way) return undefined;
+  const between = prepareLine(sliceLine(line, rearM, toM));
+  let sharedM = 0;
+  for (const point of decodePolyline(way.line)) {
+    const { alongM, offM } = nearestOnLine(between, point);
+    if (offM > SAME_ROAD_M) break;
+    sharedM = alongM;
+  }
+  return sharedM > SAME_ROAD_M ? { atM: rearM + sharedM, restM: way.distanceM - sharedM } : undefined;
 }
 
 /** The roundabout that a car may still be in, `alongM` along the old line. */

@@ -206,6 +206,26 @@ test('a stop added behind the leader is 1.5 minutes ahead of a follower, who the
   assert.deepEqual([arrivalsOf(real), repeatedM(real)], [[real.stopsM.added, real.distanceM], 0]);
 });
 
+test('a new destination or side-road stop behind the leader names where followers can turn off for it', async () => {
+  const onTheRoad = { id: 'new', ...carAt(overThePass, 4200), headingDeg: undefined };
+  const route = await replan(overThePass, { stops: [onTheRoad], rearM: 3000, leaderM: 6000 });
+  assert.equal(route.turnOff?.stopId, 'new');
+  assertNear(route.turnOff.atM, 1400, 10);
+  const again = await replan(route, { stops: [onTheRoad], rearM: 300, leaderM: 3200 });
+  assertNear(again.turnOff.atM, 1300, 10);
+
+  const stops = [{ id: 'new', ...sample.SOUTH_PORTAL }, summit];
+  const aside = await replan(overThePass, { stops, rearM: 500, leaderM: 6000 });
+  assert.ok(distanceM(carAt(aside, aside.turnOff.atM), at(1232, 110)) < 200);
+});
+
+test('there is no turning off for a stop that is ahead of the leader, or behind every car', async () => {
+  for (const stop of [carAt(overThePass, 7000), carAt(overThePass, 2000), home]) {
+    const stops = [{ id: 'new', lat: stop.lat, lon: stop.lon }];
+    assert.equal((await replan(overThePass, { stops, rearM: 3000, leaderM: 6000 })).turnOff, undefined);
+  }
+});
+
 test('a stop added behind every car, or away from their road, is driven back to', async () => {
   for (const [added, rearM] of [
     [carAt(overThePass, 4200), 5000],

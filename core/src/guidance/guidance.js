@@ -17,6 +17,7 @@ import {
 } from './own-route.js';
 import {
   approachTo,
+  canTurnOffFor,
   haltAt,
   hasDrivenPast,
   stayedAt,
@@ -121,10 +122,10 @@ export const withSavedRoute = (state, { route, from }) => ({
 });
 
 /** Which route to guide along, if any, and whether one of its own has to be asked for. */
-function chooseCourse({ plan, progress, own: held, fix }, toDo, isBehind) {
+function chooseCourse({ plan, progress, own: held, fix }, toDo, needsOwnWay) {
   const shared = plan.route && { route: plan.route, line: plan.line, progress };
   const onLine = shared && isFollowing(progress);
-  if (onLine && !isBehind && plan.route.stopsM[toDo[0].id] !== undefined)
+  if (onLine && !needsOwnWay && plan.route.stopsM[toDo[0].id] !== undefined)
     return { mode: 'onLine', course: shared, own: null };
 
   const stops = stopsToRoute(toDo, plan.route);
@@ -178,8 +179,9 @@ export function advise(state, { traffic, units, mayChat }, now) {
     };
 
   const approach = approachTo(state.approach, next, fix);
-  const isBehind = wasAddedBehind(next, approach, place, plan.route);
-  const { mode, course, own, back = null, request = null } = chooseCourse(state, toDo, isBehind);
+  const needsOwnWay =
+    wasAddedBehind(next, approach, place, plan.route) || canTurnOffFor(next, place, plan.route);
+  const { mode, course, own, back = null, request = null } = chooseCourse(state, toDo, needsOwnWay);
   const destination = plan.stops[plan.stops.length - 1];
   const skippable = next !== destination && hasDrivenPast(next, approach, place, mode === 'onLine');
   const view = {

@@ -106,6 +106,10 @@ export const wasAddedBehind = (stop, approach, { stopsM, alongM }, route) =>
   alongM > stopsM[stop.id] &&
   approach.closestM > radiusOf(stop);
 
+/** Whether the line goes on to where the leader turned back for the stop, while this car can still go straight there. */
+export const canTurnOffFor = (stop, { alongM }, route) =>
+  route?.turnOff?.stopId === stop.id && alongM < route.turnOff.atM + DRIVEN_PAST_M;
+
 /** By the line where it can tell, and otherwise by a car that came close and is drawing away. */
 export function hasDrivenPast(stop, approach, { stopsM, alongM }, onLine) {
   if (alongM !== null && alongM > stopsM[stop.id] + DRIVEN_PAST_M) return true;

@@ -67,3 +67,21 @@ test('a stop added behind the leader sends the leader back, and a follower to it
   assert.equal(follower.view.nextEtaS, 90);
   assert.deepEqual([follower.drive(3000, 7000).view.mode, follower.request], ['onLine', null]);
 });
+
+test('a follower goes straight to a destination that the leader turns back for', () => {
+  const outAndBack = lineThrough([0], [6000], [4200]);
+  const turningBack = () => {
+    const car = guidedOn(outAndBack, { lake: 7800 }, { kmh: 48 });
+    return car.follow([], { route: { ...car.route, turnOff: { stopId: 'lake', atM: 4200 } } });
+  };
+  const leader = turningBack().drive(5000, 5100);
+  assert.deepEqual([leader.view.mode, leader.request], ['onLine', null]);
+
+  const follower = turningBack().drive(2985, 3000);
+  assert.deepEqual(idsOf(follower.request?.stops ?? []), ['lake']);
+  const direct = { ...routeAlong(lineThrough([3000], [4200]), { kmh: 48 }), waypointsM: [0, 1200] };
+  follower.state = withOwnRoute(follower.state, direct, follower.request);
+  assertNear(follower.look().view.nextEtaS, 90, 1);
+  assert.equal(follower.drive(3000, 4190).view.mode, 'ownRoute');
+  assert.deepEqual(follower.halt(4200).arrivals, ['lake']);
+});
