@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import Database from 'better-sqlite3';
 import { SetupError } from '../../errors.js';
-import { writeTimeZones } from '../routing/time-zones.js';
+import { writeTimeZones, zoneAreas } from '../routing/time-zones.js';
 import { graphDirIn, valhallaConfig } from '../routing/valhalla-config.js';
 import { valhallaProgram } from '../routing/valhalla.js';
 import { encodePbf } from './write-pbf.js';
@@ -44,7 +44,7 @@ const areaName = (index) => `Area ${index}`;
 function bordersPbf(areas) {
   const nodes = [];
   const ways = [];
-  const relations = areas.map(({ code, rings }, index) => ({
+  const relations = areas.map(({ code = 'XX', rings }, index) => ({
     id: index + 1,
     tags: {
       type: 'boundary',
@@ -63,6 +63,14 @@ function bordersPbf(areas) {
     }),
   }));
   return encodePbf({ nodes, ways, relations });
+}
+
+/** Has Valhalla write `areas` to a table of countries in the file `admin`. */
+async function buildBorders({ mapDir, admin }, areas) {
+  const [configFile, bordersFile] = [`${admin}.json`, `${admin}.osm.pbf`];
+  await writeFile(configFile, JSON.stringify(valhallaConfig({ mapDir, admin, isLogged: true })));
+  await writeFile(bordersFile, bordersPbf(areas));
+  await runBuilder('valhalla_build_admins', ['-c', configFile, bordersFile]);
 }
 
 function setDrivingSides(adminFile, areas) {
@@ -85,19 +93,19 @@ function setDrivingSides(adminFile, areas) {
  * Builds Valhalla's routing tiles. An extract seldom holds a whole border, and without one Valhalla drives on
  * the left, so its table of countries is built from `areas` instead.
  */
-export async function buildGraph({ file, mapDir, areas }, onProgress) {
+export async function buildGraph({ file, mapDir, areas, bounds }, onProgress) {
   onProgress({ stage: STAGE, fraction: 0 });
   const scratch = path.join(mapDir, 'scratch');
-  const [configFile, bordersFile, admin] = ['valhalla.json', 'borders.osm.pbf', 'admins.sqlite'].map((name) =>
+  const [configFile, admin, timezone] = ['valhalla.json', 'admins.sqlite', 'time-zones.sqlite'].map((name) =>
     path.join(scratch, name),
   );
-  const timezone = path.join(scratch, 'time-zones.sqlite');
   await mkdir(scratch);
   await writeFile(configFile, JSON.stringify(valhallaConfig({ mapDir, admin, timezone, isLogged: true })));
-  await writeFile(bordersFile, bordersPbf(areas));
-  await runBuilder('valhalla_build_admins', ['-c', configFile, bordersFile]);
+  await buildBorders({ mapDir, admin }, areas);
   setDrivingSides(admin, areas);
-  await writeTimeZones({ mapDir, admin, timezone }, areas, areaName);
+  const zones = zoneAreas(bounds);
+  await buildBorders({ mapDir, admin: timezone }, zones);
+  await writeTimeZones({ mapDir, timezone }, zones, areaName);
 
   let reached = 0;
   await runBuilder('valhalla_build_tiles', ['-c', configFile, file], (line) => {

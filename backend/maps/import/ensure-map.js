@@ -42,7 +42,7 @@ async function importExtracts({ extracts, mapDir, sourceDir, country }, onProgre
     await extractor.close();
   }
   const areas = (await loadCountries()).drivingAreas(survey, country);
-  await buildGraph({ file, mapDir, areas }, onProgress);
+  await buildGraph({ file, mapDir, areas, bounds: survey.bounds }, onProgress);
   const [{ drivingSide }] = areas;
   return {
     bounds: survey.bounds,

@@ -1,10 +1,9 @@
 // Valhalla judges a seasonal or hourly restriction in the road's own time zone, and never applies one to a road
 // that has none.
 import { existsSync } from 'node:fs';
-import { copyFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { boundsOf } from '@convoy/core/geo/bounds';
-import { wrapLon } from '@convoy/core/geo/distance';
+import { isDeepStrictEqual } from 'node:util';
 import zoneAt from '@photostructure/tz-lookup';
 import Database from 'better-sqlite3';
 
@@ -19,6 +18,8 @@ const KNOWN_ZONES = [
     Australia/Sydney Pacific/Auckland America/Anchorage America/Los_Angeles America/Denver America/Chicago
     America/New_York America/Halifax America/St_Johns America/Nuuk America/Santiago`.split(/\s+/),
 ];
+const CELL_DEG = 0.05;
+const MAX_CELLS = 400;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 function weeklyOffsets(timeZone) {
@@ -26,31 +27,81 @@ function weeklyOffsets(timeZone) {
   return Array.from({ length: 52 }, (_, week) => format.format(Date.now() + week * WEEK_MS));
 }
 
-export function knownZoneAt({ lat, lon }) {
-  const wanted = weeklyOffsets(zoneAt(lat, lon));
-  const weeksAlike = KNOWN_ZONES.map(
-    (zone) => weeklyOffsets(zone).filter((offset, week) => offset === wanted[week]).length,
+const knownZones = new Map();
+
+function knownZoneFor(zone) {
+  if (!knownZones.has(zone)) {
+    const wanted = weeklyOffsets(zone);
+    const weeksAlike = KNOWN_ZONES.map(
+      (known) => weeklyOffsets(known).filter((offset, week) => offset === wanted[week]).length,
+    );
+    knownZones.set(zone, KNOWN_ZONES[weeksAlike.indexOf(Math.max(...weeksAlike))]);
+  }
+  return knownZones.get(zone);
+}
+
+export const knownZoneAt = ({ lat, lon }) => knownZoneFor(zoneAt(lat, lon));
+
+/** The edges of the cells that cover a span of degrees, with one to spare on each side. */
+function cellEdges(from, to, limit) {
+  const step = Math.max(CELL_DEG, (to - from) / MAX_CELLS);
+  const [first, last] = [Math.max(from - step, -limit), Math.min(to + step, limit)];
+  const count = Math.ceil((last - first) / step);
+  return Array.from({ length: count + 1 }, (_, index) => first + ((last - first) * index) / count);
+}
+
+/** The zones along a parallel, each `{zone, west}`. The sea has no summer time, so it takes the zone of a coast. */
+function zonesAlong(lat, lons) {
+  const cells = lons
+    .slice(1)
+    .map((east, index) => ({ west: lons[index], zone: zoneAt(lat, (lons[index] + east) / 2) }));
+  const onLand = cells.filter(({ zone }) => !zone.startsWith('Etc/'));
+  const known = (onLand.length ? onLand : cells).map(({ west, zone }) => ({
+    west,
+    zone: knownZoneFor(zone),
+  }));
+  return known
+    .filter(({ zone }, index) => zone !== known[index - 1]?.zone)
+    .map((run, index) => (index ? run : { ...run, west: lons[0] }));
+}
+
+/** Boxes that cover the map, each `{zone, rings}` and within one time zone. Most maps need one. */
+export function zoneAreas(bounds) {
+  const lats = cellEdges(bounds.south, bounds.north, 90);
+  const lons = cellEdges(bounds.west, bounds.east, 180);
+  const rows = lats
+    .slice(1)
+    .map((north, index) => ({ south: lats[index], runs: zonesAlong((lats[index] + north) / 2, lons) }));
+  const bands = rows.filter(({ runs }, index) => !isDeepStrictEqual(runs, rows[index - 1]?.runs));
+  return bands.flatMap(({ south, runs }, band) =>
+    runs.map(({ zone, west }, run) => {
+      const [north, east] = [bands[band + 1]?.south ?? lats.at(-1), runs[run + 1]?.west ?? lons.at(-1)];
+      return {
+        zone,
+        rings: [
+          [
+            [west, south],
+            [east, south],
+            [east, north],
+            [west, north],
+            [west, south],
+          ],
+        ],
+      };
+    }),
   );
-  return KNOWN_ZONES[weeksAlike.indexOf(Math.max(...weeksAlike))];
 }
 
 const listIn = (mapDir) => path.join(mapDir, 'time-zones.json');
 
 export const hasTimeZones = (mapDir) => existsSync(listIn(mapDir));
 
-function zoneOf({ rings }) {
-  const outline = rings.reduce((longest, ring) => (ring.length > longest.length ? ring : longest));
-  const { south, west, north, east } = boundsOf(outline.map(([lon, lat]) => ({ lat, lon })));
-  return knownZoneAt({ lat: (south + north) / 2, lon: wrapLon((west + east) / 2) });
-}
-
 /**
- * Writes the builder's table of time zones to `timezone`, giving each area the zone of its middle. It is a copy
- * of the table of countries in `admin`, whose outlines are already in SpatiaLite's form and indexed.
+ * Turns `timezone`, which Valhalla has built as a table of countries from the `zoneAreas`, into its table of time
+ * zones. That way the outlines are in SpatiaLite's form and indexed.
  */
-export async function writeTimeZones({ mapDir, admin, timezone }, areas, areaName) {
-  const zones = areas.map(zoneOf);
-  await copyFile(admin, timezone);
+export async function writeTimeZones({ mapDir, timezone }, areas, areaName) {
+  const zones = areas.map(({ zone }) => zone);
   const db = new Database(timezone);
   // The other tables' triggers call SpatiaLite functions, which this SQLite lacks.
   db.pragma('foreign_keys = OFF');
@@ -61,7 +112,7 @@ export async function writeTimeZones({ mapDir, admin, timezone }, areas, areaNam
     ALTER TABLE tz_world ADD COLUMN TZID TEXT;
     UPDATE geometry_columns SET f_table_name = 'tz_world' WHERE f_table_name = 'admins'`);
   const update = db.prepare('UPDATE tz_world SET TZID = ? WHERE name = ?');
-  zones.forEach((zone, index) => update.run(zone, areaName(index)));
+  db.transaction(() => zones.forEach((zone, index) => update.run(zone, areaName(index))))();
   db.close();
-  await writeFile(listIn(mapDir), JSON.stringify(zones));
+  await writeFile(listIn(mapDir), JSON.stringify([...new Set(zones)]));
 }
