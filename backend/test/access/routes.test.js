@@ -155,8 +155,9 @@ test('who may call each route', async (t) => {
     assert.deepEqual(await leadersView(scene), before, `a refused call by ${role} changed something`);
     if (answer.status !== 404) return outcomeOf(answer);
     const unknown = await send(server, operation, withUnknownIds(scene), role);
-    // A leaver is told only what they know already: that they left.
-    if (role === 'leaver' && answer.body.error.reason) unknown.body.error.reason = 'left';
+    // A leaver is told only what they know already: that they left, and when.
+    const { reason, leftAt } = answer.body.error;
+    if (role === 'leaver' && reason) Object.assign(unknown.body.error, { reason: 'left', leftAt });
     assert.deepEqual(answer, unknown);
     return HIDDEN;
   }
