@@ -1,11 +1,12 @@
-/** A refusal that the caller is told about, as `{error: {code, message, reason?, fields?}}`. */
+/** A refusal that the caller is told about, as `{error: {code, message, reason?, leftAt?, fields?}}`. */
 export class ApiError extends Error {
-  constructor(status, code, message, { reason, fields, retryAfterS, cause } = {}) {
+  constructor(status, code, message, { reason, leftAt, fields, retryAfterS, cause } = {}) {
     super(message, { cause });
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.reason = reason;
+    this.leftAt = leftAt;
     this.fields = fields;
     this.retryAfterS = retryAfterS;
   }

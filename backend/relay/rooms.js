@@ -1,4 +1,4 @@
-import { findMember, howMemberWent, whyNotSharing } from '@convoy/core/trip/members';
+import { departureOf, findMember, whyNotSharing } from '@convoy/core/trip/members';
 import { TripRefusal } from '@convoy/core/trip/refusal';
 import { endView } from '@convoy/core/trip/view';
 import { createRoom } from './room.js';
@@ -8,8 +8,8 @@ const SUPERSEDED = { code: 'superseded', message: 'A later join or leave took th
 export const leaveRoom = (socket) => socket.data.place?.room.remove(socket);
 
 function refusal(code, trip, userId) {
-  const reason = howMemberWent(trip && findMember(trip, userId));
-  const error = { code, message: new TripRefusal(code).message, reason };
+  const departure = departureOf(trip && findMember(trip, userId));
+  const error = { code, message: new TripRefusal(code).message, ...departure };
   return { error: code === 'trip_ended' ? { ...error, ...endView(trip) } : error };
 }
 

@@ -27,7 +27,7 @@ const schema = {
 export default async function tripLineRoutes(app) {
   app.setErrorHandler((error) => {
     if (!(error instanceof TripRefusal)) throw error;
-    throw new ApiError(404, error.code, error.message, { reason: error.reason });
+    throw new ApiError(404, error.code, error.message, error.departure);
   });
 
   // A page's security headers would be a third of a small piece.

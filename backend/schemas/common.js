@@ -11,6 +11,7 @@ export const errorAnswer = z
       code: z.string(),
       message: z.string(),
       reason: z.string().optional().describe('Tells apart the causes of one code'),
+      leftAt: z.iso.datetime().optional().describe('When the caller left the trip, or was removed'),
       fields: z.record(z.string(), z.string()).optional(),
     }),
   })

@@ -1,10 +1,11 @@
 /** Why an action failed, in words for the user. `retryable` says that the same call may work later. */
 export class ApiFailure extends Error {
-  constructor({ code, message, reason, fields, retryable = false, status, retryAfterMs }) {
+  constructor({ code, message, reason, leftAt, fields, retryable = false, status, retryAfterMs }) {
     super(message);
     this.name = 'ApiFailure';
     this.code = code;
     this.reason = reason;
+    this.leftAt = leftAt;
     this.fields = fields;
     this.retryable = retryable;
     this.status = status;
@@ -36,11 +37,12 @@ export function failureOfAnswer({ status, data, headers }) {
   if (typeof data?.error?.code !== 'string' || typeof data.error.message !== 'string') {
     return new ApiFailure({ status, ...strangeAnswer(status) });
   }
-  const { code, message, reason, fields } = data.error;
+  const { code, message, reason, leftAt, fields } = data.error;
   return new ApiFailure({
     code,
     message,
     reason,
+    leftAt,
     fields,
     status,
     // What was refused for its token is still wanted after the next sign-in.
