@@ -44,7 +44,8 @@ function toApiError(error) {
 /** The one place where an error becomes an answer. */
 export function handleError(error, request, reply) {
   const { status, code, reason, leftAt, message, fields, retryAfterS, cause } = toApiError(error);
-  if (status >= 500 && cause) {
+  // A caller that has hung up is no fault of the server's.
+  if (status >= 500 && cause && cause.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
     // The route's pattern, since the real address may name a map tile or an invite code.
     request.log.error({ err: cause, route: `${request.method} ${request.routeOptions.url}` }, code);
   }
