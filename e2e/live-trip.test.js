@@ -208,7 +208,7 @@ describeInBrowser('Live Trip', {}, (world) => {
     const phone = await world.driver(t, 'Camper', { at: MILLBECK });
     const trip = await driveTogether([phone], [{ label: 'Paris', lat: 48.8566, lon: 2.3522 }]);
     const van = await addCar(t, world, trip, { name: 'Red van' });
-    van.park(SUMMIT);
+    van.park(ALDERFORD);
 
     await showing(phone, 'car-label', 'Red van').waitFor();
     await showing(phone, 'glance', /~[\d.]+ km.*direct.*Red van/).waitFor();
