@@ -96,6 +96,26 @@ for (const isPaused of [false, true]) {
   });
 }
 
+for (const isPaused of [false, true]) {
+  test(`what a member ${isPaused ? 'who then pauses ' : ''}drives after being removed is a solo drive`, async (t) => {
+    const { fleet, leader, member, trip } = await pair(t);
+    await member.goOffline();
+    await leader.convoy.live.removeMember(stateOf(member).userId);
+    await fleet.run(72);
+    if (isPaused) await member.convoy.live.pause();
+
+    await member.goOnline();
+
+    const { reason, driveId, laterDriveId } = await until(() => stateOf(member).outcome);
+    assert.deepEqual([reason, Boolean(laterDriveId)], ['removed', true]);
+    const [ofTrip, later] = await Promise.all([driveId, laterDriveId].map(member.convoy.drives.get));
+    assert.deepEqual([ofTrip.tripId, later.tripId], [trip.id, null]);
+    assertNear(ofTrip.distanceKm, 0.4, 0.05);
+    assertNear(later.distanceKm, 1.2, 0.05);
+    assertAllOff(member);
+  });
+}
+
 test('a trip that ends during a solo drive leaves that drive running', async (t) => {
   const { fleet, leader, member } = await pair(t);
   await member.convoy.live.pause();
