@@ -91,7 +91,7 @@ describeInBrowser('seeing and shaping a route', {}, (world) => {
   test('mid-drive, a station ahead is added where it lies, and a place with no road is named first', async (t) => {
     const leader = await world.driver(t, 'Red van', { at: MILLBECK });
     const trip = await driveTogether([leader], [SUMMIT, { label: 'Alderford', ...ALDERFORD }, HIGHMERE]);
-    await addCar(t, world, trip, { name: 'Camper', atM: 300, vehicle: { level: 2 } });
+    await addCar(t, world, trip, { name: 'Camper', atM: 300, vehicle: { level: 3 } });
     await leader.testId('car-marker').nth(1).waitFor();
 
     await chooseInMenu(leader, 'Add a stop');
@@ -101,7 +101,7 @@ describeInBrowser('seeing and shaping a route', {}, (world) => {
 
     await leader.tab(/^Fuel/).click();
     await leader.tap('Fuel ahead');
-    await leader.sees(/Stations on the route within 25 km, which Camper can reach/);
+    await leader.sees(/Stations on the route within 3[78] km, which Camper can reach/);
     assert.equal(await leader.button(/^Lakeside Fuel/).count(), 0);
     await leader.tap(/^Alder Fuel, \d+ km ahead/);
     await leader.sees(/(than|as) now\./);
