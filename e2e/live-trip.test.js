@@ -114,13 +114,16 @@ describeInBrowser('Live Trip', {}, (world) => {
 
   test('a signal takes two taps, marks its car on the other phone, and says when it is not sent', async (t) => {
     const van = await world.driver(t, 'Red van', { at: MILLBECK });
-    const camper = await world.driver(t, 'Camper', { at: MILLBECK });
+    const camper = await world.driver(t, 'Camper', {
+      at: MILLBECK,
+      permissions: ['geolocation', 'microphone'],
+    });
     const trip = await driveTogether([van, camper], [SUMMIT, HIGHMERE]);
     await van.moveTo(onRoute(trip, 1500));
     await showing(van, 'glance-behind', '1.5 km').waitFor();
 
     await camper.tap('Signal');
-    await camper.testId('talk-button').hover();
+    await camper.testId('talk-button').click({ trial: true });
     await camper.tap('Broken down');
     await camper.button('Signal: Broken down, Sent').waitFor();
     await showing(van, 'banner-signal', 'Camper has broken down.')
