@@ -5,7 +5,7 @@ import { replay } from '../src/replay/replay.js';
 import { checkScenario } from '../src/replay/scenario.js';
 
 const USAGE = `Usage: npm run -s replay -- FILE
-Prints the first car's running order, a line of JSON a second. docs/running-order.md describes the file.`;
+Prints the first car's running order, a line of JSON a second. docs/simulator.md describes the file.`;
 
 function readScenario(file) {
   try {
