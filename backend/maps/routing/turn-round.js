@@ -6,6 +6,8 @@ import { viaLocation } from './locations.js';
 /** Room to hear the instruction and slow down. */
 const NOTICE = { leastM: 50, seconds: 5 };
 const WORTH_TURNING_S = 45;
+const LONGEST_TO_JUNCTION_S = 300;
+const FIND_A_LAY_BY_M = 400;
 const FAST_ROADS = ['motorway', 'trunk'];
 const CARRIAGEWAYS = ['road', 'living_street', 'service_road', 'alley', 'driveway', 'track', 'culdesac'];
 
@@ -14,16 +16,29 @@ export const secondsOf = ({ maneuvers }) => maneuvers.reduce((sum, { seconds }) 
 const isSafe = (edge) =>
   edge.isTwoWay && edge.isOnGround && CARRIAGEWAYS.includes(edge.use) && !FAST_ROADS.includes(edge.roadClass);
 
-/** The first junction of the path where a car can use the mouth of a side road to turn. */
+/**
+ * The first junction of the path where a car can use the mouth of a side road to turn. A pass may have none for
+ * many kilometres, and there the driver is left to find a lay-by on the road itself.
+ */
 async function firstPlaceToTurn(engine, path, withinS) {
   const { cumulativeM } = prepareLine(path.points);
   let seconds = 0;
-  const edge = (await engine.edgesUnder(path)).find((edge) => {
-    seconds += edge.seconds;
+  const edges = (await engine.edgesUnder(path))
+    .map((edge, at, all) => ({
+      ...edge,
+      index: all[at - 1]?.endIndex ?? 0,
+      endsAtS: (seconds += edge.seconds),
+    }))
+    .filter((edge) => isSafe(edge) && edge.endIndex < (path.viaIndexes[0] ?? Infinity));
+  const junction = edges.find((edge) => {
     const noticeM = Math.max(NOTICE.leastM, (NOTICE.seconds * edge.typicalKmh) / 3.6);
-    return seconds < withinS && cumulativeM[edge.endIndex] >= noticeM && edge.endsAtSideRoad && isSafe(edge);
+    return edge.endsAtS < withinS && cumulativeM[edge.endIndex] >= noticeM && edge.endsAtSideRoad;
   });
-  return edge && edge.endIndex < (path.viaIndexes[0] ?? Infinity) ? path.points[edge.endIndex] : null;
+  if (junction?.endsAtS <= LONGEST_TO_JUNCTION_S || withinS <= LONGEST_TO_JUNCTION_S)
+    return junction ? path.points[junction.endIndex] : null;
+  const index = cumulativeM.findIndex((atM) => atM >= FIND_A_LAY_BY_M);
+  const isOnSafeRoad = edges.some((edge) => edge.index < index && index <= edge.endIndex);
+  return path.points[isOnSafeRoad ? index : junction?.endIndex] ?? null;
 }
 
 /** `path`, which sets off the way the car faces, or a quicker one that turns round at the first safe place. */

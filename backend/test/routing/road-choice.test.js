@@ -9,6 +9,8 @@ import { shifted } from '../../maps/sample/sketch.js';
 import { planTripRoute } from '../../maps/trip-route.js';
 import { drawnAt, drawnRoads } from '../support/drawn-roads.js';
 import { assertNear, assertWellFormed, lineOf, repeatedM } from '../support/map-fixtures.js';
+import { SAMPLE } from '../../maps/sample/region.js';
+import { pointFrom } from '../../maps/sample/sketch.js';
 import { startTestServer } from '../support/server.js';
 
 const skip = needsShared();
@@ -264,6 +266,19 @@ test('a wrong turn 900 m up the CS-260 at Ransol is mended at the first junction
   const back = await andorra.route([car, soldeu]);
   assertWellFormed(back);
   assert.ok(uTurnsOf(back)[0] < 150, `${uTurnsOf(back)}`);
+});
+
+test('on a pass with no junction for kilometres, a car is turned round on the road itself', async () => {
+  const sample = await openTestRoads();
+  const [millbeck, summit] = [
+    [1240, 3400],
+    [1500, 8500],
+  ].map((at) => pointFrom(SAMPLE.origin, at));
+  const line = lineOf(await sample.route([millbeck, summit]));
+  const { lat, lon } = pointAlong(line, 1800);
+  const back = await sample.route([pointAlong(line, 3000), { lat, lon, onRoad: true }]);
+  assertWellFormed(back);
+  assert.ok(uTurnsOf(back)[0] < 600 && back.distanceM < 2400, `${uTurnsOf(back)} of ${back.distanceM}`);
 });
 
 test(
