@@ -2,10 +2,6 @@ import { decodePolyline } from '@convoy/core/geo/polyline';
 import { pointAlong, prepareLine } from '@convoy/core/route/line';
 import { addCarToTrip } from '@convoy/simulator/car';
 
-export const ORDINO = { lat: 42.5562, lon: 1.5332 };
-export const SUMMIT = { label: 'Summit', lat: 42.5558, lon: 1.5726 };
-export const CANILLO = { label: 'Canillo', lat: 42.5669, lon: 1.5996 };
-
 /** A fix `atM` along a trip's route. */
 export const onRoute = (trip, atM, speedKmh = 0) => ({
   ...pointAlong(prepareLine(decodePolyline(trip.route.line)), atM),
