@@ -7,6 +7,9 @@ import { ApiError } from '../errors.js';
 import { noContent } from '../schemas/common.js';
 import {
   arrivalAnswer,
+  linePieceAnswer,
+  linePieceQuery,
+  lineVersion,
   previewAnswer,
   routePreviewAnswer,
   tripAnswer,
@@ -74,6 +77,19 @@ export default async function tripRoutes(app) {
     '/trips/:id',
     options('Rename a trip', tripAnswer, { params, body: forms.renameForm }),
     (request) => trips.rename(request.params.id, request.user.id, request.body),
+  );
+
+  app.get(
+    '/trips/:id/lines/:version',
+    {
+      ...options('A piece of my trip’s line, for a weak link', linePieceAnswer, {
+        params: params.extend({ version: lineVersion }),
+        querystring: linePieceQuery,
+      }),
+      // A page's security headers would be a third of a small piece.
+      helmet: false,
+    },
+    ({ params: { id, version }, user, query }) => trips.linePiece(id, user.id, { version, ...query }),
   );
 
   function onTrip(method, action, summary, body, answer, act) {

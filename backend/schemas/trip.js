@@ -1,4 +1,6 @@
+import { MAX_PIECE_POINTS } from '@convoy/core/wire/route';
 import { z } from 'zod';
+import { routeAnswer } from './route.js';
 
 const id = z.string().meta({ format: 'uuid' });
 const time = z.string().meta({ format: 'date-time' });
@@ -83,3 +85,18 @@ export const routePreviewAnswer = z.object({
 export const tripsAnswer = z.object({ trips: z.array(tripAnswer) });
 
 export const previewAnswer = z.object({ name: z.string(), leaderName: z.string().nullable() });
+
+const whole = z.coerce.number().int().min(0);
+
+export const lineVersion = whole.describe('The route’s lineVersion, or else its version');
+
+export const linePieceQuery = z.object({
+  from: whole.default(0).describe('The index of the first point'),
+  count: whole.min(1).max(MAX_PIECE_POINTS).default(MAX_PIECE_POINTS),
+});
+
+export const linePieceAnswer = routeAnswer.pick({ steps: true, times: true }).extend({
+  pointCount: z.int().describe('Of the whole line'),
+  coarse: z.string().describe('Packed integers: each move in 0.00001°, less the move before it'),
+  fine: z.string().describe('Packed integers: the rest of each move, in 0.000001°'),
+});

@@ -13,6 +13,7 @@ import {
 } from '@convoy/core/trip/members';
 import { TripRefusal } from '@convoy/core/trip/refusal';
 import { arrivalView, previewView, tripView } from '@convoy/core/trip/view';
+import { cutPiece, lineVersionOf } from '@convoy/core/wire/route';
 import { ApiError } from '../errors.js';
 import {
   allTripIdsOf,
@@ -208,6 +209,17 @@ export function createTrips(app, store) {
     end: lateCall(life.end, store.end),
 
     get: async (tripId, userId) => tripView(await readAsMember(tripId, userId), userId),
+
+    async linePiece(tripId, userId, { version, from, count }) {
+      const { route } = tripView(await readAsMember(tripId, userId), userId);
+      if (!route || lineVersionOf(route) !== version)
+        throw new ApiError(
+          409,
+          'no_such_line',
+          'The trip has another route by now, or you have not started.',
+        );
+      return cutPiece(route, from, count);
+    },
 
     async list(userId) {
       const trips = [];

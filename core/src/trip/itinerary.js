@@ -1,3 +1,4 @@
+import { lineVersionOf } from '../wire/route.js';
 import { DEFAULT_ARRIVE_RADIUS_M } from './limits.js';
 import { requireKnown, requireLeader } from './members.js';
 import { TripRefusal } from './refusal.js';
@@ -51,7 +52,7 @@ export const keepsLine = (trip, { stops, avoid, reason }) =>
   stops.every((stop, index) => isSameStop(stop, trip.stops[index]));
 
 export const keptPlan = ({ route, routeVersion }) => ({
-  route: { ...route, version: routeVersion + 1, lineVersion: route.lineVersion ?? route.version },
+  route: { ...route, version: routeVersion + 1, lineVersion: lineVersionOf(route) },
 });
 
 export function changeItinerary(trip, { userId, baseVersion, stops, avoid, reason, plan }) {

@@ -22,5 +22,7 @@ test('a line cut into pieces of any sizes comes together exactly, with its steps
     const { points, ...rest } = soFar;
     assert.deepEqual(rest, { ...whole });
   };
-  fc.assert(fc.property(route, fc.array(fc.integer({ min: 1, max: 7 }), { minLength: 1 }), check), { seed: 14 });
+  fc.assert(fc.property(route, fc.array(fc.integer({ min: 1, max: 7 }), { minLength: 1 }), check), {
+    seed: 14,
+  });
 });
