@@ -18,5 +18,10 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/install-fakes.js'],
 });
 
-// With an empty cache, the first test to load the app waits for Babel to compile React Native.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 240_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // With an empty cache, the first test to load the app waits for Babel to compile React Native.
+  testTimeout: 240_000,
+  // A test kills the app by dropping its modules, which leaves a drive's repeating timers running.
+  forceExit: true,
+};
