@@ -49,6 +49,12 @@ export default fp(async (app) => {
     if ((await storedBytes(app.db, user.id)) >= allowed) throw quotaReached(accountQuotaMb);
   }
 
+  // Bodies that arrive together would otherwise all be read and parsed in one go. A slow one holds no turn.
+  app.addHook('preParsing', async (request) => {
+    if (request.method === 'GET' || !RECORD_ROUTE.test(request.routeOptions.url)) return;
+    await takeTurn(request);
+    request.endTurn();
+  });
   app.addHook('preValidation', async (request) => {
     if (!RECORD_ROUTE.test(request.routeOptions.url)) return;
     await takeTurn(request);
