@@ -105,21 +105,33 @@ function hint(trackA, trackB, now) {
   return sign ? { sign, at: -Number.MAX_VALUE } : null;
 }
 
+/**
+ * Whether a car goes before one that it cannot be compared with. Each phone hears of itself first, so they agree
+ * only by a rule: a car that is under way keeps its place, then moving goes before parked, then the lower slot.
+ */
+function goesBefore({ tracks, members }, userId, otherId) {
+  const [car, other] = [latestOf(tracks[userId]), latestOf(tracks[otherId])];
+  if (other.drivenM > NEWCOMER_FOR_M) return false;
+  if (isStopped(car.speedKmh) !== isStopped(other.speedKmh)) return isStopped(other.speedKmh);
+  return members.find((member) => [userId, otherId].includes(member.userId))?.userId === userId;
+}
+
 /** The last order, less the cars that have gone, and with newcomers where they seem to be. */
-function startingOrder(last, userIds, pairOf, now) {
+function startingOrder(state, last, userIds, pairOf, now) {
   const order = last.filter((userId) => userIds.includes(userId));
   for (const userId of userIds) {
     if (order.includes(userId)) continue;
-    const behind = order
-      .map((other) => pairOf(userId, other))
-      .findIndex((pair) => pair && estimatedLeadM(pair, now) > 0);
+    const behind = order.findIndex((otherId) => {
+      const pair = pairOf(userId, otherId);
+      return pair ? estimatedLeadM(pair, now) > 0 : goesBefore(state, userId, otherId);
+    });
     order.splice(behind < 0 ? order.length : behind, 0, userId);
   }
   return order;
 }
 
 function rank(state, last, userIds, pairOf, now) {
-  const order = startingOrder(last, userIds, pairOf, now);
+  const order = startingOrder(state, last, userIds, pairOf, now);
   const behindAt = order.map(() => order.map(() => -Infinity));
   for (let i = 0; i < order.length; i++) {
     for (let j = i + 1; j < order.length; j++) {

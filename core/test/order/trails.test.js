@@ -52,6 +52,25 @@ test('cars that point along one road have their order before their trails meet',
   assert.equal(noLine(on(LEFT, THREE)).run(2).order(), 'van me camper');
 });
 
+test('parked cars that nothing tells apart are in the order they joined, on every phone', () => {
+  const convoy = noLine({
+    me: { eastM: 0, kmh: 0 },
+    van: { eastM: 60, kmh: 0 },
+    camper: { eastM: 120, kmh: 0 },
+  });
+  convoy.run(15);
+  for (const name of Object.keys(convoy.cars)) assert.equal(convoy.order(name), 'me van camper', name);
+});
+
+test('a car that starts late and far away is last on every phone, though it joined first', () => {
+  const convoy = noLine({ me: { eastM: 0, northM: 20_000, kmh: 0 }, ...on(LEFT, { van: 700, camper: 500 }) });
+  Object.assign(convoy.cars.me, { gps: false, signal: false });
+  convoy.run(60).cars.me.gps = true;
+  convoy.run(1).cars.me.signal = true;
+  convoy.run(15);
+  for (const name of Object.keys(convoy.cars)) assert.equal(convoy.order(name), 'van camper me', name);
+});
+
 test('a pass shows, also of a parked car, and for a client that sends no odometer', () => {
   const convoy = noLine(on(WINDING, THREE));
   convoy.cars.camper.overrides = { odometerM: undefined };
