@@ -30,7 +30,7 @@ function strokeStyle([[fromX, fromY], [toX, toY]]) {
 /** The picture of a `turn`. Icon fonts have no forks, ramps or roundabouts, so these are drawn from strokes. */
 function ManeuverIcon({ turn, exit, exitDeg, drivingSide, turnDeg = 0 }) {
   const styles = useStyles();
-  const { strong, faint } = strokesOf(turn, drivingSide, exitDeg);
+  const { strong, faint, centre } = strokesOf(turn, drivingSide, exitDeg);
   const draw = (strokes, ink) =>
     strokes.map((stroke, i) => <View key={i} style={[styles.stroke, ink, strokeStyle(stroke)]} />);
   return (
@@ -44,7 +44,12 @@ function ManeuverIcon({ turn, exit, exitDeg, drivingSide, turnDeg = 0 }) {
         </>
       )}
       {turn === 'roundabout' && (
-        <AppText variant="mark" tone="onHeader" allowFontScaling={false}>
+        <AppText
+          variant="mark"
+          tone="onHeader"
+          allowFontScaling={false}
+          style={{ left: centre[0] - GRID / 2, top: centre[1] - GRID / 2 }}
+        >
           {exit}
         </AppText>
       )}

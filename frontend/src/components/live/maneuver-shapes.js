@@ -33,22 +33,32 @@ const MERGE = {
 // Where the side of the exit is not known, the ring shows only which way round to go.
 const ROUNDABOUT = { road: [...arc([24, 23], 18, 125, 385), [37, 37]], head: 9 };
 
-const RING = { centre: [24, 25], radius: 12, reach: 24 };
+// The ring stands `back` from the middle, away from its exit, so that the arrowhead is clear of it.
+const RING = { radius: 11, back: 6, exit: 28, entry: 17 };
+const MIDDLE = [GRID / 2, GRID / 2];
+
+const pointAt = (from, distance, deg) => arc(from, distance, deg, deg)[0];
 
 /** Clockwise from the bottom, as on the left of the road, and out at `exitDeg` right of straight on. */
 function roundaboutTo(exitDeg) {
-  const { centre, radius, reach } = RING;
+  const { radius, back, exit, entry } = RING;
   const outDeg = 270 + Math.max(-130, Math.min(130, exitDeg));
-  const tip = arc(centre, reach, outDeg, outDeg)[0];
+  const centre = pointAt(MIDDLE, -back, outDeg);
   return {
-    road: [[24, 46], ...arc(centre, radius, 90, outDeg), tip],
+    road: [pointAt(centre, entry, 90), ...arc(centre, radius, 90, outDeg), pointAt(centre, exit, outDeg)],
     faint: arc(centre, radius, outDeg, 450),
-    head: 7,
+    head: 9,
+    centre,
   };
 }
 
-const mirrored = (points) => points?.map(([x, y]) => [GRID - x, y]);
-const flip = (shape) => ({ ...shape, road: mirrored(shape.road), faint: mirrored(shape.faint) });
+const mirror = ([x, y]) => [GRID - x, y];
+const flip = ({ road, faint, centre = MIDDLE, head }) => ({
+  road: road.map(mirror),
+  faint: faint?.map(mirror),
+  centre: mirror(centre),
+  head,
+});
 
 const SHAPES = {
   right: RIGHT,
@@ -75,10 +85,14 @@ function arrowhead({ road, head = HEAD.length }) {
   ]);
 }
 
-/** A maneuver's picture as `{strong, faint}`, each a list of straight strokes `[[x, y], [x, y]]`. */
+/** A maneuver's picture: `strong` and `faint` strokes `[[x, y], [x, y]]`, and the `centre` for an exit's number. */
 export function strokesOf(turn, drivingSide, exitDeg) {
   const leavesAt = exitDeg === undefined ? null : roundaboutTo(drivingSide === 'left' ? exitDeg : -exitDeg);
   const sided = leavesAt ?? WHEN_DRIVING_ON_THE_LEFT[turn];
   const shape = sided ? (drivingSide === 'left' ? sided : flip(sided)) : (SHAPES[turn] ?? STRAIGHT);
-  return { strong: [...segments(shape.road), ...arrowhead(shape)], faint: segments(shape.faint) };
+  return {
+    strong: [...segments(shape.road), ...arrowhead(shape)],
+    faint: segments(shape.faint),
+    centre: shape.centre ?? MIDDLE,
+  };
 }
