@@ -27,7 +27,7 @@ function idleWordsOf({ phase, trip, userId, awaitedRoute }) {
   if (trip.stops.length > 0) return null;
   if (trip.leaderId === userId) return { turn: 'solo', title: 'You lead', text: 'No destination set' };
   const leader = findMember(trip, trip.leaderId)?.displayName ?? 'the leader';
-  return { turn: 'solo', title: 'No destination', text: `Follow ${leader}` };
+  return { turn: 'solo', title: 'Follow', text: leader };
 }
 
 function useGuidanceWords(instead) {
