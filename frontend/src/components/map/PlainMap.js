@@ -13,10 +13,11 @@ import { cornersOf, shotFitting, shrink } from './viewport';
 
 const CLOSEST_ZOOM = 15;
 const TOWN_ZOOM = 13;
-const EDGE_PX = 52;
+const EDGE_PX = 28;
+const EDGE_FOR_PINS_PX = 52;
 
-function chooseView({ size, fit, center, info }) {
-  const inner = shrink({ x: 0, y: 0, ...size }, EDGE_PX);
+function chooseView({ size, fit, center, info, pins }) {
+  const inner = shrink({ x: 0, y: 0, ...size }, pins.length > 0 ? EDGE_FOR_PINS_PX : EDGE_PX);
   if (fit?.length) return shotFitting(fit, inner, fit.length > 1 ? CLOSEST_ZOOM : TOWN_ZOOM);
   if (center) return shotFitting([center], inner, TOWN_ZOOM);
   return shotFitting(cornersOf(info?.bounds), size, TOWN_ZOOM);
@@ -28,7 +29,7 @@ export default function PlainMap({ line, pins = [], fit, center, onLongPress, st
   const info = useMapInfo();
   const [size, onLayout] = useSize();
   const surface = useRef(null);
-  const view = size ? chooseView({ size, fit, center, info }) : {};
+  const view = size ? chooseView({ size, fit, center, info, pins }) : {};
   const { lat, lon, zoom } = view;
 
   useEffect(() => {
