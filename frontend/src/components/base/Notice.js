@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
   },
-  text: { flex: 1, paddingVertical: space.md },
+  text: { flex: 1, minWidth: 0, paddingVertical: space.md },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
 });
