@@ -47,15 +47,16 @@ export async function createCar({ name, vehicle, sameAs, clock = realClock, ...d
   }
 
   /** Resolves with the trip once its line is on the phone. */
-  async function start(trip) {
-    const { live } = car.convoy;
-    await live.start(trip);
+  async function routedTrip() {
+    const { store } = car.convoy.live;
     await new Promise((resolve) => {
-      if (!live.store.getState().awaitedRoute) return resolve();
-      const stop = live.store.subscribe(({ awaitedRoute }) => awaitedRoute || resolve(stop()));
+      if (!store.getState().awaitedRoute) return resolve();
+      const stop = store.subscribe(({ awaitedRoute }) => awaitedRoute || resolve(stop()));
     });
     return car.trip();
   }
+
+  const start = (trip) => car.convoy.live.start(trip).then(routedTrip);
 
   const car = {
     name,
@@ -66,6 +67,7 @@ export async function createCar({ name, vehicle, sameAs, clock = realClock, ...d
     convoy,
     keepFeeding,
     halt,
+    routedTrip,
     trip: () => car.convoy.live.store.getState().trip,
 
     /** Creates a trip and starts it at `from`. */

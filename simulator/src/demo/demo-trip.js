@@ -42,9 +42,9 @@ export async function startDemoTrip({ from, stops, addCar, clock = realClock, on
 
   async function turnRound() {
     const back = [...waypoints].reverse();
-    const trip = await leader.convoy.trips.saveItinerary(leader.trip(), back.slice(1));
+    await leader.convoy.trips.saveItinerary(leader.trip(), back.slice(1));
     waypoints = back;
-    formation.switchTo(trip.route);
+    formation.switchTo((await leader.routedTrip()).route);
     for (const car of headless) {
       await car.convoy.garage.correctLevel(car.vehicleId, CARS[cars.indexOf(car)].vehicle.level);
     }
