@@ -4,6 +4,8 @@ import { decodePolyline } from '@convoy/core/geo/polyline';
 import { nearestOnLine, pointAlong, prepareLine } from '@convoy/core/route/line';
 import { BRAKING_MS2, speedProfile } from '../../src/speed-profile.js';
 
+const TUNNEL_MS = 20_000;
+const IN_FLIGHT_MS = 5000;
 const TICKS_PER_S = 10;
 const CAR_LENGTH_M = 7;
 const DETOUR = { lengthM: 1800, wideM: 550 };
@@ -93,6 +95,20 @@ function receive(path, place, random, { durationS, errorM, tunnelM, kind }) {
   }).filter(Boolean);
 }
 
+/**
+ * A fix taken in an outage's last seconds is sent, and heard, just after it, but the scorer counts it as lost.
+ * If that is a car's last fix before a tunnel, the truth would be wrong for half a minute, so the outage goes on.
+ */
+function outlastFixesInFlight(phones) {
+  const lastFixesMs = phones.flatMap(({ fixes }) =>
+    fixes.filter(([ms], i) => fixes[i + 1]?.[0] - ms > TUNNEL_MS).map(([ms]) => ms),
+  );
+  for (const outage of phones.flatMap(({ outages }) => outages)) {
+    for (const ms of lastFixesMs.toSorted((a, b) => a - b))
+      if (ms <= outage[1]) outage[1] = Math.max(outage[1], ms + IN_FLIGHT_MS);
+  }
+}
+
 /** Gives `{scenario, truth}` in the formats of the replay and the scorer. */
 export function convoyOn(route, random, options = {}) {
   const {
@@ -138,6 +154,7 @@ export function convoyOn(route, random, options = {}) {
       fixes: receive(path, place, random, { durationS, errorM, tunnelM, kind }),
     };
   });
+  outlastFixesInFlight(phones);
   return {
     scenario: { durationS, route: line.points.map(({ lat, lon }) => [lat, lon]), cars: phones },
     truth,
