@@ -45,7 +45,7 @@ export default function TripSummaryScreen({ navigation, route }) {
       <FigureCards
         figures={[
           { label: 'Trip duration', value: formatDuration(durationS) },
-          { label: 'Cars', value: String(carCount) },
+          { label: carCount === 1 ? 'Car' : 'Cars', value: String(carCount) },
         ]}
       />
       <Section title="Stops">
