@@ -38,10 +38,11 @@ describeInBrowser('inviting', {}, (world) => {
   });
 
   test("a phone's browser offers to open the invite in the app, and a desktop's does not", async (t) => {
-    const { leader, link, code } = await planTrip(t);
-    await leader.page.goto(link);
-    await leader.sees('Led by Red van');
-    assert.equal(await leader.button('Open in the app').count(), 0);
+    const { link, code } = await planTrip(t);
+    const atDesk = await world.driver(t, 'Roadster');
+    await atDesk.page.goto(link);
+    await atDesk.sees('Led by Red van');
+    assert.equal(await atDesk.button('Open in the app').count(), 0);
 
     const member = await world.driver(t, 'Camper', { userAgent: devices['Pixel 7'].userAgent });
     await member.page.goto(link);
