@@ -114,7 +114,7 @@ describeInBrowser('Into, out of and back to Live Trip', {}, (world) => {
     const camper = await addCar(t, world, trip, { name: 'Camper', atM: 0 });
     await showing(phone, 'glance-behind', 'Camper').waitFor();
     camper.park(inSample(850, 2500));
-    await showing(phone, 'banner-alert', 'Camper has left the route.').waitFor();
+    await showing(phone, 'banner-alert', /Camper has left the route, [\d.]+ k?m away\./).waitFor();
     await showing(phone, 'glance-behind', /Off route.*Camper/).waitFor();
   });
 });
