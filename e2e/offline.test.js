@@ -1,15 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { tileAt } from '@convoy/core/geo/tiles';
 import { startSignal } from '../simulator/test/support/signal.js';
-import { until } from '../simulator/test/support/until.js';
 import { chooseInMenu, onRoute, showing } from './support/live-trip.js';
 import { HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
 import { describeInBrowser, driveTogether } from './support/world.js';
 
-const keptTiles = ({ page }) =>
-  page.evaluate(async () => (await (await caches.open('route-tiles')).keys()).map(({ url }) => url));
+/** Asks seldom, since the cache answers one call at a time and the app is using it too. */
+async function untilKeptTiles({ page }, holds) {
+  const read = async () => (await (await caches.open('route-tiles')).keys()).map(({ url }) => url);
+  for (let tries = 0; !holds(await page.evaluate(read)); tries += 1) {
+    assert.ok(tries < 240, `Never: ${holds}`);
+    await sleep(500);
+  }
+}
 
 describeInBrowser('The web app with no signal', {}, (world) => {
   test('can be installed', async (t) => {
@@ -33,7 +39,7 @@ describeInBrowser('The web app with no signal', {}, (world) => {
     const { atM, instruction } = trip.route.steps.at(-2);
     const ahead = onRoute(trip, atM - 100, 40);
     const lastTile = tileAt(HIGHMERE, 14);
-    await until(async () => (await keptTiles(phone)).some((url) => url.endsWith(lastTile)), 'the tiles');
+    await untilKeptTiles(phone, (urls) => urls.some((url) => url.endsWith(lastTile)));
     await phone.page.evaluate(() => navigator.serviceWorker.ready);
 
     const devtools = await phone.context.newCDPSession(phone.page);
@@ -53,6 +59,6 @@ describeInBrowser('The web app with no signal', {}, (world) => {
 
     await chooseInMenu(phone, 'End trip');
     await phone.tap('End trip');
-    await until(async () => (await keptTiles(phone)).length === 0, 'the tiles to be erased');
+    await untilKeptTiles(phone, (urls) => urls.length === 0);
   });
 });
