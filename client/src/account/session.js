@@ -57,8 +57,11 @@ export function createSession({ device, api, settings }) {
 
   async function wipe() {
     await save({ signedIn: false, deletion: 'done' });
-    await closeOwner(ACCOUNT_DELETED);
-    throwFirstError(await hooks.run('deleted', ownerOf(record)));
+    await closeOwner();
+    const outcomes = await hooks.run('deleted', ownerOf(record));
+    // Only now is it true of this phone too.
+    store.setState({ notice: ACCOUNT_DELETED });
+    throwFirstError(outcomes);
     await save(null);
   }
 

@@ -27,7 +27,7 @@ export default function useRouteBanner(trip, onReroute) {
     id: 'no-route',
     look: 'warning',
     icon: 'route',
-    text: 'This trip has no route.',
+    text: `No route. ${trip.routeProblem.message}`,
     action: { label: 'Try again', onPress: onReroute },
     onDismiss: () => dismiss(trip.routeVersion),
   };
