@@ -40,9 +40,9 @@ export function createSession({ device, api, settings }) {
     return hooks.run('opened', owner());
   }
 
-  async function closeOwner(notice = null) {
+  async function closeOwner() {
     await dropToken();
-    store.setState({ status: 'signedOut', user: null, notice });
+    store.setState({ status: 'signedOut', user: null, notice: null });
     const outcomes = owner() ? await hooks.run('closing', owner()) : [];
     store.setState({ owner: null });
     return outcomes;
