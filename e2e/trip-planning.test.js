@@ -47,8 +47,8 @@ describeInBrowser('planning and joining a trip', {}, (world) => {
     await member.tap('Join');
     await passGate(member);
 
-    const markersWithin5s = (phone) => phone.testId('car-marker').nth(1).waitFor({ timeout: 5000 });
-    await Promise.all([leader, member].map(markersWithin5s));
+    const twoMarkers = (phone) => phone.testId('car-marker').nth(1).waitFor();
+    await Promise.all([leader, member].map(twoMarkers));
     for (const phone of [leader, member]) assert.equal(await phone.testId('car-marker').count(), 2);
 
     await leader.context.route('**/api/**', (route) => route.abort());

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import Database from 'better-sqlite3';
 import { needsProgram } from '../../../test-support/needs.js';
 import { createPostgresDatabase, needsPostgres } from '../../../test-support/services.js';
-import { BUSY_TIMEOUT_MS, openSqlite, sqliteFile } from '../../db/sqlite.js';
+import { openSqlite, sqliteFile } from '../../db/sqlite.js';
 import { addDriver } from '../support/drivers.js';
 import { runConvoy, scratchDir } from '../support/process.js';
 import { buildScene, readAllTables } from '../support/scene.js';
@@ -83,9 +84,15 @@ test('a delete during a backup does not wait for it, which would stop the relay'
   t.after(() => backup.close());
   backup.exec('begin').prepare('select * from users').all();
 
-  const startedAt = performance.now();
+  const { prepare } = Database.prototype;
+  const waitsMs = new Set();
+  t.mock.method(Database.prototype, 'prepare', function (text) {
+    if (text.includes('wal_checkpoint')) waitsMs.add(this.pragma('busy_timeout', { simple: true }));
+    return prepare.call(this, text);
+  });
+
   assert.equal((await driver.call('DELETE', `/vehicles/${driver.vehicleId}`)).status, 204);
-  assert.ok(performance.now() - startedAt < BUSY_TIMEOUT_MS);
+  assert.deepEqual([...waitsMs], [0]);
 });
 
 test('a missing database, or a file of the wrong kind, is named', async () => {
