@@ -29,7 +29,8 @@ async function pullDown(phone) {
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: 8, y }] : [] });
   await touch('touchStart', 250);
   for (const y of [290, 350, 420]) await touch('touchMove', y);
-  await phone.page.getByLabel('Refreshing').waitFor();
+  // By role, since a tab that is no longer shown may still be refreshing.
+  await phone.page.getByRole('progressbar', { name: 'Refreshing' }).waitFor();
   await picture(phone, 'pulling down');
   await touch('touchEnd');
 }
