@@ -1,6 +1,5 @@
 import { GPX_TYPE, gpxFileName } from '@convoy/core/drives/gpx';
-import { unpackPoints } from '@convoy/core/drives/packing';
-import { thinTrace } from '@convoy/core/drives/thin';
+import { unpackThinned } from '@convoy/core/drives/packing';
 import { driveChanges } from '@convoy/core/schemas/drive';
 import { ApiFailure, checkForm } from '../api/failure.js';
 import { queueCall } from '../sync/outbox-rows.js';
@@ -53,8 +52,8 @@ export function createDrives({ api, database, driveList, sync }) {
       const places = [];
       for (let number = 0; number < (drive?.pieceCount ?? 0); number += 1) {
         const stored = await database.read((sql) => rows.findPiece(sql, id, number));
-        const points = unpackPoints(stored ?? (await fetchPiece(id, number)));
-        places.push(...thinTrace(points, { lengthM: drive.distanceKm * 1000, count: DRAWN_POINTS }));
+        const packed = stored ?? (await fetchPiece(id, number));
+        places.push(...unpackThinned(packed, { lengthM: drive.distanceKm * 1000, count: DRAWN_POINTS }));
       }
       return places;
     },

@@ -1,3 +1,4 @@
+import { distanceM } from '../geo/distance.js';
 import { packInteger, unpackIntegers } from '../geo/packed-integers.js';
 
 // Each point is five packed integers. Time and place are stored as the change of their step, which a
@@ -5,6 +6,7 @@ import { packInteger, unpackIntegers } from '../geo/packed-integers.js';
 const UNKNOWN = -1;
 const FIELD_COUNT = 5;
 const SMOOTH_FIELDS = 3;
+const MIN_SPACING_M = 10;
 
 const tenths = (figure) => (figure == null || figure < 0 ? UNKNOWN : Math.round(figure * 10));
 const fromTenths = (count) => (count < 0 ? null : count / 10);
@@ -39,12 +41,31 @@ export function packPoints(points) {
   return values.map((value, at) => packInteger(value - predict(values, at))).join('');
 }
 
-/** Throws a RangeError if the text is not packed points. */
-export function unpackPoints(text) {
+function unpackValues(text) {
   const values = unpackIntegers(text);
   if (values.length % FIELD_COUNT) throw new RangeError('The last point is cut short.');
   for (let at = 0; at < values.length; at += 1) values[at] += predict(values, at);
+  return values;
+}
+
+/** Throws a RangeError if the text is not packed points. */
+export function unpackPoints(text) {
+  const values = unpackValues(text);
   return Array.from({ length: values.length / FIELD_COUNT }, (_, index) =>
     pointAt(values, index * FIELD_COUNT),
   );
+}
+
+/** Evenly spaced `{lat, lon}` from packed points, with both ends: about `count` on a trace of `lengthM`. */
+export function unpackThinned(text, { lengthM, count }) {
+  const spacingM = Math.max(MIN_SPACING_M, lengthM / count);
+  const values = unpackValues(text);
+  const kept = [];
+  for (let at = 0; at < values.length; at += FIELD_COUNT) {
+    const lat = values[at + 1] / 1e6;
+    const lon = values[at + 2] / 1e6;
+    const isEnd = at === 0 || at === values.length - FIELD_COUNT;
+    if (isEnd || distanceM(kept[kept.length - 1], { lat, lon }) >= spacingM) kept.push({ lat, lon });
+  }
+  return kept;
 }

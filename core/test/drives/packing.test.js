@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { settleLegs } from '../../src/drives/legs.js';
-import { packPoints, unpackPoints } from '../../src/drives/packing.js';
-import { thinTrace } from '../../src/drives/thin.js';
+import { packPoints, unpackPoints, unpackThinned } from '../../src/drives/packing.js';
 import { LATEST_TIME, MAX_LEGS } from '../../src/schemas/drive.js';
 import { steady } from '../support/fixes.js';
 
@@ -33,8 +32,9 @@ test('text that is cut short or is not packed points is refused', () => {
 });
 
 test('a thinned trace keeps its ends and about as many points as asked', () => {
-  const points = steady({ seconds: 6000, kmh: 60 });
-  const thinned = thinTrace(points, { lengthM: 100_000, count: 200 });
+  const packed = packPoints(steady({ seconds: 6000, kmh: 60 }));
+  const points = unpackPoints(packed);
+  const thinned = unpackThinned(packed, { lengthM: 100_000, count: 200 });
   assert.ok(thinned.length > 180 && thinned.length <= 202);
   assert.deepEqual([thinned[0].lat, thinned.at(-1).lat], [points[0].lat, points.at(-1).lat]);
 });
