@@ -40,12 +40,13 @@ const upsert = (db, table, keys, rows) =>
     )
     .execute();
 
-/** Takes several queries, so `db` is a transaction. Resolves to null for an unknown id. */
-export async function loadTrip(db, id) {
+/** Takes several queries, so `db` is a transaction. Resolves to null for an unknown id. A plan can be large. */
+export async function loadTrip(db, id, { withPlan = true } = {}) {
   const row = await db
     .selectFrom('trips')
     .leftJoin('tripPlans', 'tripPlans.tripId', 'trips.id')
-    .select([...TRIP_COLUMNS, 'avoid', 'plan'])
+    .select([...TRIP_COLUMNS, 'avoid'])
+    .$if(withPlan, (query) => query.select('plan'))
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) return null;
@@ -81,7 +82,7 @@ export async function loadTrip(db, id) {
     ...pick(row, TRIP_COLUMNS),
     avoid: JSON.parse(row.avoid),
     ...NO_PLAN,
-    ...JSON.parse(row.plan),
+    ...JSON.parse(row.plan ?? null),
     members: members.map((member) => ({ ...member, ...pick(member, MEMBER_FLAGS, Boolean) })),
     stops: stops.map((stop) => ({ ...stop, via: Boolean(stop.via) })),
     arrivals,

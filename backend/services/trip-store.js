@@ -23,9 +23,9 @@ export function createTripStore({ db, config, clock, cluster, log }) {
       : endIfDue(trip, now);
 
   /** A trip whose time is up reads as ended, whether or not a node has got round to ending it. */
-  async function read(tripId) {
+  async function read(tripId, options) {
     const snapshot = db.transaction().setIsolationLevel('repeatable read');
-    const trip = await snapshot.execute((trx) => loadTrip(trx, tripId));
+    const trip = await snapshot.execute((trx) => loadTrip(trx, tripId, options));
     return trip && asItStands(trip, clock.now());
   }
 

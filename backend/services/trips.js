@@ -13,7 +13,6 @@ import {
 } from '@convoy/core/trip/members';
 import { TripRefusal } from '@convoy/core/trip/refusal';
 import { arrivalView, previewView, tripView } from '@convoy/core/trip/view';
-import { cutPiece, lineVersionOf } from '@convoy/core/wire/route';
 import { ApiError } from '../errors.js';
 import {
   allTripIdsOf,
@@ -26,6 +25,7 @@ import { deleteTrip } from '../models/trips.js';
 import { idTaken } from './record-errors.js';
 import { watchClosures } from './trip-closures.js';
 import { createInvites } from './trip-invites.js';
+import { createTripLines } from './trip-lines.js';
 import { planRoute } from './trip-planner.js';
 
 export const MAX_OPEN_TRIPS = 50;
@@ -210,16 +210,7 @@ export function createTrips(app, store) {
 
     get: async (tripId, userId) => tripView(await readAsMember(tripId, userId), userId),
 
-    async linePiece(tripId, userId, { version, from, count }) {
-      const { route } = tripView(await readAsMember(tripId, userId), userId);
-      if (!route || lineVersionOf(route) !== version)
-        throw new ApiError(
-          409,
-          'no_such_line',
-          'The trip has another route by now, or you have not started.',
-        );
-      return cutPiece(route, from, count);
-    },
+    linePiece: createTripLines(store),
 
     async list(userId) {
       const trips = [];

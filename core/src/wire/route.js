@@ -15,9 +15,11 @@ export const routeHead = ({ line, steps, times, ...head }) => head;
 /** An itinerary's version moves on a rename too, while its line stays that of an earlier version. */
 export const lineVersionOf = (route) => route.lineVersion ?? route.version;
 
+/** A route as cutPiece takes it, with `allMoves` in place of its line. */
+export const unpackRoute = ({ line, ...rest }) => ({ ...rest, allMoves: unpackIntegers(line) });
+
 /** `count` points from the one at index `from`. Roads bend gently, so each move is sent as its change from the last. */
-export function cutPiece({ line, steps, times }, from, count) {
-  const allMoves = unpackIntegers(line);
+export function cutPiece({ allMoves, steps, times }, from, count) {
   const pointCount = allMoves.length / 2;
   const moves = allMoves.slice(2 * from, 2 * (from + count));
   const coarse = moves.map((move) => Math.round(move / COARSE));

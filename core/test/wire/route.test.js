@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { encodePolyline } from '../../src/geo/polyline.js';
-import { addPiece, cutPiece, NO_PIECES } from '../../src/wire/route.js';
+import { addPiece, cutPiece, NO_PIECES, unpackRoute } from '../../src/wire/route.js';
 
 const degrees = (max) => fc.integer({ min: -max * 1e6, max: max * 1e6 }).map((value) => value / 1e6);
 
@@ -15,7 +15,7 @@ test('a line cut into pieces of any sizes comes together exactly, with its steps
   const check = (whole, counts) => {
     let soFar = NO_PIECES;
     for (let turn = 0, pointCount = 1; soFar.points < pointCount; turn += 1) {
-      const piece = cutPiece(whole, soFar.points, counts[turn % counts.length]);
+      const piece = cutPiece(unpackRoute(whole), soFar.points, counts[turn % counts.length]);
       soFar = addPiece(soFar, piece);
       ({ pointCount } = piece);
     }
