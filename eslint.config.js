@@ -40,7 +40,10 @@ export default defineConfig([
     ignores: ['core/src/**', 'client/src/**', 'frontend/src/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['e2e/**', 'simulator/src/page/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['e2e/**', 'bench/support/screens/**', 'simulator/src/page/**'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['frontend/test/**'], languageOptions: { globals: globals.jest } },
   { files: ['{core,client,frontend}/src/**'], rules: { 'no-restricted-syntax': ['error', NOT_ON_HERMES] } },
   {
