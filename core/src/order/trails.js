@@ -3,7 +3,7 @@ import { BACK_ON_ROUTE_M, OFF_ROUTE_M } from '../route/progress.js';
 import { introduce, meetAfterStep, meetWhileParked, offsetBetween, strayOf } from './meetings.js';
 import { isStopped } from './publishing.js';
 import { estimateM, isOnRoute, isSilent, isStale, latestOf, onLine, onTrail } from './track.js';
-import { extendTrail, headOf, isNearTrail, piecesOf, trailPoint } from './trail.js';
+import { covers, extendTrail, headOf, isNearTrail, piecesOf, trailPoint } from './trail.js';
 
 const latestOfEach = (tracks, field) =>
   Object.fromEntries(Object.entries(tracks).map(([userId, track]) => [userId, latestOf(track)[field]]));
@@ -79,22 +79,29 @@ export function offTheTrail(state, now) {
 }
 
 /**
- * With no line, the way ahead of me to draw, as lists of `{lat, lon}`: the leader's trail as far as the leader,
- * then the first car's. For a car that has left it or not yet met it, all that is known of the convoy's trail.
+ * With no line, the way ahead of me to draw, as lists of `{lat, lon}`, as far as the first car. Each stretch is the
+ * leader's trail where the leader drove it, or else that of the foremost car that did. For a car that has left
+ * the convoy's trail or not yet met it, all that is known of that trail.
  */
 export function trailAhead(state) {
   if (state.line) return [];
+  const { trails, leaderId, userId } = state;
   const offsetOf = trailOffsets(state);
-  const order = state.order.filter((userId) => state.trails[userId]);
-  const myPlace = order.indexOf(state.userId);
-  const ahead = myPlace < 0 || !offsetOf(order[0], state.userId) ? order : order.slice(0, myPlace);
-  const guides = [...new Set([state.leaderId, order[0]])].filter(
-    (userId) => userId !== state.userId && ahead.includes(userId),
-  );
-  return guides.flatMap((userId, i) => {
-    const followerId = guides[i - 1] ?? state.userId;
-    const offset = state.trails[followerId] && offsetOf(userId, followerId);
-    const fromM = offset ? headOf(state.trails[followerId]).drivenM + offset.offsetM : -Infinity;
-    return piecesOf(state.trails[userId], fromM);
-  });
+
+  function onwardFrom(followerId, ahead) {
+    if (ahead.length === 0) return [];
+    const joinsAtM = (guideId) => {
+      const offset = trails[followerId] && offsetOf(guideId, followerId);
+      return offset ? headOf(trails[followerId]).drivenM + offset.offsetM : -Infinity;
+    };
+    const guides = ahead.includes(leaderId) ? [leaderId, ...ahead] : ahead;
+    const guideId = guides.find((id) => covers(trails[id], joinsAtM(id), joinsAtM(id))) ?? guides[0];
+    const beyond = ahead.slice(0, ahead.indexOf(guideId));
+    return [...piecesOf(trails[guideId], joinsAtM(guideId)), ...onwardFrom(guideId, beyond)];
+  }
+
+  const order = state.order.filter((id) => trails[id]);
+  const myPlace = order.indexOf(userId);
+  const isOnIt = myPlace >= 0 && offsetOf(order[0], userId);
+  return onwardFrom(userId, isOnIt ? order.slice(0, myPlace) : order.filter((id) => id !== userId));
 }
