@@ -7,15 +7,21 @@ import { carsWithMe, gapFromMe } from './rows.js';
 const TOGETHER_WITHIN_M = 5000;
 const STAY_TOGETHER_WITHIN_M = 6500;
 
-/** A car's own ETA is to its own next stop, which may come before the one asked for. */
-function etaToStopS(row, route, stopId) {
-  if (row.etaS === null || row.stale) return null;
+/**
+ * A car's own ETA is to its own next stop, which may come before the one asked for, and be one that the line does
+ * not place. Either way it has first to get to where I am.
+ */
+function etaToStopS(row, me, route, stopId) {
+  if (row.etaS === null || row.stale || row.trouble === 'stopped') return null;
   const toOwnStopS = Math.max(0, row.etaS - row.ageS);
   const stopM = route?.stopsM?.[stopId];
   if (row.status !== 'onRoute' || stopM === undefined) return toOwnStopS;
   if (row.alongRouteM >= stopM) return 0;
   const ownStopM = Math.min(...Object.values(route.stopsM).filter((atM) => atM > row.alongRouteM));
-  return toOwnStopS + plannedS(route.times, stopM) - plannedS(route.times, ownStopM);
+  const takesS = (fromM, toM) => plannedS(route.times, toM) - plannedS(route.times, fromM);
+  const afterMeS =
+    me.etaS !== null && me.alongRouteM < stopM ? me.etaS + takesS(row.alongRouteM, me.alongRouteM) : 0;
+  return Math.max(toOwnStopS + takesS(ownStopM, stopM), afterMeS);
 }
 
 /**
@@ -29,7 +35,7 @@ export function endsOf(rows, { route, stopId } = {}) {
   const [first, last] = [cars[0], cars[cars.length - 1]];
   return {
     first: first === me ? null : gapFromMe(me, first),
-    last: last === me ? null : { ...gapFromMe(me, last), etaS: etaToStopS(last, route, stopId) },
+    last: last === me ? null : { ...gapFromMe(me, last), etaS: etaToStopS(last, me, route, stopId) },
   };
 }
 
