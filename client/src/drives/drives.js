@@ -49,11 +49,13 @@ export function createDrives({ api, database, driveList, sync }) {
 
     async trace(id) {
       const drive = await get(id);
+      if (!drive) return [];
+      const whole = { lengthM: drive.distanceKm * 1000, pieceCount: drive.pieceCount, count: DRAWN_POINTS };
       const places = [];
-      for (let number = 0; number < (drive?.pieceCount ?? 0); number += 1) {
+      for (let number = 0; number < drive.pieceCount; number += 1) {
         const stored = await database.read((sql) => rows.findPiece(sql, id, number));
         const packed = stored ?? (await fetchPiece(id, number));
-        places.push(...unpackThinned(packed, { lengthM: drive.distanceKm * 1000, count: DRAWN_POINTS }));
+        places.push(...unpackThinned(packed, whole));
       }
       return places;
     },

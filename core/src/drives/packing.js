@@ -5,8 +5,11 @@ import { packInteger, unpackIntegers } from '../geo/packed-integers.js';
 // steady car keeps near zero; speed and accuracy as their step.
 const UNKNOWN = -1;
 const FIELD_COUNT = 5;
+const ALL_FIELDS = [0, 1, 2, 3, 4];
+const PLACE_FIELDS = [1, 2];
 const SMOOTH_FIELDS = 3;
 const MIN_SPACING_M = 10;
+const TRIED_FOR_EACH_KEPT = 3;
 
 const tenths = (figure) => (figure == null || figure < 0 ? UNKNOWN : Math.round(figure * 10));
 const fromTenths = (count) => (count < 0 ? null : count / 10);
@@ -18,6 +21,8 @@ const toRow = ({ ts, lat, lon, speedKmh, accuracyM }) => [
   tenths(speedKmh),
   tenths(accuracyM),
 ];
+
+const placeAt = (values, at) => ({ lat: values[at + 1] / 1e6, lon: values[at + 2] / 1e6 });
 
 const pointAt = (values, at) => ({
   ts: values[at],
@@ -41,31 +46,37 @@ export function packPoints(points) {
   return values.map((value, at) => packInteger(value - predict(values, at))).join('');
 }
 
-function unpackValues(text) {
+/** The points' fields end to end. Only those at the indexes in `fields` are worked out. */
+function unpackValues(text, fields) {
   const values = unpackIntegers(text);
   if (values.length % FIELD_COUNT) throw new RangeError('The last point is cut short.');
-  for (let at = 0; at < values.length; at += 1) values[at] += predict(values, at);
+  for (const field of fields) {
+    for (let at = field; at < values.length; at += FIELD_COUNT) values[at] += predict(values, at);
+  }
   return values;
 }
 
 /** Throws a RangeError if the text is not packed points. */
 export function unpackPoints(text) {
-  const values = unpackValues(text);
+  const values = unpackValues(text, ALL_FIELDS);
   return Array.from({ length: values.length / FIELD_COUNT }, (_, index) =>
     pointAt(values, index * FIELD_COUNT),
   );
 }
 
-/** Evenly spaced `{lat, lon}` from packed points, with both ends: about `count` on a trace of `lengthM`. */
-export function unpackThinned(text, { lengthM, count }) {
+/**
+ * Evenly spaced `{lat, lon}` from one packed piece of a trace, with both its ends, for drawing. The whole trace,
+ * of `lengthM` in `pieceCount` pieces, gets about `count` of them.
+ */
+export function unpackThinned(text, { lengthM, pieceCount, count }) {
+  const values = unpackValues(text, PLACE_FIELDS);
+  const length = values.length / FIELD_COUNT;
   const spacingM = Math.max(MIN_SPACING_M, lengthM / count);
-  const values = unpackValues(text);
+  const stride = Math.ceil((length * pieceCount) / (TRIED_FOR_EACH_KEPT * count));
   const kept = [];
-  for (let at = 0; at < values.length; at += FIELD_COUNT) {
-    const lat = values[at + 1] / 1e6;
-    const lon = values[at + 2] / 1e6;
-    const isEnd = at === 0 || at === values.length - FIELD_COUNT;
-    if (isEnd || distanceM(kept[kept.length - 1], { lat, lon }) >= spacingM) kept.push({ lat, lon });
+  for (let index = 0; index < length - 1; index += stride) {
+    const place = placeAt(values, index * FIELD_COUNT);
+    if (index === 0 || distanceM(kept[kept.length - 1], place) >= spacingM) kept.push(place);
   }
-  return kept;
+  return [...kept, placeAt(values, values.length - FIELD_COUNT)];
 }

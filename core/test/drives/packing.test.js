@@ -34,7 +34,7 @@ test('text that is cut short or is not packed points is refused', () => {
 test('a thinned trace keeps its ends and about as many points as asked', () => {
   const packed = packPoints(steady({ seconds: 6000, kmh: 60 }));
   const points = unpackPoints(packed);
-  const thinned = unpackThinned(packed, { lengthM: 100_000, count: 200 });
+  const thinned = unpackThinned(packed, { lengthM: 100_000, pieceCount: 1, count: 200 });
   assert.ok(thinned.length > 180 && thinned.length <= 202);
   assert.deepEqual([thinned[0].lat, thinned.at(-1).lat], [points[0].lat, points.at(-1).lat]);
 });
