@@ -20,8 +20,13 @@ export async function deleteVehicle(sql, id) {
   await dropFuelLogCalls(sql, id);
 }
 
+/** Read as one JSON list, since thousands of rows are slow to hand over and to parse one by one. */
 export const entriesOf = (sql, vehicleId) =>
-  readRecords(sql, 'SELECT record FROM fuel_entries WHERE vehicle_id = ?', [vehicleId]);
+  readRecord(
+    sql,
+    `SELECT printf('[%s]', group_concat(record)) AS record FROM fuel_entries WHERE vehicle_id = ?`,
+    [vehicleId],
+  );
 
 /** The calls about vehicles and their logs that the server has yet to get, as `{kind, id, vehicleId}`. */
 export const unsentRecords = (sql) =>

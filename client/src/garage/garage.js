@@ -1,11 +1,11 @@
 import { withSeedReset } from '@convoy/core/fuel/consumption';
-import { readFuelLog, suggestsUnrecordedDriving } from '@convoy/core/fuel/log';
+import { suggestsUnrecordedDriving } from '@convoy/core/fuel/log';
 import { changedFields } from '@convoy/core/input/forms';
 import { MAX_VEHICLES, fuelLevel, refuelFields, vehicleFields } from '@convoy/core/schemas/vehicle';
 import { ApiFailure, checkForm } from '../api/failure.js';
 import { queueCall } from '../sync/outbox-rows.js';
 import * as rows from './garage-rows.js';
-import { readLog, syncStateOf } from './tanks.js';
+import { readLog } from './tanks.js';
 
 const BLANK_REFUEL = {
   odometerKm: null,
@@ -104,16 +104,7 @@ export function createGarage({ device, account, database, tanks, recorder, sync 
       });
     },
 
-    refuels: (vehicleId) =>
-      database.read(async (sql) => {
-        const vehicle = await rows.findVehicle(sql, vehicleId);
-        if (!vehicle) return [];
-        const unsentIds = new Set((await rows.unsentRecords(sql)).map(({ id }) => id));
-        const { refuels } = readFuelLog(vehicle, await readLog(sql, vehicleId));
-        return refuels
-          .reverse()
-          .map((refuel) => ({ ...refuel, syncState: syncStateOf(unsentIds.has(refuel.id)) }));
-      }),
+    refuels: async (vehicleId) => tanks.refuelsOf(vehicleId),
 
     /** Whether this refuel, new or in place of the one with `id`, is far more than the recorded driving explains. */
     suggestsUnrecordedDriving: (vehicleId, values, id = '') =>

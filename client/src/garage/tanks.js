@@ -7,6 +7,7 @@ import { readMark } from '../storage/rows.js';
 import { allVehicles, entriesOf, unsentRecords } from './garage-rows.js';
 
 const EMPTY = { loaded: false, vehicles: [], lastUsedId: null };
+const UNREAD = { vehicles: [], refuelLogs: new Map(), recording: null };
 const SHOW_EVERY_M = 1000;
 
 /** A vehicle's entries, with what the open drive has covered so far. */
@@ -18,23 +19,29 @@ export async function readLog(sql, vehicleId) {
   return entries;
 }
 
-export const syncStateOf = (isUnsent) => (isUnsent ? 'local' : 'synced');
-
 async function readGarage(sql) {
-  const unsentIds = new Set((await unsentRecords(sql)).map(({ id, vehicleId }) => vehicleId ?? id));
+  const unsentIds = new Set((await unsentRecords(sql)).flatMap(({ id, vehicleId }) => [id, vehicleId]));
+  const withSyncState = (record) => ({ ...record, syncState: unsentIds.has(record.id) ? 'local' : 'synced' });
   const vehicles = [];
+  const refuelLogs = new Map();
   for (const vehicle of await allVehicles(sql)) {
     const { refuels, ...fuel } = readFuelLog(vehicle, await readLog(sql, vehicle.id));
-    vehicles.push({ ...vehicle, ...fuel, syncState: syncStateOf(unsentIds.has(vehicle.id)) });
+    refuelLogs.set(vehicle.id, refuels.reverse().map(withSyncState));
+    vehicles.push(withSyncState({ ...vehicle, ...fuel }));
   }
   vehicles.sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
-  return { vehicles, lastUsedId: await readMark(sql, 'lastUsedId'), recording: await readRecording(sql) };
+  return {
+    vehicles,
+    refuelLogs,
+    lastUsedId: await readMark(sql, 'lastUsedId'),
+    recording: await readRecording(sql),
+  };
 }
 
 /** The garage's store. Logs are read when they change; in between, a level falls by plain subtraction. */
 export function createTanks({ database }) {
   const store = createStore(() => ({ ...EMPTY, revision: 0 }));
-  let read = { vehicles: [], recording: null };
+  let read = UNREAD;
   let shownM = 0;
 
   function vehicleAfter(recording) {
@@ -52,6 +59,8 @@ export function createTanks({ database }) {
   return {
     store,
     vehicleAfter,
+    /** Newest first. */
+    refuelsOf: (vehicleId) => read.refuelLogs.get(vehicleId) ?? [],
 
     async refresh() {
       read = await database.read(readGarage);
@@ -70,7 +79,7 @@ export function createTanks({ database }) {
     },
 
     clear() {
-      read = { vehicles: [], recording: null };
+      read = UNREAD;
       show(EMPTY);
     },
   };
