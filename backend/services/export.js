@@ -9,6 +9,9 @@ import { driveAnswer, presentDrive } from '../schemas/drives.js';
 import { toIso } from '../schemas/times.js';
 import { presentEntry, presentVehicle, storedVehicle } from '../schemas/vehicles.js';
 
+// Each chunk is a round trip to the thread that compresses it, so a comma must not be one.
+const CHUNK_LENGTH = 32_768;
+
 /** The text of a JSON list. `textOf(item)` gives an item's text, in parts. Other work goes on between items. */
 async function* listOf(items, textOf) {
   let separator = '';
@@ -47,8 +50,7 @@ function ownPartIn(trip, userId) {
   };
 }
 
-/** Everything that an account holds, as the parts of one JSON document. Memory holds one page at a time. */
-export async function* exportAccount(db, user) {
+async function* partsOfAccount(db, user) {
   // A record that changes meanwhile comes again, which is better than leaving it out.
   async function* rowsOf(table, isWanted = () => true) {
     for (let after = 0, upTo; (upTo = await latestRevision(db, user.id)) > after;) {
@@ -97,4 +99,16 @@ export async function* exportAccount(db, user) {
   yield ',\n"drives":';
   yield* listOf(rowsOf('drives'), driveText);
   yield '}\n';
+}
+
+/** Everything that an account holds, as the chunks of one JSON document. Memory holds one page at a time. */
+export async function* exportAccount(db, user) {
+  let chunk = '';
+  for await (const part of partsOfAccount(db, user)) {
+    chunk += part;
+    if (chunk.length < CHUNK_LENGTH) continue;
+    yield chunk;
+    chunk = '';
+  }
+  yield chunk;
 }
