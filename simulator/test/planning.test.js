@@ -66,6 +66,25 @@ test('Discard during a slow create, or after a lost reply, leaves no trip', asyn
   assert.deepEqual([await onServer(), car.convoy.trips.store.getState().list], [[], []]);
 });
 
+test('a create that timed out, was discarded, and reaches the server after that leaves no trip', async (t) => {
+  const { car, onServer, values } = await atHome(t);
+  const { api, trips, live } = car.convoy;
+  const { post } = api;
+  let arrive;
+  api.post = (path, body) => {
+    if (path !== '/trips' || arrive) return post(path, body);
+    arrive = () => post(path, body);
+    return lost();
+  };
+  const setup = trips.beginSetup();
+  await assert.rejects(setup.save(values), /Lost/);
+  await setup.discard();
+  await live.sendOutbox();
+
+  await Promise.allSettled([arrive()]);
+  assert.deepEqual(await onServer(), []);
+});
+
 test('an itinerary whose reply was lost is saved by a retry, also after a further edit', async (t) => {
   const { car, onServer, values } = await atHome(t);
   const { trips } = car.convoy;

@@ -13,7 +13,8 @@ const withSeat = (entry) =>
 
 /**
  * What the driver has done in a trip and the server has yet to hear, kept on disk and sent in order.
- * An entry is `{tripId, tripName?, action, body, at}`, for `POST /trips/{tripId}/{action}`. None holds a position.
+ * An entry is `{tripId, tripName?, action, body, at}`, for `POST /trips/{tripId}/{action}`, or `POST /trips` if
+ * the action is `create`. None holds a position.
  */
 export function createOutbox({ device, api, account, onError }) {
   const { clock } = device;
@@ -51,7 +52,7 @@ export function createOutbox({ device, api, account, onError }) {
     // The seat says whether a pause or resume still counts, so no clock has to.
     const age = 'seat' in body ? {} : { ageMs: Math.max(0, clock.now() - at) };
     try {
-      await api.post(`/trips/${tripId}/${action}`, { ...body, ...age });
+      await api.post(action === 'create' ? '/trips' : `/trips/${tripId}/${action}`, { ...body, ...age });
     } catch (failure) {
       // Any other refusal is final, and must not hold up the entries behind it.
       if (failure.retryable) throw failure;

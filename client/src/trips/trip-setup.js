@@ -6,17 +6,18 @@ import { checkForm } from '../api/failure.js';
 /** One form's tries at creating a trip. However many replies are lost, they make one trip, as last described. */
 export function createTripSetup({ device, api, outbox, prepare, remember, isSameAccount }) {
   const id = device.randomId();
-  let mayExist = false;
+  // The least that makes the trip, once a call that may have made it has set off.
+  let bare = null;
   let isDiscarded = false;
   let isDone = false;
-  let saving = Promise.resolve();
 
   // The server answers a repeated id with the trip as first made, which the form may have moved on from.
   async function send({ name, vehicleId, stops, avoid }) {
     await prepare(vehicleId);
     if (isDiscarded) return null;
-    mayExist ||= device.network.isOnline();
+    if (device.network.isOnline()) bare = { id, name, vehicleId, stops: [] };
     let trip = await api.post('/trips', { id, name, vehicleId, stops, avoid });
+    if (isDiscarded) return null;
     if (trip.name !== name) trip = await api.patch(`/trips/${id}`, { name });
     if (findMember(trip, trip.leaderId).vehicleId !== vehicleId) {
       trip = await api.put(`/trips/${id}/vehicle`, { vehicleId });
@@ -25,24 +26,26 @@ export function createTripSetup({ device, api, outbox, prepare, remember, isSame
     return api.put(`/trips/${id}/itinerary`, { stops, avoid, baseVersion: trip.routeVersion });
   }
 
-  const end = () =>
-    mayExist && isSameAccount() && outbox.add({ tripId: id, action: 'end', body: {}, silent: true });
-
   return {
     /** Resolves to the trip, or to null if the form was discarded meanwhile. */
     async save(values) {
-      saving = send(checkForm(newTripForm, values));
-      const trip = await saving;
+      const trip = await send(checkForm(newTripForm, values));
       isDone = !isDiscarded;
       return isDone ? remember(trip) : null;
     },
 
-    /** Ends whatever an unfinished save has made: at once, and again after a call that is still on its way. */
+    /**
+     * Ends whatever an unfinished save has made. Its call may reach the server at any later time, so the trip is
+     * first made for certain, and that call then finds it ended.
+     */
     async discard() {
-      if (isDone) return;
+      if (isDone || isDiscarded) return;
       isDiscarded = true;
-      await end();
-      await saving.then(end, end);
+      if (!bare || !isSameAccount()) return;
+      await Promise.all([
+        outbox.add({ tripId: id, action: 'create', body: bare }),
+        outbox.add({ tripId: id, action: 'end', body: {}, silent: true }),
+      ]);
     },
   };
 }
