@@ -1,5 +1,5 @@
 // Valhalla turns a car round only at a dead end, which may be kilometres up a valley.
-import { angleBetweenDeg } from '@convoy/core/geo/distance';
+import { angleBetweenDeg, bearingDeg } from '@convoy/core/geo/distance';
 import { pointAlong, prepareLine } from '@convoy/core/route/line';
 import { viaLocation } from './locations.js';
 
@@ -8,6 +8,8 @@ const NOTICE = { leastM: 50, seconds: 5 };
 const WORTH_TURNING_S = 45;
 const LONGEST_TO_JUNCTION_S = 300;
 const FIND_A_LAY_BY_M = 400;
+/** A path's first step may be a few centimetres of rounding, which point anywhere. */
+const SETS_OFF_M = 10;
 const FAST_ROADS = ['motorway', 'trunk'];
 const CARRIAGEWAYS = ['road', 'living_street', 'service_road', 'alley', 'driveway', 'track', 'culdesac'];
 
@@ -45,7 +47,7 @@ async function firstPlaceToTurn(engine, path, withinS) {
 export async function turnRoundSooner({ engine, findPath }, [start, ...rest], path) {
   const eitherWay = await findPath([{ lat: start.lat, lon: start.lon }, ...rest]);
   const lostS = secondsOf(path) - secondsOf(eitherWay);
-  const setsOffDeg = pointAlong(prepareLine(eitherWay.points.slice(0, 3)), 0).headingDeg;
+  const setsOffDeg = bearingDeg(start, pointAlong(prepareLine(eitherWay.points), SETS_OFF_M));
   if (lostS < WORTH_TURNING_S || angleBetweenDeg(setsOffDeg, start.heading) < 90) return path;
 
   const junction = await firstPlaceToTurn(engine, path, lostS / 2);
