@@ -67,11 +67,12 @@ test('Discard during a slow create, or after a lost reply, leaves no trip', asyn
 });
 
 test('a create that timed out, was discarded, and reaches the server after that leaves no trip', async (t) => {
-  const { car, onServer, values } = await atHome(t);
+  const { fleet, car, onServer, values } = await atHome(t);
   const { api, trips, live } = car.convoy;
   const { post } = api;
   let arrive;
-  api.post = (path, body) => {
+  api.post = async (path, body) => {
+    if (path === '/trips') await fleet.clock.advance(200);
     if (path !== '/trips' || arrive) return post(path, body);
     arrive = () => post(path, body);
     return lost();

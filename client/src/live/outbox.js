@@ -52,7 +52,7 @@ export function createOutbox({ device, api, account, onError }) {
     // The seat says whether a pause or resume still counts, so no clock has to.
     const age = 'seat' in body ? {} : { ageMs: Math.max(0, clock.now() - at) };
     try {
-      await api.post(action === 'create' ? '/trips' : `/trips/${tripId}/${action}`, { ...body, ...age });
+      await api.post(action === 'create' ? '/trips' : `/trips/${tripId}/${action}`, { ...age, ...body });
     } catch (failure) {
       // Any other refusal is final, and must not hold up the entries behind it.
       if (failure.retryable) throw failure;

@@ -44,7 +44,8 @@ export function createTripSetup({ device, api, outbox, prepare, remember, isSame
       if (!bare || !isSameAccount()) return;
       await Promise.all([
         outbox.add({ tripId: id, action: 'create', body: bare }),
-        outbox.add({ tripId: id, action: 'end', body: {}, silent: true }),
+        // With its real age, the End would be older than the trip, and so void.
+        outbox.add({ tripId: id, action: 'end', body: { ageMs: 0 }, silent: true }),
       ]);
     },
   };
