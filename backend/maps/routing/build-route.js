@@ -1,5 +1,12 @@
-import { angleBetweenDeg, bearingDeg, distanceM, wrapLon } from '@convoy/core/geo/distance';
+import {
+  angleBetweenDeg,
+  bearingDeg,
+  distanceM,
+  runningDistancesM,
+  wrapLon,
+} from '@convoy/core/geo/distance';
 import { encodePolyline } from '@convoy/core/geo/polyline';
+import { lastAtOrBelow } from '@convoy/core/route/sorted';
 import { stepAt } from './instructions.js';
 
 const U_TURN_DEG = 160;
@@ -25,8 +32,9 @@ export function turnsBack(before, after) {
 /** How far right of straight on a roundabout is left. A U-turn goes all the way round, so its side is the ring's. */
 function exitDegOf(points, pointsM, { index, exitIndex }, drivingSide) {
   if (exitIndex === undefined) return undefined;
-  const before = points.findLast((_, at) => pointsM[at] <= pointsM[index] - ROUNDABOUT_ARM_M) ?? points[0];
-  const after = points.find((_, at) => pointsM[at] >= pointsM[exitIndex] + ROUNDABOUT_ARM_M) ?? points.at(-1);
+  const lastBy = (atM) => lastAtOrBelow(points.length, (at) => pointsM[at], atM);
+  const before = points[lastBy(pointsM[index] - ROUNDABOUT_ARM_M)];
+  const after = points[lastBy(pointsM[exitIndex] + ROUNDABOUT_ARM_M) + 1] ?? points.at(-1);
   const deg = wrapLon(bearingDeg(points[exitIndex], after) - bearingDeg(before, points[index]));
   if (Math.abs(deg) > ROUNDABOUT_U_TURN_DEG) return drivingSide === 'left' ? 180 : -180;
   return Math.round(deg);
@@ -67,12 +75,12 @@ export function buildRoute(legs, { drivingSide, traffic, unrouted }) {
   legs.forEach((leg, legIndex) => {
     const [startM, startS] = times.at(-1);
     const isUTurn = turnsBack(points, leg.points);
-    const pointsM = leg.points.map((point) => {
-      const stepM = distanceM(points.at(-1), point);
-      if (stepM > 0) points.push(point);
-      totalM += stepM;
-      return toTenth(totalM);
+    const drivenM = runningDistancesM([points.at(-1), ...leg.points]);
+    const pointsM = leg.points.map((point, index) => {
+      if (drivenM[index + 1] > drivenM[index]) points.push(point);
+      return toTenth(totalM + drivenM[index + 1]);
     });
+    totalM += drivenM.at(-1);
     for (const { endIndex, seconds } of leg.stretches) {
       totalS += seconds;
       addTime(times, pointsM[endIndex], toTenth(totalS));

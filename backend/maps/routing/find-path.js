@@ -29,6 +29,17 @@ function* forbiddenSets(avoid) {
   if (avoid.length > 0) yield [];
 }
 
+/**
+ * Valhalla tests whether each point's nearest road leads anywhere, which takes a sixth of its time. A path shows
+ * that they all do, so the test is asked for only where there is none.
+ */
+function pathOnNearestRoads(engine, request) {
+  const locations = request.locations.map((location) => ({ ...location, minimum_reachability: 0 }));
+  return engine
+    .path({ ...request, locations })
+    .catch((error) => (error.code === 'no_route' ? engine.path(request) : Promise.reject(error)));
+}
+
 /** Valhalla fails on two via points at one junction, so those that stand together are given to it as one. */
 async function pathThrough(engine, { locations, ...request }) {
   const distinct = [locations[0]];
@@ -36,7 +47,7 @@ async function pathThrough(engine, { locations, ...request }) {
     if (distanceM(via, distinct.at(-1)) > SAME_SPOT_M) distinct.push(via);
     return distinct.length - 1;
   });
-  const path = await engine.path({ ...request, locations: [...distinct, locations.at(-1)] });
+  const path = await pathOnNearestRoads(engine, { ...request, locations: [...distinct, locations.at(-1)] });
   const indexes = [0, ...path.viaIndexes];
   return { ...path, viaIndexes: places.map((place) => indexes[place]) };
 }
