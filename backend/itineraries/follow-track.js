@@ -1,17 +1,18 @@
 // Finds the via points that make the router follow a track. It asks the router itself, so the answer holds for
 // the line that a trip will get: wherever the route leaves the track, a via point goes in the middle of what it
 // missed, and one that turns out to lie on the wrong road is moved or taken out again.
-import { bearingDeg, distanceM } from '@convoy/core/geo/distance';
-import { prepareLine } from '@convoy/core/route/line';
+import { pointAlong, prepareLine } from '@convoy/core/route/line';
 import { MAX_VIA_POINTS } from '@convoy/core/schemas/route';
 import { turnsBack } from '../maps/routing/build-route.js';
+import { footOfSpur } from '../maps/routing/plan-leg.js';
+import { anchorsAt, anchorStops, firstStopAt, firstViaAt, isApart, spread } from './anchors.js';
 import { lengthOfM, spanBetween, trackBetweenM, trackTurnsNear } from './spans.js';
 
-const ROAD_WITHIN_M = { recorded: 50, sketched: 1000 };
-const SAME_SPOT_M = 5;
+const BEFORE_SPUR_END_M = 15;
+const TURN_WITHIN_POINTS = 4;
 const WORTH_A_VIA_M = 50;
-const TRIES_AT_ONCE = 24;
-const STOP_MOVES_BY_POINTS = 6;
+const TRIES_IN_A_RUN = 24;
+const VIAS_AT_ONCE = 12;
 const VIA_MOVES = [-1, 1, -3, 3, -8, 8];
 /** A road is about this much longer than a track of points along it. */
 const CUT_CORNERS = 1.02;
@@ -20,12 +21,6 @@ const MAX_REVIEWS = MAX_VIA_POINTS;
 const MAX_TRIES = 3 * MAX_VIA_POINTS;
 /** How many metres of extra road it is worth to follow one more metre of the track. */
 const MISS_WEIGHT = { recorded: 3, sketched: 1000 };
-
-const range = (first, last) =>
-  Array.from({ length: Math.abs(last - first) + 1 }, (_, step) => first + step * Math.sign(last - first));
-
-/** At most `count` of the values, evenly spread. */
-const spread = (values, count) => values.filter((_, index) => index % Math.ceil(values.length / count) === 0);
 
 /** Splits ascending indexes into runs of neighbours. */
 function runsOf(indexes) {
@@ -37,72 +32,43 @@ function runsOf(indexes) {
   return runs;
 }
 
-/** An anchor on the road under each of these points of the track, or null. */
-async function anchorsAt({ track: { points }, kind, nearestRoads }, indexes, { via }) {
-  const asked = indexes.map((index) => ({
-    ...points[index],
-    via,
-    headingDeg: bearingDeg(points[index - 1] ?? points[index], points[index + 1] ?? points[index]),
-  }));
-  const found = await nearestRoads(asked, ROAD_WITHIN_M[kind]);
-  return found.map((road, at) => road && { ...road, index: indexes[at], via });
-}
+const spansThrough = (fit, anchors) =>
+  Promise.all(anchors.slice(1).map((to, at) => spanBetween(fit, anchors[at], to)));
 
-/** The first of these points whose own road is one that a route may end on. */
-async function firstStopAt(fit, indexes) {
-  const [roads, stops] = [
-    await anchorsAt(fit, indexes, { via: true }),
-    await anchorsAt(fit, indexes, { via: false }),
-  ];
-  return stops.find((stop, at) => stop && roads[at] && distanceM(stop, roads[at]) <= SAME_SPOT_M);
-}
-
-/** The stops as anchors. A recording's are moved onto its road, and its ends to where the map has that road. */
-async function anchorStops(fit, stops) {
-  const { points } = fit.track;
-  if (fit.kind === 'sketched') {
-    const isOnMap = (await anchorsAt(fit, spread([...points.keys()], 100), { via: true })).some(Boolean);
-    return isOnMap ? stops.map((stop) => ({ ...stop, ...points[stop.index], via: false })) : [];
-  }
-  const last = points.length - 1;
-  const anchors = [];
-  for (const { index, label } of stops) {
-    const onward = range(index, index === last ? 0 : last);
-    const isEnd = index === 0 || index === last;
-    const tried = isEnd
-      ? [...onward.slice(0, 40), ...spread(onward, 100)]
-      : onward.slice(0, STOP_MOVES_BY_POINTS);
-    const anchor = await firstStopAt(fit, tried);
-    if (!anchor || anchor.index <= anchors.at(-1)?.index) continue;
-    const isSamePlace = distanceM(anchor, points[index]) <= ROAD_WITHIN_M.sketched;
-    anchors.push({ ...anchor, label: isSamePlace ? label : '' });
-  }
-  return anchors;
-}
-
-/** The longest run of missed points that no via point has been tried on, as `{at, run}` for `spans[at]`. */
-function worstMiss({ track, tried }, spans) {
+/** The span's longest run of missed points that no via point has been tried on, if that is worth one. */
+function worstMiss({ track, tried }, span) {
   let worst = null;
-  spans.forEach(({ missed }, at) => {
-    for (const run of runsOf(missed.filter((index) => !tried.has(index)))) {
-      const lengthM = lengthOfM(track, run);
-      if (lengthM > (worst?.lengthM ?? WORTH_A_VIA_M)) worst = { at, run, lengthM };
-    }
-  });
+  for (const run of runsOf(span.missed.filter((index) => !tried.has(index)))) {
+    const lengthM = lengthOfM(track, run);
+    if (lengthM > (worst?.lengthM ?? WORTH_A_VIA_M)) worst = { span, run, lengthM };
+  }
   return worst;
 }
 
-async function addVia(fit, spans, { at, run }) {
+async function addVia(fit, spans, { span, run }) {
   const middle = run[run.length >> 1];
-  const candidates = spread(run, TRIES_AT_ONCE).sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
-  const via = (await anchorsAt(fit, candidates, { via: true })).find(Boolean);
+  const candidates = spread(run, TRIES_IN_A_RUN).sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
+  const via = await firstViaAt(fit, candidates);
   // With no road under any of them, the map lacks this stretch.
   for (const index of via ? [via.index] : run) fit.tried.add(index);
-  if (!via) return;
-  const span = spans[at];
-  const halves = [await spanBetween(fit, span.from, via), await spanBetween(fit, via, span.to)];
+  if (!via || (span.points && !isApart(via, span))) return;
+  const halves = await spansThrough(fit, [span.from, via, span.to]);
   const cutOff = halves.filter(({ isCutOff }) => isCutOff).length;
-  if (cutOff <= (span.points ? 0 : 1)) spans.splice(at, 1, ...halves);
+  if (cutOff <= (span.points ? 0 : 1)) spans.splice(spans.indexOf(span), 1, ...halves);
+}
+
+/** Adds via points for the worst misses first, a few at a time so that the router never waits. */
+async function addVias(fit, spans, maxSpans) {
+  for (;;) {
+    const room = Math.min(VIAS_AT_ONCE, maxSpans - spans.length, MAX_TRIES - fit.tries);
+    const misses = spans
+      .flatMap((span) => worstMiss(fit, span) ?? [])
+      .sort((a, b) => b.lengthM - a.lengthM)
+      .slice(0, room);
+    if (misses.length === 0) return;
+    fit.tries += misses.length;
+    await Promise.all(misses.map((miss) => addVia(fit, spans, miss)));
+  }
 }
 
 // Below, a `way` is the one or two spans that lead from an anchor to the next but one.
@@ -120,6 +86,15 @@ const costM = ({ kind }, way) =>
 const turnsFalsely = ({ track, kind }, way) =>
   kind === 'recorded' && turnsAtVia(way) && !trackTurnsNear(track, way[0].from, way[1].to, way[0].to);
 
+/** Whether the way turns round at its via point just where a recording does. */
+function turnsWithTrack({ track, kind }, way) {
+  if (kind !== 'recorded' || !turnsAtVia(way)) return false;
+  const [{ from, to: via }, { to }] = way;
+  const first = { index: Math.max(from.index, via.index - TURN_WITHIN_POINTS) };
+  const last = { index: Math.min(to.index, via.index + TURN_WITHIN_POINTS) };
+  return trackTurnsNear(track, first, last, via);
+}
+
 function isSuspect({ track }, way) {
   const lengthM = way.reduce((sum, span) => sum + span.lengthM, 0);
   const extraM = lengthM - CUT_CORNERS * trackBetweenM(track, way[0].from, way.at(-1).to);
@@ -128,14 +103,14 @@ function isSuspect({ track }, way) {
 
 /** The way without its via point, and with that moved by each of these numbers of points. */
 async function otherWays(fit, [{ from, to: via }, { to }], moves) {
-  const ways = [[await spanBetween(fit, from, to)]];
   const near = moves
     .map((points) => via.index + points)
     .filter((index) => index > from.index && index < to.index);
-  for (const moved of await anchorsAt(fit, near, { via: true })) {
-    if (moved) ways.push([await spanBetween(fit, from, moved), await spanBetween(fit, moved, to)]);
-  }
-  return ways;
+  const moved = (await anchorsAt(fit, near, { via: true })).filter(
+    (other) => other && isApart(other, { from, to }),
+  );
+  const choices = [[from, to], ...moved.map((other) => [from, other, to])];
+  return Promise.all(choices.map((anchors) => spansThrough(fit, anchors)));
 }
 
 /** Moves or takes out each via point that does harm, and says whether there was any. */
@@ -177,6 +152,27 @@ async function mendEnd(fit, spans, end) {
 }
 
 /**
+ * The router takes a via point at the end of a short spur for a slip, and leaves the spur out. Where a recording
+ * turns there too, a second via point on the way in keeps it. Gives that point, or null.
+ */
+function viaToKeepSpur(fit, way) {
+  const [{ to: via, points, lengthM }, after] = way;
+  if (!via.via || !turnsWithTrack(fit, way)) return null;
+  if (!footOfSpur([...points, ...after.points.slice(1)], points.length - 1)) return null;
+  return { ...via, ...pointAlong(prepareLine(points), lengthM - BEFORE_SPUR_END_M) };
+}
+
+function anchorsOf(fit, spans, maxSpans) {
+  const anchors = [spans[0].from];
+  spans.forEach((span, at) => {
+    const hasRoom = anchors.length + spans.length - at <= maxSpans;
+    const via = hasRoom && viaToKeepSpur(fit, spans.slice(at, at + 2));
+    anchors.push(...(via ? [via, span.to] : [span.to]));
+  });
+  return anchors;
+}
+
+/**
  * Gives `{anchors, strayM}` for an outline: its stops with via points between them, and how much of the track a
  * route through them misses. There are no anchors if the map has no road under it.
  */
@@ -186,6 +182,7 @@ export async function followTrack(roads, { track, stops, isSketch }, { caller })
     kind: isSketch ? 'sketched' : 'recorded',
     tried: new Set(),
     reviewed: new WeakMap(),
+    tries: 0,
     reviews: 0,
     // The trip may be months away, so today's closures say nothing about it.
     plan: (points) => roads.route(points, { caller, ignoreClosures: true }),
@@ -193,23 +190,16 @@ export async function followTrack(roads, { track, stops, isSketch }, { caller })
   };
   const anchors = await anchorStops(fit, stops);
   if (anchors.length < 2) return { anchors, strayM: fit.track.lengthM };
-  const spans = [];
-  for (const [at, to] of anchors.slice(1).entries()) spans.push(await spanBetween(fit, anchors[at], to));
+  const spans = await spansThrough(fit, anchors);
 
   const maxSpans = spans.length + MAX_VIA_POINTS;
-  let tries = 0;
-  do {
-    for (; tries < MAX_TRIES && spans.length < maxSpans; tries++) {
-      const miss = worstMiss(fit, spans);
-      if (!miss) break;
-      await addVia(fit, spans, miss);
-    }
-  } while (await mendVias(fit, spans));
+  do await addVias(fit, spans, maxSpans);
+  while (await mendVias(fit, spans));
   if (!isSketch) for (const end of ['from', 'to']) await mendEnd(fit, spans, end);
 
   const beyondEndsM = fit.track.lengthM - trackBetweenM(fit.track, spans[0].from, spans.at(-1).to);
   return {
-    anchors: [spans[0].from, ...spans.map(({ to }) => to)],
+    anchors: anchorsOf(fit, spans, maxSpans),
     strayM: spans.reduce((sum, { missedM }) => sum + missedM, beyondEndsM),
   };
 }

@@ -3,9 +3,8 @@
 // - `track`: the points to pass, in order
 // - `stops: [{index, label}]`: those of them that are stops, with the first and the last. A label may be empty.
 // - `isSketch`: the points were placed by hand and far apart, rather than recorded or taken from a road
-import { distanceM } from '@convoy/core/geo/distance';
+import { distanceM, runningDistancesM } from '@convoy/core/geo/distance';
 import { nearestOnLine, pointAlong, prepareLine } from '@convoy/core/route/line';
-import { median } from '@convoy/core/route/sorted';
 import { MAX_STOPS } from '@convoy/core/trip/limits';
 import { GpxProblem } from './read-gpx.js';
 
@@ -28,7 +27,12 @@ const oneLine = (text = '', maxLength = MAX_LABEL_LENGTH) =>
     .join('')
     .trim();
 
-const stepsM = (points) => points.slice(1).map((point, index) => distanceM(points[index], point));
+function medianStepM(points) {
+  const atM = runningDistancesM(points);
+  const stepsM = atM.subarray(1).map((toM, index) => toM - atM[index]);
+  return stepsM.sort()[stepsM.length >> 1];
+}
+
 const position = ({ lat, lon }) => ({ lat, lon });
 
 /** Receivers with no fix write 0, 0. */
@@ -36,16 +40,17 @@ const isFix = ({ lat, lon }) => lat !== 0 || lon !== 0;
 
 /** Leaves out a lone point far from both its neighbours, which are near one another. */
 function withoutSpikes(points) {
-  const farM = SPIKE_STEPS * Math.max(median(stepsM(points)), LEAST_STEP_M);
+  const farM = SPIKE_STEPS * Math.max(medianStepM(points), LEAST_STEP_M);
   return points.filter((point, index) => {
-    const [before, after] = [points[index - 1], points[index + 1]];
-    return !before || !after || distanceM(before, point) < Math.max(farM, 4 * distanceM(before, after));
+    if (index === 0 || index === points.length - 1) return true;
+    const stepM = distanceM(points[index - 1], point);
+    return stepM < farM || stepM < 4 * distanceM(points[index - 1], points[index + 1]);
   });
 }
 
 /** Also folds the drift of a parked receiver into one point. */
 function thinned(points) {
-  const lengthM = stepsM(points).reduce((sum, stepM) => sum + stepM, 0);
+  const lengthM = runningDistancesM(points).at(-1);
   const stepM = Math.max(LEAST_STEP_M, points.length > MAX_TRACK_POINTS ? lengthM / MAX_TRACK_POINTS : 0);
   const kept = [points[0]];
   for (const point of points.slice(1, -1)) if (distanceM(kept.at(-1), point) >= stepM) kept.push(point);
@@ -86,7 +91,9 @@ function withStops(points, { routePoints, waypoints }) {
   const isAtStop = (atM) => stops.some((stop) => Math.abs(stop.atM - atM) < 1);
   const all = [
     ...stops.map((stop) => ({ ...stop, ...pointAlong(line, stop.atM) })),
-    ...points.map((point, i) => ({ ...point, atM: line.cumulativeM[i] })).filter(({ atM }) => !isAtStop(atM)),
+    ...points
+      .map(({ lat, lon }, i) => ({ lat, lon, atM: line.cumulativeM[i] }))
+      .filter(({ atM }) => !isAtStop(atM)),
   ].sort((a, b) => a.atM - b.atM);
   return {
     track: all.map(position),
@@ -105,7 +112,7 @@ function fromWaypoints(waypoints) {
 }
 
 /** `file` is readGpx's. A track gives the way if there is one, else a route, else the waypoints. */
-export function outlineOf(file) {
+export function outlineOfGpx(file) {
   const [recorded, routePoints, waypoints] = [file.trackPoints, file.routePoints, file.waypoints].map(
     (points) => points.filter(isFix),
   );
@@ -115,7 +122,7 @@ export function outlineOf(file) {
   const way = recorded.length > 1 ? withoutSpikes(recorded) : planned;
   if (way.length > 1) {
     const points = thinned(way);
-    const isSketch = median(stepsM(way)) > SKETCH_STEP_M && median(stepsM(points)) > SKETCH_STEP_M;
+    const isSketch = medianStepM(way) > SKETCH_STEP_M && medianStepM(points) > SKETCH_STEP_M;
     return { name, isSketch, ...withStops(points, { routePoints, waypoints }) };
   }
   const places = [waypoints, way, recorded].find((points) => points.length > 0);

@@ -27,16 +27,18 @@ function requireXml(text) {
   if (!text.startsWith('<') || text.includes('\0')) throw notGpx();
 }
 
-function positionIn(attributes, lineNumber) {
-  const degrees = (name, word, limit) => {
-    const text = attributes[name]?.trim() ?? '';
-    const value = DEGREES.test(text) ? Number(text.replace(',', '.')) : NaN;
-    if (Math.abs(value) <= limit) return value;
-    const found = text ? `has the ${word} "${text.slice(0, 30)}"` : `has no ${word}`;
-    throw new GpxProblem(`A point on line ${lineNumber} ${found}. It must be from -${limit} to ${limit}.`);
-  };
-  return { lat: degrees('lat', 'latitude', 90), lon: degrees('lon', 'longitude', 180) };
+function degreesIn(attribute, word, limit, lineNumber) {
+  const text = attribute?.trim() ?? '';
+  const value = DEGREES.test(text) ? Number(text.replace(',', '.')) : NaN;
+  if (Math.abs(value) <= limit) return value;
+  const found = text ? `has the ${word} "${text.slice(0, 30)}"` : `has no ${word}`;
+  throw new GpxProblem(`A point on line ${lineNumber} ${found}. It must be from -${limit} to ${limit}.`);
 }
+
+const positionIn = ({ lat, lon }, lineNumber) => ({
+  lat: degreesIn(lat, 'latitude', 90, lineNumber),
+  lon: degreesIn(lon, 'longitude', 180, lineNumber),
+});
 
 /**
  * Reads a GPX 1.0 or 1.1 file into `{names, trackPoints, routePoints, waypoints}`, each list in the file's order.

@@ -4,7 +4,7 @@
 // - `from`, `to`: the anchors
 // - `points`, `lengthM`, `uTurns`: the way, and how often it turns round. `points` is null where there is none.
 // - `missed`: the indexes of the track's points that it does not pass in their order, and `missedM`, their length
-import { angleBetweenDeg, distanceM } from '@convoy/core/geo/distance';
+import { angleBetweenDeg, bearingDeg, distanceM } from '@convoy/core/geo/distance';
 import { decodePolyline } from '@convoy/core/geo/polyline';
 import { passesNear, pointAlong, prepareLine } from '@convoy/core/route/line';
 import { isUnroutable } from '../maps/route-errors.js';
@@ -14,6 +14,7 @@ const PASSES_WITHIN_M = 25;
 const MAX_SPAN_M = 80_000;
 const TURNS_WITHIN_M = 100;
 const OPPOSITE_DEG = 135;
+const SAME_ROAD_M = 8;
 const U_TURN_DEG = 175;
 
 export const trackBetweenM = ({ cumulativeM }, from, to) => cumulativeM[to.index] - cumulativeM[from.index];
@@ -34,28 +35,37 @@ function missedBy(line, track, indexes) {
 
 const headingOfDeg = (line, index) => pointAlong(line, line.cumulativeM[index]).headingDeg;
 
-function countUTurns(line) {
-  const headingsDeg = line.points.map((_, index) => headingOfDeg(line, index));
+function countUTurns({ points }) {
+  const headingsDeg = points.slice(1).map((point, i) => bearingDeg(points[i], point));
   return headingsDeg.filter((deg, i) => i > 0 && angleBetweenDeg(deg, headingsDeg[i - 1]) > U_TURN_DEG)
     .length;
+}
+
+/**
+ * From a road that leads nowhere, as a one-way street at the map's edge does, the router sets off on another one
+ * nearby. A route through a via point cannot jump like that, so it counts as no way.
+ */
+async function lineBetween(plan, from, to) {
+  const ends = [from, to].map(({ lat, lon, via }) => ({ lat, lon, onRoad: via }));
+  const route = await plan(ends).catch((error) => {
+    if (!isUnroutable(error)) throw error;
+  });
+  if (!route) return null;
+  const points = decodePolyline(route.line);
+  const jumps = (anchor, end) => anchor.via && distanceM(anchor, end) > SAME_ROAD_M;
+  return jumps(from, points[0]) || jumps(to, points.at(-1)) ? null : prepareLine(points);
 }
 
 /** `track` is a prepared line, and `plan(points)` gives a Route. */
 export async function spanBetween({ track, plan }, from, to) {
   const between = Array.from({ length: to.index - from.index - 1 }, (_, step) => from.index + 1 + step);
   const isTooLong = between.length > 0 && trackBetweenM(track, from, to) > MAX_SPAN_M;
-  const ends = [from, to].map(({ lat, lon, via }) => ({ lat, lon, onRoad: via }));
-  const route = isTooLong
-    ? null
-    : await plan(ends).catch((error) => {
-        if (!isUnroutable(error)) throw error;
-      });
-  const line = route && prepareLine(decodePolyline(route.line));
+  const line = isTooLong ? null : await lineBetween(plan, from, to);
   const missed = line ? missedBy(line, track, between) : between;
   return {
     from,
     to,
-    isCutOff: !route && !isTooLong,
+    isCutOff: !line && !isTooLong,
     points: line?.points ?? null,
     lengthM: line?.lengthM ?? trackBetweenM(track, from, to),
     uTurns: line ? countUTurns(line) : 0,

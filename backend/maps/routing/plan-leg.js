@@ -10,7 +10,7 @@ const SLIP_OF_THE_THUMB_M = 150;
 const toMetre = ({ lat, lon }) => ({ lat: Math.round(lat * 1e5) / 1e5, lon: Math.round(lon * 1e5) / 1e5 });
 
 /** Where a path leaves its way for a short trip up a side road to `index` and back, or null if it does not. */
-function footOfSpur(points, index) {
+export function footOfSpur(points, index) {
   let steps = 0;
   let lengthM = 0;
   const isRetraced = (before, after) => before && after && distanceM(before, after) < 0.5;

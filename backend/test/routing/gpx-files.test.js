@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { distanceM } from '@convoy/core/geo/distance';
 import { MAX_GPX_BYTES } from '@convoy/core/schemas/route';
 import fc from 'fast-check';
-import { outlineOf } from '../../itineraries/outline.js';
+import { outlineOfGpx } from '../../itineraries/outline.js';
 import { GpxProblem, readGpx } from '../../itineraries/read-gpx.js';
 import { gpxOf, gpxPoint, importerOn, routeOf, trackOf, waypointsOf } from '../support/gpx.js';
 import { at } from '../support/map-fixtures.js';
@@ -66,7 +66,7 @@ test('a Garmin route gives its road, and says which points are stops', () => {
     point(named('Lunch', 2000), 'ViaPoint', eastwards(2050, 2950)),
     point(named('End', 3000), 'ViaPoint', []),
   ];
-  const { name, track, stops, isSketch } = outlineOf(
+  const { name, track, stops, isSketch } = outlineOfGpx(
     readGpx(Buffer.from(gpxOf(`<rte><name>Tour</name>${points.join('')}</rte>`))),
   );
   assert.deepEqual([name, track.length, isSketch], ['Tour', 61, false]);
@@ -152,7 +152,7 @@ test('a file that is spoilt anywhere is read or refused, and never crashes the r
   fc.assert(
     fc.property(edit, ([from, length, text]) => {
       try {
-        const { track } = outlineOf(
+        const { track } = outlineOfGpx(
           readGpx(Buffer.from(clean.slice(0, from) + text + clean.slice(from + length))),
         );
         assert.ok(track.every(({ lat, lon }) => Number.isFinite(lat + lon)));
