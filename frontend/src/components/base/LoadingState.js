@@ -8,7 +8,7 @@ export default function LoadingState({ text = 'Loading…' }) {
   return (
     <View style={styles.waiting}>
       <ActivityIndicator aria-label={text} color={usePalette().action} />
-      <AppText variant="meta" tone="inkSoft">
+      <AppText variant="meta" tone="inkSoft" centered>
         {text}
       </AppText>
     </View>

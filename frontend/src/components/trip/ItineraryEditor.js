@@ -52,6 +52,9 @@ export default function ItineraryEditor({ form, preview, here, doneStopIds, when
   function pick(place) {
     onChange(withPlace(editable([{ ...place, via: picking === 'via' }])[0]));
     setPicking(null);
+    importing.reset();
+    // A route that is begun anew has no file to keep to.
+    if (isEmpty) setStrayM(0);
   }
 
   async function importGpx() {

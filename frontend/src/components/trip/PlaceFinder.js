@@ -14,6 +14,7 @@ import Field from '../base/Field';
 import Notice from '../base/Notice';
 import TaskError from '../base/TaskError';
 import AppText from '../base/AppText';
+import MapEdge from '../map/MapEdge';
 import PlainMap from '../map/PlainMap';
 import PlaceResults from './PlaceResults';
 import StopMarks from './StopMarks';
@@ -76,6 +77,7 @@ export default function PlaceFinder({ onPick, route: givenRoute, stops = [], pin
           onLongPress={drop}
           {...map}
         >
+          {info && <MapEdge bounds={info.bounds} />}
           <StopMarks stops={stops} />
         </PlainMap>
         {showsResults && (
@@ -90,7 +92,8 @@ export default function PlaceFinder({ onPick, route: givenRoute, stops = [], pin
           <Button icon="location-dot" label={`Use ${pin.label}`} onPress={() => pick(pin)} />
         ) : (
           <AppText variant="meta" tone="inkSoft" centered>
-            Or long-press to drop a pin.{info && ` This server’s map covers ${info.name}.`}
+            Or long-press to drop a pin.
+            {info && ` This server’s map covers ${info.name}, inside the grey box.`}
           </AppText>
         ))}
     </View>

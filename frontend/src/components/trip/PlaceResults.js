@@ -18,7 +18,11 @@ export default function PlaceResults({ places, isDriving, mapName, onPick }) {
       .filter(Boolean)
       .join('\n');
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.results}
+      contentContainerStyle={styles.rows}
+    >
       {!places && <LoadingState text="Still searching. The connection is slow…" />}
       {places?.map((place, index) => (
         <ListRow
@@ -42,4 +46,5 @@ export default function PlaceResults({ places, isDriving, mapName, onPick }) {
 
 const useStyles = themedStyles((palette) => ({
   results: { position: 'absolute', inset: 0, paddingHorizontal: space.lg, backgroundColor: palette.card },
+  rows: { gap: space.sm, paddingVertical: space.md },
 }));

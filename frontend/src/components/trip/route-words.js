@@ -21,6 +21,7 @@ export const lengthText = ({ distanceM, durationS }, units) =>
 export function legNote(preview, index, units) {
   if (preview?.unrouted.includes(index)) return { text: 'No road leads here', tone: 'danger' };
   const leg = preview?.legs.find(({ to }) => to === index);
+  if (index === 0 && leg?.distanceM < SAME_DISTANCE_M) return { text: 'You are here', tone: 'inkSoft' };
   const kinds = leg?.has.map((kind) => ROAD_KINDS[kind].label);
   return { text: leg ? dotted(lengthText(leg, units), ...kinds) : '', tone: 'inkSoft' };
 }
