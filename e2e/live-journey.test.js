@@ -2,19 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createCar } from '@convoy/simulator/car';
 import { TEST_PASSWORD } from '../backend/test/support/server.js';
-import { addCar, chooseInMenu, onRoute, showing } from './support/live-trip.js';
+import { addCar, chooseInMenu, onRoute, showing, withoutWebGl } from './support/live-trip.js';
 import { ALDERFORD, HIGHMERE, inSample, MILLBECK, SUMMIT } from './support/places.js';
 import { describeInBrowser, driveTogether, enterTrip, passGate } from './support/world.js';
 
 const PHONE = { at: MILLBECK, permissions: ['geolocation', 'microphone'] };
-
-const withoutWebGl = ({ context }) =>
-  context.addInitScript(() => {
-    const { getContext } = HTMLCanvasElement.prototype;
-    HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {
-      return kind.startsWith('webgl') ? null : getContext.call(this, kind, ...rest);
-    };
-  });
 
 describeInBrowser('Into, out of and back to Live Trip', {}, (world) => {
   async function lead(t, { stops = [SUMMIT, HIGHMERE], beforeOpening } = {}) {

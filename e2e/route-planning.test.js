@@ -2,15 +2,18 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { distanceM } from '@convoy/core/geo/distance';
 import { decodePolyline } from '@convoy/core/geo/polyline';
-import { nearestOnLine, prepareLine } from '@convoy/core/route/line';
+import { nearestOnLine, pointAlong, prepareLine } from '@convoy/core/route/line';
 
 import { followedShare, gpxOf, pointsEvery, trackOf, waypointsOf } from '../backend/test/support/gpx.js';
 import { NORTH_PORTAL, SOUTH_PORTAL } from '../backend/test/support/map-fixtures.js';
 import { scratchDir } from '../backend/test/support/process.js';
+import { until } from '../simulator/test/support/until.js';
 import { openTestRoads } from '../test-support/maps.js';
-import { addCar, chooseInMenu, onRoute, showing } from './support/live-trip.js';
+import { createTimeLapse, withTimeLapse } from './support/fast-drive.js';
+import { addCar, chooseInMenu, showing, withoutWebGl } from './support/live-trip.js';
 import { ALDERFORD, HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
 import { ANDORRA, describeInBrowser, driveTogether, passGate } from './support/world.js';
 
@@ -51,6 +54,7 @@ describeInBrowser('seeing and shaping a route', {}, (world) => {
     const name = '<metadata><name>Raven tour</name></metadata>';
     await importFile(leader, gpxOf(name + waypointsOf([{ ...MILLBECK, name: 'Coffee' }]) + trackOf(track)));
     await leader.button('Delete Coffee').waitFor();
+    await leader.sees('You are here');
     await showing(leader, 'route-preview', /\d km · \d+ min/).waitFor();
     await leader.tap('Create and start');
     await passGate(leader);
@@ -161,12 +165,51 @@ describeInBrowser('a road that closes', { serverOptions: withTrafficFile }, (wor
   });
 });
 
-describeInBrowser('planning on real roads', { map: ANDORRA }, (world) => {
+const timeLapse = createTimeLapse();
+const serverOptions = () => ({ clock: timeLapse.clock });
+
+describeInBrowser('planning on real roads', { map: ANDORRA, serverOptions }, (world) => {
   const SOLDEU = { lat: 42.5767, lon: 1.6677 };
   const ENVALIRA_PASS = { lat: 42.5398, lon: 1.7194 };
 
-  test('Soldeu to Pas de la Casa goes over the pass instead of the toll tunnel, and a member drives it', async (t) => {
-    const leader = await world.driver(t, 'Red van', { at: SOLDEU });
+  const STANDING_FIX_MS = 500;
+  const DRIVE = { speedKmh: 54, stepM: 60, stepMs: 4000, gapM: 420 };
+
+  /** Drawing a moving map without a graphics card would take most of the test's time. */
+  const inSoldeu = {
+    beforeOpening: (phone) => Promise.all([withTimeLapse(phone, SOLDEU), withoutWebGl(phone)]),
+  };
+
+  /** Two phones on a line, the second of which sets off later and so keeps its gap. */
+  function convoyOn(line, phones) {
+    let frontM = 0;
+    function report(ms, speedKmh) {
+      const fixAt = (atM) => ({
+        ...pointAlong(line, atM),
+        speedKmh: atM > 0 && atM < line.lengthM ? speedKmh : 0,
+      });
+      return timeLapse.pass(
+        ms,
+        phones.map((phone, place) => [phone, fixAt(frontM - place * DRIVE.gapM)]),
+      );
+    }
+    return {
+      async driveTo(toM) {
+        for (; frontM < toM; frontM += DRIVE.stepM) await report(DRIVE.stepMs, DRIVE.speedKmh);
+      },
+      /** Time passes as usual meanwhile, so that a slow machine does not run down the countdown to a pause. */
+      async standUntil(locator) {
+        let isSeen = false;
+        const reporting = async () => {
+          while (!isSeen) await Promise.all([report(0, 0), sleep(STANDING_FIX_MS)]);
+        };
+        await Promise.all([locator.waitFor().finally(() => (isSeen = true)), reporting()]);
+      },
+    };
+  }
+
+  test('Soldeu to Pas de la Casa is planned over the pass, driven by two cars, and planned again from History', async (t) => {
+    const leader = await world.driver(t, 'Red van', inSoldeu);
     await leader.tap('Create trip');
     await leader.fill('Trip name', 'Envalira');
     await leader.tap('Choose a destination');
@@ -179,25 +222,38 @@ describeInBrowser('planning on real roads', { map: ANDORRA }, (world) => {
     await leader.tap('Create and start');
     await passGate(leader);
     const trip = await onlyTripOf(leader);
-    const top = nearestOnLine(lineOf(trip.route), ENVALIRA_PASS);
+    const line = lineOf(trip.route);
+    const top = nearestOnLine(line, ENVALIRA_PASS);
     assert.ok(top.offM < 100, `the line passes ${top.offM} m from the top`);
 
-    const member = await world.driver(t, 'Camper', { at: SOLDEU });
+    const member = await world.driver(t, 'Camper', inSoldeu);
     await member.tap('Join trip');
     await member.fill('Invite code', trip.inviteCode);
     await member.tap('Join');
     await passGate(member);
-    await leader.moveTo(onRoute(trip, 90, 30));
-    await showing(member, 'glance-ahead', 'Red van').waitFor();
 
-    for (const [phone, atM] of [
-      [leader, top.alongM + 200],
-      [member, top.alongM - 300],
-    ]) {
-      await phone.moveTo(onRoute(trip, atM, 40));
-    }
-    await showing(member, 'glance-ahead', /[45]\d0 m/).waitFor();
+    const cars = convoyOn(line, [leader, member]);
+    await cars.driveTo(top.alongM + DRIVE.gapM / 2);
+    await cars.standUntil(showing(member, 'glance-ahead', /4[1-3]0 m.*Red van/));
+    await cars.standUntil(showing(leader, 'glance-behind', /4[1-3]0 m.*Camper/));
+    await cars.driveTo(line.lengthM + DRIVE.gapM);
+    for (const phone of [leader, member]) await cars.standUntil(showing(phone, 'guidance', 'Arrived'));
+    await until(async () => (await onlyTripOf(leader)).arrivals.length === 2);
     assert.equal((await onlyTripOf(leader)).routeVersion, trip.routeVersion);
+
+    await chooseInMenu(leader, 'End trip');
+    await leader.tap('End trip');
+    for (const phone of [leader, member]) await phone.sees(/Pas de la CasaRed van\d+:\d\d.*Camper\d+:\d\d/);
+
+    await member.tap('Done');
+    await member.tab('History').click();
+    await showing(member, 'drive-card', 'Envalira').click();
+    await member.tap('Drive this again');
+    await member.tap('Plan for later');
+    await member.sees('Members · 1 of 12');
+    const again = await onlyTripOf(member);
+    assert.deepEqual([again.name, again.avoid, labelsOf(again)], ['Envalira', ['tolls'], labelsOf(trip)]);
+    assert.equal(again.leaderId, member.user.id);
   });
 
   test('a peak that no road leads to is named in the Itinerary before it is saved', async (t) => {

@@ -27,3 +27,12 @@ export async function dismissBanners(phone) {
   const dismiss = phone.button('Dismiss');
   while ((await dismiss.count()) > 0) await dismiss.evaluateAll(([button]) => button?.click());
 }
+
+/** For `beforeOpening`. */
+export const withoutWebGl = ({ context }) =>
+  context.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {
+      return kind.startsWith('webgl') ? null : getContext.call(this, kind, ...rest);
+    };
+  });
