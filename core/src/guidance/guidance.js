@@ -2,6 +2,7 @@
 // A `plan` is `{route, line, stops, doneStopIds, avoid}`, with `route` and `line` null where there is no shared
 // line. Its via points are kept apart in `vias`, since they only shape a route.
 import { bearingDeg, distanceM } from '../geo/distance.js';
+import { isSpike } from '../order/own-fix.js';
 import { trackProgress } from '../route/progress.js';
 import { estimateAlongM, FIX_IS_OLD_MS } from './estimate.js';
 import { etasTo } from './eta.js';
@@ -60,7 +61,7 @@ export const startGuidance = () => ({
   reachedIds: [],
   approach: null,
   own: null,
-  spoken: { line: null, steps: [], stopIds: '', told: NOTHING_TOLD },
+  spoken: { line: null, steps: [], stopsKey: '', told: NOTHING_TOLD },
 });
 
 export function withPlan(state, { route, line, stops: points, doneStopIds, avoid }) {
@@ -101,7 +102,8 @@ export function withFix(previous, fix, progress, now) {
   const courses = [plan?.route && { ...plan, progress: state.progress }, state.own].filter(Boolean);
   const { startedAt, halt } = state;
   const visit = plan && { stops: plan.stops, doneStopIds: doneIdsOf(state), fix, startedAt, halt, courses };
-  const arrivedAt = visit && stopReached(visit, placeOf(state));
+  // An arrival cannot be taken back, so one that the car could not have made waits for the next fix.
+  const arrivedAt = visit && !isSpike(previous.fix, fix) ? stopReached(visit, placeOf(state)) : null;
   return {
     state: arrivedAt ? { ...state, reachedIds: [...state.reachedIds, arrivedAt.id] } : state,
     arrivedAt,
@@ -144,13 +146,10 @@ function chooseCourse({ plan, progress, own: held, fix }, toDo, needsOwnWay) {
 
 /** The steps of the course, kept until the course or its stops change, and what has been said of them. */
 function scriptFor(spoken, { route, line }, toDo) {
-  const stopIds = toDo.map((stop) => stop.id).join();
-  if (spoken.line === line && spoken.stopIds === stopIds) return spoken;
-  const steps = stepsToTell(
-    route,
-    toDo.map((stop) => route.stopsM[stop.id]),
-  );
-  return { line, stopIds, steps, told: spoken.line === line ? spoken.told : NOTHING_TOLD };
+  const stopsKey = toDo.map(({ id, label }) => [id, label]).join();
+  if (spoken.line === line && spoken.stopsKey === stopsKey) return spoken;
+  const steps = stepsToTell(route, toDo);
+  return { line, stopsKey, steps, told: spoken.line === line ? spoken.told : NOTHING_TOLD };
 }
 
 const pointerTo = (stop, fix) =>

@@ -12,11 +12,13 @@ const TURNED_BACK_M = 200;
 
 export const NOTHING_TOLD = { calledUpTo: -1, headsUpFor: -1 };
 
-/** A route's steps less those that say nothing: setting off, and arriving at a stop that is done. */
-export const stepsToTell = (route, stopsToDoM) =>
-  route.steps.filter(({ turn, atM }) =>
-    turn === 'arrive' ? stopsToDoM.some((stopM) => Math.abs(stopM - atM) <= AT_STOP_M) : turn !== 'depart',
-  );
+/** A route's steps less those that say nothing: setting off, and arriving at a stop that is done. Arrivals name their stop. */
+export const stepsToTell = (route, stopsToDo) =>
+  route.steps.flatMap((step) => {
+    if (step.turn !== 'arrive') return step.turn === 'depart' ? [] : step;
+    const stop = stopsToDo.find(({ id }) => Math.abs(route.stopsM[id] - step.atM) <= AT_STOP_M);
+    return stop ? { ...step, instruction: `Arrive at ${stop.label}` } : [];
+  });
 
 function firstAhead(steps, alongM) {
   if (steps.length === 0) return 0;

@@ -23,7 +23,7 @@ export const toCarView = (
 ) => ({
   ...tripView,
   mode,
-  maneuver: maneuver?.turn === 'arrive' ? { ...maneuver, instruction: `Arrive at ${car.label}` } : maneuver,
+  maneuver,
   back,
   direct,
   estimated,

@@ -26,6 +26,19 @@ test('a stop needs both: within its radius, and under 15 km/h', () => {
   assert.deepEqual(car.at(at(2000), { speedKmh: 14.9 }).arrivals, ['cafe']);
 });
 
+test('one wild fix inside a stop’s radius is no arrival, while a car that stays there has arrived', () => {
+  const car = guidedOn(ROAD, TWO_STOPS).halt(1800).halt(1860).halt(1800).halt(1800);
+  assert.deepEqual(car.arrivals, []);
+  assert.deepEqual(car.halt(1860).halt(1860).arrivals, ['cafe']);
+});
+
+test('an arrival is shown and called by the name that its stop has now', () => {
+  const car = guidedOn(ROAD, TWO_STOPS).drive(1000, 1950);
+  assert.deepEqual(car.said, ['In 800 metres, arrive at cafe', 'Arrive at cafe']);
+  car.follow([], { stops: car.stops.map((stop) => ({ ...stop, label: 'Café Linden' })) });
+  assert.equal(car.view.maneuver.instruction, 'Arrive at Café Linden');
+});
+
 test('field case: a speed of −1 or none, while passing a stop at 90 km/h, is no arrival', () => {
   for (const speedKmh of [-1, null, undefined, NaN]) {
     const car = guidedOn(ROAD, TWO_STOPS);

@@ -8,6 +8,7 @@ import { routeAlong } from './routes.js';
 export function guidedOn(line, stopsM, { steps, kmh, shared = true, units = 'km' } = {}) {
   const stops = Object.entries(stopsM).map(([id, atM]) => ({
     id,
+    label: id,
     ...pointAlong(line, atM),
     arriveRadiusM: 150,
   }));
