@@ -68,8 +68,9 @@ export function createGuide({ device, api, settings, account, talk, onCrossings 
     ownRoute: () => state.own && { route: state.own.route, from: state.own.from },
     /** Guides to another `car` instead, until it is reached or this is called with null. */
     divert(car) {
+      const before = toCar;
       toCar = car && toCarState(toCar, car, state);
-      update(state);
+      if (toCar !== before) update(state);
     },
     onFix(fix, progress) {
       const now = device.clock.monotonic();

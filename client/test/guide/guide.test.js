@@ -166,3 +166,17 @@ test('a slow server is given up on without a timer, and its late answer is not u
   await settle();
   assert.deepEqual([second.signal.aborted, phone.shown().mode], [true, 'idle']);
 });
+
+test('a car that is being guided to and has not moved is no reason to advise again', () => {
+  const phone = setUp();
+  const camper = { id: 'camper', label: 'Camper', ...at(900) };
+  phone.guide.onFix(fixAt(at(0), { ts: phone.now }), null);
+  phone.guide.divert(camper);
+  const shown = phone.shown();
+  phone.now += 60_000;
+  phone.guide.divert(camper);
+  assert.equal(phone.shown(), shown);
+  assert.equal(phone.calls[0].signal.aborted, false);
+  phone.guide.onTraffic([]);
+  assert.equal(phone.calls[0].signal.aborted, true);
+});
