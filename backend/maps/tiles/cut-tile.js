@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import { latitudeAt } from '@convoy/core/geo/mercator';
 import { geoJSONToTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { DEGREE, OVERLAPS_BOX, unpackRings } from '../map-database.js';
@@ -15,7 +16,7 @@ const COORDINATES = {
 
 function tileBox(z, x, y) {
   const lon = (column) => ((column / 2 ** z) * 360 - 180) * DEGREE;
-  const lat = (row) => (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) * 180 * DEGREE) / Math.PI;
+  const lat = (row) => latitudeAt(0.5 - row / 2 ** z) * DEGREE;
   return {
     west: lon(x - MARGIN),
     east: lon(x + 1 + MARGIN),

@@ -1,23 +1,14 @@
 // Web Mercator tiles, each named "z/x/y".
 import { movePoint } from './distance.js';
+import { northing } from './mercator.js';
 
 const DEEPEST_ZOOM = 14;
 /** These show the whole route, and are few. */
 const OVERVIEW_ZOOMS = 11;
 const CORNERS_DEG = [45, 135, 225, 315];
-const MAX_LAT = 85;
 
-/** `{x, y}` from 0 to 1 across the world, from its north-west corner. */
-function project({ lat, lon }) {
-  const heldLat = Math.max(-MAX_LAT, Math.min(MAX_LAT, lat));
-  return {
-    x: ((lon + 180) / 360) % 1,
-    y: 0.5 - Math.atanh(Math.sin((heldLat * Math.PI) / 180)) / (2 * Math.PI),
-  };
-}
-
-export function tileAt(point, z) {
-  const { x, y } = project(point);
+export function tileAt({ lat, lon }, z) {
+  const [x, y] = [((lon + 180) / 360) % 1, 0.5 - northing(lat)];
   return `${z}/${Math.floor(x * 2 ** z)}/${Math.floor(y * 2 ** z)}`;
 }
 

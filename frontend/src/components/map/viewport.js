@@ -1,9 +1,9 @@
 import { boundsOf } from '@convoy/core/geo/bounds';
+import { latitudeAt, northing } from '@convoy/core/geo/mercator';
 
 // A view is `{lat, lon, zoom, bearingDeg}` at the middle of a map of `size`. Boxes are `{x, y, width, height}`.
 const WORLD_PX = 512;
 const EQUATOR_M = 40075017;
-const MAX_LAT = 85;
 const MIN_ZOOM = 1;
 const RADIANS = Math.PI / 180;
 
@@ -11,9 +11,6 @@ const RADIANS = Math.PI / 180;
 export const shortestTurnDeg = (deg) => deg - 360 * Math.round(deg / 360);
 
 const worldPx = (zoom) => WORLD_PX * 2 ** zoom;
-const northing = (lat) =>
-  Math.atanh(Math.sin(Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * RADIANS)) / (2 * Math.PI);
-const latitudeAt = (north) => Math.asin(Math.tanh(north * 2 * Math.PI)) / RADIANS;
 
 function rotate(x, y, deg) {
   const [sin, cos] = [Math.sin(deg * RADIANS), Math.cos(deg * RADIANS)];
