@@ -1,5 +1,5 @@
 import { silenceBadge, troubleMark } from '../../src/components/live/car-marks';
-import { markDetail, neighbourWords, rowWords } from '../../src/components/live/car-words';
+import { markDetail, neighbourWords, nobodyWords, rowWords } from '../../src/components/live/car-words';
 
 const row = (more) => ({
   place: 2,
@@ -31,13 +31,31 @@ test('a car off the route keeps its gap and says how far it is from me', () => {
   });
 });
 
-test('a neighbour on another road is not called ahead or behind, and one that has not started says so', () => {
+test('a neighbour on another road is not called ahead or behind', () => {
   expect(neighbourWords(NO_GAP, row({ status: 'offRoute', fromMeStraight: true }), row(), 'km')).toEqual({
     label: 'Off route',
     gap: '~2.1 km',
     detail: 'direct',
   });
-  expect(neighbourWords(NO_GAP, row({ status: 'notStarted' }), row(), 'km').detail).toBe('Not started');
+});
+
+test.each([
+  ['paused', 'Paused'],
+  ['notStarted', 'Not started'],
+  ['waiting', 'No GPS'],
+])('a %s car could be anywhere, so it is not called behind', (status, label) => {
+  expect(neighbourWords(NO_GAP, row({ status }), row(), 'km')).toEqual({ label, gap: '—' });
+});
+
+test('until our trails meet, a car is not called behind, nor I the front', () => {
+  const behind = { gapM: 250, gapS: null, straight: true };
+  expect(neighbourWords(behind, row(), row(), 'km')).toEqual({
+    label: 'Away',
+    gap: '~250 m',
+    detail: 'direct',
+  });
+  expect(nobodyWords('ahead', { ahead: null, behind }).name).toBe('Not known yet');
+  expect(nobodyWords('ahead', { ahead: null, behind: { ...behind, straight: false } }).gap).toBe('Front');
 });
 
 test('with no fix, my old speed is shown nowhere', () => {

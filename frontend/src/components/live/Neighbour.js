@@ -9,12 +9,12 @@ import { convoy } from '../../services/convoy';
 import { space } from '../../theme/tokens';
 import AppText from '../base/AppText';
 import Icon from '../base/Icon';
-import { neighbourWords } from './car-words';
+import { neighbourWords, nobodyWords } from './car-words';
 import Figure from './Figure';
 
 const SIDES = {
-  ahead: { label: 'Ahead', nobody: { gap: 'Front', name: 'Nobody ahead' }, align: 'flex-start' },
-  behind: { label: 'Behind', nobody: { gap: 'Last', name: 'Nobody behind' }, align: 'flex-end' },
+  ahead: { label: 'Ahead', align: 'flex-start' },
+  behind: { label: 'Behind', align: 'flex-end' },
 };
 
 /** The gap to the car on one `side` of me: 'ahead' or 'behind'. */
@@ -31,7 +31,8 @@ export default function Neighbour({ side }) {
   );
   const carName = useCarName(car?.userId);
   const mark = useCarMark(car?.userId);
-  const { nobody, align } = SIDES[side];
+  const nobody = useShown(convoy.live.cars, ({ glance }) => nobodyWords(side, glance));
+  const { align } = SIDES[side];
   const { label = SIDES[side].label, gap, detail, name } = car ? { ...car, name: carName } : nobody;
   const small = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
   return (

@@ -67,15 +67,26 @@ const shortGapTime = (gapS) => (gapS < SECONDS_MATTER_UNDER_S ? formatShortTime 
 
 /**
  * The closed sheet's `{gap, detail, label}` for the car ahead or behind, from its `side` of the glance and its row.
- * A car on another road than mine is neither, so it has a `label` of its own and its distance for a gap.
+ * A car that has no place, is on another road, or whose trail has not met mine is not known to be either, so it
+ * has a `label` of its own.
  */
 export function neighbourWords(side, row, myRow, units) {
+  if (side.straight) return { label: 'Away', gap: shortGap(side, units), detail: STRAIGHT };
   if (side.gapM !== null) {
-    const time = side.gapS === null ? null : shortGapTime(side.gapS);
-    return { gap: shortGap(side, units), detail: side.straight ? STRAIGHT : time };
+    return { gap: shortGap(side, units), detail: side.gapS === null ? null : shortGapTime(side.gapS) };
   }
-  if (row.status in UNPLACED) return { gap: NONE, detail: UNPLACED[row.status].glance };
+  if (row.status in UNPLACED) return { label: UNPLACED[row.status].glance, gap: NONE };
   const label = row.status === myRow.status ? undefined : isOffCourse(row) ? 'Off route' : 'On route';
   if (row.stale) return { label, gap: NONE, detail: 'Stale' };
   return { label, gap: distanceFromMe(row, units), detail: STRAIGHT };
 }
+
+const NOBODY = {
+  ahead: { gap: 'Front', name: 'Nobody ahead' },
+  behind: { gap: 'Last', name: 'Nobody behind' },
+};
+const UNSURE = { gap: NONE, name: 'Not known yet' };
+
+/** For a side with no car. The one on the other side may belong here, until its trail meets mine. */
+export const nobodyWords = (side, { ahead, behind }) =>
+  ahead?.straight || behind?.straight ? UNSURE : NOBODY[side];
