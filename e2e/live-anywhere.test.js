@@ -57,6 +57,7 @@ test(
     await driveTogether(phones, []);
     assert.ok(distanceM(pointAlong(road, 200), pointAlong(road, 500)) < 200, 'the road is far from straight');
     await showing(van, 'glance', /~\d+ m.*direct/).waitFor();
+    await van.sees(/^This server has no map here$/);
 
     const startedAt = performance.now();
     const driving = setInterval(() => {

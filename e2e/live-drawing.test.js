@@ -5,7 +5,7 @@ import { movePoint } from '@convoy/core/geo/distance';
 
 import { addCar, dismissBanners, onRoute, showing } from './support/live-trip.js';
 import { findLayoutFaults, watchDrawing } from './support/page-probes.js';
-import { HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
+import { ALDERFORD, HIGHMERE, MILLBECK, SUMMIT } from './support/places.js';
 import { describeInBrowser, driveTogether } from './support/world.js';
 
 const SCREENS = [
@@ -86,6 +86,24 @@ describeInBrowser('What Live Trip draws', {}, (world) => {
 
     await phone.tab('Convoy').click();
     await showing(phone, 'order-row', /^12/).click();
+  });
+
+  test('on a small phone, a long destination leaves room for a stop, and a banner stays clear of Talk', async (t) => {
+    const phone = await world.driver(t, 'Camper', { at: ALDERFORD, viewport: { width: 320, height: 568 } });
+    await driveTogether([phone], [SUMMIT, { ...HIGHMERE, label: longName(1) }]);
+    await showing(phone, 'guidance', 'At the roundabout').waitFor();
+    const chip = await showing(phone, 'destination-chip', 'Typical').boundingBox();
+    assert.ok(chip.width < 160, `${chip.width} px`);
+
+    await phone.context.setOffline(true);
+    await phone.testId('banner-offline').waitFor();
+    await phone.tap('Signal');
+    await phone.tap('Broken down');
+    await phone.testId('banner-unsent-signal').waitFor();
+    assert.deepEqual(await findLayoutFaults(phone, 0), []);
+
+    await phone.context.setOffline(false);
+    await phone.testId('destination-chip').waitFor();
   });
 
   test('a row finds its car, Recentre brings the convoy back, and the map and the sheet can be dragged', async (t) => {

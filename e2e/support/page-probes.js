@@ -65,7 +65,10 @@ function layoutFaults(fewestLabels) {
     a.left < b.right - 1 && b.left < a.right - 1 && a.top < b.bottom - 1 && b.top < a.bottom - 1;
 
   const labels = find('car-label');
-  const parts = [...labels, ...find('guidance', 'destination-chip', 'sheet-head', 'talk-button')];
+  const parts = [
+    ...labels,
+    ...find('guidance', 'destination-chip', 'banner-unsent-signal', 'sheet-head', 'talk-button'),
+  ];
   const markers = find('car-marker');
   const faults = labels.length >= fewestLabels ? [] : [`${labels.length} labels, and ${fewestLabels} wanted`];
   for (const [i, part] of parts.entries()) {

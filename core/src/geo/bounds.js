@@ -14,3 +14,7 @@ export function boundsOf(points) {
   }
   return box.west < -180 ? { ...box, west: box.west + 360, east: box.east + 360 } : box;
 }
+
+/** Whether a point lies in such a box. */
+export const isInBounds = ({ south, west, north, east }, { lat, lon }) =>
+  lat >= south && lat <= north && (lon < west ? lon + 360 : lon) <= east;

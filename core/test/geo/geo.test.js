@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { boundsOf } from '../../src/geo/bounds.js';
+import { boundsOf, isInBounds } from '../../src/geo/bounds.js';
 import { angleBetweenDeg, bearingDeg, distanceM, movePoint } from '../../src/geo/distance.js';
 import { decodePolyline, encodePolyline } from '../../src/geo/polyline.js';
 import { assertNear } from '../support/lines.js';
@@ -60,6 +60,8 @@ test('distances and bounds stay local across longitude 180°', () => {
     const box = boundsOf(points);
     assertNear(box.west, 179.99, 1e-9);
     assertNear(box.east, 180.01, 1e-9);
+    const holds = (lon) => isInBounds(box, { lat: box.south, lon });
+    assert.deepEqual([179.9, 179.995, -179.995, -179.9].map(holds), [false, true, true, false]);
   }
   assert.equal(boundsOf([]), null);
 });

@@ -10,31 +10,39 @@ import AppText from '../base/AppText';
 const TONES = { plain: ['ink', 'inkSoft'], next: ['onAccent', 'onAccent'], action: ['onAction', 'onAction'] };
 const LONGEST_NAME = 104;
 
-/** A pill over the map: a `title` with a small `note` above it, and the initials of `names`. */
+/**
+ * A pill over the map: a `title` with a small `note` above it, and the initials of `names`. The first of those two
+ * lines holds a place's name, and is cut at `maxNameWidth`.
+ */
 export default function Chip({
   kind = 'plain',
   icon,
   title,
   note,
   names = [],
-  wide,
-  maxTextWidth = LONGEST_NAME,
+  maxNameWidth = LONGEST_NAME,
   style,
   ...tap
 }) {
   const styles = useStyles();
   const [tone, softTone] = TONES[kind];
   const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+  const name = { maxWidth: maxNameWidth };
   return (
     <Touchable style={[styles.chip, styles[kind], style]} {...tap}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <View style={[styles.words, !wide && { maxWidth: maxTextWidth }]}>
+      <View style={styles.words}>
         {Boolean(note) && (
-          <AppText variant="smallMark" tone={softTone} {...line}>
+          <AppText variant="smallMark" tone={softTone} {...line} style={name}>
             {note}
           </AppText>
         )}
-        <AppText variant={note ? 'strong' : 'mark'} tone={tone} {...line} style={styles.title}>
+        <AppText
+          variant={note ? 'strong' : 'mark'}
+          tone={tone}
+          {...line}
+          style={[styles.title, !note && name]}
+        >
           {title}
         </AppText>
       </View>

@@ -6,7 +6,6 @@ import useUnits from '../../hooks/useUnits';
 import { convoy } from '../../services/convoy';
 import Chip from './Chip';
 
-const WIDEST_BESIDE_STOPS = 150;
 const ETA_KINDS = { typical: 'Typical', live: 'Live' };
 
 /** The distance left to the destination, its ETA, and whether that is typical or live. */
@@ -29,8 +28,6 @@ export default function DestinationChip({ name, alone, names = [], ...chip }) {
       note={clock && `${left} · ${name}`}
       title={clock ? `${clock} · ${etaKind}` : name}
       names={names}
-      wide={alone}
-      maxTextWidth={WIDEST_BESIDE_STOPS}
       {...chip}
     />
   );

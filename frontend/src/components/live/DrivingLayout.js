@@ -9,7 +9,7 @@ import { themedStyles, usePalette } from '../../theme/ThemeContext';
 import { space } from '../../theme/tokens';
 import StatusBar from '../layout/StatusBar';
 import MapCredit from '../map/MapCredit';
-import { arrange, CREDIT, EDGE, mapFrame, sheetHeights } from './driving-frame';
+import { arrange, CREDIT, EDGE, hasRoomForChips, mapFrame, sheetHeights } from './driving-frame';
 import DrivingSheet from './DrivingSheet';
 
 const UNMEASURED = { width: 0, height: 0 };
@@ -35,6 +35,8 @@ function Arrangement({ size, renderMap, guidance, chips, renderBanners, cameraBu
   const insets = useSafeAreaInsets();
   const [{ height: stackHeight }, measureStack] = useSize(UNMEASURED);
   const [{ height: sideHeight }, measureSide] = useSize(UNMEASURED);
+  const [{ height: guidanceHeight }, measureGuidance] = useSize(UNMEASURED);
+  const [{ height: bannersHeight }, measureBanners] = useSize(UNMEASURED);
   const [{ height: headHeight }, measureHead] = useSize(TYPICAL_HEAD);
   const sheetTop = useSharedValue(size.height);
 
@@ -61,6 +63,8 @@ function Arrangement({ size, renderMap, guidance, chips, renderBanners, cameraBu
   });
 
   const guidanceAside = sideways && !squeezed;
+  const othersHeight = (guidanceAside ? 0 : guidanceHeight) + bannersHeight;
+  const showsChips = hasRoomForChips({ size, insets, plan, headHeight, othersHeight });
   const overMap = { left: plan.mapLeft, right: insets.right };
   return (
     <>
@@ -74,9 +78,15 @@ function Arrangement({ size, renderMap, guidance, chips, renderBanners, cameraBu
         </View>
       )}
       <View onLayout={measureStack} style={[styles.stack, overMap, { top: plan.top }]}>
-        {!guidanceAside && <View style={styles.inset}>{guidance}</View>}
-        {!squeezed && chips}
-        {renderBanners(plan.short ? 1 : 2)}
+        {!guidanceAside && (
+          <View onLayout={measureGuidance} style={styles.inset}>
+            {guidance}
+          </View>
+        )}
+        {showsChips && chips}
+        <View onLayout={measureBanners} style={styles.banners}>
+          {renderBanners(plan.short ? 1 : 2)}
+        </View>
       </View>
       <View style={[styles.sheet, { left: plan.sheetLeft, width: plan.sheetWidth }]}>
         <DrivingSheet {...sheet} heights={heights} top={sheetTop} onHeadLayout={measureHead} />
@@ -84,7 +94,7 @@ function Arrangement({ size, renderMap, guidance, chips, renderBanners, cameraBu
       <Animated.View style={[styles.controls, overMap, onFloor]}>
         <View>{cameraButton}</View>
         {talkButton}
-        <MapCredit style={styles.credit} />
+        <MapCredit ofDrive style={styles.credit} />
       </Animated.View>
     </>
   );
@@ -95,6 +105,7 @@ const floating = { position: 'absolute', pointerEvents: 'box-none' };
 const useStyles = themedStyles(() => ({
   screen: { flex: 1, overflow: 'hidden', userSelect: 'none' },
   stack: { ...floating, gap: space.sm },
+  banners: { gap: space.sm, pointerEvents: 'box-none' },
   inset: { marginHorizontal: EDGE },
   sheet: { ...floating, top: 0, bottom: 0 },
   controls: {

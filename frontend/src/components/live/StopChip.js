@@ -44,7 +44,6 @@ export default function StopChip({ stop, standing, names, passed, ...chip }) {
       label={label.filter(Boolean).join(', ')}
       note={(clock ?? direction) && stop.label}
       title={clock ?? direction ?? stop.label}
-      wide={Boolean(direction)}
       names={names}
       {...look}
       {...chip}

@@ -1,3 +1,4 @@
+import { clamp } from '@convoy/core/route/sorted';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,9 @@ import { radius, space } from '../../theme/tokens';
 import DestinationChip from './DestinationChip';
 import { EDGE } from './driving-frame';
 import StopChip from './StopChip';
+
+/** The destination's name gets what is left beside a stop's chip with its arrivals, within limits. */
+const destinationNameWidth = (rowWidth = 0) => clamp(rowWidth - 210, 110, 150);
 
 /** The stops, scrolled to the next one, beside the destination, which always stays in view. */
 export default function StopChips({ trip, onPress }) {
@@ -38,7 +42,6 @@ export default function StopChips({ trip, onPress }) {
           ref={scroller}
           horizontal
           showsHorizontalScrollIndicator={false}
-
           style={styles.scroller}
           contentContainerStyle={styles.chips}
         >
@@ -58,6 +61,7 @@ export default function StopChips({ trip, onPress }) {
         name={destination.stop.label}
         names={destination.names}
         alone={onTheWay.length === 0}
+        maxNameWidth={onTheWay.length === 0 ? '100%' : destinationNameWidth(widths.row)}
         onLayout={measure('destination')}
         style={onTheWay.length === 0 && styles.shrinking}
         onPress={onPress}

@@ -26,6 +26,13 @@ export function arrange({ size, insets, open }) {
   };
 }
 
+/** Whether the stop chips fit over the map with all else that is stacked there, and leave that clear of Talk. */
+export function hasRoomForChips({ size, insets, plan, headHeight, othersHeight }) {
+  const floor = size.height - insets.bottom - (plan.sideways ? 0 : headHeight);
+  const stackHeight = othersHeight + TOUCH_TARGET + 2 * space.sm;
+  return !plan.squeezed && plan.top + stackHeight <= floor - CREDIT.height - TALK_SIZE;
+}
+
 /** The sheet's two heights. Open, it still leaves room for the talk button under whatever is above it. */
 export function sheetHeights({ size, insets, plan, headHeight, listHeight, aboveHeight }) {
   const closed = headHeight + insets.bottom;

@@ -7,17 +7,16 @@ import { useMapColors } from '../../theme/map-colors';
 import { space } from '../../theme/tokens';
 import MapCredit from './MapCredit';
 import MapLine from './MapLine';
-import MapPin from './MapPin';
+import MapPin, { PIN_REACH_PX } from './MapPin';
 import MapSurface from './MapSurface';
 import { cornersOf, shotFitting, shrink } from './viewport';
 
 const CLOSEST_ZOOM = 15;
 const TOWN_ZOOM = 13;
 const EDGE_PX = 28;
-const EDGE_FOR_PINS_PX = 52;
 
 function chooseView({ size, fit, center, info, pins }) {
-  const inner = shrink({ x: 0, y: 0, ...size }, pins.length > 0 ? EDGE_FOR_PINS_PX : EDGE_PX);
+  const inner = shrink({ x: 0, y: 0, ...size }, pins.length > 0 ? PIN_REACH_PX : EDGE_PX);
   if (fit?.length) return shotFitting(fit, inner, fit.length > 1 ? CLOSEST_ZOOM : TOWN_ZOOM);
   if (center) return shotFitting([center], inner, TOWN_ZOOM);
   return shotFitting(cornersOf(info?.bounds), size, TOWN_ZOOM);

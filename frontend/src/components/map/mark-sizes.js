@@ -17,8 +17,8 @@ const SIZES = [
 ];
 
 /** Markers and labels shrink when many cars share little map. */
-export const markSizes = (carCount, { width, height }) =>
-  SIZES.find(({ roomPx2 }) => (width * height) / Math.max(1, carCount) >= roomPx2);
+export const markSizes = (labelCount, { width, height }) =>
+  SIZES.find(({ roomPx2 }) => (width * height) / Math.max(1, labelCount) >= roomPx2);
 
 export const labelSize = ({ label, markWidth }, isMarked) =>
   isMarked ? { ...label, width: label.width + markWidth } : label;

@@ -151,7 +151,8 @@ export function createScene(budget = createMarkerBudget()) {
     const moving = cameraMoves || behind || [...cars.values()].some(({ glide }) => glide.endMs > nowMs);
     const hurried = moving && nowMs - tidiedMs < TIDY_EVERY_MS;
     if (!hurried) tidiedMs = nowMs;
-    const sizes = markSizes(cars.size, setting.frame.area);
+    // A marked car's label is about twice as wide.
+    const sizes = markSizes(cars.size + markedIds.size, setting.frame.area);
     const dots = dotsByImportance(poses);
     const pointers = hurried ? last.pointers : keepSame(layOutPointers(dots, sizes), last.pointers);
     const labels = keepSame(layOutLabels(dots, pointers, sizes, hurried), last.labels);

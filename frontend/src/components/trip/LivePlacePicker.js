@@ -15,6 +15,7 @@ function sceneOf(trip) {
     lat,
     lon,
     label: isMe ? 'You' : findMember(trip, userId)?.displayName,
+    brief: true,
   }));
   const route = live.routePosition();
   return { pins, route, line: route?.line.points, stops: trip.stops, fit: pins };
