@@ -32,6 +32,9 @@ test(
     await chooseInMenu(phone, 'Leave trip');
     await phone.tap('Leave trip');
     await phone.sees(/You left the trip/);
+    // Home lies under the summary.
+    await phone.page.getByText('Start solo drive').waitFor({ state: 'attached' });
+    assert.equal(await phone.page.getByText(/Confirm your e-mail/).count(), 0);
     await phone.page.reload();
     await seesSixCarsDriving(phone);
 

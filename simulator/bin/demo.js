@@ -4,6 +4,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { SetupError } from '../../backend/errors.js';
 import { pickDemoDrive } from '../../backend/maps/demo-drive.js';
+import { updateUser } from '../../backend/models/users.js';
 import { startServer } from '../../backend/server.js';
 import { createCar } from '../src/car.js';
 import { startDemoTrip } from '../src/demo/demo-trip.js';
@@ -40,8 +41,13 @@ async function runDemo(flags) {
     rateLimits: false,
     beforeListen: (app) => addVisitorRoutes(app, () => demo),
   });
-  const { roads } = server.app;
-  const addCar = (options) => createCar({ ...options, serverUrl: server.url });
+  const { roads, db } = server.app;
+  async function addCar(options) {
+    const car = await createCar({ ...options, serverUrl: server.url });
+    // Its address is made up, so the visitor must not be asked to confirm it.
+    await updateUser(db, car.userId, { emailVerifiedAt: Date.now() });
+    return car;
+  }
   const demo = pickDemoDrive(roads).then((drive) =>
     startDemoTrip({ ...drive, addCar, onError: console.error }),
   );
