@@ -48,6 +48,21 @@ test("the last car's time to my next stop goes by way of its own", () => {
   assert.equal(etaTo('lake'), null);
 });
 
+test('the last car is not said to reach my next stop before me, nor at all while it is marked as stopped', () => {
+  const convoy = convoyOf(CARS);
+  convoy.cars.camper.phone.send({ type: 'status', etaS: 40 }, 0);
+  convoy.cars.me.phone.send({ type: 'status', etaS: 300 }, 0);
+  const times = [
+    [0, 0],
+    [10_000, 500],
+  ];
+  const etaOf = (rows) =>
+    endsOf(rows, { route: { stopsM: { lake: 8500 }, times }, stopId: 'lake' }).last.etaS;
+  const rows = convoy.run(1).rows();
+  assertNear(etaOf(rows), 360, 1);
+  assert.equal(etaOf(rows.map((row) => ({ ...row, trouble: row.isMe ? null : 'stopped' }))), null);
+});
+
 test('a member 133 km away is not among the cars that drive together, unless I am that member', () => {
   const convoy = convoyOf(
     { far: { eastM: 0, northM: 133_000 }, ...CARS, late: { eastM: 0, gps: false } },

@@ -264,6 +264,16 @@ test("the trail ahead runs from me along the leader's branch, and on to the firs
   assert.ok(trailAhead(convoy.cars.bus.phone.state).length > 0);
 });
 
+test('where the first car has only just joined, the trail ahead is that of the cars between us', () => {
+  const convoy = noLine(on(WINDING, { me: 400, van: 900, bus: 1400 }), { leader: 'me' });
+  convoy.cars.bus.gps = false;
+  convoy.run(40).cars.bus.gps = true;
+  convoy.run(10);
+  const [toVan] = trailAhead(convoy.cars.me.phone.state);
+  assertNear(nearestOnLine(WINDING, toVan[0]).alongM, convoy.cars.me.alongM, 60);
+  assertNear(nearestOnLine(WINDING, toVan.at(-1)).alongM, convoy.cars.van.alongM, 60);
+});
+
 test('a trail goes when its car stops sharing, and what is saved holds one place a car', () => {
   const convoy = noLine(on(WINDING, THREE)).run(100);
   const { phone } = convoy.cars.me;
