@@ -15,7 +15,7 @@ const GPS_ERROR_M = 3;
 function driveGuided(planned, random) {
   const route = { ...planned, stopsM: { end: planned.distanceM } };
   const driver = createDriver(route);
-  const stops = [{ id: 'end', ...driver.line.points.at(-1), arriveRadiusM: 10 }];
+  const stops = [{ id: 'end', label: 'your destination', ...driver.line.points.at(-1), arriveRadiusM: 10 }];
   let state = withPlan(startGuidance(), { route, line: driver.line, stops, doneStopIds: [] });
   const heard = { calls: [], modes: new Set() };
   for (
