@@ -90,9 +90,12 @@ describeInBrowser('What Live Trip draws', {}, (world) => {
 
   test('on a small phone, a long destination leaves room for a stop, and a banner stays clear of Talk', async (t) => {
     const phone = await world.driver(t, 'Camper', { at: ALDERFORD, viewport: { width: 320, height: 568 } });
-    await driveTogether([phone], [SUMMIT, { ...HIGHMERE, label: longName(1) }]);
+    const trip = await driveTogether([phone], [SUMMIT, { ...HIGHMERE, label: longName(1) }]);
     await showing(phone, 'guidance', 'At the roundabout').waitFor();
-    const chip = await showing(phone, 'destination-chip', 'Typical').boundingBox();
+    await addCar(t, world, trip, { name: 'Red van', atM: trip.route.stopsM[trip.stops[0].id] });
+    await phone.button(/^Next stop Summit.*reached by Red van$/).waitFor();
+    await dismissBanners(phone);
+    const chip = await phone.testId('destination-chip').boundingBox();
     assert.ok(chip.width < 160, `${chip.width} px`);
 
     await phone.context.setOffline(true);

@@ -10,8 +10,14 @@ import DestinationChip from './DestinationChip';
 import { EDGE } from './driving-frame';
 import StopChip from './StopChip';
 
-/** The destination's name gets what is left beside a stop's chip with its arrivals, within limits. */
-const destinationNameWidth = (rowWidth = 0) => clamp(rowWidth - 210, 110, 150);
+const DESTINATION_NAME = { narrowest: 110, widest: 150 };
+const ROOM_FOR_ARRIVALS = 210;
+
+/** The destination's name gives way to the initials on the next stop's chip, which would else squeeze out its time. */
+const nameWidthBeside = (next, rowWidth = 0) =>
+  next?.names.length > 0
+    ? clamp(rowWidth - ROOM_FOR_ARRIVALS, DESTINATION_NAME.narrowest, DESTINATION_NAME.widest)
+    : DESTINATION_NAME.widest;
 
 /** The stops, scrolled to the next one, beside the destination, which always stays in view. */
 export default function StopChips({ trip, onPress }) {
@@ -61,7 +67,7 @@ export default function StopChips({ trip, onPress }) {
         name={destination.stop.label}
         names={destination.names}
         alone={onTheWay.length === 0}
-        maxNameWidth={onTheWay.length === 0 ? '100%' : destinationNameWidth(widths.row)}
+        maxNameWidth={onTheWay.length === 0 ? '100%' : nameWidthBeside(onTheWay[nextIndex], widths.row)}
         onLayout={measure('destination')}
         style={onTheWay.length === 0 && styles.shrinking}
         onPress={onPress}
