@@ -89,7 +89,7 @@ describeInBrowser('What Live Trip draws', {}, (world) => {
   });
 
   test('on a small phone, a long destination leaves room for a stop, and a banner stays clear of Talk', async (t) => {
-    const phone = await world.driver(t, 'Camper', { at: ALDERFORD, viewport: { width: 320, height: 568 } });
+    const phone = await world.driver(t, 'Camper', { at: ALDERFORD, viewport: { width: 320, height: 548 } });
     const trip = await driveTogether([phone], [SUMMIT, { ...HIGHMERE, label: longName(1) }]);
     await showing(phone, 'guidance', 'At the roundabout').waitFor();
     await addCar(t, world, trip, { name: 'Red van', atM: trip.route.stopsM[trip.stops[0].id] });
@@ -103,6 +103,7 @@ describeInBrowser('What Live Trip draws', {}, (world) => {
     await phone.tap('Signal');
     await phone.tap('Broken down');
     await phone.testId('banner-unsent-signal').waitFor();
+    await phone.testId('destination-chip').waitFor({ state: 'hidden' });
     assert.deepEqual(await findLayoutFaults(phone, 0), []);
 
     await phone.context.setOffline(false);

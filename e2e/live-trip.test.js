@@ -195,9 +195,9 @@ describeInBrowser('Live Trip', {}, (world) => {
     await showing(phone, 'talk-button', 'No connection').waitFor();
     assert.equal(await phone.testId('talk-button').isDisabled(), true);
 
-    const { atM, instruction } = trip.route.steps.find((step) => step.atM > 300);
+    const atM = trip.route.stopsM[trip.stops[0].id];
     await phone.moveTo(onRoute(trip, atM - 100, 40));
-    await showing(phone, 'guidance', '100 m').filter({ hasText: instruction }).waitFor();
+    await showing(phone, 'guidance', '100 m').filter({ hasText: 'Arrive at Summit' }).waitFor();
 
     await phone.context.setOffline(false);
     await showing(phone, 'car-label', 'Red van· 0').waitFor();

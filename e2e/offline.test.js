@@ -36,7 +36,7 @@ describeInBrowser('The web app with no signal', {}, (world) => {
     t.after(() => signal.close());
     const phone = await world.driver(t, 'Camper', { at: MILLBECK, url: signal.url });
     const trip = await driveTogether([phone], [SUMMIT, HIGHMERE]);
-    const { atM, instruction } = trip.route.steps.at(-2);
+    const atM = trip.route.stopsM[trip.stops[0].id];
     const ahead = onRoute(trip, atM - 100, 40);
     const lastTile = tileAt(HIGHMERE, 14);
     await untilKeptTiles(phone, (urls) => urls.some((url) => url.endsWith(lastTile)));
@@ -51,7 +51,7 @@ describeInBrowser('The web app with no signal', {}, (world) => {
     await phone.page.reload();
 
     await phone.testId('banner-offline').waitFor();
-    await showing(phone, 'guidance', '100 m').filter({ hasText: instruction }).waitFor();
+    await showing(phone, 'guidance', '100 m').filter({ hasText: 'Arrive at Summit' }).waitFor();
     await phone.testId('car-marker').waitFor();
     await phone.sees('Invented sample region');
     await drawn;
