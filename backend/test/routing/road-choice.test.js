@@ -281,6 +281,13 @@ test('on a pass with no junction for kilometres, a car is turned round on the ro
   assert.ok(uTurnsOf(back)[0] < 600 && back.distanceM < 2400, `${uTurnsOf(back)} of ${back.distanceM}`);
 });
 
+test('a car that is within centimetres of a point of the road’s shape is turned round like any other', async () => {
+  const sample = await openTestRoads();
+  const car = { lat: 45.00928688473543, lon: -19.946675732132437, headingDeg: 52 };
+  const back = await sample.route([car, { lat: 45.00269, lon: -19.97041, onRoad: true }]);
+  assert.ok(uTurnsOf(back)[0] < 600, `${uTurnsOf(back)} of ${back.distanceM}`);
+});
+
 test(
   'Soldeu to Pas de la Casa goes over the pass, by a via point or by avoiding tolls',
   { skip },
