@@ -17,6 +17,8 @@ const VIA_MOVES = [-1, 1, -3, 3, -8, 8];
 /** A road is about this much longer than a track of points along it. */
 const CUT_CORNERS = 1.02;
 const U_TURN_M = 300;
+/** Any way is better than none. */
+const CUT_OFF_M = 1e9;
 const MAX_REVIEWS = MAX_VIA_POINTS;
 const MAX_TRIES = 3 * MAX_VIA_POINTS;
 /** How many metres of extra road it is worth to follow one more metre of the track. */
@@ -79,7 +81,8 @@ const uTurnsOn = (way) => way.reduce((sum, { uTurns }) => sum + uTurns, Number(t
 
 const costM = ({ kind }, way) =>
   way.reduce(
-    (sum, { lengthM, missedM }) => sum + lengthM + MISS_WEIGHT[kind] * missedM,
+    (sum, { lengthM, missedM, isCutOff }) =>
+      sum + (isCutOff ? CUT_OFF_M : lengthM) + MISS_WEIGHT[kind] * missedM,
     U_TURN_M * uTurnsOn(way),
   );
 
