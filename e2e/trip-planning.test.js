@@ -171,6 +171,23 @@ describeInBrowser('planning and joining a trip', {}, (world) => {
     await leader.sees('The leader has not started this trip yet');
   });
 
+  test('on a new install, Join waits for the vehicles rather than ask for one', async (t) => {
+    const trip = await (await addDriver(world.server, 'Red van')).plan([EASTWICK]);
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    const member = await world.driver(t, 'Camper', {
+      beforeOpening: ({ page }) => page.route('**/changes*', (call) => released.then(() => call.continue())),
+    });
+    await member.tap('Join trip');
+    await member.fill('Invite code', trip.inviteCode);
+    await member.sees('Led by Red van');
+    assert.equal(await member.button('Join').isDisabled(), true);
+
+    release();
+    await member.tap('Join');
+    await member.sees('Members · 2 of 12');
+  });
+
   test('an invite opened again opens its trip, and a damaged one says so', async (t) => {
     const trip = await (await addDriver(world.server, 'Red van')).plan([EASTWICK]);
     const member = await world.driver(t, 'Camper');

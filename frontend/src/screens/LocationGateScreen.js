@@ -28,10 +28,8 @@ export default function LocationGateScreen({ navigation, route }) {
   const checked = useLoaded(checkAccess);
   const access = useStore(convoy.location.store, (location) => location.access);
   const me = useMyMembership(trip);
-  const [soloVehicleId, pickVehicle] = useVehicleChoice();
+  const [soloVehicleId, pickVehicle, awaitsVehicles] = useVehicleChoice();
   const vehicle = useVehicle(trip ? me?.vehicleId : soloVehicleId);
-  // On a new install, a drive started before the vehicles arrive would be recorded in none.
-  const restoring = useStore(convoy.sync.store, ({ restored, error }) => !restored && !error);
   const task = useTask();
   const blocked = Boolean(locationAdvice(access, device.platform));
 
@@ -50,7 +48,7 @@ export default function LocationGateScreen({ navigation, route }) {
         icon="play"
         label={access === 'undetermined' ? 'Allow location and start' : 'Start'}
         pending={task.pending}
-        disabled={checked.pending || blocked || (!trip && restoring && soloVehicleId === undefined)}
+        disabled={checked.pending || blocked || (!trip && awaitsVehicles)}
         onPress={start}
       />
     </>

@@ -31,7 +31,7 @@ const readPlanned = readerFor({
 export default function TripSetupScreen({ navigation, route }) {
   const { name = '', stops = [], avoid = [] } = route.params?.plan ?? {};
   const [setup] = useState(convoy.trips.beginSetup);
-  const [vehicleId, pickVehicle] = useVehicleChoice();
+  const [vehicleId, pickVehicle, awaitsVehicles] = useVehicleChoice();
   const [follows, setFollows] = useState(false);
   const form = useForm({
     initial: { name, avoid, stops: editable(stops) },
@@ -45,7 +45,7 @@ export default function TripSetupScreen({ navigation, route }) {
   });
   const here = useWhereAmI();
   const preview = useRoutePreview({ ...form.typed, from: here });
-  const isChecking = preview.pending && form.typed.stops.length > 0;
+  const isChecking = awaitsVehicles || (preview.pending && form.typed.stops.length > 0);
 
   useEffect(() => () => void setup.discard(), [setup]);
 

@@ -24,7 +24,7 @@ export default function JoinForm({ code }) {
   const navigation = useNavigation();
   const preview = useLoaded(useCallback(() => lookUp(code), [code]));
   const ownTripId = preview.data?.ownTripId;
-  const [vehicleId, pickVehicle] = useVehicleChoice();
+  const [vehicleId, pickVehicle, awaitsVehicles] = useVehicleChoice();
   const form = useForm({
     initial: {},
     read: () => read({ vehicleId }),
@@ -49,7 +49,12 @@ export default function JoinForm({ code }) {
       </Card>
       <VehiclePicker value={vehicleId} error={form.field('vehicleId').error} onChange={pickVehicle} />
       <TaskError task={form.task} />
-      <Button label="Join" pending={form.task.pending} onPress={() => form.submit()} />
+      <Button
+        label="Join"
+        pending={form.task.pending}
+        disabled={awaitsVehicles}
+        onPress={() => form.submit()}
+      />
     </>
   );
 }
