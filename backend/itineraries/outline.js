@@ -38,13 +38,20 @@ const position = ({ lat, lon }) => ({ lat, lon });
 /** Receivers with no fix write 0, 0. */
 const isFix = ({ lat, lon }) => lat !== 0 || lon !== 0;
 
+/** A planning site goes out and back through the very same points, which a moving receiver never does. */
+function isRetracedAt(points, index) {
+  const isSame = (a, b) => points[a] && points[b] && distanceM(points[a], points[b]) === 0;
+  return isSame(index - 1, index + 1) && isSame(index - 2, index + 2) && !isSame(index - 2, index - 1);
+}
+
 /** Leaves out a lone point far from both its neighbours, which are near one another. */
 function withoutSpikes(points) {
   const farM = SPIKE_STEPS * Math.max(medianStepM(points), LEAST_STEP_M);
   return points.filter((point, index) => {
     if (index === 0 || index === points.length - 1) return true;
     const stepM = distanceM(points[index - 1], point);
-    return stepM < farM || stepM < 4 * distanceM(points[index - 1], points[index + 1]);
+    if (stepM < farM || isRetracedAt(points, index)) return true;
+    return stepM < 4 * distanceM(points[index - 1], points[index + 1]);
   });
 }
 

@@ -163,3 +163,16 @@ test('a file that is spoilt anywhere is read or refused, and never crashes the r
     { seed: 18, numRuns: 1000 },
   );
 });
+
+test('a lone far point is a spike in a recording, and a turning place where a planner retraces its points', () => {
+  const far = at(1000, 900);
+  const keepsFar = (before, after) =>
+    outlineOfGpx(readGpx(Buffer.from(gpxOf(trackOf([...before, far, ...after]))))).track.some(
+      (point) => distanceM(point, far) < 1,
+    );
+  const out = eastwards(0, 1000);
+  const parked = Array(3).fill(out.at(-1));
+  assert.equal(keepsFar(out, eastwards(1050, 2000)), false);
+  assert.equal(keepsFar([...out, ...parked], [...parked, ...eastwards(1050, 2000)]), false);
+  assert.equal(keepsFar(out, out.toReversed()), true);
+});
