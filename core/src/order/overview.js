@@ -11,13 +11,20 @@ const STAY_TOGETHER_WITHIN_M = 6500;
  * A car's own ETA is to its own next stop, which may come before the one asked for, and be one that the line does
  * not place. Either way it has first to get to where I am.
  */
-function etaToStopS(row, me, route, stopId) {
-  if (row.etaS === null || row.stale || row.trouble === 'stopped') return null;
+function etaToStopS(row, me, { stopId, route, arrivals = [], signals = {} }) {
+  const hasReached = (id) =>
+    arrivals.some((arrival) => arrival.stopId === id && arrival.userId === row.userId);
+  if (hasReached(stopId)) return 0;
+  const isHalted = row.trouble === 'stopped' || signals[row.userId] === 'brokenDown';
+  if (row.etaS === null || row.stale || isHalted) return null;
   const toOwnStopS = Math.max(0, row.etaS - row.ageS);
   const stopM = route?.stopsM?.[stopId];
   if (row.status !== 'onRoute' || stopM === undefined) return toOwnStopS;
   if (row.alongRouteM >= stopM) return 0;
-  const ownStopM = Math.min(...Object.values(route.stopsM).filter((atM) => atM > row.alongRouteM));
+  const toReach = Object.entries(route.stopsM).filter(
+    ([id, atM]) => atM > row.alongRouteM && !hasReached(id),
+  );
+  const ownStopM = Math.min(...toReach.map(([, atM]) => atM));
   const takesS = (fromM, toM) => plannedS(route.times, toM) - plannedS(route.times, fromM);
   const afterMeS =
     me.etaS !== null && me.alongRouteM < stopM ? me.etaS + takesS(row.alongRouteM, me.alongRouteM) : 0;
@@ -26,16 +33,17 @@ function etaToStopS(row, me, route, stopId) {
 
 /**
  * `{first, last}`: the two ends of the convoy, each as a gap from me like those of the closed sheet, or null if
- * that end is me. `last.etaS` is when it reaches `stopId`, my next stop on the trip's `route`, or null.
+ * that end is me. `last.etaS` is when it reaches my next stop, or null. `journey` is `{stopId, route, arrivals,
+ * signals}`: that stop, the trip's route and arrivals, and each car's signal.
  */
-export function endsOf(rows, { route, stopId } = {}) {
+export function endsOf(rows, journey = {}) {
   const me = carsWithMe(rows).find((row) => row.isMe);
   // A car that has long been silent is still the last, and the one that matters most.
   const cars = rows.filter((row) => row.status === me?.status);
   const [first, last] = [cars[0], cars[cars.length - 1]];
   return {
     first: first === me ? null : gapFromMe(me, first),
-    last: last === me ? null : { ...gapFromMe(me, last), etaS: etaToStopS(last, me, route, stopId) },
+    last: last === me ? null : { ...gapFromMe(me, last), etaS: etaToStopS(last, me, journey) },
   };
 }
 

@@ -4,6 +4,10 @@ import { drivingTogether, endsOf } from '../../src/order/overview.js';
 import { convoyOf } from '../support/convoy.js';
 import { assertNear } from '../support/lines.js';
 
+const TIMES = [
+  [0, 0],
+  [10_000, 500],
+];
 const CARS = {
   me: { eastM: 3000 },
   bus: { eastM: 3900 },
@@ -32,13 +36,7 @@ test('the ends of the convoy are measured from me, with a line or without', () =
 test("the last car's time to my next stop goes by way of its own", () => {
   const convoy = convoyOf(CARS);
   convoy.cars.camper.phone.send({ type: 'status', etaS: 40 }, 0);
-  const route = {
-    stopsM: { cafe: 2500, lake: 8500 },
-    times: [
-      [0, 0],
-      [10_000, 500],
-    ],
-  };
+  const route = { stopsM: { cafe: 2500, lake: 8500 }, times: TIMES };
   const etaTo = (stopId) => endsOf(convoy.rows(), { route, stopId }).last.etaS;
   convoy.run(1);
   assertNear(etaTo('cafe'), 40, 1);
@@ -52,15 +50,31 @@ test('the last car is not said to reach my next stop before me, nor at all while
   const convoy = convoyOf(CARS);
   convoy.cars.camper.phone.send({ type: 'status', etaS: 40 }, 0);
   convoy.cars.me.phone.send({ type: 'status', etaS: 300 }, 0);
-  const times = [
-    [0, 0],
-    [10_000, 500],
-  ];
   const etaOf = (rows) =>
-    endsOf(rows, { route: { stopsM: { lake: 8500 }, times }, stopId: 'lake' }).last.etaS;
+    endsOf(rows, { route: { stopsM: { lake: 8500 }, times: TIMES }, stopId: 'lake' }).last.etaS;
   const rows = convoy.run(1).rows();
   assertNear(etaOf(rows), 360, 1);
   assert.equal(etaOf(rows.map((row) => ({ ...row, trouble: row.isMe ? null : 'stopped' }))), null);
+});
+
+test('a stop that the last car has reached from just short of it is not counted again', () => {
+  const convoy = convoyOf(CARS);
+  convoy.cars.camper.phone.send({ type: 'status', etaS: 340 }, 0);
+  const rows = convoy.run(1).rows();
+  const route = { stopsM: { cafe: rows.at(-1).alongRouteM + 50, lake: 8500 }, times: TIMES };
+  const arrivals = [{ stopId: 'cafe', userId: 'camper' }];
+  assertNear(endsOf(rows, { route, arrivals, stopId: 'lake' }).last.etaS, 340, 1);
+  assert.equal(endsOf(rows, { route, arrivals, stopId: 'cafe' }).last.etaS, 0);
+  assert.equal(endsOf(rows, { arrivals, stopId: 'cafe' }).last.etaS, 0, 'with no line');
+});
+
+test('the last car has no time while it signals a breakdown', () => {
+  const convoy = convoyOf(CARS);
+  convoy.cars.camper.phone.send({ type: 'status', etaS: 40 }, 0);
+  const rows = convoy.run(1).rows();
+  const etaWith = (signals) => endsOf(rows, { signals, stopId: 'lake' }).last.etaS;
+  assert.equal(etaWith({ camper: 'brokenDown' }), null);
+  assertNear(etaWith({ camper: 'fuel', van: 'brokenDown' }), 40, 1);
 });
 
 test('a member 133 km away is not among the cars that drive together, unless I am that member', () => {

@@ -11,13 +11,14 @@ import AppText from '../base/AppText';
 import { shortGap } from './car-words';
 
 /** How far off the first and the last car are, unless they are my neighbours, and when the last reaches my next stop. */
-export default function ConvoyEnds({ route }) {
+export default function ConvoyEnds({ trip: { route, arrivals } }) {
   const units = useUnits();
   const stopId = useShown(convoy.guide.store, (guide) => guide.nextStopId);
+  const signals = useShown(convoy.live.store, (live) => live.signals);
   const ends = ({ order, rows }) =>
     endsOf(
       order.map((userId) => rows[userId]),
-      { route, stopId },
+      { stopId, route, arrivals, signals },
     );
   const [first, last] = useShown(
     convoy.live.cars,

@@ -66,7 +66,7 @@ export default function Glance({ trip }) {
           You are off the route
         </AppText>
       ) : (
-        <ConvoyEnds route={trip.route} />
+        <ConvoyEnds trip={trip} />
       )}
     </View>
   );
