@@ -78,14 +78,17 @@ describeInBrowser('The Live Trip menu', {}, (world) => {
   test('mute and night colours last through a visit to Home, and Pause stops sharing', async (t) => {
     const { phone, onServer } = await lead(t);
     const ink = () => phone.text('Just you so far').evaluate((text) => getComputedStyle(text).color);
-    const byDay = await ink();
+    // Both are chosen, since the colours otherwise follow the real sun.
+    async function inkOnReturn(mode) {
+      await phone.tap('Trip menu');
+      await phone.tab(mode).click();
+      await phone.tap(/^Back to Home/);
+      await phone.tap('Return to trip');
+      await phone.button('Unmute guidance').waitFor();
+      return ink();
+    }
     await phone.tap('Mute guidance');
-    await phone.tap('Trip menu');
-    await phone.tab('Night').click();
-    await phone.tap(/^Back to Home/);
-    await phone.tap('Return to trip');
-    await phone.button('Unmute guidance').waitFor();
-    assert.notEqual(await ink(), byDay);
+    assert.notEqual(await inkOnReturn('Night'), await inkOnReturn('Day'));
 
     await chooseInMenu(phone, 'Pause');
     await phone.sees('Pause for now?');
