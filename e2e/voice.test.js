@@ -20,6 +20,7 @@ const NARROW_BAND = 2;
 const NARROW_CORRELATION = 0.8;
 const SMALL_SCREEN = { width: 360, height: 640 };
 const LONGER_THAN_A_POSITION_INTERVAL_MS = 3000;
+const LONGER_THAN_A_PAUSE_IN_SPEECH_MS = 1000;
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'convoy-voice-'));
 after(() => rmSync(scratch, { recursive: true }));
@@ -66,6 +67,12 @@ async function saySentence(speaker, crew, whileHeld) {
   await until(() => samplesSentBy(speaker) > sentBefore + speech.length);
   await release(speaker);
   for (const phone of crew) await phone.button('Hold to talk').waitFor();
+}
+
+/** The player goes on for a while after a press has ended. */
+async function discardPlayed(listener) {
+  do await sleep(LONGER_THAN_A_PAUSE_IN_SPEECH_MS);
+  while (await listener.page.evaluate(takePlayed));
 }
 
 async function assertPlayed(t, listener, source, least) {
@@ -237,8 +244,12 @@ describeInBrowser('push-to-talk', suite, (world) => {
     );
     const [speaker, listener] = crew;
     link.shape({ kbitS: 40, roundTripMs: 300 });
-    await saySentence(speaker, crew, () => speaker.sees(/Weak signal\s+\d+ s left/));
-    await listener.page.evaluate(takePlayed);
+    // A phone learns its link by trying wide band, which it does not after a slow grant.
+    await until(async () => {
+      await saySentence(speaker, crew, () => speaker.sees(/Weak signal\s+\d+ s left/));
+      return chunksOf(speaker).some(([codec]) => codec !== NARROW_BAND);
+    });
+    await discardPlayed(listener);
     listener.received.length = 0;
 
     await saySentence(speaker, crew, () => listener.button('Red van is talking').waitFor());

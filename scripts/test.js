@@ -8,6 +8,8 @@ import { EXPO_ENV, ROOT, run } from './run.js';
 
 // These start the command with its default settings.
 const SQLITE_ONLY = ['command.test.js', 'package.test.js'];
+// This runs alone, since sound breaks up while other browsers take the processor.
+const REAL_TIME_AUDIO = 'e2e/voice.test.js';
 
 const testsIn = (dir) =>
   readdirSync(path.join(ROOT, dir), { recursive: true })
@@ -48,14 +50,23 @@ async function serverOnPostgres() {
   return nodeTest(files, { env }).finally(() => postgres.stop());
 }
 
+async function inBrowser() {
+  const files = testsIn('e2e').filter((file) => file !== REAL_TIME_AUDIO);
+  const runs = [
+    // Each file drives several browsers that draw their maps in software.
+    await nodeTest(files, { atOnce: Math.ceil(availableParallelism() / 2) }),
+    await nodeTest([REAL_TIME_AUDIO]),
+  ];
+  return { passed: runs.every(({ passed }) => passed), skipped: runs.flatMap(({ skipped }) => skipped) };
+}
+
 const SUITES = {
   rules: () => nodeTest(['core/test', 'client/test'].flatMap(testsIn)),
   server: () => nodeTest(testsIn('backend/test')),
   postgres: serverOnPostgres,
   cars: () => nodeTest(testsIn('simulator/test')),
   native: jest,
-  // Each file drives several browsers that draw their maps in software.
-  browser: () => nodeTest(testsIn('e2e'), { atOnce: Math.ceil(availableParallelism() / 2) }),
+  browser: inBrowser,
 };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
