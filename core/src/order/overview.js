@@ -1,6 +1,7 @@
 // The convoy as a whole, from the rows of the running order.
 import { distanceM } from '../geo/distance.js';
 import { plannedS } from '../route/times.js';
+import { findArrival } from '../trip/itinerary.js';
 import { carsWithMe, gapFromMe } from './rows.js';
 
 /** Cars drive together when each is this near to another of them. */
@@ -12,8 +13,7 @@ const STAY_TOGETHER_WITHIN_M = 6500;
  * not place. Either way it has first to get to where I am.
  */
 function etaToStopS(row, me, { stopId, route, arrivals = [], signals = {} }) {
-  const hasReached = (id) =>
-    arrivals.some((arrival) => arrival.stopId === id && arrival.userId === row.userId);
+  const hasReached = (id) => findArrival({ arrivals }, id, row.userId);
   if (hasReached(stopId)) return 0;
   const isHalted = row.trouble === 'stopped' || signals[row.userId] === 'brokenDown';
   if (row.etaS === null || row.stale || isHalted) return null;
